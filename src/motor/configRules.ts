@@ -1,0 +1,80 @@
+import { percent } from './format';
+import { LIMITS, runTimeFits, within } from './limits';
+import type { Config } from './messages';
+import type { ConfigSettings } from './requests';
+import { readName, readWholeNumber, type Typed } from './typedValues';
+
+export type ConfigField = keyof ConfigSettings;
+export type ConfigTexts = Record<ConfigField, string>;
+
+export const CONFIG_FIELDS: readonly ConfigField[] = [
+  'name',
+  'travelTimeS',
+  'maxOpenPct',
+  'overcurrentMa',
+  'maxRunS',
+  'lowBatteryPct',
+];
+
+export const textOf = (config: Config | null, field: ConfigField) => String(config?.[field] ?? '');
+
+export function describeRange(field: Exclude<ConfigField, 'name'>): string {
+  const { min, max, unit } = LIMITS[field];
+  return `${min}–${max} ${unit}`;
+}
+
+function readField(field: ConfigField, text: string): Typed<string | number> {
+  if (field === 'name') return readName(text);
+  const typed = readWholeNumber(text, LIMITS[field].unit);
+  if (typed.error !== undefined || within(typed.value, LIMITS[field])) return typed;
+  return { error: `Must be ${describeRange(field)}.` };
+}
+
+export interface ConfigReview {
+  changes: Partial<ConfigSettings>;
+  errors: Partial<Record<ConfigField, string>>;
+}
+
+/** Compares typed texts with what the motor holds. An untouched field is neither checked nor sent. */
+export function reviewConfig(texts: Partial<ConfigTexts>, held: Config | null): ConfigReview {
+  const { changes, errors }: ConfigReview = { changes: {}, errors: {} };
+  for (const field of CONFIG_FIELDS) {
+    const text = texts[field];
+    if (text === undefined || text === textOf(held, field)) continue;
+    const { value, error } = readField(field, text);
+    if (error !== undefined) errors[field] = error;
+    else if (value !== held?.[field]) Object.assign(changes, { [field]: value });
+  }
+
+  const after = { ...held, ...changes };
+  if (!errors.travelTimeS && !errors.maxRunS && !runTimeFits(after)) {
+    if ('travelTimeS' in changes) errors.travelTimeS = `Must not exceed the maximum run duration, ${after.maxRunS} s.`;
+    if ('maxRunS' in changes) errors.maxRunS = `Must be at least the travel time, ${after.travelTimeS} s.`;
+  }
+  return { changes, errors };
+}
+
+/** What an installer should hear before these changes are saved. */
+export function configWarnings(
+  { maxOpenPct, lowBatteryPct }: Partial<ConfigSettings>,
+  now: { positionPct: number | null; batteryPct: number | null },
+): string[] {
+  const warnings: string[] = [];
+  if (maxOpenPct !== undefined && now.positionPct !== null && maxOpenPct < now.positionPct) {
+    warnings.push(
+      `The motor is ${percent(now.positionPct)} open. It will close to the new limit of ${percent(maxOpenPct)} on its next move.`,
+    );
+  }
+  if (lowBatteryPct !== undefined && now.batteryPct !== null && lowBatteryPct > now.batteryPct) {
+    warnings.push(
+      `The battery is at ${percent(now.batteryPct)}. The motor will not open or close until it charges to ${percent(lowBatteryPct)}.`,
+    );
+  }
+  return warnings;
+}
+
+/** One change a message, ordered so that the maximum run duration covers the travel time after each. */
+export function singly<K extends string>(fields: K[], raisesTravelTime: boolean): K[] {
+  const first = raisesTravelTime ? 'maxRunS' : 'travelTimeS';
+  return [...fields.filter((field) => field === first), ...fields.filter((field) => field !== first)];
+}

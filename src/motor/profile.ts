@@ -1,0 +1,95 @@
+/**
+ * Everything that belongs to one maker's firmware. The identifiers, faults and refusals are placeholders:
+ * docs/protocol.md says how to put in the real ones.
+ */
+
+const uuid = (part: string) => `7c3e${part}-5b1d-4e8a-9f26-d04a6b91c3f5`;
+
+export const SERVICE_UUID = uuid('0001');
+
+export type Ability = 'read' | 'write' | 'notify';
+
+export const CHARACTERISTICS = {
+  command: { uuid: uuid('0002'), abilities: ['write', 'notify'] },
+  status: { uuid: uuid('0003'), abilities: ['notify'] },
+  environment: { uuid: uuid('0004'), abilities: ['notify'] },
+  faults: { uuid: uuid('0005'), abilities: ['read', 'notify'] },
+  counters: { uuid: uuid('0006'), abilities: ['read'] },
+  config: { uuid: uuid('0007'), abilities: ['read', 'write'] },
+  schedule: { uuid: uuid('0008'), abilities: ['read', 'write'] },
+} as const satisfies Record<string, { uuid: string; abilities: readonly Ability[] }>;
+
+export type Channel = keyof typeof CHARACTERISTICS;
+
+/** The channels that have an ability. */
+export type ChannelThatCan<A extends Ability> = {
+  [C in Channel]: A extends (typeof CHARACTERISTICS)[C]['abilities'][number] ? C : never;
+}[Channel];
+
+/** The company id that opens the firmware tag, as sent. */
+export const COMPANY_ID = [0xff, 0xff] as const;
+
+export const FAULT_CODES = {
+  runTooLong: 10,
+  noCurrent: 11,
+  overcurrent: 12,
+  batteryCritical: 20,
+  solarFailed: 21,
+  sensorFailed: 30,
+  bothInputs: 40,
+  clockNotSet: 50,
+} as const;
+
+interface FaultText {
+  description: string;
+  remedy: string;
+}
+
+const FAULT_TEXTS: Record<keyof typeof FAULT_CODES, FaultText> = {
+  runTooLong: {
+    description: 'Run took too long',
+    remedy: 'Check the linkage; compare travel time and maximum run duration',
+  },
+  noCurrent: { description: 'Motor draws no current', remedy: "Check the motor's wiring" },
+  overcurrent: { description: 'Overcurrent', remedy: 'Clear any obstruction; check the threshold' },
+  batteryCritical: { description: 'Battery critically low', remedy: 'Let it charge; clean the panel' },
+  solarFailed: { description: 'Solar charging failed', remedy: 'Check the panel and its cable' },
+  sensorFailed: {
+    description: 'Temperature sensor failed',
+    remedy: 'Check the sensor; Auto cannot follow temperature',
+  },
+  bothInputs: { description: 'Both wired inputs active', remedy: 'Check the switch wiring' },
+  clockNotSet: { description: 'Clock not set', remedy: 'Sync the clock' },
+};
+
+export function describeFault(code: number): FaultText {
+  const name = (Object.keys(FAULT_CODES) as (keyof typeof FAULT_CODES)[]).find((key) => FAULT_CODES[key] === code);
+  return name ? FAULT_TEXTS[name] : { description: `Unknown fault ${code}`, remedy: 'Ask the maker about this code' };
+}
+
+export const REFUSALS = {
+  lowBattery: 'LOW_BATT',
+  unsupported: 'UNSUPPORTED',
+  fault: 'FAULT',
+  range: 'RANGE',
+  busy: 'BUSY',
+} as const;
+
+const REFUSAL_TEXTS = new Map<string, string>([
+  [REFUSALS.lowBattery, 'The battery is under its threshold. Let it charge.'],
+  [REFUSALS.unsupported, "This motor's firmware does not support it."],
+  [REFUSALS.fault, 'A fault has to be acknowledged first.'],
+  [REFUSALS.range, "A value is outside the motor's limits."],
+  [REFUSALS.busy, 'The motor is busy. Try again shortly.'],
+]);
+
+export function describeRefusal(err: string | null): string {
+  if (!err) return 'The motor gave no reason.';
+  return REFUSAL_TEXTS.get(err) ?? `The motor said: ${err}`;
+}
+
+/** The version in an advertisement's manufacturer data, or null when that data is something else. */
+export function firmwareTag(data: Uint8Array | null): string | null {
+  const isTag = data?.length === 5 && COMPANY_ID.every((byte, index) => data[index] === byte);
+  return isTag ? data.subarray(2).join('.') : null;
+}
