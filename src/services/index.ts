@@ -1,0 +1,37 @@
+import type { Clock } from './clock';
+import { keepRecords } from './devices/keepRecords';
+import { SavedDevices, type Shelf } from './devices/SavedDevices';
+import { Emitter } from './Emitter';
+import { MotorLink } from './link/MotorLink';
+import { LiveMotor } from './live/LiveMotor';
+import type { Notice } from './notices';
+import type { RadioPort } from './radio/port';
+import { Scanner } from './scan/Scanner';
+
+export interface Platform {
+  port: RadioPort;
+  clock: Clock;
+  shelf: Shelf;
+}
+
+export function createServices({ port, clock, shelf }: Platform) {
+  const notices = new Emitter<Notice>();
+  const link = new MotorLink(port, clock);
+  const scanner = new Scanner(link, clock);
+  const motor = new LiveMotor(link, clock, notices);
+  const devices = new SavedDevices(shelf, notices);
+  keepRecords(devices, scanner, motor, clock);
+  void devices.load();
+
+  let foreground = true;
+  function setForeground(isForeground: boolean): void {
+    if (isForeground === foreground) return;
+    foreground = isForeground;
+    void scanner.setForeground(foreground);
+    if (foreground) motor.returnedFromBackground();
+  }
+
+  return { clock, notices, linkLog: link.log, scanner, motor, devices, setForeground };
+}
+
+export type Services = ReturnType<typeof createServices>;

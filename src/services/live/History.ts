@@ -1,0 +1,99 @@
+import { createStore } from 'zustand/vanilla';
+
+import { findingsOf, type Finding, type Thresholds } from '../../motor/analysis/findings';
+import { RunTally, type Run, type RunEnding } from '../../motor/analysis/run';
+import { logTemperature, type TemperaturePoint } from '../../motor/analysis/temperatureLog';
+import { Trace, type Sample } from '../../motor/analysis/trace';
+import { isAtRest, isMoving, type Status } from '../../motor/messages';
+import type { Clock } from '../clock';
+
+const RUNS_KEPT = 20;
+/** More than the fastest motor covers between two reports: past it, the start of the run went unseen. */
+const MISSED_START_PCT = 12;
+
+export interface RecordedRun extends Run {
+  number: number;
+  endedAtWallMs: number;
+  overcurrentMa: number | null;
+  findings: Finding[];
+  /** The link was down at some time after this run and before the next, so runs may be missing. */
+  gapAfter: boolean;
+}
+
+interface HistoryState {
+  /** Newest first. */
+  runs: readonly RecordedRun[];
+  temperatures: readonly TemperaturePoint[];
+}
+
+/** What a visit to one motor has seen, across reconnects. Bounded, and in memory only. */
+export class History {
+  readonly store = createStore<HistoryState>(() => ({ runs: [], temperatures: [] }));
+  /** The trace and the run under way change with every report, so they notify nobody: charts sample them. */
+  private trace = new Trace();
+  private tally: RunTally | null = null;
+  private last: Status | null = null;
+  private thresholds: Thresholds = {};
+
+  constructor(private readonly clock: Clock) {}
+
+  lastMinute(nowMs: number): Sample[] {
+    return this.trace.window(nowMs);
+  }
+
+  runUnderWay(): Run | null {
+    return this.tally?.soFar() ?? null;
+  }
+
+  recordStatus(status: Status, thresholds: Thresholds | null): void {
+    const { state, currentMa, positionPct } = status;
+    const sample = { atMs: this.clock.now(), currentMa, positionPct };
+    this.thresholds = thresholds ?? {};
+    this.trace.add(sample, isAtRest(state));
+
+    if (this.tally?.direction !== state) this.endRun(isMoving(state) ? 'reversed' : state, sample);
+    if (isMoving(state)) {
+      const { last } = this;
+      const jumpPct = Math.abs((positionPct ?? 0) - (last?.positionPct ?? positionPct ?? 0));
+      const sawStart = last !== null && last.state !== 'unknown' && jumpPct <= MISSED_START_PCT;
+      (this.tally ??= new RunTally(state, sample.atMs, sawStart ? last : null)).add(sample);
+    }
+    this.last = status;
+  }
+
+  recordAmbient(ambientC: number | null): void {
+    const { temperatures } = this.store.getState();
+    this.store.setState({ temperatures: logTemperature(temperatures, { atMs: this.clock.now(), ambientC }) });
+  }
+
+  recordLinkLost(): void {
+    this.endRun('linkLost', null);
+    this.last = null;
+    this.trace.interrupt(this.clock.now());
+    this.recordAmbient(null);
+    const [newest, ...older] = this.store.getState().runs;
+    if (newest) this.store.setState({ runs: [{ ...newest, gapAfter: true }, ...older] });
+  }
+
+  clear(): void {
+    this.trace = new Trace();
+    this.tally = this.last = null;
+    this.store.setState(this.store.getInitialState());
+  }
+
+  private endRun(ending: RunEnding, last: Sample | null): void {
+    const run = this.tally?.finish(ending, last);
+    this.tally = null;
+    if (!run) return;
+    const { runs } = this.store.getState();
+    const recorded: RecordedRun = {
+      ...run,
+      number: (runs[0]?.number ?? 0) + 1,
+      endedAtWallMs: this.clock.wallMs(),
+      overcurrentMa: this.thresholds.overcurrentMa ?? null,
+      findings: findingsOf(run, this.thresholds),
+      gapAfter: false,
+    };
+    this.store.setState({ runs: [recorded, ...runs].slice(0, RUNS_KEPT) });
+  }
+}

@@ -1,0 +1,5 @@
+/** Something that the person should hear of once, whichever screen they are on. */
+export interface Notice {
+  title: string;
+  detail: string;
+}

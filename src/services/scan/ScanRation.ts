@@ -1,0 +1,21 @@
+import type { Clock } from '../clock';
+
+/** Android allows five starts in 30 s. The extra second covers the gap between its stopwatch and ours. */
+const WINDOW_MS = 31_000;
+export const STARTS_ALLOWED = 5;
+
+/** Counts scan starts, to wait out Android's limit instead of running into it. */
+export class ScanRation {
+  private startsMs: number[] = [];
+
+  constructor(private readonly clock: Clock) {}
+
+  count(): void {
+    this.startsMs = [...this.startsMs, this.clock.now()].slice(-STARTS_ALLOWED);
+  }
+
+  /** How long until a start would be among at most this many in the window. */
+  waitMs(allowed: number): number {
+    return Math.max(0, (this.startsMs.at(-allowed) ?? -Infinity) + WINDOW_MS - this.clock.now());
+  }
+}

@@ -1,0 +1,187 @@
+import { createStore } from 'zustand/vanilla';
+
+import { SERVICE_UUID } from '../../motor/profile';
+import { Alarm, type Cancel, type Clock } from '../clock';
+import { Emitter } from '../Emitter';
+import type { MotorLink, Scan } from '../link/MotorLink';
+import { RADIO_PROBLEMS, type Problem, type RadioState } from '../radio/port';
+import { TIME_LIMITS } from '../timeLimits';
+import { NearbyList } from './NearbyList';
+import { ScanRation, STARTS_ALLOWED } from './ScanRation';
+import type { NearbyMotor, Sighting } from './sightings';
+
+export type ScanPhase =
+  | { kind: 'idle' | 'starting' | 'explainLocation' | 'done' }
+  | { kind: 'scanning' | 'delayed'; untilMs: number }
+  | { kind: 'blocked'; problem: Problem };
+
+interface ScanState {
+  phase: ScanPhase;
+  nearby: ReadonlyMap<string, NearbyMotor>;
+}
+
+/** search: the Scan screen's full scan. glance: the Device list's short, repeated look, which never prompts. */
+export type ScanKind = 'search' | 'glance';
+
+/** Glances leave most of Android's starts for scans that a person asks for. */
+const GLANCE_STARTS_ALLOWED = 2;
+/** Nothing announces that location is on again or that the system will scan again, so these are tried anew. */
+const RETRY_MS = 8_000;
+
+/** Runs the one system scan on behalf of whichever screen wants it, and starts it again when an obstacle clears. */
+export class Scanner {
+  readonly store = createStore<ScanState>(() => ({ phase: { kind: 'idle' }, nearby: new Map() }));
+  /** The motors heard by a scan that has just ended. */
+  readonly finished = new Emitter<Sighting[]>();
+  private readonly list: NearbyList;
+  private readonly ration: ScanRation;
+  private readonly retry: Alarm;
+  private readonly windDown: Alarm;
+  private wanted: { kind: ScanKind } | null = null;
+  private foreground = true;
+  private radio: RadioState = 'starting';
+  private stopWatching: Cancel | null = null;
+  private scan: Scan | null = null;
+
+  constructor(
+    private readonly link: MotorLink,
+    private readonly clock: Clock,
+  ) {
+    this.list = new NearbyList(clock, (nearby) => this.store.setState({ nearby }));
+    this.ration = new ScanRation(clock);
+    this.retry = new Alarm(clock, () => this.start());
+    this.windDown = new Alarm(clock, () => this.rest());
+  }
+
+  /** Scans until the returned function is called or another screen takes over. */
+  want(kind: ScanKind): Cancel {
+    const wanted = (this.wanted = { kind });
+    this.windDown.clear();
+    void this.rescan();
+    return () => {
+      if (this.wanted !== wanted) return;
+      this.wanted = null;
+      // One screen lets go just before the next takes hold, and the running scan is kept for it.
+      this.windDown.set(0);
+    };
+  }
+
+  async rescan(): Promise<void> {
+    this.retry.clear();
+    this.list.prune();
+    this.show({ kind: 'starting' });
+    const { wanted } = this;
+    const granted = await this.link.permissions.isGranted('scan');
+    if (!wanted || wanted !== this.wanted) return;
+    if (granted) this.proceed();
+    else if (wanted.kind === 'glance') this.rest();
+    else if (this.link.permissions.scanNeedsLocation) this.show({ kind: 'explainLocation' });
+    else await this.askPermission();
+  }
+
+  async askPermission(): Promise<void> {
+    const { wanted } = this;
+    const answer = await this.link.permissions.request('scan');
+    if (!wanted || wanted !== this.wanted) return;
+    if (answer === 'granted') this.proceed();
+    else this.show({ kind: 'blocked', problem: answer });
+  }
+
+  async setForeground(foreground: boolean): Promise<void> {
+    this.foreground = foreground;
+    const { wanted } = this;
+    if (!wanted || (wanted.kind === 'search' && this.phase.kind === 'done')) return;
+    if (!foreground) {
+      this.retry.clear();
+      if (this.scan) this.show({ kind: 'starting' });
+      this.stopScan();
+    } else if ((await this.link.permissions.isGranted('scan')) && wanted === this.wanted && !this.scan) {
+      this.list.prune();
+      this.proceed();
+    }
+  }
+
+  /** Gives what was heard of a motor and drops its row: once connected, it no longer advertises. */
+  take(id: string): Sighting | undefined {
+    return this.list.take(id);
+  }
+
+  private get phase(): ScanPhase {
+    return this.store.getState().phase;
+  }
+
+  private show(phase: ScanPhase): void {
+    this.store.setState({ phase });
+  }
+
+  private proceed(): void {
+    this.stopWatching ??= this.link.watchRadio((radio) => {
+      if (radio === this.radio) return;
+      this.radio = radio;
+      this.start();
+    });
+    this.start();
+  }
+
+  private start(): void {
+    const { wanted, radio } = this;
+    this.retry.clear();
+    if (!wanted || !this.foreground) return;
+    if (radio !== 'on') {
+      this.stopScan();
+      if (radio === 'starting') this.show({ kind: 'starting' });
+      else this.block(RADIO_PROBLEMS[radio]);
+      return;
+    }
+
+    const isSearch = wanted.kind === 'search';
+    const durationMs = isSearch ? TIME_LIMITS.scan : TIME_LIMITS.glance;
+    const waitMs = this.link.rationsScans ? this.ration.waitMs(isSearch ? STARTS_ALLOWED : GLANCE_STARTS_ALLOWED) : 0;
+    if (!this.scan && waitMs > 0) return this.delay(waitMs);
+
+    this.show({ kind: 'scanning', untilMs: this.clock.now() + durationMs });
+    if (this.scan) return this.scan.runFor(durationMs);
+    this.ration.count();
+    this.list.scanStarted();
+    this.scan = this.link.scan(SERVICE_UUID, durationMs, {
+      found: (advertisement) => this.list.hear(advertisement),
+      ended: (problem) => this.ended(problem),
+    });
+  }
+
+  private ended(problem: Problem | null): void {
+    this.stopScan();
+    if (problem === 'throttled') return this.delay(Math.max(RETRY_MS, this.ration.waitMs(STARTS_ALLOWED)));
+    if (problem) this.block(problem);
+    else this.show({ kind: 'done' });
+
+    if (this.wanted?.kind === 'glance') this.retry.set(TIME_LIMITS.betweenGlances);
+    else if (problem === 'locationOff' || problem === 'radioOff') this.retry.set(RETRY_MS);
+  }
+
+  private delay(ms: number): void {
+    this.show({ kind: 'delayed', untilMs: this.clock.now() + ms });
+    this.retry.set(ms);
+  }
+
+  private block(problem: Problem): void {
+    this.list.prune({ all: true });
+    this.show({ kind: 'blocked', problem });
+  }
+
+  private stopScan(): void {
+    if (!this.scan) return;
+    this.scan.stop();
+    this.scan = null;
+    this.finished.emit(this.list.scanEnded());
+  }
+
+  private rest(): void {
+    this.stopScan();
+    this.retry.clear();
+    this.stopWatching?.();
+    this.stopWatching = null;
+    this.radio = 'starting';
+    this.show({ kind: 'idle' });
+  }
+}
