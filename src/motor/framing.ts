@@ -25,7 +25,7 @@ export const packetBytes = (mtu: number) => Math.min(mtu - 3, MAX_PACKET_BYTES);
 export function toPackets(json: string, mtu: number, afterFailure = false): Uint8Array[] {
   const bytes = encoder.encode(`${afterFailure ? '\n' : ''}${json}\n`);
   const packets: Uint8Array[] = [];
-  for (let start = 0; start < bytes.length; ) {
+  for (let start = 0; start < bytes.length;) {
     let end = start + packetBytes(mtu);
     // The newline never travels alone: if it were lost, the next message's leading newline would run this one late.
     if (end === bytes.length - 1) end -= 1;
@@ -61,7 +61,7 @@ export class FrameReader<T> {
 
   push(packet: Uint8Array): Frame<T>[] {
     const frames: Frame<T>[] = [];
-    for (let start = 0; start < packet.length; ) {
+    for (let start = 0; start < packet.length;) {
       const newline = packet.indexOf(NEWLINE, start);
       const end = newline < 0 ? packet.length : newline;
       this.append(packet.subarray(start, end), frames);

@@ -15,7 +15,10 @@ const amount = between(0, Number.MAX_SAFE_INTEGER);
 const count = v.pipe(amount, v.integer());
 const timeOfDay = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 const zonedTime = v.pipe(v.string(), v.transform(parseZonedTime));
-const wiredInput = v.pipe(v.picklist([0, 1]), v.transform((level) => level === 1));
+const wiredInput = v.pipe(
+  v.picklist([0, 1]),
+  v.transform((level) => level === 1),
+);
 
 const STATES = ['opening', 'closing', 'stopped', 'open', 'closed', 'fault', 'unknown'] as const;
 

@@ -27,7 +27,11 @@ const FIRST_MOTORS: Omit<MotorOptions, 'id'>[] = [
 ];
 
 const address = (prefix: string, index: number) =>
-  `${prefix}:${(0x2a11 + index * 263).toString(16).toUpperCase().padStart(6, '0').replace(/..(?!$)/g, '$&:')}`;
+  `${prefix}:${(0x2a11 + index * 263)
+    .toString(16)
+    .toUpperCase()
+    .padStart(6, '0')
+    .replace(/..(?!$)/g, '$&:')}`;
 
 /** A place with some of the maker's motors and some other makers' devices in range. */
 export function createSite(clock: Clock, { motors = 3, others = 4, statusHz, seed = 1, ...air }: SiteOptions = {}) {

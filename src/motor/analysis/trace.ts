@@ -8,11 +8,11 @@ const BUCKET_MS = 500;
 /** Twice what a minute at the fastest promised rate holds. */
 const MAX_SAMPLES = 6_000;
 
-export interface Sample {
+export type Sample = {
   atMs: number;
   currentMa: number | null;
   positionPct: number | null;
-}
+};
 
 interface Entry extends Sample {
   /** A motor at rest reports only changes, so its values stand until the next report. */
@@ -86,4 +86,16 @@ export function thin(points: readonly Sample[]): Sample[] {
   });
   closeBucket();
   return points.filter((point) => kept.has(point));
+}
+
+/** A finger covers about this much of the time axis. */
+const TOUCH_REACH_MS = 1_000;
+
+/** What a touch at this time means: the highest reading within a finger's reach, else whatever stood then. */
+export function valueAt(points: readonly Sample[], atMs: number): Sample {
+  const distance = (point: Sample) => Math.abs(point.atMs - atMs);
+  const [best] = points
+    .filter((point) => distance(point) <= TOUCH_REACH_MS && point.currentMa !== null)
+    .sort((a, b) => (b.currentMa ?? 0) - (a.currentMa ?? 0) || distance(a) - distance(b));
+  return best ?? { ...(points.findLast((point) => point.atMs <= atMs) ?? blank(atMs)), atMs };
 }

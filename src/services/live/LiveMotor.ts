@@ -45,10 +45,11 @@ export class LiveMotor {
     link.connectionState.on((state) => this.follow(state));
   }
 
-  open(deviceId: string): Promise<void> {
+  async open(deviceId: string): Promise<void> {
+    if (deviceId === this.store.getState().deviceId) return;
     this.close();
     this.store.setState({ deviceId });
-    return this.reconnect();
+    await this.reconnect();
   }
 
   close(): void {
@@ -76,7 +77,6 @@ export class LiveMotor {
 
   /** Gives up an attempt to connect, keeping what is on show. */
   cancel(): void {
-    if (this.store.getState().phase !== 'connecting') return;
     this.attempts++;
     this.link.disconnect();
     this.store.setState({ phase: 'down' });

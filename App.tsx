@@ -1,0 +1,36 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Toasts } from './src/components/common/Toasts';
+import { paperTheme } from './src/constants/theme';
+import { ServicesProvider } from './src/context/services';
+import { createEdition } from './src/edition';
+import { useShippedFonts } from './src/hooks/useShippedFonts';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+export default function App() {
+  const [{ services, Frame }] = useState(createEdition);
+  if (!useShippedFonts()) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ServicesProvider services={services}>
+          <Frame>
+            <SafeAreaProvider>
+              <PaperProvider theme={paperTheme}>
+                <RootNavigator />
+                <Toasts />
+              </PaperProvider>
+            </SafeAreaProvider>
+          </Frame>
+        </ServicesProvider>
+      </KeyboardProvider>
+      <StatusBar style="light" />
+    </GestureHandlerRootView>
+  );
+}

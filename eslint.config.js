@@ -1,0 +1,39 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+/** Imports run down this list only. */
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context', 'services', 'motor', 'constants', 'assets'];
+
+const zones = [
+  ...LAYERS.map((layer, index) => ({
+    target: `./src/${layer}`,
+    from: [...LAYERS.slice(0, index), 'simulator', 'demo'].map((above) => `./src/${above}`),
+  })),
+  {
+    target: './src/simulator',
+    from: [...LAYERS.slice(0, LAYERS.indexOf('services')), 'demo'].map((it) => `./src/${it}`),
+  },
+];
+
+const BLE_LIBRARY = { name: 'react-native-ble-plx', message: 'Only BlePlxPort.ts talks to the Bluetooth library.' };
+const banned = (...names) => ({ 'no-restricted-imports': ['error', ...names] });
+
+module.exports = defineConfig([
+  { ignores: ['build', 'android', 'ios', '.expo', 'test-results'] },
+  expo,
+  {
+    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-console': 'error',
+      ...banned(BLE_LIBRARY),
+    },
+  },
+  { files: ['src/services/**'], rules: banned(BLE_LIBRARY, 'react') },
+  { files: ['src/services/radio/BlePlxPort.ts'], rules: banned('react') },
+  { files: ['src/motor/**', 'src/simulator/**'], rules: banned(BLE_LIBRARY, 'react', 'react-native') },
+  { files: ['*.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  { files: ['tests/**', 'bench/**'], languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,16 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const REAL_EDITION = path.join(__dirname, 'src', 'edition.ts');
+const DEMO_EDITION = path.join(__dirname, 'src', 'demo', 'index.tsx');
+
+// The choice is made while bundling, so a phone's release holds no simulator to fall back to.
+config.resolver.resolveRequest = (context, name, platform) => {
+  const resolved = context.resolveRequest(context, name, platform);
+  const isDemo = platform === 'web' || process.env.MOTOR_DEMO === '1';
+  return isDemo && resolved.filePath === REAL_EDITION ? { type: 'sourceFile', filePath: DEMO_EDITION } : resolved;
+};
+
+module.exports = config;

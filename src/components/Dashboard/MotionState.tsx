@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, sizes } from '../../constants/theme';
+import { percent } from '../../motor/format';
+import { PositionBar } from '../common/PositionBar';
+import { Reading } from '../common/Reading';
+import { StatusChip } from './StatusChip';
+
+export function MotionState() {
+  return (
+    <View style={styles.state}>
+      <View style={styles.line}>
+        <StatusChip />
+        <Reading
+          variant="bigNumber"
+          testID="position-value"
+          fromStatus
+          select={(state) => percent(state.status?.positionPct)}
+        />
+      </View>
+      <PositionBar />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { gap: 6, paddingHorizontal: sizes.gutter, paddingTop: 8, backgroundColor: colors.white },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+});

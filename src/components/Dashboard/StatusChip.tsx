@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { colors, tones, type Tone } from '../../constants/theme';
+import { useLive } from '../../hooks/useLive';
+import { DASH } from '../../motor/format';
+import { isMoving, type MotorState } from '../../motor/messages';
+import { isLinkUp } from '../../services/live/state';
+import { Icon, type IconName } from '../common/Icon';
+import { Text } from '../common/Text';
+
+const LOOKS: Record<MotorState, { icon: IconName; tone: Tone }> = {
+  opening: { icon: 'arrow-up-bold', tone: 'active' },
+  closing: { icon: 'arrow-down-bold', tone: 'active' },
+  open: { icon: 'window-open-variant', tone: 'plain' },
+  closed: { icon: 'window-closed-variant', tone: 'plain' },
+  stopped: { icon: 'pause', tone: 'plain' },
+  fault: { icon: 'alert-octagon', tone: 'danger' },
+  unknown: { icon: 'help', tone: 'warning' },
+};
+
+const PULSE = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.25 } },
+  animationDuration: 600,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} as const;
+
+/** The state that the motor last reported, never the last tap. */
+export function StatusChip() {
+  const state = useLive(({ status }) => status?.state);
+  const stale = useLive((live) => live.stale);
+  const linkUp = useLive(isLinkUp);
+  const look = state && LOOKS[state];
+  const { ink, tint } = linkUp
+    ? tones[stale ? 'warning' : (look?.tone ?? 'plain')]
+    : { ink: colors.outdated, tint: colors.band };
+
+  return (
+    <View style={[styles.chip, { backgroundColor: tint }]}>
+      {look && (
+        <Animated.View style={linkUp && !stale && isMoving(state) ? PULSE : null}>
+          <Icon name={look.icon} color={ink} size={20} />
+        </Animated.View>
+      )}
+      <Text variant="title" color={ink} testID="status-chip" style={styles.word}>
+        {state ?? DASH}
+      </Text>
+      {stale && <Text color={ink}>(stale)</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: 14,
+    borderRadius: 18,
+  },
+  word: { textTransform: 'capitalize' },
+});

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Speaks the text each time it changes. */
+export function Announcement({ text }: { text: string }) {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [text]);
+  return null;
+}

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { colors, sizes, tones, type Tone } from '../../constants/theme';
+import { useServices } from '../../context/services';
+import { useLive } from '../../hooks/useLive';
+import { isMoving } from '../../motor/messages';
+import { isLinkUp, type LiveState } from '../../services/live/state';
+import { Emblem } from '../common/Emblem';
+import { StopButton } from '../common/StopButton';
+import { Text } from '../common/Text';
+
+const CONDITIONS = {
+  connecting: { words: 'Connecting', tone: 'plain' },
+  up: { words: 'Connected, loading', tone: 'plain' },
+  ready: { words: 'Connected', tone: 'plain' },
+  down: { words: 'Not connected', tone: 'plain' },
+  opening: { words: 'Connected, opening', tone: 'plain' },
+  closing: { words: 'Connected, closing', tone: 'plain' },
+  stale: { words: 'Stale: reports have stopped', tone: 'warning' },
+  stopDoubt: { words: 'Stop not confirmed', tone: 'danger' },
+} satisfies Record<string, { words: string; tone: Tone }>;
+
+export function conditionOf(state: LiveState) {
+  if (!isLinkUp(state)) return CONDITIONS[state.phase];
+  if (state.stopDoubt) return CONDITIONS.stopDoubt;
+  if (state.stale) return CONDITIONS.stale;
+  return CONDITIONS[isMoving(state.status?.state) ? state.status.state : state.phase];
+}
+
+/** The motor's name and the state of the link. Its Stop is at the top, where no keyboard or toast reaches. */
+export function DeviceBanner({ fallbackName, showStop }: { fallbackName: string; showStop: boolean }) {
+  const id = useLive((state) => state.deviceId);
+  const nickname = useStore(useServices().devices.store, ({ records }) => records.find((it) => it.id === id)?.nickname);
+  const { words, tone } = useLive(conditionOf);
+  const { ink, tint } = tones[tone];
+
+  return (
+    <View style={[styles.banner, { backgroundColor: tint }]}>
+      <Emblem size={48} />
+      <View style={styles.words}>
+        <Text variant="title" numberOfLines={1} testID="device-name">
+          {nickname ?? fallbackName}
+        </Text>
+        <Text variant={tone === 'plain' ? 'note' : 'strong'} color={ink} testID="connection-state">
+          {words}
+        </Text>
+      </View>
+      {showStop && <StopButton style={styles.stop} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: sizes.motionTarget + 9,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: 4,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  words: { flex: 1 },
+  stop: { minWidth: 104, maxWidth: '36%' },
+});

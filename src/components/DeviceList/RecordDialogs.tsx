@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native-paper';
+
+import { colors } from '../../constants/theme';
+import { useServices } from '../../context/services';
+import type { DeviceRecord } from '../../services/devices/records';
+import { Button } from '../common/Button';
+import { Question } from '../common/Question';
+import { Text } from '../common/Text';
+
+export interface RecordTask {
+  kind: 'menu' | 'rename' | 'forget';
+  record: DeviceRecord;
+}
+
+const MAX_NICKNAME_LENGTH = 40;
+
+function Rename({ record, onDone }: { record: DeviceRecord; onDone(): void }) {
+  const { devices } = useServices();
+  const [text, setText] = useState(record.nickname);
+  const [failed, setFailed] = useState(false);
+  const nickname = text.trim();
+  const tooLong = [...nickname].length > MAX_NICKNAME_LENGTH && `Use at most ${MAX_NICKNAME_LENGTH} characters.`;
+  const error = nickname === '' ? 'Enter a name.' : tooLong;
+  const message = error || (failed && 'The phone could not store the name. Try again.');
+
+  const save = async () => {
+    if (error) return;
+    if (await devices.rename(record.id, nickname)) onDone();
+    else setFailed(true);
+  };
+  const input = (
+    <>
+      <TextInput
+        mode="outlined"
+        aria-label="Nickname"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={save}
+        error={Boolean(message)}
+        autoFocus
+        selectTextOnFocus
+      />
+      <Text variant="note" color={message ? colors.red : colors.muted}>
+        {message || 'The nickname is kept on this phone only.'}
+      </Text>
+    </>
+  );
+  return (
+    <Question title="Nickname" input={input} onDismiss={onDone}>
+      <Button title="Cancel" onPress={onDone} />
+      <Button title="Save" look="filled" disabled={Boolean(error)} onPress={save} />
+    </Question>
+  );
+}
+
+/** Renaming and forgetting a saved motor, and the menu that reaches both without a swipe. */
+export function RecordDialogs({ task, onTask }: { task: RecordTask; onTask(task: RecordTask | null): void }) {
+  const { devices } = useServices();
+  const { kind, record } = task;
+  const close = () => onTask(null);
+
+  if (kind === 'rename') return <Rename record={record} onDone={close} />;
+  if (kind === 'menu') {
+    return (
+      <Question title={record.nickname} detail={`ID: ${record.id}`} onDismiss={close}>
+        <Button title="Cancel" onPress={close} />
+        <Button title="Rename" onPress={() => onTask({ kind: 'rename', record })} />
+        <Button title="Forget" onPress={() => onTask({ kind: 'forget', record })} />
+      </Question>
+    );
+  }
+  const forget = () => {
+    close();
+    void devices.forget(record.id);
+  };
+  return (
+    <Question
+      title={`Forget ${record.nickname}?`}
+      detail="It leaves this list only. The motor keeps its settings and goes on running."
+      onDismiss={close}
+    >
+      <Button title="Cancel" onPress={close} />
+      <Button title="Forget" look="danger" onPress={forget} />
+    </Question>
+  );
+}

@@ -1,0 +1,83 @@
+import moment from 'moment';
+
+import { colors } from '../../constants/theme';
+import { useServices } from '../../context/services';
+import { timePattern } from '../../hooks/timeOfDay';
+import { useLive } from '../../hooks/useLive';
+import { DASH } from '../../motor/format';
+import type { Fault } from '../../motor/messages';
+import { describeFault } from '../../motor/profile';
+import { isReady, offers } from '../../services/live/state';
+import { Button, ButtonRow } from '../common/Button';
+import { Callout } from '../common/Callout';
+import { Band, Box } from '../common/Section';
+import { Text } from '../common/Text';
+import { Unloaded } from '../common/Unloaded';
+
+function FaultBox({ fault: { code, raisedAt, acknowledged } }: { fault: Fault }) {
+  const { motor } = useServices();
+  const ready = useLive(isReady);
+  const offered = useLive((state) => offers(state, 'ackFault'));
+  const busy = useLive((state) => state.acknowledging.includes(code));
+  const persists = useLive((state) => state.acknowledged.includes(code));
+  const { description, remedy } = describeFault(code);
+  const raised = raisedAt ? moment(raisedAt.epochMs).format(`D MMM, ${timePattern()}`) : DASH;
+
+  return (
+    <Box testID={`fault-${code}`}>
+      <Text variant="strong" color={ready && !acknowledged ? colors.red : colors.outdated}>
+        Fault {code}: {description}
+      </Text>
+      <Text>{remedy}.</Text>
+      <Text variant="note">
+        Raised {raised}
+        {acknowledged && '. Acknowledged.'}
+      </Text>
+      {persists && !acknowledged && <Callout role="alert" tone="warning" title="Condition still present" />}
+      {offered && !acknowledged && (
+        <ButtonRow>
+          <Button
+            title="Acknowledge"
+            look="filled"
+            disabled={!ready}
+            busy={busy}
+            onPress={() => motor.controls?.faults.acknowledge(code)}
+          />
+        </ButtonRow>
+      )}
+    </Box>
+  );
+}
+
+function RefreshButton() {
+  const { motor } = useServices();
+  const ready = useLive(isReady);
+  const busy = useLive((state) => state.refreshing);
+  return (
+    <Button
+      title="Refresh"
+      icon="refresh"
+      disabled={!ready}
+      busy={busy}
+      onPress={() => motor.controls?.reports.refresh()}
+    />
+  );
+}
+
+export function FaultList() {
+  const faults = useLive((state) => state.faults);
+  const unloaded = useLive((state) => isReady(state) && state.unloaded.includes('faults'));
+  return (
+    <>
+      <Band title={`Active faults: ${faults?.length ?? DASH}`} action={<RefreshButton />} />
+      {unloaded && (
+        <Box>
+          <Unloaded channel="faults" subject="faults" />
+        </Box>
+      )}
+      {faults?.map((fault, index) => (
+        <FaultBox key={`${fault.code}-${index}`} fault={fault} />
+      ))}
+    </>
+  );
+}

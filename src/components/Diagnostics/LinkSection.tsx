@@ -1,0 +1,81 @@
+import { memo, useState } from 'react';
+
+import { colors } from '../../constants/theme';
+import { useServices } from '../../context/services';
+import { timeOfDay } from '../../hooks/timeOfDay';
+import { useSampled } from '../../hooks/useSampled';
+import { DASH, withUnit } from '../../motor/format';
+import type { LoggedMessage } from '../../services/link/LinkLog';
+import { Button } from '../common/Button';
+import { Band, Box, Row } from '../common/Section';
+import { Text } from '../common/Text';
+
+const REDRAW_MS = 1_000;
+
+const Line = memo(function Line({ message }: { message: LoggedMessage }) {
+  return (
+    <Text variant="code" selectable>
+      {timeOfDay(message.atWallMs, { seconds: true })} {message.channel}{' '}
+      <Text variant="code" color={colors.text}>
+        {message.text}
+      </Text>
+    </Text>
+  );
+});
+
+function Messages({ title, messages }: { title: string; messages: LoggedMessage[] }) {
+  return (
+    <Box testID={`link-${title.toLowerCase()}`}>
+      <Text variant="strong">
+        {title}: {messages.length}
+      </Text>
+      {messages.map((message) => (
+        <Line key={message.serial} message={message} />
+      ))}
+    </Box>
+  );
+}
+
+function LinkDetails() {
+  const { linkLog } = useServices();
+  const { mtu, lastReply, dropped, sent, received } = useSampled(() => linkLog.snapshot(), REDRAW_MS);
+  const facts = {
+    MTU: withUnit(mtu, 'bytes'),
+    'Last reply': lastReply ? timeOfDay(lastReply.atWallMs, { seconds: true }) : DASH,
+    'It took': withUnit(lastReply?.tookMs, 'ms'),
+    'Dropped messages': String(dropped),
+  };
+  return (
+    <>
+      <Box testID="link-facts">
+        {Object.entries(facts).map(([label, value]) => (
+          <Row key={label} label={label}>
+            <Text variant="number">{value}</Text>
+          </Row>
+        ))}
+      </Box>
+      <Messages title="Sent" messages={sent} />
+      <Messages title="Received" messages={received} />
+    </>
+  );
+}
+
+/** For installers: the state of the link and its latest messages, newest first. */
+export function LinkSection() {
+  const [unfolded, setUnfolded] = useState(false);
+  const verb = unfolded ? 'Hide' : 'Show';
+  const toggle = (
+    <Button
+      title={verb}
+      label={`${verb} link details`}
+      icon={unfolded ? 'chevron-up' : 'chevron-down'}
+      onPress={() => setUnfolded(!unfolded)}
+    />
+  );
+  return (
+    <>
+      <Band title="Link" action={toggle} />
+      {unfolded && <LinkDetails />}
+    </>
+  );
+}

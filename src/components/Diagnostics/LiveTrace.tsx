@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { useServices } from '../../context/services';
+import { useLive } from '../../hooks/useLive';
+import { useSampled } from '../../hooks/useSampled';
+import { useWidth } from '../../hooks/useWidth';
+import { TRACE_WINDOW_MS, valueAt, type Sample } from '../../motor/analysis/trace';
+import { milliamps, percent, seconds } from '../../motor/format';
+import { clamp } from '../../motor/limits';
+import { Button } from '../common/Button';
+import { scale } from '../common/Plot';
+import { Greyable } from '../common/Reading';
+import { Section } from '../common/Section';
+import { Text } from '../common/Text';
+import { CurrentChart, PLOT_INSETS, PositionStrip, timeScale } from './TraceCharts';
+
+const REDRAW_MS = 500;
+
+interface Frame {
+  endMs: number;
+  points: Sample[];
+}
+
+function readout({ endMs, points }: Frame, touched: Sample | null): string {
+  if (touched) {
+    const ago = `${seconds((endMs - touched.atMs) / 1000)} earlier`;
+    if (touched.currentMa === null && touched.positionPct === null) return `${ago}: no report`;
+    return `${ago}: ${milliamps(touched.currentMa)} at ${percent(touched.positionPct)}`;
+  }
+  const currents = points.flatMap(({ currentMa }) => currentMa ?? []);
+  return currents.length > 0 ? `Highest in view: ${milliamps(Math.max(...currents))}` : 'No readings in view';
+}
+
+/** Current and position over the last minute, on one time axis. Touching it pauses it and reads a value. */
+export function LiveTrace() {
+  const { history } = useServices().motor;
+  const thresholdMa = useLive((state) => state.config?.overcurrentMa ?? null);
+  const [width, onLayout] = useWidth();
+  const [paused, setPaused] = useState<{ frame: Frame; touched: Sample | null } | null>(null);
+  const live = useSampled((endMs): Frame => ({ endMs, points: history.lastMinute(endMs) }), REDRAW_MS, !paused);
+  const frame = paused?.frame ?? live;
+  const touched = paused?.touched ?? null;
+
+  const touch = ({ nativeEvent }: GestureResponderEvent) => {
+    const window = { min: frame.endMs - TRACE_WINDOW_MS, max: frame.endMs };
+    const toTime = scale([PLOT_INSETS.left, width - PLOT_INSETS.right], [window.min, window.max]);
+    // A browser's click has offsetX where a phone's touch has locationX.
+    const x = nativeEvent.locationX ?? (nativeEvent as { offsetX?: number }).offsetX;
+    setPaused({ frame, touched: valueAt(frame.points, clamp(toTime(x), window)) });
+  };
+  const toggle = (
+    <Button
+      title={paused ? 'Resume' : 'Pause'}
+      label={paused ? 'Resume trace' : 'Pause trace'}
+      icon={paused ? 'play' : 'pause'}
+      onPress={() => setPaused(paused ? null : { frame, touched: null })}
+    />
+  );
+
+  return (
+    <Section title="Last 60 s" action={toggle}>
+      <View onLayout={onLayout} style={styles.charts} testID="live-trace">
+        {width > 0 && (
+          <Greyable>
+            <CurrentChart points={frame.points} thresholdMa={thresholdMa} width={width} />
+            <PositionStrip {...frame} endLabel={paused ? 'Paused' : 'Now'} />
+          </Greyable>
+        )}
+        {touched && <View style={[styles.cursor, { left: timeScale(frame.endMs, width)(touched.atMs) - 1 }]} />}
+        <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={touch} style={StyleSheet.absoluteFill} />
+      </View>
+      <Text variant="strong" testID="trace-readout">
+        {readout(frame, touched)}
+      </Text>
+      <Text variant="note">Touch the trace to read a value. A peak between two reports is not seen.</Text>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  charts: { minHeight: 320, marginHorizontal: -10 },
+  cursor: { position: 'absolute', top: 12, bottom: 22, width: 2, backgroundColor: colors.text },
+});

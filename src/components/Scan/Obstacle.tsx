@@ -1,0 +1,43 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/services';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+import { page } from '../common/page';
+import { PROBLEMS } from '../common/problems';
+
+/** Why no scan is running, and the way out. */
+export function Obstacle() {
+  const { scanner } = useServices();
+  const phase = useStore(scanner.store, (state) => state.phase);
+  const openSettings = useOpenSettings();
+
+  if (phase.kind === 'explainLocation') {
+    return (
+      <Callout
+        tone="plain"
+        icon="map-marker-outline"
+        title="Android asks for Location first"
+        detail="Android 11 and older allow Bluetooth scans only with the Location permission. The app never reads or stores where you are."
+        style={page.gutter}
+      >
+        <Button title="Continue" onPress={() => scanner.askPermission()} />
+      </Callout>
+    );
+  }
+  if (phase.kind !== 'blocked' && phase.kind !== 'delayed') return null;
+
+  const problem = phase.kind === 'blocked' ? phase.problem : 'throttled';
+  const { title, remedy, settings } = PROBLEMS[problem];
+  return (
+    <Callout role="alert" tone="warning" title={title} detail={remedy} style={page.gutter}>
+      {settings && (
+        <>
+          {problem === 'denied' && <Button title="Try again" onPress={() => scanner.rescan()} />}
+          <Button title="Open settings" onPress={() => openSettings(settings)} />
+        </>
+      )}
+    </Callout>
+  );
+}

@@ -1,0 +1,123 @@
+import { Line, Path, Rect } from 'react-native-svg';
+
+import { colors, fonts } from '../../constants/theme';
+import { useLive } from '../../hooks/useLive';
+import { celsius } from '../../motor/format';
+import { clamp } from '../../motor/limits';
+import { describeBand } from '../../motor/outlook';
+import type { Band } from '../../motor/thermostat';
+import { ambientOf } from '../../services/live/state';
+import { Plot, PlotLabel, scale } from '../common/Plot';
+import { Greyable } from '../common/Reading';
+
+interface Props {
+  band: Band;
+  setpointC: number | null;
+  /** The band that the motor holds, while another is being edited. */
+  savedBand: Band | null;
+}
+
+const HEIGHT = 92;
+const BAR = { top: 26, height: 28, bottom: 54 };
+const SAVED_Y = 84;
+/** Room that a label needs beside what it names. */
+const LABEL_ROOM = 56;
+
+/** Both bands, with enough either side to show the zones and an ambient temperature on its way in. */
+function extent({ band, savedBand }: Props): [number, number] {
+  const low = Math.min(band.closesAtC, savedBand?.closesAtC ?? Infinity);
+  const high = Math.max(band.opensAtC, savedBand?.opensAtC ?? -Infinity);
+  const margin = Math.max(2.5, (high - low) * 0.5);
+  return [low - margin, high + margin];
+}
+
+/** Off the scale, the marker waits at the edge and points outwards. */
+function AmbientMarker({ x, width, ambientC }: { x: number; width: number; ambientC: number }) {
+  const off = x < 0 ? -1 : x > width ? 1 : 0;
+  const at = clamp(x, { min: 1.5, max: width - 1.5 });
+  const label = { y: 13, fill: colors.text, fontFamily: fonts.bold, fontSize: 13 };
+  if (off !== 0) {
+    return (
+      <>
+        <Path d={`M${at} 9l${-off * 10} -6v12z`} fill={colors.text} />
+        <PlotLabel {...label} x={at - off * 15} textAnchor={off < 0 ? 'start' : 'end'}>
+          {`Now ${celsius(ambientC)}`}
+        </PlotLabel>
+      </>
+    );
+  }
+  return (
+    <>
+      <Path d={`M${at} ${BAR.top + 1}l-7 -9h14z`} fill={colors.text} />
+      <Line x1={at} x2={at} y1={BAR.top} y2={BAR.bottom} stroke={colors.text} strokeWidth={3} />
+      <PlotLabel {...label} x={clamp(at, { min: 42, max: width - 42 })} textAnchor="middle">
+        {`Now ${celsius(ambientC)}`}
+      </PlotLabel>
+    </>
+  );
+}
+
+export function BandGauge(props: Props) {
+  const { band, setpointC, savedBand } = props;
+  const ambientC = useLive(ambientOf);
+
+  const draw = (width: number) => {
+    const x = scale(extent(props), [0, width]);
+    const [closes, opens] = [x(band.closesAtC), x(band.opensAtC)];
+    const bar = { y: BAR.top, height: BAR.height };
+    const zoneLabel = { y: BAR.top + 19, fontFamily: fonts.bold, fontSize: 13 };
+    const savedOnLeft = savedBand !== null && x(savedBand.opensAtC) > width - LABEL_ROOM;
+    return (
+      <>
+        <Rect {...bar} x={0} width={closes} fill={colors.blueTint} />
+        <Rect {...bar} x={closes} width={opens - closes} fill={colors.band} />
+        <Rect {...bar} x={opens} width={width - opens} fill={colors.amberTint} />
+        <Path d={`M${closes} ${BAR.top}V${BAR.bottom + 6}`} stroke={colors.blue} strokeWidth={2} />
+        <Path d={`M${opens} ${BAR.top}V${BAR.bottom + 6}`} stroke={colors.amber} strokeWidth={2} />
+        <PlotLabel {...zoneLabel} x={8} fill={colors.blue}>
+          Closes
+        </PlotLabel>
+        <PlotLabel {...zoneLabel} x={width - 8} fill={colors.amberText} textAnchor="end">
+          Opens
+        </PlotLabel>
+        <PlotLabel x={closes - 3} y={BAR.bottom + 16} fill={colors.blue} textAnchor="end">
+          {celsius(band.closesAtC)}
+        </PlotLabel>
+        <PlotLabel x={opens + 3} y={BAR.bottom + 16} fill={colors.amberText}>
+          {celsius(band.opensAtC)}
+        </PlotLabel>
+        {setpointC !== null && <Path d={`M${x(setpointC)} ${BAR.bottom - 9}l-5 9h10z`} fill={colors.teal} />}
+        {opens - closes > LABEL_ROOM && (
+          <PlotLabel x={(opens + closes) / 2} y={BAR.bottom + 16} textAnchor="middle">
+            Holds
+          </PlotLabel>
+        )}
+        {savedBand && (
+          <>
+            <Path
+              d={`M${x(savedBand.closesAtC)} ${SAVED_Y - 5}v10m0 -5H${x(savedBand.opensAtC)}m0 -5v10`}
+              stroke={colors.muted}
+              strokeWidth={2}
+            />
+            <PlotLabel
+              x={savedOnLeft ? x(savedBand.closesAtC) - 6 : x(savedBand.opensAtC) + 6}
+              y={SAVED_Y + 4}
+              textAnchor={savedOnLeft ? 'end' : 'start'}
+            >
+              On motor
+            </PlotLabel>
+          </>
+        )}
+        {ambientC !== null && <AmbientMarker x={x(ambientC)} width={width} ambientC={ambientC} />}
+      </>
+    );
+  };
+
+  return (
+    <Greyable>
+      <Plot height={HEIGHT} label={`Temperature band. ${describeBand(band)}`} testID="band-gauge">
+        {draw}
+      </Plot>
+    </Greyable>
+  );
+}

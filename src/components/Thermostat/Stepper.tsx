@@ -1,0 +1,118 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, sizes } from '../../constants/theme';
+import { CONTROL_LABELS } from '../../motor/controls';
+import { exactCelsius } from '../../motor/format';
+import { clamp, LIMITS, type Range } from '../../motor/limits';
+import type { ThermostatSettings } from '../../motor/requests';
+import { stepSetting } from '../../motor/thermostat';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Section';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+const HOLD_MS = 350;
+const REPEAT_MS = 100;
+
+interface StepButtonProps {
+  label: string;
+  icon: 'plus' | 'minus';
+  disabled: boolean;
+  onStep(): void;
+}
+
+function StepButton({ label, icon, disabled, onStep }: StepButtonProps) {
+  const [held, setHeld] = useState(false);
+  // A disabled button is never told that the finger has lifted.
+  if (held && disabled) setHeld(false);
+  const step = useEffectEvent(onStep);
+  useEffect(() => {
+    if (!held) return;
+    const timer = setInterval(() => step(), REPEAT_MS);
+    return () => clearInterval(timer);
+  }, [held]);
+
+  const hold = () => {
+    onStep();
+    setHeld(true);
+  };
+  return (
+    <Touchable
+      label={label}
+      disabled={disabled}
+      delayLongPress={HOLD_MS}
+      onPress={onStep}
+      onLongPress={hold}
+      onPressOut={() => setHeld(false)}
+      style={[styles.button, disabled && styles.disabled]}
+    >
+      <Icon name={icon} color={disabled ? colors.faint : colors.tealText} />
+    </Touchable>
+  );
+}
+
+/** The phones take only whole numbers as a range, so it is given in hundredths, with the real value as text. */
+const adjustable = (label: string, value: number, { min, max }: Range) =>
+  ({
+    accessibilityRole: 'adjustable',
+    'aria-label': label,
+    'aria-valuemin': min * 100,
+    'aria-valuemax': max * 100,
+    'aria-valuenow': Math.round(clamp(value, { min, max }) * 100),
+    'aria-valuetext': exactCelsius(value),
+  }) as const;
+
+interface Props {
+  setting: keyof ThermostatSettings;
+  value: number | null;
+  edited: boolean;
+  disabled: boolean;
+  onChange(value: number): void;
+}
+
+export function Stepper({ setting, value, edited, disabled, onChange }: Props) {
+  const label = CONTROL_LABELS[setting];
+  const { min, max } = LIMITS[setting];
+  const canStep = (direction: 1 | -1) => !disabled && value !== null && (direction > 0 ? value < max : value > min);
+  const step = (direction: 1 | -1) => {
+    if (value !== null && canStep(direction)) onChange(stepSetting(setting, value, direction));
+  };
+  const name = label.toLowerCase();
+
+  return (
+    <Row label={label}>
+      <View style={styles.stepper}>
+        <StepButton label={`Decrease ${name}`} icon="minus" disabled={!canStep(-1)} onStep={() => step(-1)} />
+        <View
+          accessible
+          {...(value !== null && adjustable(label, value, LIMITS[setting]))}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
+          style={styles.value}
+        >
+          <Text
+            variant="number"
+            color={edited ? colors.blue : disabled ? colors.outdated : colors.text}
+            testID={`${name}-value`}
+          >
+            {exactCelsius(value)}
+          </Text>
+        </View>
+        <StepButton label={`Increase ${name}`} icon="plus" disabled={!canStep(1)} onStep={() => step(1)} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.corner,
+    backgroundColor: colors.tealTint,
+  },
+  disabled: { backgroundColor: colors.band },
+  value: { alignItems: 'center', flexShrink: 1, minWidth: 96, paddingHorizontal: 4 },
+});

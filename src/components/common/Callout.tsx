@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { colors, sizes, tones, type Tone } from '../../constants/theme';
+import { ButtonRow } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const ICONS: Record<Tone, IconName> = {
+  plain: 'information-outline',
+  active: 'information-outline',
+  good: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-octagon-outline',
+};
+
+interface Props extends Pick<ViewProps, 'style' | 'testID' | 'role'> {
+  tone: Tone;
+  title: string;
+  detail?: string | null;
+  icon?: IconName;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+/** Something to know, and perhaps something to do about it. */
+export function Callout({ tone, title, detail, icon = ICONS[tone], children, style, ...view }: Props) {
+  const { ink, tint } = tones[tone];
+  return (
+    <View style={[styles.callout, { backgroundColor: tint }, style]} {...view}>
+      <View style={styles.message}>
+        <Icon name={icon} color={ink} size={22} />
+        <View style={styles.words}>
+          <Text variant="strong" color={ink}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="note" color={colors.text}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {children ? <ButtonRow>{children}</ButtonRow> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { padding: 10, borderRadius: sizes.corner },
+  message: { flexDirection: 'row', gap: 8 },
+  words: { flex: 1, gap: 2, paddingTop: 1 },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { colors } from '../../constants/theme';
+import { useLive, useLiveWhileShown } from '../../hooks/useLive';
+import { percent } from '../../motor/format';
+import { Greyable } from './Reading';
+import { Text } from './Text';
+
+/** Short enough that the bar never shows a position much older than the number beside it. */
+const GLIDE_MS = 120;
+
+function Fill() {
+  const positionPct = useLiveWhileShown((state) => state.status?.positionPct ?? null);
+  return (
+    <View
+      role="progressbar"
+      aria-label="Position"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={positionPct === null ? undefined : Math.round(positionPct)}
+      style={styles.track}
+    >
+      <Animated.View
+        style={{
+          flex: 1,
+          backgroundColor: colors.teal,
+          transform: [{ translateX: `${(positionPct ?? 0) - 100}%` }],
+          transitionProperty: 'transform',
+          transitionDuration: GLIDE_MS,
+          transitionTimingFunction: 'linear',
+        }}
+      />
+    </View>
+  );
+}
+
+/** The reported position on the full travel, with the opening limit marked. */
+export function PositionBar() {
+  const limitPct = useLive((state) => state.config?.maxOpenPct ?? 100);
+  return (
+    <View>
+      <Greyable fromStatus>
+        <Fill />
+        {limitPct < 100 && <View style={[styles.limit, { left: `${limitPct}%` }]} />}
+      </Greyable>
+      <View style={styles.ends}>
+        <Text variant="note">Shut</Text>
+        {limitPct < 100 ? (
+          <Text variant="note" color={colors.red}>
+            Limit {percent(limitPct)}
+          </Text>
+        ) : (
+          <Text variant="note">Full travel</Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 14, borderRadius: 7, overflow: 'hidden', backgroundColor: colors.line },
+  limit: { position: 'absolute', top: -4, bottom: -4, width: 3, marginLeft: -1.5, backgroundColor: colors.red },
+  ends: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 4 },
+});

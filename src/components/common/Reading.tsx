@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { useLive, useLiveWhileShown } from '../../hooks/useLive';
+import { isLinkUp, type LiveState } from '../../services/live/state';
+import { Text } from './Text';
+
+interface Props {
+  /** The text to show. It renders again only when that text changes. */
+  select(state: LiveState): string;
+  variant?: 'number' | 'bigNumber' | 'strong';
+  /** For a value from Status, which also goes grey when a moving motor falls silent. */
+  fromStatus?: boolean;
+  testID?: string;
+}
+
+const isCurrent = (state: LiveState, fromStatus?: boolean) => isLinkUp(state) && !(fromStatus && state.stale);
+
+/** A value that the motor reported: black while it is current, grey once it is not. */
+export function Reading({ select, variant = 'number', fromStatus, testID }: Props) {
+  const text = useLiveWhileShown(select);
+  const current = useLive((state) => isCurrent(state, fromStatus));
+  return (
+    <Text variant={variant} color={current ? colors.text : colors.outdated} testID={testID} style={styles.value}>
+      {text}
+    </Text>
+  );
+}
+
+/** Fades a gauge while its values are not current. */
+export function Greyable({ fromStatus, children }: { fromStatus?: boolean; children: ReactNode }) {
+  const current = useLive((state) => isCurrent(state, fromStatus));
+  return <View style={!current && styles.faded}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  value: { flexShrink: 1 },
+  faded: { opacity: 0.35 },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, sizes } from '../../constants/theme';
+import { Contained } from './Contained';
+import { Text } from './Text';
+
+interface BandProps {
+  title: string;
+  action?: ReactNode;
+}
+
+/** The full-width grey head of a section. */
+export function Band({ title, action }: BandProps) {
+  return (
+    <View style={styles.band}>
+      <Text variant="strong" role="heading" aria-level={2} style={styles.title}>
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+/** A white box on grey. An error inside it stays inside it. */
+export function Box({ testID, children }: { testID?: string; children: ReactNode }) {
+  return (
+    <View style={styles.box} testID={testID}>
+      <Contained>{children}</Contained>
+    </View>
+  );
+}
+
+export function Section({ children, ...band }: BandProps & { children: ReactNode }) {
+  return (
+    <>
+      <Band {...band} />
+      <Box>{children}</Box>
+    </>
+  );
+}
+
+/** Label left, value right; the value drops to its own line when both do not fit. */
+export function Row({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      <Text style={styles.label}>{label}</Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 44,
+    paddingLeft: 16,
+    backgroundColor: colors.band,
+  },
+  title: { paddingVertical: 8, paddingRight: 16, flexShrink: 1 },
+  box: {
+    gap: 10,
+    marginHorizontal: sizes.gutter,
+    marginBottom: 8,
+    padding: 14,
+    borderRadius: sizes.corner,
+    backgroundColor: colors.white,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: 12 },
+  label: { flexShrink: 1 },
+});

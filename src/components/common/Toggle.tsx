@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { colors, sizes } from '../../constants/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  value: boolean;
+  disabled?: boolean;
+  onChange(value: boolean): void;
+}
+
+/** A labelled switch. A switch alone is too small for a glove, so the whole row works it. */
+export function Toggle({ label, value, disabled, onChange }: Props) {
+  return (
+    <View style={styles.row}>
+      <Touchable
+        label={label}
+        aria-hidden
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={StyleSheet.absoluteFill}
+      />
+      <Text style={styles.label}>{label}</Text>
+      <Switch aria-label={label} value={value} disabled={disabled} onValueChange={onChange} color={colors.green} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: sizes.target },
+  label: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,17 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Dashboard: undefined;
+  /** A new value brings the fault list into view. */
+  Diagnostics: { showFaults: number } | undefined;
+  Config: undefined;
+};
+
+export type StackRoutes = {
+  Devices: undefined;
+  Scan: undefined;
+  /** The name stands in until the motor has a record. */
+  Device: { id: string; name: string } & Partial<NavigatorScreenParams<TabRoutes>>;
+};
+
+export type TabName = keyof TabRoutes;

@@ -1,0 +1,15 @@
+import moment from 'moment';
+
+import { uses24HourClock } from './uses24HourClock';
+
+/** The moment pattern for a time of day, in the phone's 12 or 24 hour habit. */
+export function timePattern({ seconds = false } = {}): string {
+  const rest = seconds ? 'mm:ss' : 'mm';
+  return uses24HourClock() ? `HH:${rest}` : `h:${rest} A`;
+}
+
+export const timeOfDay = (wallMs: number, options?: { seconds: boolean }) =>
+  moment(wallMs).format(timePattern(options));
+
+/** A schedule's "HH:mm" in the phone's habit. In UTC, where no time of day is ever skipped. */
+export const scheduleTime = (time: string) => moment.utc(time, 'HH:mm').format(timePattern());

@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '../context/services';
+import { Alarm } from '../services/clock';
+
+/**
+ * Takes a value now and then at a steady pace, while its screen is shown. Its renders are low priority, so they give
+ * way to taps and live readings.
+ */
+export function useSampled<T>(take: (nowMs: number) => T, everyMs: number, running = true): T {
+  const { clock } = useServices();
+  const [value, setValue] = useState(() => take(clock.now()));
+  const sample = useEffectEvent(() => {
+    const next = take(clock.now());
+    startTransition(() => setValue(next));
+  });
+  const isShown = useIsFocused();
+
+  useEffect(() => {
+    if (!isShown) return;
+    const alarm = new Alarm(clock, () => {
+      sample();
+      if (running) alarm.set(everyMs);
+    });
+    alarm.set(0);
+    return () => alarm.clear();
+  }, [clock, everyMs, isShown, running]);
+
+  return value;
+}

@@ -1,0 +1,24 @@
+import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
+import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
+import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Loads the fonts behind the splash screen. A font that fails must not keep anyone from a motor, so that ends it too. */
+export function useShippedFonts(): boolean {
+  const [loaded, error] = useFonts({
+    Roboto_400Regular,
+    Roboto_700Bold,
+    SpaceMono_700Bold,
+    ...MaterialCommunityIcons.font,
+  });
+  const settled = loaded || error !== null;
+  useEffect(() => {
+    if (settled) SplashScreen.hide();
+  }, [settled]);
+  return settled;
+}

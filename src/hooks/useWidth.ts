@@ -1,0 +1,14 @@
+import { useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+
+import { sizes } from '../constants/theme';
+
+/** Whether the window has room for the tablet layout. */
+export const useIsWide = () => useWindowDimensions().width >= sizes.wide;
+
+/** The width of the view that gets the handler. It keeps its last width while hidden. */
+export function useWidth() {
+  const [width, setWidth] = useState(0);
+  const onLayout = ({ nativeEvent }: LayoutChangeEvent) => setWidth((last) => nativeEvent.layout.width || last);
+  return [width, onLayout] as const;
+}

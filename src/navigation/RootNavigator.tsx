@@ -1,0 +1,47 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../components/common/Icon';
+import { Touchable } from '../components/common/Touchable';
+import type { StackRoutes } from '../constants/routes';
+import { colors, fonts } from '../constants/theme';
+import { DeviceListScreen } from '../screens/DeviceListScreen';
+import { ScanScreen } from '../screens/ScanScreen';
+import { DeviceNavigator } from './DeviceNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.teal, background: colors.white } };
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ formatter: () => 'Solar Motor Control' }}>
+      <Stack.Navigator
+        screenOptions={({ navigation }) => ({
+          headerStyle: { backgroundColor: colors.red },
+          headerTintColor: colors.white,
+          headerTitleStyle: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 20 },
+          headerTitleAlign: 'center',
+          headerShadowVisible: false,
+          headerBackVisible: false,
+          headerLeft: () => (
+            <Touchable label="Back" onPress={() => navigation.goBack()} style={styles.back}>
+              <Icon name="chevron-left" color={colors.white} size={32} />
+            </Touchable>
+          ),
+        })}
+      >
+        <Stack.Screen
+          name="Devices"
+          component={DeviceListScreen}
+          options={{ title: 'Solar Motors', headerTitleAlign: 'left', headerLeft: undefined }}
+        />
+        <Stack.Screen name="Scan" component={ScanScreen} options={{ title: 'Scan' }} />
+        <Stack.Screen name="Device" component={DeviceNavigator} options={{ title: 'Motor' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ back: { alignItems: 'center', justifyContent: 'center' } });

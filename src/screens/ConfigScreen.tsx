@@ -1,0 +1,5 @@
+import { Config } from '../components/Config';
+
+export function ConfigScreen() {
+  return <Config />;
+}
