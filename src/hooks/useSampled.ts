@@ -11,10 +11,8 @@ import { Alarm } from '../services/clock';
 export function useSampled<T>(take: (nowMs: number) => T, everyMs: number, running = true): T {
   const { clock } = useServices();
   const [value, setValue] = useState(() => take(clock.now()));
-  const sample = useEffectEvent(() => {
-    const next = take(clock.now());
-    startTransition(() => setValue(next));
-  });
+  // Taken as part of the render, where an error reaches the nearest boundary instead of ending the app.
+  const sample = useEffectEvent(() => startTransition(() => setValue(() => take(clock.now()))));
   const isShown = useIsFocused();
 
   useEffect(() => {

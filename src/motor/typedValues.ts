@@ -9,11 +9,11 @@ const UNIT_SPELLINGS = {
   mA: /^(ma|milliamps?)$/i,
 };
 
-/** Arabic and Persian keypads type their own digits; both blocks start on a multiple of 16. */
-const westernDigits = (text: string) => text.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+/** Arabic, Persian and full-width keypads type their own digits; each block starts on a multiple of 16. */
+const westernDigits = (text: string) => text.replace(/[٠-٩۰-۹０-９]/g, (digit) => String(digit.charCodeAt(0) % 16));
 
 export function readWholeNumber(typed: string, unit: keyof typeof UNIT_SPELLINGS): Typed<number> {
-  const text = westernDigits(typed.normalize('NFKC')).replace('−', '-').trim();
+  const text = westernDigits(typed).replace(/\s/g, ' ').replace('−', '-').trim();
   if (text === '') return { error: 'This field is empty. Enter a number.' };
 
   const [, sign, digits, typedUnit] = /^([+-]?)([\d.,][\d.,'’ ]*?)\s*([a-z%]+\.?)?$/i.exec(text) ?? [];

@@ -45,17 +45,15 @@ export function Toasts() {
   useEffect(() => (linkUp ? () => Toast.hide() : undefined), [linkUp]);
 
   return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={bottom + ABOVE_TABS}
-      visibilityTime={SHOWN_MS}
-      avoidKeyboard
-    />
+    <View style={styles.layer}>
+      <Toast config={config} position="bottom" bottomOffset={bottom + ABOVE_TABS} visibilityTime={SHOWN_MS} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A hidden toast waits below the screen, where it would make a browser's page scroll.
+  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     width: '92%',
     maxWidth: 440,

@@ -70,8 +70,7 @@ export class Feed<C extends ChannelThatCan<'notify'>> implements Subscription {
   private subscribe(): void {
     const { wire } = this;
     this.stopMonitor?.();
-    if (this.reader.bufferedBytes > 0) wire.log.dropped();
-    this.reader.reset();
+    this.dropFragment();
 
     // The first packet is the only sign that the system has finished subscribing.
     const subscribed = this.reports ? wire.queue.hold(TIME_LIMITS.report) : () => {};
@@ -83,6 +82,7 @@ export class Feed<C extends ChannelThatCan<'notify'>> implements Subscription {
       },
       (error) => {
         wire.failed(error);
+        this.dropFragment();
         this.onDamage();
         this.patienceMs = TIME_LIMITS.report;
         this.watch();
@@ -96,21 +96,20 @@ export class Feed<C extends ChannelThatCan<'notify'>> implements Subscription {
   }
 
   private receive(packet: Uint8Array): void {
+    if (this.wire.life.ended) return;
     this.activeAtMs = this.wire.life.now();
     let missing = this.patienceMs !== null;
     for (const frame of this.reader.push(packet)) {
       missing = frame.kind === 'damaged';
-      if (frame.kind === 'damaged') {
-        this.wire.log.dropped();
-        this.onDamage();
-      } else {
+      if (frame.kind === 'damaged') this.damaged();
+      else {
         this.wire.log.message('received', this.channel, frame.text);
         this.retries = 0;
         this.onMessage(frame.message);
         this.answer(true);
       }
     }
-    this.patienceMs = this.reports && (missing || this.reader.bufferedBytes > 0) ? TIME_LIMITS.report : null;
+    this.patienceMs = (this.reports && missing) || this.reader.bufferedBytes > 0 ? TIME_LIMITS.report : null;
     this.watch();
   }
 
@@ -126,12 +125,31 @@ export class Feed<C extends ChannelThatCan<'notify'>> implements Subscription {
       if (waitedMs >= limitMs) this.answer(false);
 
       const pauseMs = Math.min((this.patienceMs ?? 0) * 2 ** this.retries, TIME_LIMITS.longestRetryPause);
-      if (this.patienceMs !== null && silentMs >= pauseMs) {
-        this.retries++;
-        this.enqueue();
-      }
+      if (this.patienceMs !== null && silentMs >= pauseMs) this.repair();
     }
     this.watch();
+  }
+
+  private repair(): void {
+    if (this.reports || this.reader.bufferedBytes === 0) {
+      this.retries++;
+      this.enqueue();
+    } else {
+      // Half a reply cannot be asked for again, and left lying it would spoil the next.
+      this.patienceMs = null;
+      this.dropFragment();
+    }
+  }
+
+  private dropFragment(): void {
+    if (this.reader.bufferedBytes === 0) return;
+    this.reader.reset();
+    this.damaged();
+  }
+
+  private damaged(): void {
+    this.wire.log.dropped();
+    this.onDamage();
   }
 
   private answer(answered: boolean): void {

@@ -56,7 +56,9 @@ export class History {
       const { last } = this;
       const jumpPct = Math.abs((positionPct ?? 0) - (last?.positionPct ?? positionPct ?? 0));
       const sawStart = last !== null && last.state !== 'unknown' && jumpPct <= MISSED_START_PCT;
-      (this.tally ??= new RunTally(state, sample.atMs, sawStart ? last : null)).add(sample);
+      // A motor that reverses without a pause starts from where it turned.
+      const origin = isMoving(last?.state) ? status : last;
+      (this.tally ??= new RunTally(state, sample.atMs, sawStart ? origin : null)).add(sample);
     }
     this.last = status;
   }

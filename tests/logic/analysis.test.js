@@ -1,0 +1,205 @@
+import { findingsOf, hasEnoughReadings } from '../../src/motor/analysis/findings';
+import { headroomPct } from '../../src/motor/analysis/run';
+import { thin, Trace, valueAt } from '../../src/motor/analysis/trace';
+import { History } from '../../src/services/live/History';
+import { VirtualClock } from '../support/VirtualClock';
+
+const THRESHOLDS = { travelTimeS: 20, maxOpenPct: 100, overcurrentMa: 4000, maxRunS: 60 };
+
+/** The runs in a list of [ms, state, position, current], oldest first. */
+function runsOf(reports, thresholds = THRESHOLDS) {
+  const clock = new VirtualClock();
+  const history = new History(clock);
+  for (const [ms, state, positionPct, currentMa] of reports) {
+    clock.ms = ms;
+    if (state === 'lost') history.recordLinkLost();
+    else history.recordStatus({ state, positionPct, currentMa }, thresholds);
+  }
+  return [...history.store.getState().runs].reverse();
+}
+
+/** A full opening with a report at every point of travel. */
+function fullRun({ durationS = 20, current = () => 1500, position = (pct) => pct } = {}) {
+  const moving = Array.from({ length: 100 }, (_, pct) => [
+    pct * durationS * 10,
+    'opening',
+    position(pct),
+    current(pct),
+  ]);
+  return runsOf([[0, 'closed', 0, 0], ...moving, [durationS * 1000, 'open', 100, 0]])[0];
+}
+
+const texts = (run) => run.findings.map(({ text }) => text);
+
+describe('summaries', () => {
+  test('the surge stands apart from the running mean and peak', () => {
+    const [run] = runsOf([
+      [0, 'stopped', 10, 0],
+      [1000, 'opening', 10, 3000],
+      [1499, 'opening', 12, 3600],
+      [1500, 'opening', 12, 1000],
+      [2000, 'opening', 15, 2200],
+      [2500, 'opening', 17, 1300],
+      [3000, 'stopped', 20, 0],
+    ]);
+    expect(run).toMatchObject({
+      direction: 'opening',
+      fromPct: 10,
+      toPct: 20,
+      durationS: 2,
+      surgeMa: 3600,
+      meanMa: 1500,
+      peakMa: 2200,
+      peakAtPct: 15,
+      ending: 'stopped',
+      partial: false,
+    });
+    expect([headroomPct(run, 4000), hasEnoughReadings(run), run.findings]).toEqual([45, false, []]);
+  });
+
+  test('a reversal is two runs', () => {
+    const runs = runsOf([
+      [0, 'closed', 0, 0],
+      [100, 'opening', 0, 900],
+      [1100, 'closing', 5, 900],
+      [2100, 'fault', 1, 0],
+    ]);
+    expect(runs.map(({ direction, fromPct, toPct, ending }) => [direction, fromPct, toPct, ending])).toEqual([
+      ['opening', 0, 5, 'reversed'],
+      ['closing', 5, 1, 'fault'],
+    ]);
+  });
+
+  test.each([
+    [
+      'joined late',
+      [
+        [0, 'opening', 40, 900],
+        [600, 'open', 42, 0],
+      ],
+      { surgeMa: null },
+    ],
+    [
+      'whose first reports were lost',
+      [
+        [0, 'closed', 0, 0],
+        [9000, 'opening', 45, 900],
+        [9500, 'open', 47, 0],
+      ],
+      { surgeMa: null },
+    ],
+    [
+      'with a hole',
+      [
+        [0, 'closed', 0, 0],
+        [1, 'opening', 0, 900],
+        [3000, 'opening', 15, 900],
+        [3100, 'stopped', 16, 0],
+      ],
+      {},
+    ],
+    [
+      'cut off',
+      [
+        [0, 'closed', 0, 0],
+        [1, 'opening', 0, 900],
+        [500, 'lost'],
+      ],
+      { ending: 'linkLost', gapAfter: true },
+    ],
+  ])('a run %s is seen only in part', (_, reports, more) => {
+    expect(runsOf(reports)).toMatchObject([{ partial: true, ...more }]);
+  });
+
+  test('a missing current is not a zero', () => {
+    const run = fullRun({ current: (pct) => (pct % 2 ? null : 1500) });
+    expect([run.meanMa, run.findings]).toEqual([1500, []]);
+  });
+
+  test('the last 20 are kept', () => {
+    const reports = Array.from({ length: 50 }, (_, n) => [n * 500, n % 2 ? 'stopped' : 'opening', n, 900]);
+    expect(runsOf(reports).map(({ number }) => number)).toEqual(Array.from({ length: 20 }, (_, n) => n + 6));
+  });
+});
+
+describe('findings', () => {
+  const bump = (centre, rise) => (pct) => (Math.abs(pct - centre) <= 4 ? rise : 0);
+
+  test.each([
+    ['a steady run', {}, []],
+    ['a load that doubles along the travel', { current: (pct) => 1000 + pct * 10 }, []],
+    ['a load that steps up and stays', { current: (pct) => (pct > 50 ? 2000 : 1500) }, []],
+    ['one wild reading', { current: (pct) => (pct === 50 ? 3300 : 1000) }, []],
+    ['a seal at the end', { current: (pct) => (pct > 96 ? 2500 : 1500) }, []],
+    ['a tight spot', { current: (pct) => 1500 + bump(42, 900)(pct) }, ['Current rises 60 % near 42 % open']],
+    [
+      'two tight spots',
+      { current: (pct) => 1500 + bump(25, 600)(pct) + bump(70, 1200)(pct) },
+      ['Current rises 80 % near 70 % open', 'Current rises 40 % near 25 % open'],
+    ],
+    ['15 % headroom', { current: () => 3400 }, []],
+    ['less', { current: () => 3500 }, ['Little headroom: 3500 mA near 3 % open, against a threshold of 4000 mA']],
+    [
+      'a stall',
+      { position: (pct) => (pct >= 30 && pct <= 50 ? 30 : pct) },
+      ['Current flowed for 4.0 s with no movement reported at 30 % open'],
+    ],
+    ['no current', { current: () => 0 }, ['Position moved 100 points with almost no current']],
+    ['20 % slow', { durationS: 24 }, []],
+    ['slower', { durationS: 25 }, ['The run took 25.0 s, where the travel time predicts 20.0 s']],
+    ['faster', { durationS: 15 }, ['The run took 15.0 s, where the travel time predicts 20.0 s']],
+  ])('%s', (_, shape, expected) => expect(texts(fullRun(shape))).toEqual(expected));
+
+  test('a run near the maximum duration is named, and unknown thresholds support nothing', () => {
+    const run = fullRun({ durationS: 55, current: () => 3900 });
+    const kinds = (thresholds) => findingsOf(run, thresholds).map(({ kind }) => kind);
+    expect([kinds({ travelTimeS: 55, maxRunS: 60 }), kinds({})]).toEqual([['maxRun'], []]);
+  });
+
+  test('a slow motor that shows each position for 3 s is not stalled', () => {
+    const reports = Array.from({ length: 120 }, (_, n) => [n * 500, 'opening', Math.floor(n / 7), 1500]);
+    expect(runsOf([...reports, [60_000, 'stopped', 17, 0]], { travelTimeS: 300 })[0].findings).toEqual([]);
+  });
+});
+
+describe('the trace', () => {
+  const sample = (atMs, currentMa, positionPct = 50) => ({ atMs, currentMa, positionPct });
+  const pairs = (points) => points.map(({ atMs, currentMa }) => [atMs, currentMa]);
+
+  test('a one-sample spike and a one-sample dip survive thinning, wherever they fall', () => {
+    for (let at = 1000; at < 1030; at++) {
+      const points = Array.from({ length: 3000 }, (_, n) =>
+        sample(n * 20, n === at ? 3900 : n === at + 1 ? 5 : 1500 + (n % 9)),
+      );
+      const thinned = thin(points);
+      expect(thinned).toEqual(expect.arrayContaining([points[at], points[at + 1]]));
+      expect(thinned.length).toBeLessThanOrEqual(242);
+    }
+  });
+
+  test('an empty trace spans the minute with nothing in it', () => {
+    expect(pairs(new Trace().window(70_000))).toEqual([
+      [10_000, null],
+      [70_000, null],
+    ]);
+  });
+
+  test('a motor at rest holds its values, even from before the window', () => {
+    const trace = new Trace();
+    trace.add(sample(0, 0), true);
+    expect(pairs(trace.window(3_600_000))).toEqual([
+      [3_540_000, 0],
+      [3_600_000, 0],
+    ]);
+  });
+
+  test('silence while moving and a lost link are gaps', () => {
+    const trace = new Trace();
+    trace.add(sample(10_000, 1500), false);
+    trace.add(sample(20_000, 0), true);
+    trace.interrupt(30_000);
+    const points = trace.window(60_000);
+    expect([15_000, 25_000, 45_000].map((atMs) => valueAt(points, atMs).currentMa)).toEqual([null, 0, null]);
+    expect(valueAt(points, 10_400)).toEqual(sample(10_000, 1500));
+  });
+});

@@ -1,0 +1,212 @@
+import { LinkError } from '../../src/services/radio/port';
+import { ambientOf, blockOf, offers } from '../../src/services/live/state';
+import { createRig, LOSE, MOTOR_ID, uuidOf } from '../support/rig';
+
+const fates = ({ fields }) => Object.fromEntries(fields.map(({ key, fate, held }) => [key, `${fate} ${held}`]));
+
+describe('readings', () => {
+  test('no reading does not lift a block that a good one set', async () => {
+    const rig = await createRig({ motor: { world: { batteryPct: 8 } } }).connect();
+    await rig.report('environment', '{"ambientTempC":20,"batteryPct":null}');
+    expect([rig.state.environment.batteryPct, blockOf(rig.state)]).toEqual([null, 'Battery 8 %, needs 10 %']);
+    expect(offers(rig.state, 'setpointC')).toBe(true);
+    await rig.controls.motion.move('open');
+    expect(rig.commands).toEqual([]);
+
+    rig.motor.controller.raiseFault(12);
+    await rig.clock.advance(100);
+    for (const list of ['{}', '{"faults":null}', '{"faults":[{"code":"x"}]}']) await rig.report('faults', list);
+    expect(blockOf(rig.state)).toBe('Fault 12 needs acknowledging');
+  });
+
+  test('an acknowledged fault stays listed and blocks nothing', async () => {
+    const rig = await createRig().connect();
+    await rig.report('faults', '{"faults":[{"code":21,"acknowledged":true}]}');
+    expect([rig.state.faults.length, blockOf(rig.state)]).toEqual([1, null]);
+  });
+
+  test('field case 8: the value that a dead sensor leaves behind is no reading', async () => {
+    const rig = await createRig().connect();
+    rig.motor.controller.changeWorld({ ambientC: null });
+    await rig.clock.advance(100);
+    expect([rig.state.environment.ambientTempC, ambientOf(rig.state)]).toEqual([23.4, null]);
+  });
+
+  test('field case 9: silence is stale within 3 s while moving, and fine for an hour at rest', async () => {
+    const rig = await createRig().connect();
+    rig.operations.length = 0;
+    await rig.clock.advance(3_600_000);
+    expect([rig.state.stale, rig.operations]).toEqual([false, []]);
+
+    await rig.clock.result(rig.controls.motion.move('open'));
+    await rig.clock.advance(1000);
+    rig.tamper('status', LOSE, Infinity);
+    await rig.clock.until(() => rig.state.stale, 3000);
+    await rig.clock.result(rig.controls.motion.move('close'));
+    await rig.clock.result(rig.controls.motion.stop());
+    expect(rig.commands).toEqual(['open', 'close', 'stop']);
+
+    rig.radio.air.tamper = undefined;
+    await rig.clock.until(() => !rig.state.stale, 5000);
+    expect([rig.state.status.state, rig.state.stopDoubt]).toEqual([rig.motor.controller.state, null]);
+  });
+
+  test('a read that starts in the middle of a message is made good', async () => {
+    const rig = createRig();
+    for (let code = 100; code < 110; code++) rig.motor.controller.raiseFault(code);
+    rig.interfere = (name) => void (name === 'subscribe status' && rig.motor.read(uuidOf('faults')));
+    await rig.connect();
+    expect([rig.state.faults.length, rig.state.unloaded]).toEqual([10, []]);
+  });
+
+  test('the link log keeps the last 100 messages each way', async () => {
+    const rig = await createRig({ motor: { statusHz: 50 } }).connect();
+    await rig.clock.result(rig.controls.motion.move('open'));
+    await rig.clock.advance(5000);
+    const { sent, received, lastReply } = rig.services.linkLog.snapshot();
+    expect([sent.map(({ text }) => text), received.length, lastReply.tookMs]).toEqual([['{"cmd":"open"}'], 100, 30]);
+  });
+});
+
+describe('saving', () => {
+  const BOTH = { setpointC: 26, hysteresisC: 3 };
+  async function save(misbehave, changes = BOTH) {
+    const rig = await createRig().connect();
+    misbehave(rig.motor.quirks, rig);
+    const result = await rig.clock.result(rig.controls.settings.saveThermostat(changes));
+    return { rig, result };
+  }
+
+  test('only what changed is sent', async () => {
+    const { rig, result } = await save(() => {}, { hysteresisC: 3 });
+    expect([rig.heard, fates(result)]).toEqual([[{ cmd: 'write', hysteresisC: 3 }], { hysteresisC: 'saved 3' }]);
+  });
+
+  test.each([
+    ['refused', (quirks) => (quirks.refuseWith = 'RANGE'), 'kept 24', 'kept 2', /outside/],
+    ['met with silence', (quirks) => (quirks.silent = true), 'unconfirmed 24', 'unconfirmed 2', /may still have acted/],
+    ['adjusted', (quirks) => (quirks.adjust = (it) => ({ ...it, setpointC: 25 })), 'adjusted 25', 'saved 3', /null/],
+    ['accepted and ignored', (quirks) => (quirks.adjust = () => ({ cmd: 'write' })), 'kept 24', 'kept 2', /null/],
+    ['half supported', (quirks) => (quirks.refusesToWrite = ['hysteresisC']), 'saved 26', 'unsupported 2', /null/],
+    ['whose report is lost', (_, rig) => rig.tamper('environment', LOSE), 'saved 26', 'saved 3', /null/],
+    ['cut off', (_, rig) => rig.clock.after(5, () => rig.radio.dropLinks()), 'unconfirmed 24', 'unconfirmed 2', /lost/],
+  ])('a save %s', async (_, misbehave, setpointC, hysteresisC, trouble) => {
+    const { result } = await save(misbehave);
+    expect([fates(result), String(result.trouble)]).toEqual([
+      { setpointC, hysteresisC },
+      expect.stringMatching(trouble),
+    ]);
+  });
+
+  test('an unsupported control is hidden alone, announced once, and back after a reconnect', async () => {
+    const { rig } = await save((quirks) => (quirks.refusesToWrite = ['hysteresisC']));
+    expect([rig.state.unsupported, rig.notices]).toEqual([
+      ['hysteresisC'],
+      [expect.stringMatching(/^Hysteresis is not supported/)],
+    ]);
+    rig.radio.dropLinks();
+    await rig.clock.result(rig.live.reconnect());
+    expect(rig.state.unsupported).toEqual([]);
+  });
+
+  test.each([
+    [{ travelTimeS: 100, maxRunS: 120 }, ['maxRunS', 'travelTimeS', 'lowBatteryPct']],
+    [{ travelTimeS: 10, maxRunS: 20 }, ['travelTimeS', 'maxRunS', 'lowBatteryPct']],
+  ])('sent singly, %j keeps the run time above the travel time', async (changes, order) => {
+    const rig = await createRig().connect();
+    rig.motor.quirks.refusesToWrite = ['lowBatteryPct'];
+    const { fields } = await rig.clock.result(rig.controls.settings.saveConfig({ ...changes, lowBatteryPct: 20 }));
+    expect(rig.heard.slice(1).flatMap(Object.keys)).toEqual(order);
+    expect(fields.map(({ fate }) => fate)).toEqual(['saved', 'saved', 'unsupported']);
+  });
+
+  test('a Config save whose read-back fails is not called saved', async () => {
+    const rig = await createRig().connect();
+    rig.interfere = (name) => (name === 'read config' ? new LinkError('failed') : undefined);
+    expect(fates(await rig.clock.result(rig.controls.settings.saveConfig({ maxOpenPct: 60 })))).toEqual({
+      maxOpenPct: 'unconfirmed 100',
+    });
+  });
+
+  test('the clock is stamped when it is sent, not when it is tapped', async () => {
+    const rig = await createRig().connect();
+    rig.interfere = (name) => (name === 'read counters' ? { delayMs: 4000 } : undefined);
+    void rig.controls.reports.read('counters');
+    await rig.clock.result(rig.controls.settings.syncClock());
+    expect(Math.abs(rig.motor.controller.time.epochMs - rig.clock.wallMs())).toBeLessThan(600);
+  });
+});
+
+describe('faults', () => {
+  test("thirty acknowledged at once all go, each on the motor's word", async () => {
+    const rig = createRig({ air: { mtu: 23 } });
+    const codes = Array.from({ length: 30 }, (_, index) => 100 + index);
+    codes.forEach((code) => rig.motor.controller.raiseFault(code));
+    await rig.connect();
+    const all = Promise.all([...codes, ...codes].map((code) => rig.controls.faults.acknowledge(code)));
+    expect(rig.state.faults).toHaveLength(30);
+    await rig.clock.result(all);
+    expect([rig.state.faults, rig.heard.length, rig.notices]).toEqual([[], 30, []]);
+  });
+
+  test.each([
+    ['persists', ({ controller }) => controller.persistentFaults.add(12), [12]],
+    ['goes unanswered', ({ quirks }) => (quirks.silent = true), []],
+    ['is refused', ({ quirks }) => (quirks.refuseWith = 'BUSY'), []],
+  ])(
+    'one that %s stays, and is called still present only if the motor took the acknowledgement',
+    async (_, misbehave, marked) => {
+      const rig = await createRig().connect();
+      rig.motor.controller.raiseFault(12);
+      await rig.clock.advance(100);
+      misbehave(rig.motor);
+      await rig.clock.result(rig.controls.faults.acknowledge(12));
+      expect([rig.state.faults.length, rig.state.acknowledged, rig.state.acknowledging]).toEqual([1, marked, []]);
+    },
+  );
+});
+
+describe('the background', () => {
+  async function away(rig, meanwhile = () => {}) {
+    rig.services.setForeground(false);
+    await rig.clock.advance(100);
+    meanwhile();
+    await rig.clock.advance(100);
+    rig.services.setForeground(true);
+  }
+  const connects = (rig) => rig.operations.filter((name) => name === 'connect').length;
+
+  test('a live link is kept, and read afresh', async () => {
+    const rig = await createRig().connect();
+    rig.tamper('environment', LOSE);
+    await away(rig, () => rig.motor.controller.changeWorld({ ambientC: 31 }));
+    await rig.clock.advance(1000);
+    expect([connects(rig), rig.state.environment.ambientTempC]).toEqual([1, 31]);
+  });
+
+  test('a pending attempt is kept', async () => {
+    const rig = createRig({ air: { roundTripMs: 500 } });
+    void rig.live.open(MOTOR_ID);
+    await away(rig);
+    await rig.clock.until(() => rig.state.phase === 'ready');
+    expect(connects(rig)).toBe(1);
+  });
+
+  test.each(['while away', 'just after returning'])('a link found lost %s is made again', async (when) => {
+    const rig = await createRig().connect();
+    await away(rig, () => when === 'while away' && rig.radio.dropLinks());
+    if (when !== 'while away') rig.radio.dropLinks();
+    await rig.clock.advance(2000);
+    expect([connects(rig), rig.state.phase]).toEqual([2, 'ready']);
+  });
+
+  test('a refused pairing is not asked for again unbidden', async () => {
+    const rig = createRig();
+    rig.interfere = (name) => (name === 'read faults' ? new LinkError('pairingRefused') : undefined);
+    void rig.live.open(MOTOR_ID);
+    await rig.clock.until(() => rig.state.problem);
+    await away(rig);
+    await rig.clock.advance(2000);
+    expect(connects(rig)).toBe(1);
+  });
+});

@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+
+import { Outbox } from '../../src/services/link/Outbox';
+import { ReplyLedger } from '../../src/services/link/ReplyLedger';
+import { Session } from '../../src/services/live/Session';
+import { TIME_LIMITS } from '../../src/services/timeLimits';
+import { play, scenarios } from '../support/linkModel';
+
+const numRuns = Number(process.env.SEQUENCES ?? 300);
+const seed = Number(process.env.SEED ?? 1);
+const HOUR_MS = 3_600_000;
+
+afterEach(() => jest.restoreAllMocks());
+
+test(
+  `no rule is broken in ${numRuns} sequences from seed ${seed}`,
+  () =>
+    fc.assert(
+      fc.asyncProperty(scenarios, async (scenario) => expect(await play(scenario)).toEqual([])),
+      { numRuns, seed },
+    ),
+  HOUR_MS,
+);
+
+const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
+
+describe('the model notices', () => {
+  test.each([
+    [
+      1,
+      'Stop waiting for a reply',
+      () =>
+        stub(Outbox, 'rank', function () {
+          return this.ledger.isAwaiting ? null : 2;
+        }),
+    ],
+    [2, 'Stop cancelling nothing', () => stub(Outbox, 'cancelWaitingMotion', () => {})],
+    [3, 'commands that outlive their 3 s', () => jest.replaceProperty(TIME_LIMITS, 'reply', 6000)],
+    [
+      4,
+      'a late reply going to the next request',
+      () =>
+        stub(ReplyLedger, 'loseStep', function () {
+          this.regainStep();
+          this.release(null);
+        }),
+    ],
+    [
+      5,
+      'an ended connection still writing to the screen',
+      () =>
+        stub(Session, 'set', function (changes) {
+          this.store.setState(changes);
+        }),
+    ],
+  ])('rule %i broken by %s', async (rule, _, sabotage) => {
+    sabotage();
+    let found;
+    for (const scenario of fc.sample(scenarios, { numRuns: 300, seed: 1 })) {
+      found = (await play(scenario)).find((violation) => violation.startsWith(`rule ${rule}:`));
+      if (found) break;
+    }
+    expect(found).toBeDefined();
+  });
+});

@@ -1,0 +1,104 @@
+import { createRig, memoryShelf, MOTOR_ID } from '../support/rig';
+import FORMAT_1 from '../fixtures/devices-format-1.json';
+
+const [FIRST, SECOND] = FORMAT_1;
+
+async function opened(stored) {
+  const rig = createRig({ shelf: memoryShelf(typeof stored === 'string' ? stored : JSON.stringify(stored)) });
+  await rig.clock.advance(0);
+  const { devices } = rig.services;
+  return { rig, devices, shown: () => devices.store.getState(), stored: () => JSON.parse(rig.shelf.json) };
+}
+
+// Every released format keeps its sample here, unedited.
+test('a list stored in format 1 opens whole, and opening writes nothing', async () => {
+  const { rig, shown } = await opened(FORMAT_1);
+  expect([shown(), rig.shelf.writes]).toEqual([{ condition: 'fine', records: FORMAT_1, skipped: 0 }, 0]);
+});
+
+test('overlapping changes lose nothing, however slow storage is', async () => {
+  const { rig, devices, stored } = await opened(FORMAT_1);
+  const { write } = rig.shelf;
+  let delayMs = 400;
+  rig.shelf.write = (json) => new Promise((resolve) => rig.clock.after((delayMs /= 2), () => resolve(write(json))));
+  await rig.clock.result(
+    Promise.all([
+      devices.rename(FIRST.id, 'South'),
+      devices.add({ id: 'new', name: 'Door', seenAtWallMs: 0 }),
+      devices.note([{ id: FIRST.id, batteryPct: 40, seenAtWallMs: 0 }]),
+      devices.forget(SECOND.id),
+    ]),
+  );
+  expect(stored()).toMatchObject([
+    { nickname: 'South', lastBatteryPct: 40 },
+    { id: 'new', nickname: 'Door' },
+  ]);
+});
+
+test('bad entries and unknown fields are kept through a change', async () => {
+  const { devices, shown, stored } = await opened([
+    null,
+    { ...FIRST, later: [1] },
+    { no: 'id' },
+    { id: 'bare', lastBatteryPct: 'x' },
+  ]);
+  expect(shown()).toMatchObject({ skipped: 2, records: [FIRST, { nickname: 'Motor bare', lastBatteryPct: null }] });
+  await devices.rename(FIRST.id, 'South');
+  expect(stored()).toEqual([
+    null,
+    { ...FIRST, nickname: 'South', later: [1] },
+    { no: 'id' },
+    { id: 'bare', lastBatteryPct: 'x' },
+  ]);
+});
+
+test.each(['[{"id":"a","nick', '{"devices":[]}'])('%s is never overwritten unasked', async (json) => {
+  const { rig, devices, shown, stored } = await opened(json);
+  await rig.connect();
+  expect([rig.shelf.json, shown().condition, rig.notices]).toEqual([
+    json,
+    'corrupt',
+    [expect.stringMatching(/^The motor was not saved/)],
+  ]);
+  await devices.startAfresh();
+  expect(stored()).toEqual([]);
+});
+
+test('a failed read writes nothing, and the next change finds the list whole', async () => {
+  const { rig, devices, stored } = await opened(FORMAT_1);
+  jest.spyOn(rig.shelf, 'read').mockRejectedValueOnce(new Error('busy'));
+  expect([await devices.forget(FIRST.id), rig.shelf.writes]).toEqual([false, 0]);
+  await devices.forget(SECOND.id);
+  expect(stored()).toEqual([FIRST]);
+});
+
+test('a failed write is reported, and the list shows what is stored', async () => {
+  const { rig, devices, shown } = await opened(FORMAT_1);
+  jest.spyOn(rig.shelf, 'write').mockRejectedValueOnce(new Error('full'));
+  await devices.rename(FIRST.id, 'South');
+  expect([shown().records, rig.notices]).toEqual([FORMAT_1, [expect.stringMatching(/^The new name was not saved/)]]);
+});
+
+test('adding a saved motor again keeps its record, and a long visit writes three times', async () => {
+  const { rig, stored } = await opened([{ ...FIRST, id: MOTOR_ID }]);
+  await rig.connect();
+  void rig.controls.motion.move('open');
+  for (let batteryPct = 80; batteryPct >= 50; batteryPct--) {
+    rig.motor.controller.changeWorld({ batteryPct });
+    await rig.clock.advance(1000);
+  }
+  rig.live.close();
+  await rig.clock.advance(10);
+  expect(stored()).toMatchObject([{ nickname: FIRST.nickname, addedAt: FIRST.addedAt, lastBatteryPct: 50 }]);
+  expect(rig.shelf.writes).toBe(3);
+});
+
+test.each([
+  ['Roof vent', 'Ridge'],
+  ['My vent', 'My vent'],
+])('after the motor is renamed in Config, the nickname %s becomes %s', async (nickname, expected) => {
+  const { rig, stored } = await opened([{ ...FIRST, id: MOTOR_ID, nickname }]);
+  await rig.connect();
+  await rig.clock.result(rig.controls.settings.saveConfig({ name: 'Ridge' }));
+  expect(stored()).toMatchObject([{ advertisedName: 'Ridge', nickname: expected }]);
+});

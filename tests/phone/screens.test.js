@@ -1,0 +1,107 @@
+/** What the screens do only on a phone, or that a browser cannot show. */
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import * as Linking from 'expo-linking';
+import { getCalendars } from 'expo-localization';
+import { AccessibilityInfo, AppState } from 'react-native';
+import DateTimePickerModal from 'react-native-modal-datetime-picker';
+
+import * as outlook from '../../src/motor/outlook';
+import { History } from '../../src/services/live/History';
+import { isAndroid } from '../support/phone';
+import { button, happen, launch, launchConnected, openTab, pass, reading, TABLET, tap } from '../support/phoneApp';
+
+beforeEach(() => jest.clearAllMocks());
+
+const picker = () => screen.UNSAFE_queryByType(DateTimePickerModal);
+
+test('the screen is kept awake only once connected', async () => {
+  await launch();
+  await tap('Add device', 750);
+  expect(useKeepAwake).not.toHaveBeenCalled();
+  await tap(/^Roof vent/, 1000);
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('the Bluetooth banner opens the nearest page of settings that the system allows', async () => {
+  await launch({ before: ({ radio }) => radio.setState('off') });
+  await tap('Add device');
+  await tap('Open settings');
+  const opened = [Linking.sendIntent.mock.calls, Linking.openSettings.mock.calls];
+  expect(opened).toEqual(isAndroid ? [[['android.settings.BLUETOOTH_SETTINGS']], []] : [[], [[]]]);
+});
+
+test("the time picker follows the phone's habit, and closes when motion starts", async () => {
+  getCalendars.mockReturnValue([{ uses24hourClock: false }]);
+  const { controller, heard } = await launchConnected();
+  await tap('Closing time, 8:30 PM');
+  expect(picker().props.is24Hour).toBe(false);
+  act(() => picker().props.onConfirm(new Date(2001, 0, 15, 5, 45)));
+  await tap('Save schedule', 1000);
+  expect(heard).toEqual([{ enabled: false, openTime: '07:00', closeTime: '05:45' }]);
+
+  await tap('Closing time, 5:45 AM');
+  expect(picker()).not.toBeNull();
+  await happen(() => controller.changeWorld({ inputOpen: true }), 250);
+  expect(picker()).toBeNull();
+});
+
+test('a screen reader can adjust a stepper, which tells it the value', async () => {
+  await launchConnected();
+  const stepper = () => screen.getByRole('adjustable', { name: 'Setpoint' });
+  fireEvent(stepper(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(stepper()).toHaveAccessibilityValue({ text: '24.5 °C' });
+});
+
+test('states and faults are announced, and live numbers are not', async () => {
+  const { controller } = await launchConnected();
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+  announce.mockClear();
+  await tap('Open', 4000);
+  await happen(() => controller.raiseFault(12), 500);
+  expect(announce.mock.calls.map(([text]) => text)).toEqual(['Motor opening', 'Motor fault', 'Fault 12: Overcurrent']);
+});
+
+test('returning from the background reconnects', async () => {
+  const { radio } = await launchConnected();
+  const change = (state) =>
+    act(() => AppState.addEventListener.mock.calls.forEach(([name, call]) => name === 'change' && call(state)));
+  change('background');
+  await happen(() => radio.dropLinks(), 500);
+  expect(reading('connection-lost')).toBeOnTheScreen();
+  change('active');
+  await pass(1500);
+  expect(reading('connection-state')).toHaveTextContent('Connected');
+});
+
+test('a hidden trace is recorded but not drawn', async () => {
+  await launchConnected();
+  await openTab('Diagnostics');
+  await openTab('Dashboard');
+  const drawn = jest.spyOn(History.prototype, 'lastMinute');
+  await tap('Open', 3000);
+  await tap('Stop');
+  expect(drawn).not.toHaveBeenCalled();
+  await openTab('Diagnostics');
+  expect(reading('trace-readout')).toHaveTextContent(/Highest in view: 3\d{3} mA/);
+  drawn.mockRestore();
+});
+
+test('an unexpected error in a chart or tile leaves Stop working', async () => {
+  const fail = () => {
+    throw new Error('unexpected');
+  };
+  const spies = [
+    jest.spyOn(console, 'error').mockImplementation(() => {}),
+    jest.spyOn(outlook, 'outlook').mockImplementation(fail),
+  ];
+  const { controller } = await launchConnected({ size: TABLET });
+  await tap('Open', 1000);
+  spies.push(jest.spyOn(History.prototype, 'lastMinute').mockImplementation(fail));
+  await pass(1000);
+  expect(screen.getAllByText('This part could not be shown')).toHaveLength(2);
+  expect(button('Stop')).toBeEnabled();
+  await tap('Stop');
+  expect(controller.state).toBe('stopped');
+  spies.forEach((spy) => spy.mockRestore());
+});

@@ -1,0 +1,64 @@
+/* global demo */
+export const SMALL_PHONE = { width: 360, height: 640 };
+export const TABLET = { width: 1180, height: 820 };
+
+/** Works the web demo as a person would. Shared by the browser tests, the screenshots and the benchmark. */
+export function driver(page, url) {
+  const app = {
+    button: (name) => page.getByRole('button', { name, exact: true }),
+    toggle: (name) => page.getByRole('switch', { name, exact: true }),
+    field: (name) => page.getByRole('textbox', { name, exact: true }),
+    id: (testID) => page.getByTestId(testID),
+    text: (text) => page.getByText(text).locator('visible=true'),
+    dialog: () => page.getByRole('dialog'),
+    tap: (name) => app.button(name).click(),
+    tab: (name) => page.getByRole('tab', { name }).click(),
+    /** Lets simulated time go by at once. Needs page.clock installed. */
+    pass: (ms) => page.clock.runFor(ms),
+
+    async open(query = '') {
+      await page.goto(url + query);
+      await app.button('Add device').waitFor();
+    },
+    async add(name = 'Roof vent') {
+      await app.tap('Add device');
+      await app.button(new RegExp(`^${name}, ID`)).click();
+      await app.loaded();
+    },
+    loaded: () => page.waitForFunction(() => demo.services.motor.store.getState().counters !== null),
+    async connect(query, name) {
+      await app.open(query);
+      await app.add(name);
+      await app.motor((motor) => {
+        demo.heard = [];
+        motor.heard.on(({ message }) => demo.heard.push(message));
+      });
+    },
+    /** The messages that have reached the motor since connecting. */
+    heard: () => page.evaluate(() => demo.heard),
+
+    /** Runs a function in the page on the simulated motor that is open, or else the first. */
+    motor: (change, argument) =>
+      page.evaluate(`(${change})(
+        demo.motors.find(({ id }) => id === demo.services.motor.store.getState().deviceId) ?? demo.motors[0],
+        ${JSON.stringify(argument)},
+      )`),
+    world: (changes) => app.motor((motor, world) => motor.controller.changeWorld(world), changes),
+    quirks: (changes) => app.motor((motor, quirks) => void Object.assign(motor.quirks, quirks), changes),
+    mechanics: (changes) => app.motor((motor, it) => void Object.assign(motor.controller.drive.mechanics, it), changes),
+    dropLink: () => page.evaluate(() => demo.radio.dropLinks()),
+
+    /** Works one control of the demo's panel. */
+    async panel(name) {
+      await app.tap('Demo controls');
+      await app.button(name).or(app.toggle(name)).click();
+      await app.tap('Demo controls');
+    },
+    /** Taps Open or Close, and lets the run take its course. */
+    async run(name, ms = 13_000) {
+      await app.tap(name);
+      await app.pass(ms);
+    },
+  };
+  return app;
+}

@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import App from '../../App';
+import { createSystemClock } from '../../src/services/clock';
+import { createSite } from '../../src/simulator/site';
+import { resetPhone } from './phone';
+
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1024, height: 768 };
+
+/** Time passes in short steps, so that React renders in between as it would on a phone. */
+export async function pass(ms) {
+  for (let left = ms; left > 0; left -= 250) await act(() => jest.advanceTimersByTimeAsync(Math.min(left, 250)));
+}
+
+/** Something happens to the world, and a moment passes. */
+export async function happen(change, thenMs = 250) {
+  await act(async () => void change());
+  await pass(thenMs);
+}
+
+export const button = (name) => screen.getByRole('button', { name });
+export const reading = (testID) => screen.getByTestId(testID);
+
+export async function tap(target, thenMs = 250) {
+  fireEvent.press(typeof target === 'string' || target instanceof RegExp ? button(target) : target);
+  await pass(thenMs);
+}
+
+export const openTab = (name) => tap(screen.getByLabelText(name), 500);
+
+export async function type(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await pass(10);
+}
+
+export function resize(size) {
+  const window = { ...size, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window, screen: window }));
+}
+
+/** Renders App.tsx on a fresh install, with simulated motors under the real Bluetooth library. */
+export async function launch({ size = PHONE, mtu = 23, phone, before = () => {} } = {}) {
+  jest.useFakeTimers({ now: Date.parse('2027-01-06T12:00:00Z') });
+  await AsyncStorage.clear();
+  const clock = createSystemClock();
+  const site = createSite(clock, { mtu });
+  const permissions = resetPhone(site.radio, clock, phone);
+  const [motor] = site.motors;
+  const heard = [];
+  motor.heard.on(({ message }) => heard.push(message));
+  const world = { radio: site.radio, motor, controller: motor.controller, heard, permissions };
+  await before(world);
+  resize(size);
+  render(<App />);
+  await pass(250);
+  return world;
+}
+
+export async function launchConnected(options) {
+  const world = await launch(options);
+  await tap('Add device', 750);
+  await tap(/^Roof vent/, 1500);
+  return world;
+}

@@ -1,0 +1,96 @@
+import { CHARACTERISTICS } from '../../src/motor/profile';
+import { createServices } from '../../src/services';
+import { channelOf, SimulatedMotor } from '../../src/simulator/SimulatedMotor';
+import { SimulatedRadio } from '../../src/simulator/SimulatedRadio';
+import { appClock, VirtualClock } from './VirtualClock';
+
+export const MOTOR_ID = 'C4:7C:3E:00:00:01';
+export const uuidOf = (channel) => CHARACTERISTICS[channel].uuid;
+export const bytes = (text) => new TextEncoder().encode(text);
+export const textOf = (packet) => new TextDecoder().decode(packet);
+
+export function memoryShelf(json = null) {
+  const shelf = {
+    json,
+    writes: 0,
+    read: async () => shelf.json,
+    async write(next) {
+      shelf.writes++;
+      shelf.json = next;
+    },
+  };
+  return shelf;
+}
+
+/**
+ * The app's services, with no screens, next to one simulated motor.
+ * @param portFor puts another side of the port between the app and the simulated radio
+ */
+export function createRig({
+  air,
+  motor: options,
+  others = () => [],
+  shelf = memoryShelf(),
+  portFor,
+  startWallMs,
+} = {}) {
+  const clock = new VirtualClock(startWallMs);
+  const motor = new SimulatedMotor(clock, { id: MOTOR_ID, ...options });
+  const radio = new SimulatedRadio(clock, [motor, ...others(clock)], air);
+  const timers = appClock(clock);
+  const services = createServices({ port: portFor?.(radio, clock) ?? radio, clock: timers, shelf });
+
+  const rig = {
+    clock,
+    timers,
+    motor,
+    radio,
+    shelf,
+    services,
+    live: services.motor,
+    /** The messages that reached the motor. */
+    heard: [],
+    /** Every operation handed to the radio, as "kind channel". */
+    operations: [],
+    notices: [],
+    interfere: () => undefined,
+    get state() {
+      return services.motor.store.getState();
+    },
+    get controls() {
+      return services.motor.controls;
+    },
+    get commands() {
+      return rig.heard.map((message) => message.cmd).filter(Boolean);
+    },
+    get scan() {
+      return services.scanner.store.getState();
+    },
+    async connect() {
+      void services.motor.open(MOTOR_ID);
+      await clock.until(() => rig.state.phase === 'ready' && rig.state.counters, 60_000);
+      return rig;
+    },
+    /** Tampers with the next messages that the motor notifies on a channel. */
+    tamper(channel, change, times = 1) {
+      radio.air.tamper = (uuid, packets) => (uuid === uuidOf(channel) && times-- > 0 ? change(packets) : undefined);
+    },
+    /** Has the motor notify this text in place of its next message on a channel, and makes it send one. */
+    async report(channel, text) {
+      rig.tamper(channel, () => ({ packets: [bytes(text)] }));
+      motor.setNotifying(uuidOf(channel), true);
+      await clock.advance(100);
+    },
+  };
+  motor.heard.on(({ message }) => rig.heard.push(message));
+  services.notices.on(({ title, detail }) => rig.notices.push(`${title}: ${detail}`));
+  radio.air.interfere = (operation) => {
+    const name = [operation.kind, operation.uuid && channelOf(operation.uuid)].filter(Boolean).join(' ');
+    rig.operations.push(name);
+    return rig.interfere(name, operation);
+  };
+  return rig;
+}
+
+export const LOSE = () => ({ packets: [] });
+export const lateBy = (delayMs) => (packets) => ({ packets, delayMs });
