@@ -45,6 +45,7 @@ export const sizes = {
   motionTarget: 64,
   /** Lists and forms stop growing here on a tablet. */
   column: 720,
+  cramped: 340,
   /** From this window width the side navigation and two panes fit. */
   wide: 720,
   /** The strip above the tabs in which a toast may appear. */

@@ -6,6 +6,12 @@ import { sizes } from '../constants/theme';
 /** Whether the window has room for the tablet layout. */
 export const useIsWide = () => useWindowDimensions().width >= sizes.wide;
 
+/** Whether text, at the size that the system asks for, needs the room that ornaments take. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < sizes.cramped;
+}
+
 /** The width of the view that gets the handler. It keeps its last width while hidden. */
 export function useWidth() {
   const [width, setWidth] = useState(0);

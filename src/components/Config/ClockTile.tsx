@@ -31,7 +31,7 @@ function Face({ name, time, amber, outdated }: FaceProps) {
       <Text variant="number" color={ink} testID={`${name.toLowerCase()}-time`}>
         {time ? formatZoned(time, timePattern({ seconds: true })) : DASH}
       </Text>
-      <Text variant="note">{time ? formatZoned(time, 'D MMM YYYY, [UTC]Z') : ' '}</Text>
+      <Text variant="note">{time ? formatZoned(time, 'D MMM YYYY[\n][UTC]Z') : ' '}</Text>
     </View>
   );
 }
@@ -73,6 +73,6 @@ export function ClockTile() {
 
 const styles = StyleSheet.create({
   faces: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  face: { flexGrow: 1, flexBasis: 120, gap: 2, padding: 10, borderRadius: sizes.corner, backgroundColor: colors.band },
+  face: { flexGrow: 1, gap: 2, padding: 10, borderRadius: sizes.corner, backgroundColor: colors.band },
   amber: { backgroundColor: colors.amberTint },
 });

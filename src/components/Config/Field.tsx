@@ -60,6 +60,7 @@ export const Field = memo(function Field({ field, control, disabled, onEdit }: P
             autoCorrect={false}
             dense
             style={styles.input}
+            contentStyle={styles.typed}
           />
           {!isName && <Text style={styles.unit}>{LIMITS[field].unit}</Text>}
         </View>
@@ -72,11 +73,13 @@ export const Field = memo(function Field({ field, control, disabled, onEdit }: P
 });
 
 const styles = StyleSheet.create({
-  field: { gap: 2 },
+  field: { gap: 2, paddingBottom: 10, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.line },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  label: { flexGrow: 1, flexShrink: 1 },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, flexBasis: 124, flexGrow: 0.01, minWidth: '40%' },
-  nameEntry: { flexBasis: 180, flexGrow: 1 },
+  // The label takes the spare width; an entry pushed to its own line fills that line.
+  label: { flexGrow: 1000, flexShrink: 1 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, flexBasis: 120, flexGrow: 1 },
+  nameEntry: { flexBasis: 180, flexGrow: 1000 },
   input: { flex: 1, minHeight: sizes.target, justifyContent: 'center', backgroundColor: colors.white },
+  typed: { paddingLeft: 10, paddingRight: 4 },
   unit: { minWidth: 26 },
 });

@@ -61,15 +61,15 @@ function Panel({ onLeave }: { onLeave(): void }) {
           {updatedAtWallMs !== null && `\nValues last updated ${timeOfDay(updatedAtWallMs)}.`}
           {giveUp && !trying && `\n${failures} attempts have failed.`}
         </Text>
-        <ButtonRow>
-          {trying && <Button title="Cancel" look="textOnDark" onPress={hadLink ? () => motor.cancel() : onLeave} />}
-          {settings && <Button title="Open settings" look="textOnDark" onPress={() => openSettings(settings)} />}
-          {!trying && (giveUp || hopeless) && <Button title="Device list" look="light" onPress={onLeave} />}
-          {!trying && !hopeless && (
-            <Button title="Reconnect" look={giveUp ? 'textOnDark' : 'light'} onPress={() => motor.reconnect()} />
-          )}
-        </ButtonRow>
       </ScrollView>
+      <ButtonRow>
+        {trying && <Button title="Cancel" look="textOnDark" onPress={hadLink ? () => motor.cancel() : onLeave} />}
+        {settings && <Button title="Open settings" look="textOnDark" onPress={() => openSettings(settings)} />}
+        {!trying && (giveUp || hopeless) && <Button title="Device list" look="light" onPress={onLeave} />}
+        {!trying && !hopeless && (
+          <Button title="Reconnect" look={giveUp ? 'textOnDark' : 'light'} onPress={() => motor.reconnect()} />
+        )}
+      </ButtonRow>
     </View>
   );
 }
@@ -81,12 +81,15 @@ export function ConnectionPanel(props: { onLeave(): void }) {
 
 const styles = StyleSheet.create({
   panel: {
-    maxHeight: '55%',
+    maxHeight: '60%',
+    gap: 6,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
     borderTopLeftRadius: sizes.corner,
     borderTopRightRadius: sizes.corner,
     backgroundColor: colors.slate,
   },
-  content: { gap: 6, paddingHorizontal: 16, paddingVertical: 12 },
+  content: { gap: 6 },
   head: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   title: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { colors, sizes, tones, type Tone } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useLive } from '../../hooks/useLive';
+import { useIsCramped } from '../../hooks/useWidth';
 import { isMoving } from '../../motor/messages';
 import { isLinkUp, type LiveState } from '../../services/live/state';
 import { Emblem } from '../common/Emblem';
@@ -21,7 +22,7 @@ const CONDITIONS = {
   stopDoubt: { words: 'Stop not confirmed', tone: 'danger' },
 } satisfies Record<string, { words: string; tone: Tone }>;
 
-export function conditionOf(state: LiveState) {
+function conditionOf(state: LiveState) {
   if (!isLinkUp(state)) return CONDITIONS[state.phase];
   if (state.stopDoubt) return CONDITIONS.stopDoubt;
   if (state.stale) return CONDITIONS.stale;
@@ -33,13 +34,14 @@ export function DeviceBanner({ fallbackName, showStop }: { fallbackName: string;
   const id = useLive((state) => state.deviceId);
   const nickname = useStore(useServices().devices.store, ({ records }) => records.find((it) => it.id === id)?.nickname);
   const { words, tone } = useLive(conditionOf);
+  const cramped = useIsCramped();
   const { ink, tint } = tones[tone];
 
   return (
     <View style={[styles.banner, { backgroundColor: tint }]}>
-      <Emblem size={48} />
+      {!cramped && <Emblem size={48} />}
       <View style={styles.words}>
-        <Text variant="title" numberOfLines={1} testID="device-name">
+        <Text variant="title" numberOfLines={2} testID="device-name">
           {nickname ?? fallbackName}
         </Text>
         <Text variant={tone === 'plain' ? 'note' : 'strong'} color={ink} testID="connection-state">

@@ -57,12 +57,14 @@ export function SwipeActions({ recordId, name, onAction, children }: Props) {
       onSwipeableOpenStartDrag={() => setSwipedId(recordId)}
       onSwipeableClose={() => setSwipedId(null)}
     >
-      {children}
+      {/* The end of a swipe must not count as a tap on the row. */}
+      <View style={swiped && styles.untouchable}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
   actions: { flexDirection: 'row', width: 220 },
   action: { flexGrow: 1, borderRadius: 0, paddingHorizontal: 0 },
 });

@@ -60,7 +60,7 @@ export function LiveTrace() {
   );
 
   return (
-    <Section title="Last 60 s" action={toggle}>
+    <Section title="Current (mA), last 60 s" action={toggle}>
       <View onLayout={onLayout} style={styles.charts} testID="live-trace">
         {width > 0 && (
           <Greyable>
@@ -80,6 +80,6 @@ export function LiveTrace() {
 }
 
 const styles = StyleSheet.create({
-  charts: { minHeight: 320, marginHorizontal: -10 },
+  charts: { minHeight: 340, marginHorizontal: -10 },
   cursor: { position: 'absolute', top: 12, bottom: 22, width: 2, backgroundColor: colors.text },
 });

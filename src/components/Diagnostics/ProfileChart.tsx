@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
 import type { Finding } from '../../motor/analysis/findings';
@@ -64,8 +64,12 @@ export const ProfileChart = memo(function ProfileChart({ direction, latest, prev
         )}
         {previous && <Path {...LINE} d={line(previous)} stroke={colors.faint} strokeWidth={1.5} />}
         {latest && <Path {...LINE} d={line(latest)} stroke={colors.teal} />}
-        {trip !== null && <Circle cx={x(trip)} cy={y(latest?.peakMa ?? 0)} r={5} fill={colors.red} />}
-        {trip !== null && label(trip, 'Fault', colors.red)}
+        {trip !== null && (
+          <>
+            <Path d={`M${x(trip)} ${PLOT.top}V${PLOT.bottom - 20}`} stroke={colors.red} strokeWidth={2} />
+            {label(trip, 'Fault', colors.red)}
+          </>
+        )}
         {trip === null && spots[0] !== undefined && label(spots[0], percent(spots[0]), colors.amberText)}
         {!latest && (
           <PlotLabel x={width / 2} y={HEIGHT / 2} textAnchor="middle">

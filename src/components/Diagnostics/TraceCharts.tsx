@@ -71,7 +71,7 @@ export const CurrentChart = memo(function CurrentChart({ points, thresholdMa, wi
   );
 });
 
-const STRIP = { height: 100, top: 8, bottom: 76 };
+const STRIP = { height: 120, top: 28, bottom: 96 };
 const stripY = scale([0, 100], [STRIP.bottom, STRIP.top]);
 
 const StripAxes = memo(function StripAxes({ width, endLabel }: { width: number; endLabel: string }) {
@@ -80,6 +80,9 @@ const StripAxes = memo(function StripAxes({ width, endLabel }: { width: number; 
   return (
     <>
       <Path d={[0, 50, 100].map((pct) => `M${left} ${stripY(pct)}H${width - right}`).join('')} stroke={colors.line} />
+      <PlotLabel x={left} y={STRIP.top - 8} fill={colors.blue}>
+        Position
+      </PlotLabel>
       {[0, 100].map((pct) => (
         <PlotLabel key={pct} x={left - 8} y={stripY(pct) + 4} textAnchor="end">{`${pct} %`}</PlotLabel>
       ))}

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
+import { useIsCramped } from '../../hooks/useWidth';
 import { defaultNickname, shortId } from '../../services/devices/records';
 import { MOTOR_ICON } from '../common/Emblem';
 import { Icon } from '../common/Icon';
@@ -24,6 +25,7 @@ export const NearbyRow = memo(function NearbyRow({ id, onChoose }: Props) {
   const { scanner, devices } = useServices();
   const motor = useStore(scanner.store, (state) => state.nearby.get(id));
   const nickname = useStore(devices.store, (state) => state.records.find((record) => record.id === id)?.nickname);
+  const cramped = useIsCramped();
   if (!motor) return null;
 
   const name = defaultNickname({ id, advertisedName: motor.name ?? '' });
@@ -38,7 +40,7 @@ export const NearbyRow = memo(function NearbyRow({ id, onChoose }: Props) {
       onPress={() => onChoose(id, name)}
       style={[listRow.row, listRow.ruled, styles.row]}
     >
-      <Icon name={MOTOR_ICON} color={ink} size={28} />
+      {!cramped && <Icon name={MOTOR_ICON} color={ink} size={28} />}
       <View style={listRow.words}>
         <Text variant="strong" color={ink} numberOfLines={2}>
           {name}
@@ -50,7 +52,7 @@ export const NearbyRow = memo(function NearbyRow({ id, onChoose }: Props) {
         </Text>
       </View>
       <SignalBars rssi={motor.silent ? null : motor.rssi} silent={motor.silent} />
-      <Icon name="chevron-right" color={ink} />
+      {!cramped && <Icon name="chevron-right" color={ink} />}
     </Touchable>
   );
 });
