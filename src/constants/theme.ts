@@ -1,4 +1,4 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 /** One light theme, for sunlight. Every text colour has 4.5:1 contrast on white, on the band grey and on its tint. */
 export const colors = {
@@ -52,12 +52,13 @@ export const sizes = {
   toastZone: 110,
 } as const;
 
+// Paper's Babel plugin does not know this theme by its other name, MD3LightTheme, and would bundle all of Paper.
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: 2,
   fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.teal,
     error: colors.red,
     background: colors.white,
@@ -67,6 +68,6 @@ export const paperTheme = {
     onSurfaceDisabled: colors.muted,
     outline: colors.muted,
     backdrop: 'rgba(0, 0, 0, 0.5)',
-    elevation: { ...MD3LightTheme.colors.elevation, level3: colors.white },
+    elevation: { ...DefaultTheme.colors.elevation, level3: colors.white },
   },
 };

@@ -1,11 +1,15 @@
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import type { Services } from '../services';
+import { paced } from './paced';
 
-const ServicesContext = createContext<Services | null>(null);
+type Provided = Services & { onLiveChange: ReturnType<typeof paced> };
+
+const ServicesContext = createContext<Provided | null>(null);
 
 export function ServicesProvider({ services, children }: { services: Services; children: ReactNode }) {
+  const [provided] = useState(() => ({ ...services, onLiveChange: paced(services.motor.store) }));
   useEffect(() => {
     // iOS is "inactive" behind its own permission and pairing prompts, which is not leaving.
     const subscription = AppState.addEventListener('change', (state) => {
@@ -14,10 +18,10 @@ export function ServicesProvider({ services, children }: { services: Services; c
     return () => subscription.remove();
   }, [services]);
 
-  return <ServicesContext value={services}>{children}</ServicesContext>;
+  return <ServicesContext value={provided}>{children}</ServicesContext>;
 }
 
-export function useServices(): Services {
+export function useServices(): Provided {
   const services = use(ServicesContext);
   if (!services) throw new Error('useServices needs a ServicesProvider above it');
   return services;

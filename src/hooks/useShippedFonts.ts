@@ -4,7 +4,6 @@ import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -16,9 +15,5 @@ export function useShippedFonts(): boolean {
     SpaceMono_700Bold,
     ...MaterialCommunityIcons.font,
   });
-  const settled = loaded || error !== null;
-  useEffect(() => {
-    if (settled) SplashScreen.hide();
-  }, [settled]);
-  return settled;
+  return loaded || error !== null;
 }

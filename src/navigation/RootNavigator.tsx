@@ -1,5 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../components/common/Icon';
@@ -15,8 +17,14 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.teal, background: colors.white } };
 
 export function RootNavigator() {
+  // The first screen is built at low priority, in short slices, behind the splash screen.
+  if (!useDeferredValue(true, false)) return null;
   return (
-    <NavigationContainer theme={theme} documentTitle={{ formatter: () => 'Solar Motor Control' }}>
+    <NavigationContainer
+      onReady={SplashScreen.hide}
+      theme={theme}
+      documentTitle={{ formatter: () => 'Solar Motor Control' }}
+    >
       <Stack.Navigator
         screenOptions={({ navigation }) => ({
           headerStyle: { backgroundColor: colors.red },

@@ -54,7 +54,7 @@ describe('summaries', () => {
       ending: 'stopped',
       partial: false,
     });
-    expect([headroomPct(run, 4000), hasEnoughReadings(run), run.findings]).toEqual([45, false, []]);
+    expect([headroomPct(run.peakMa, 4000), hasEnoughReadings(run), run.findings]).toEqual([45, false, []]);
   });
 
   test('a reversal is two runs', () => {

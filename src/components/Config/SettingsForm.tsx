@@ -11,6 +11,7 @@ import { isReady } from '../../services/live/state';
 import { Button } from '../common/Button';
 import { Question } from '../common/Question';
 import { SaveBar } from '../common/SaveBar';
+import { Staged } from '../common/Staged';
 import { Unloaded } from '../common/Unloaded';
 import { Field } from './Field';
 import { useConfigForm } from './useConfigForm';
@@ -53,23 +54,25 @@ export function SettingsForm() {
   return (
     <>
       <Unloaded channel="config" subject="settings" />
-      {CONFIG_FIELDS.map((field) => (
-        <Field
-          key={field}
-          field={field}
-          control={control}
-          disabled={!ready || !isCurrent || saving}
-          onEdit={forgetResult}
+      <Staged>
+        {CONFIG_FIELDS.map((field) => (
+          <Field
+            key={field}
+            field={field}
+            control={control}
+            disabled={!ready || !isCurrent || saving}
+            onEdit={forgetResult}
+          />
+        ))}
+        <SaveBar
+          editedKeys={editedKeys}
+          isValid={isCurrent && Object.keys(errors).length === 0}
+          saving={saving}
+          result={result}
+          onSave={warnOrWrite}
+          onDiscard={discard}
         />
-      ))}
-      <SaveBar
-        editedKeys={editedKeys}
-        isValid={isCurrent && Object.keys(errors).length === 0}
-        saving={saving}
-        result={result}
-        onSave={warnOrWrite}
-        onDiscard={discard}
-      />
+      </Staged>
       {warnings.length > 0 && (
         <Question title="Save these settings?" detail={warnings.join('\n\n')} onDismiss={() => setWarnings([])}>
           <Button title="Cancel" onPress={() => setWarnings([])} />

@@ -15,6 +15,7 @@ export function MotionState() {
           variant="bigNumber"
           testID="position-value"
           fromStatus
+          room={5}
           select={(state) => percent(state.status?.positionPct)}
         />
       </View>

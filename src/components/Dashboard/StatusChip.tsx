@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { colors, tones, type Tone } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { DASH } from '../../motor/format';
-import { isMoving, type MotorState } from '../../motor/messages';
+import type { MotorState } from '../../motor/messages';
 import { isLinkUp } from '../../services/live/state';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -19,12 +19,7 @@ const LOOKS: Record<MotorState, { icon: IconName; tone: Tone }> = {
   unknown: { icon: 'help', tone: 'warning' },
 };
 
-const PULSE = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.25 } },
-  animationDuration: 600,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-} as const;
+const FADE = { transitionProperty: 'backgroundColor', transitionDuration: 250 } as const;
 
 /** The state that the motor last reported, never the last tap. */
 export function StatusChip() {
@@ -37,17 +32,13 @@ export function StatusChip() {
     : { ink: colors.outdated, tint: colors.band };
 
   return (
-    <View style={[styles.chip, { backgroundColor: tint }]}>
-      {look && (
-        <Animated.View style={linkUp && !stale && isMoving(state) ? PULSE : null}>
-          <Icon name={look.icon} color={ink} size={20} />
-        </Animated.View>
-      )}
+    <Animated.View style={[styles.chip, FADE, { backgroundColor: tint }]}>
+      {look && <Icon name={look.icon} color={ink} size={20} />}
       <Text variant="title" color={ink} testID="status-chip" style={styles.word}>
         {state ?? DASH}
       </Text>
       {stale && <Text color={ink}>(stale)</Text>}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { Contained } from '../common/Contained';
 import { page } from '../common/page';
 import { Section } from '../common/Section';
+import { Staged } from '../common/Staged';
 import { Thermostat } from '../Thermostat';
 import { BatteryTile } from './BatteryTile';
 import { FaultBanner } from './FaultBanner';
@@ -26,18 +27,20 @@ export const Dashboard = memo(function Dashboard({ onShowFaults, onButtonsInView
         <MotionState />
       </Contained>
       <MotionButtons onLayout={onTargetLayout} />
-      <Contained>
-        <FaultBanner onPress={onShowFaults} />
-      </Contained>
-      <Section title="Temperature">
-        <Thermostat />
-      </Section>
-      <Contained>
-        <ScheduleTile />
-      </Contained>
-      <Section title="Battery">
-        <BatteryTile />
-      </Section>
+      <Staged>
+        <Contained>
+          <FaultBanner onPress={onShowFaults} />
+        </Contained>
+        <Section title="Temperature">
+          <Thermostat />
+        </Section>
+        <Contained>
+          <ScheduleTile />
+        </Contained>
+        <Section title="Battery">
+          <BatteryTile />
+        </Section>
+      </Staged>
     </ScrollView>
   );
 });

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/services';
+import { useRamp } from '../../hooks/useRamp';
 import { useScan } from '../../hooks/useScan';
 import type { DeviceRecord } from '../../services/devices/records';
 import { Button } from '../common/Button';
@@ -20,10 +21,14 @@ interface Props {
   onAdd(): void;
 }
 
+/** Rows that swipe are slow to mount, so the first screenful comes in over a few frames. */
+const SCREENFUL = 24;
+
 export function DeviceList({ onChoose, onAdd }: Props) {
   const { records, condition } = useStore(useServices().devices.store);
   const [task, setTask] = useState<RecordTask | null>(null);
   useScan('glance', records.length > 0);
+  const ramp = useRamp(SCREENFUL, 0);
   const renderItem = useCallback(
     ({ item }: { item: DeviceRecord }) => <SavedRow record={item} onChoose={onChoose} onTask={setTask} />,
     [onChoose],
@@ -49,7 +54,7 @@ export function DeviceList({ onChoose, onAdd }: Props) {
     <View style={[page.fill, page.column]}>
       <Band title={`Saved motors: ${records.length}`} />
       <FlashList
-        data={records}
+        data={ramp < SCREENFUL ? records.slice(0, ramp) : records}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}
         ListHeaderComponent={StorageTrouble}

@@ -1,24 +1,26 @@
-import { Path, Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
 import { useLive, useLiveWhileShown } from '../../hooks/useLive';
 import { LITTLE_HEADROOM_PCT } from '../../motor/analysis/findings';
+import { headroomPct } from '../../motor/analysis/run';
 import { milliamps, percent } from '../../motor/format';
 import { LIMITS } from '../../motor/limits';
 import { Plot, PlotLabel, scale } from '../common/Plot';
-import { PositionBar } from '../common/PositionBar';
+import { filledTo, PositionBar, TRACK } from '../common/PositionBar';
 import { Greyable, Reading } from '../common/Reading';
 import { Row } from '../common/Section';
 
-const BAR = { y: 4, height: 14, rx: 7 };
 /** The scale runs a little past the threshold, so that going over it shows. */
 export const OVER_THRESHOLD = 1.15;
 
-function CurrentFill({ width, fullMa, thresholdMa }: { width: number; fullMa: number; thresholdMa: number | null }) {
+/** A view that slides under the drawn scale: redrawing the drawing for every report costs far more. */
+function CurrentFill({ fullMa, thresholdMa }: { fullMa: number; thresholdMa: number | null }) {
   const currentMa = useLiveWhileShown((state) => state.status?.currentMa ?? 0);
-  const headroomPct = thresholdMa === null ? 100 : 100 * (1 - currentMa / thresholdMa);
-  const fill = headroomPct <= 0 ? colors.red : headroomPct < LITTLE_HEADROOM_PCT ? colors.amber : colors.teal;
-  return <Rect {...BAR} x={0} width={Math.min(1, currentMa / fullMa) * width} fill={fill} />;
+  const headroom = headroomPct(currentMa, thresholdMa) ?? 100;
+  const backgroundColor = headroom <= 0 ? colors.red : headroom < LITTLE_HEADROOM_PCT ? colors.amber : colors.teal;
+  return <View style={{ flex: 1, backgroundColor, ...filledTo((100 * currentMa) / fullMa) }} />;
 }
 
 function CurrentGauge() {
@@ -28,8 +30,6 @@ function CurrentGauge() {
 
   const draw = (width: number) => (
     <>
-      <Rect {...BAR} x={0} width={width} fill={colors.line} />
-      <CurrentFill width={width} fullMa={fullMa} thresholdMa={thresholdMa} />
       {thresholdMa !== null && (
         <Path d={`M${scale([0, fullMa], [0, width])(thresholdMa)} 0v22`} stroke={colors.red} strokeWidth={3} />
       )}
@@ -49,6 +49,9 @@ function CurrentGauge() {
   );
   return (
     <Greyable fromStatus>
+      <View style={[TRACK, styles.track]}>
+        <CurrentFill fullMa={fullMa} thresholdMa={thresholdMa} />
+      </View>
       <Plot height={40} label={`Current gauge. ${limit}`}>
         {draw}
       </Plot>
@@ -63,6 +66,7 @@ export function LiveGauges() {
         <Reading
           variant="bigNumber"
           fromStatus
+          room={8}
           testID="current-value"
           select={({ status }) => milliamps(status?.currentMa)}
         />
@@ -72,6 +76,7 @@ export function LiveGauges() {
         <Reading
           variant="bigNumber"
           fromStatus
+          room={5}
           testID="diagnostics-position"
           select={({ status }) => percent(status?.positionPct)}
         />
@@ -80,3 +85,5 @@ export function LiveGauges() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ track: { position: 'absolute', top: 4, left: 0, right: 0 } });

@@ -16,7 +16,7 @@ import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { CurrentChart, PLOT_INSETS, PositionStrip, timeScale } from './TraceCharts';
 
-const REDRAW_MS = 500;
+const REDRAW_MS = 1_000;
 
 interface Frame {
   endMs: number;

@@ -9,7 +9,7 @@ import { isLinkUp } from '../../services/live/state';
 import { Text } from '../common/Text';
 import { ProfileChart } from './ProfileChart';
 
-const REDRAW_MS = 1_000;
+const REDRAW_MS = 1_700;
 /** The scale steps by this much, so that it does not creep while a run is drawn. */
 const SCALE_STEP_MA = 500;
 

@@ -39,7 +39,7 @@ function Figures({ run }: { run: RecordedRun }) {
     'Running mean': milliamps(run.meanMa),
     'Running peak': milliamps(run.peakMa),
     'Peak at': percent(run.peakAtPct),
-    Headroom: percent(headroomPct(run, run.overcurrentMa)),
+    Headroom: percent(headroomPct(run.peakMa, run.overcurrentMa)),
   };
   return Object.entries(figures).map(([label, value]) => (
     <Row key={label} label={label}>

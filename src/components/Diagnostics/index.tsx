@@ -4,12 +4,13 @@ import { ScrollView } from 'react-native';
 import { Contained } from '../common/Contained';
 import { page } from '../common/page';
 import { Section } from '../common/Section';
-import { CounterRows, InputRows } from './PlainReadings';
+import { Staged } from '../common/Staged';
 import { FaultList } from './FaultList';
 import { LinkSection } from './LinkSection';
 import { LiveGauges } from './LiveGauges';
 import { LiveTrace } from './LiveTrace';
 import { LoadProfiles } from './LoadProfiles';
+import { CounterRows, InputRows } from './PlainReadings';
 import { RunList } from './RunList';
 
 /** @param showFaults a new value brings the fault list, which is first, into view */
@@ -22,27 +23,29 @@ export const Diagnostics = memo(function Diagnostics({ showFaults }: { showFault
       <Contained>
         <FaultList />
       </Contained>
-      <Section title="Current and position">
-        <LiveGauges />
-      </Section>
-      <Contained>
-        <LiveTrace />
-      </Contained>
-      <Section title="Current along the travel">
-        <LoadProfiles />
-      </Section>
-      <Contained>
-        <RunList />
-      </Contained>
-      <Section title="Wired inputs">
-        <InputRows />
-      </Section>
-      <Section title="Counters">
-        <CounterRows />
-      </Section>
-      <Contained>
-        <LinkSection />
-      </Contained>
+      <Staged>
+        <Section title="Current and position">
+          <LiveGauges />
+        </Section>
+        <Contained>
+          <LiveTrace />
+        </Contained>
+        <Section title="Current along the travel">
+          <LoadProfiles />
+        </Section>
+        <Contained>
+          <RunList />
+        </Contained>
+        <Section title="Wired inputs">
+          <InputRows />
+        </Section>
+        <Section title="Counters">
+          <CounterRows />
+        </Section>
+        <Contained>
+          <LinkSection />
+        </Contained>
+      </Staged>
     </ScrollView>
   );
 });

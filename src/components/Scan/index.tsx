@@ -47,6 +47,8 @@ export function Scan({ onChoose }: { onChoose(id: string, name: string): void })
         ListEmptyComponent={empty}
         // Below the rows, so that its coming and going moves none of them.
         ListFooterComponent={Obstacle}
+        // Rows off the screen would only hold up those on it.
+        drawDistance={0}
         refreshing={false}
         onRefresh={() => void scanner.rescan()}
       />

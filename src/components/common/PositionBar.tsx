@@ -10,6 +10,11 @@ import { Text } from './Text';
 /** Short enough that the bar never shows a position much older than the number beside it. */
 const GLIDE_MS = 120;
 
+export const TRACK = { height: 14, borderRadius: 7, overflow: 'hidden', backgroundColor: colors.line } as const;
+
+/** Slides a track's fill into view, which needs no new layout. */
+export const filledTo = (pct: number) => ({ transform: [{ translateX: `${Math.min(0, pct - 100)}%` as const }] });
+
 function Fill() {
   const positionPct = useLiveWhileShown((state) => state.status?.positionPct ?? null);
   return (
@@ -19,13 +24,13 @@ function Fill() {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={positionPct === null ? undefined : Math.round(positionPct)}
-      style={styles.track}
+      style={TRACK}
     >
       <Animated.View
         style={{
           flex: 1,
           backgroundColor: colors.teal,
-          transform: [{ translateX: `${(positionPct ?? 0) - 100}%` }],
+          ...filledTo(positionPct ?? 0),
           transitionProperty: 'transform',
           transitionDuration: GLIDE_MS,
           transitionTimingFunction: 'linear',
@@ -59,7 +64,6 @@ export function PositionBar() {
 }
 
 const styles = StyleSheet.create({
-  track: { height: 14, borderRadius: 7, overflow: 'hidden', backgroundColor: colors.line },
   limit: { position: 'absolute', top: -4, bottom: -4, width: 3, marginLeft: -1.5, backgroundColor: colors.red },
   ends: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 4 },
 });

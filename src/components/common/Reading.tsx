@@ -12,19 +12,38 @@ interface Props {
   variant?: 'number' | 'bigNumber' | 'strong';
   /** For a value from Status, which also goes grey when a moving motor falls silent. */
   fromStatus?: boolean;
+  /** Keeps room for this many characters, so that a changing number never lays the screen out again. */
+  room?: number;
   testID?: string;
 }
 
 const isCurrent = (state: LiveState, fromStatus?: boolean) => isLinkUp(state) && !(fromStatus && state.stale);
 
-/** A value that the motor reported: black while it is current, grey once it is not. */
-export function Reading({ select, variant = 'number', fromStatus, testID }: Props) {
+function Value({ select, variant = 'number', fromStatus, room, testID }: Props) {
   const text = useLiveWhileShown(select);
   const current = useLive((state) => isCurrent(state, fromStatus));
   return (
-    <Text variant={variant} color={current ? colors.text : colors.outdated} testID={testID} style={styles.value}>
+    <Text
+      variant={variant}
+      color={current ? colors.text : colors.outdated}
+      testID={testID}
+      style={room ? styles.inRoom : styles.value}
+    >
       {text}
     </Text>
+  );
+}
+
+/** A value that the motor reported: black while it is current, grey once it is not. */
+export function Reading(props: Props) {
+  if (!props.room) return <Value {...props} />;
+  return (
+    <View>
+      <Text variant={props.variant} aria-hidden>
+        {'\u00a0'.repeat(props.room)}
+      </Text>
+      <Value {...props} />
+    </View>
   );
 }
 
@@ -36,5 +55,7 @@ export function Greyable({ fromStatus, children }: { fromStatus?: boolean; child
 
 const styles = StyleSheet.create({
   value: { flexShrink: 1 },
+  // A little wider than its room, so that rounding never wraps the longest value.
+  inRoom: { ...StyleSheet.absoluteFill, left: -8, textAlign: 'right' },
   faded: { opacity: 0.35 },
 });

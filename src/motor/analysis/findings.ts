@@ -36,7 +36,7 @@ function tightSpots(run: Run): Finding[] {
 }
 
 function headroom(run: Run, { overcurrentMa }: Thresholds): Finding | null {
-  const left = headroomPct(run, overcurrentMa);
+  const left = headroomPct(run.peakMa, overcurrentMa);
   if (left === null || left >= LITTLE_HEADROOM_PCT) return null;
   const where = run.peakAtPct === null ? '' : ` near ${percent(run.peakAtPct)} open`;
   const verdict = left <= 0 ? 'No headroom' : 'Little headroom';

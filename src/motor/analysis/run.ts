@@ -127,7 +127,7 @@ export class RunTally {
   }
 }
 
-/** The share of the overcurrent threshold that the running peak left unused; negative if it went over. */
-export function headroomPct({ peakMa }: Run, overcurrentMa: number | null | undefined): number | null {
+/** The share of the overcurrent threshold that a current leaves unused; negative if it is over. */
+export function headroomPct(peakMa: number | null, overcurrentMa: number | null | undefined): number | null {
   return peakMa === null || overcurrentMa == null ? null : ((overcurrentMa - peakMa) / overcurrentMa) * 100;
 }
