@@ -24,7 +24,7 @@ function inspect(folder, platform) {
 
 /** Writes build/phones and build/demo, and fails if a phone's bundle holds what it must not. */
 export function packageAll() {
-  const folder = exportApp('phones', PHONES, { args: ['--source-maps'] });
+  const folder = exportApp('phones', PHONES, ['--source-maps']);
   const phones = PHONES.map((platform) => inspect(folder, platform));
   const wrong = phones.find(({ hasRadio, hasSimulator, iconFonts }) => !hasRadio || hasSimulator || iconFonts !== 1);
   if (wrong)

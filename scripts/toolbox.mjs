@@ -36,7 +36,7 @@ export function installPackages() {
 }
 
 /** Exports production bundles into a folder under build/, and gives that folder. */
-export function exportApp(name, platforms, { args = [], env = {} } = {}) {
+export function exportApp(name, platforms, args = []) {
   const folder = path.join(BUILD, name);
   rmSync(folder, { recursive: true, force: true });
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
@@ -44,7 +44,6 @@ export function exportApp(name, platforms, { args = [], env = {} } = {}) {
   const noCompiler = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   tool('expo', ['export', ...targets, '--output-dir', path.relative(ROOT, folder), ...noCompiler, ...args], {
     MOTOR_DEMO: '',
-    ...env,
   });
   return folder;
 }

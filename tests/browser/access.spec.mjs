@@ -1,5 +1,4 @@
-/* global document, getComputedStyle, innerWidth */
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, TABLET, test } from './app.mjs';
 

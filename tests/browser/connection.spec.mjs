@@ -9,16 +9,23 @@ async function expectStopInReach(stop) {
         [left + 8, top + 8],
         [right - 8, bottom - 8],
       ];
-      return corners.every(([x, y]) => button.contains(globalThis.document.elementFromPoint(x, y)));
+      return corners.every(([x, y]) => button.contains(document.elementFromPoint(x, y)));
     }).length;
   await expect.poll(() => stop.evaluateAll(topmost)).toBeGreaterThanOrEqual(1);
+}
+
+/** Sets going a motor that takes five minutes to open, so that it outlasts any test. */
+async function startLongRun(app) {
+  await app.connect();
+  await app.motor(({ controller }) => void Object.assign(controller.settings, { travelTimeS: 300, maxRunS: 600 }));
+  await app.run('Open', 4000);
+  await expect(app.id('status-chip')).toHaveText('opening');
 }
 
 test.use({ viewport: SMALL_PHONE });
 
 test('Stop is in reach on every tab, at any scroll, beside a toast and in a dialog', async ({ app, page }) => {
-  await app.connect('', 'Skylight');
-  await app.tap('Open');
+  await startLongRun(app);
   await app.quirks({ refuseWith: 'BUSY' });
   await app.tap('Close');
   await expect(app.id('toast')).toContainText('Close refused');
@@ -64,8 +71,7 @@ test('a silent motor: the toast says it may have acted, and the chip does not fo
 });
 
 test('field case 9: stale reports are marked, and an unanswered Stop is not confirmed', async ({ app }) => {
-  await app.connect('', 'Skylight');
-  await app.run('Open', 1000);
+  await startLongRun(app);
   await app.quirks({ silent: true });
   await app.pass(3000);
   await expect(app.id('connection-state')).toContainText('Stale');
@@ -79,8 +85,7 @@ test('field case 9: stale reports are marked, and an unanswered Stop is not conf
 });
 
 test('a link lost while moving says so, and three failures lead to the Device list', async ({ app }) => {
-  await app.connect('', 'Skylight');
-  await app.run('Open', 1000);
+  await startLongRun(app);
   await app.panel('Out of range');
   await expect(app.id('connection-lost')).toContainText('may still be moving');
   for (let attempt = 0; attempt < 3; attempt++) {
@@ -89,12 +94,11 @@ test('a link lost while moving says so, and three failures lead to the Device li
     await expect(app.id('connection-lost')).toContainText('another phone');
   }
   await app.tap('Device list');
-  await expect(app.button(/^Skylight, Last seen/)).toBeVisible();
+  await expect(app.button(/^Roof vent, Last seen/)).toBeVisible();
 });
 
 test('leaving while it moves offers to stop it, and waits until it has', async ({ app, page }) => {
-  await app.connect('', 'Skylight');
-  await app.run('Open', 1000);
+  await startLongRun(app);
   await app.tap('Back');
   await app.quirks({ refuseWith: 'BUSY' });
   await app.tap('Stop and leave');
@@ -102,7 +106,7 @@ test('leaving while it moves offers to stop it, and waits until it has', async (
   await app.quirks({ refuseWith: null });
   await app.tap('Stop and leave');
   await expect(app.text('Saved motors: 1')).toBeVisible();
-  expect(await page.evaluate('[demo.motors[2].controller.state, demo.radio.connectedDevices.length]')).toEqual([
+  expect(await page.evaluate('[demo.motors[0].controller.state, demo.radio.connectedDevices.length]')).toEqual([
     'stopped',
     0,
   ]);

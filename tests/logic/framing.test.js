@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FrameReader, MAX_MESSAGE_BYTES, packetBytes, toPackets } from '../../src/motor/framing';
 import { interpret } from '../../src/motor/messages';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Outbox } from '../../src/services/link/Outbox';
 import { ReplyLedger } from '../../src/services/link/ReplyLedger';

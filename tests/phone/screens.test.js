@@ -3,13 +3,24 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import { getCalendars } from 'expo-localization';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import * as outlook from '../../src/motor/outlook';
 import { History } from '../../src/services/live/History';
 import { isAndroid } from '../support/phone';
-import { button, happen, launch, launchConnected, openTab, pass, reading, TABLET, tap } from '../support/phoneApp';
+import {
+  button,
+  happen,
+  launch,
+  launchConnected,
+  openTab,
+  pass,
+  reading,
+  TABLET,
+  tap,
+  type,
+} from '../support/phoneApp';
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -31,6 +42,33 @@ test('the Bluetooth banner opens the nearest page of settings that the system al
   expect(opened).toEqual(isAndroid ? [[['android.settings.BLUETOOTH_SETTINGS']], []] : [[], [[]]]);
 });
 
+test('a slow start and a refused permission each have their words', async () => {
+  const { radio } = await launch({ before: (world) => world.radio.setState('starting') });
+  await tap('Add device', 8000);
+  expect(screen.getByText('Bluetooth is still starting')).toBeOnTheScreen();
+  await happen(() => radio.setState('unauthorized'));
+  expect(screen.getByText('Permission is turned off')).toBeOnTheScreen();
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test("the system's back button or gesture asks about unsaved changes", async () => {
+  const { radio } = await launchConnected();
+  await openTab('Config');
+  await type('Travel time', '20');
+  const goBack = () => {
+    if (isAndroid) return DeviceEventEmitter.emit('hardwareBackPress');
+    const [held] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+    held.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
+  };
+  await happen(goBack);
+  await tap('Keep editing');
+  expect([screen.getByLabelText('Travel time').props.value, radio.connectedDevices.length]).toEqual(['20', 1]);
+  await happen(goBack);
+  await tap('Discard changes');
+  expect([screen.getByText('Saved motors: 1'), radio.connectedDevices]).toEqual([expect.anything(), []]);
+});
+
 test("the time picker follows the phone's habit, and closes when motion starts", async () => {
   getCalendars.mockReturnValue([{ uses24hourClock: false }]);
   const { controller, heard } = await launchConnected();
@@ -41,9 +79,11 @@ test("the time picker follows the phone's habit, and closes when motion starts",
   expect(heard).toEqual([{ enabled: false, openTime: '07:00', closeTime: '05:45' }]);
 
   await tap('Closing time, 5:45 AM');
+  NativeModules.RNCTimePicker.dismiss.mockClear();
   expect(picker()).not.toBeNull();
   await happen(() => controller.changeWorld({ inputOpen: true }), 250);
   expect(picker()).toBeNull();
+  if (isAndroid) expect(NativeModules.RNCTimePicker.dismiss).toHaveBeenCalled();
 });
 
 test('a screen reader can adjust a stepper, which tells it the value', async () => {

@@ -2,7 +2,7 @@
  * Plays a sequence of taps and mishaps against the app's services, and checks the five rules of docs/architecture.md
  * from outside: from the taps, the calls to the port, what the motor did, and what the state and notices show.
  */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MotorLink } from '../../src/services/link/MotorLink';
 import { LinkError } from '../../src/services/radio/port';

@@ -12,7 +12,7 @@ export const TABLET = { width: 1024, height: 768 };
 
 /** Time passes in short steps, so that React renders in between as it would on a phone. */
 export async function pass(ms) {
-  for (let left = ms; left > 0; left -= 250) await act(() => jest.advanceTimersByTimeAsync(Math.min(left, 250)));
+  for (let left = ms; left > 0; left -= 50) await act(() => jest.advanceTimersByTimeAsync(Math.min(left, 50)));
 }
 
 /** Something happens to the world, and a moment passes. */

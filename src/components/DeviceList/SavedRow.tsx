@@ -36,35 +36,39 @@ export const SavedRow = memo(function SavedRow({ record, onChoose, onTask }: Pro
 
   return (
     <SwipeActions recordId={id} name={nickname} onAction={(kind) => onTask({ kind, record })}>
-      <View style={[styles.row, listRow.ruled]}>
-        <Touchable
-          label={`${nickname}, ${presence}, ${battery}`}
-          testID={`saved-${id}`}
-          onPress={() => onChoose(id, nickname)}
-          style={[listRow.row, page.fill]}
-        >
-          <View
-            testID="reachable-dot"
-            style={[styles.dot, { backgroundColor: reachable ? colors.green : colors.faint }]}
-          />
-          <View style={listRow.words}>
-            <Text variant="strong" numberOfLines={2}>
-              {nickname}
-            </Text>
-            <Text variant="note" color={reachable ? colors.greenText : colors.muted}>
-              {presence}
-            </Text>
-            <Text variant="note">{battery}</Text>
-          </View>
-        </Touchable>
-        <Touchable
-          label={`Options for ${nickname}`}
-          onPress={() => onTask({ kind: 'menu', record })}
-          style={styles.more}
-        >
-          <Icon name="dots-vertical" />
-        </Touchable>
-      </View>
+      {(swiped) => (
+        <View style={[styles.row, listRow.ruled]}>
+          <Touchable
+            label={`${nickname}, ${presence}, ${battery}`}
+            testID={`saved-${id}`}
+            disabled={swiped}
+            onPress={() => onChoose(id, nickname)}
+            style={[listRow.row, page.fill]}
+          >
+            <View
+              testID="reachable-dot"
+              style={[styles.dot, { backgroundColor: reachable ? colors.green : colors.faint }]}
+            />
+            <View style={listRow.words}>
+              <Text variant="strong" numberOfLines={2}>
+                {nickname}
+              </Text>
+              <Text variant="note" color={reachable ? colors.greenText : colors.muted}>
+                {presence}
+              </Text>
+              <Text variant="note">{battery}</Text>
+            </View>
+          </Touchable>
+          <Touchable
+            label={`Options for ${nickname}`}
+            disabled={swiped}
+            onPress={() => onTask({ kind: 'menu', record })}
+            style={styles.more}
+          >
+            <Icon name="dots-vertical" />
+          </Touchable>
+        </View>
+      )}
     </SwipeActions>
   );
 });

@@ -8,7 +8,8 @@ interface Props {
   recordId: string;
   name: string;
   onAction(kind: 'rename' | 'forget'): void;
-  children: ReactNode;
+  /** Told when the row is swiped, since the end of a swipe must not count as a tap on it. */
+  children(swiped: boolean): ReactNode;
 }
 
 /** Rename and Forget behind a row. */
@@ -57,14 +58,12 @@ export function SwipeActions({ recordId, name, onAction, children }: Props) {
       onSwipeableOpenStartDrag={() => setSwipedId(recordId)}
       onSwipeableClose={() => setSwipedId(null)}
     >
-      {/* The end of a swipe must not count as a tap on the row. */}
-      <View style={swiped && styles.untouchable}>{children}</View>
+      {children(swiped)}
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
   actions: { flexDirection: 'row', width: 220 },
   action: { flexGrow: 1, borderRadius: 0, paddingHorizontal: 0 },
 });

@@ -28,7 +28,7 @@ export function DeviceList({ onChoose, onAdd }: Props) {
   const { records, condition } = useStore(useServices().devices.store);
   const [task, setTask] = useState<RecordTask | null>(null);
   useScan('glance', records.length > 0);
-  const ramp = useRamp(SCREENFUL, 0);
+  const ramp = useRamp(Math.min(records.length, SCREENFUL), 0);
   const renderItem = useCallback(
     ({ item }: { item: DeviceRecord }) => <SavedRow record={item} onChoose={onChoose} onTask={setTask} />,
     [onChoose],

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/services';
@@ -7,12 +8,31 @@ import { Callout } from '../common/Callout';
 import { page } from '../common/page';
 import { PROBLEMS } from '../common/problems';
 
+/** Starting usually takes a moment, which needs no words. */
+const SLOW_START_MS = 2_000;
+
+function StillStarting() {
+  const { clock } = useServices();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => clock.after(SLOW_START_MS, () => setSlow(true)), [clock]);
+  if (!slow) return null;
+  return (
+    <Callout
+      tone="plain"
+      title="Bluetooth is still starting"
+      detail="If the phone asks for permission, answer it. Otherwise turn Bluetooth off and on."
+      style={page.gutter}
+    />
+  );
+}
+
 /** Why no scan is running, and the way out. */
 export function Obstacle() {
   const { scanner } = useServices();
   const phase = useStore(scanner.store, (state) => state.phase);
   const openSettings = useOpenSettings();
 
+  if (phase.kind === 'starting') return <StillStarting />;
   if (phase.kind === 'explainLocation') {
     return (
       <Callout

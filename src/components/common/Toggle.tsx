@@ -16,6 +16,7 @@ interface Props {
 export function Toggle({ label, value, disabled, onChange }: Props) {
   return (
     <View style={styles.row}>
+      <Text style={styles.label}>{label}</Text>
       <Touchable
         label={label}
         aria-hidden
@@ -24,7 +25,6 @@ export function Toggle({ label, value, disabled, onChange }: Props) {
         onPress={() => onChange(!value)}
         style={StyleSheet.absoluteFill}
       />
-      <Text style={styles.label}>{label}</Text>
       <Switch aria-label={label} value={value} disabled={disabled} onValueChange={onChange} color={colors.green} />
     </View>
   );
@@ -32,5 +32,5 @@ export function Toggle({ label, value, disabled, onChange }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: sizes.target },
-  label: { flex: 1, pointerEvents: 'none' },
+  label: { flex: 1 },
 });

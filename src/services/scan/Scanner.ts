@@ -23,8 +23,8 @@ interface ScanState {
 /** search: the Scan screen's full scan. glance: the Device list's short, repeated look, which never prompts. */
 export type ScanKind = 'search' | 'glance';
 
-/** Glances leave most of Android's starts for scans that a person asks for. */
-const GLANCE_STARTS_ALLOWED = 2;
+/** Glances leave some of Android's starts for scans that a person asks for. */
+const GLANCE_STARTS_ALLOWED = 3;
 /** Nothing announces that location is on again or that the system will scan again, so these are tried anew. */
 const RETRY_MS = 8_000;
 
