@@ -1,18 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { startTransition, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '../context/services';
 import { Alarm } from '../services/clock';
 
 /**
- * Takes a value now and then at a steady pace, while its screen is shown. Its renders are low priority, so they give
- * way to taps and live readings.
+ * Takes a value now and then at a steady pace, while its screen is shown. Not as a transition: each live reading
+ * would start that render over, and it would never leave the thread idle.
  */
 export function useSampled<T>(take: (nowMs: number) => T, everyMs: number, running = true): T {
   const { clock } = useServices();
   const [value, setValue] = useState(() => take(clock.now()));
   // Taken as part of the render, where an error reaches the nearest boundary instead of ending the app.
-  const sample = useEffectEvent(() => startTransition(() => setValue(() => take(clock.now()))));
+  const sample = useEffectEvent(() => setValue(() => take(clock.now())));
   const isShown = useIsFocused();
 
   useEffect(() => {

@@ -3,7 +3,7 @@ const { setImmediate: immediately } = require('node:timers');
 /** Lets every promise that can settle do so. */
 export const settle = () => new Promise(immediately);
 
-export const START_WALL_MS = Date.parse('2027-01-06T12:00:00Z');
+const START_WALL_MS = Date.parse('2027-01-06T12:00:00Z');
 
 /** A clock that moves only when told to, so that no test waits in real time. */
 export class VirtualClock {

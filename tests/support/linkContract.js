@@ -64,6 +64,15 @@ function connecting(createRig) {
     expect(rig.services.linkLog.snapshot()).toMatchObject({ mtu, dropped: 0 });
   });
 
+  test('a motor that ends its short messages with a newline is understood too', async () => {
+    const rig = createRig();
+    rig.motor.quirks.newlineAfterShortMessages = true;
+    await rig.connect();
+    await rig.clock.result(rig.controls.motion.move('open'));
+    await rig.clock.advance(100);
+    expect([rig.state.status.state, rig.notices, rig.services.linkLog.snapshot().dropped]).toEqual(['opening', [], 0]);
+  });
+
   test.each([23, 517])('reads thirty faults to their end before subscribing, at MTU %i', async (mtu) => {
     const rig = createRig({ air: { mtu } });
     for (let code = 100; code < 130; code++) rig.motor.controller.raiseFault(code);

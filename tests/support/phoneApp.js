@@ -36,7 +36,7 @@ export async function type(label, text) {
   await pass(10);
 }
 
-export function resize(size) {
+function resize(size) {
   const window = { ...size, scale: 2, fontScale: 1 };
   act(() => Dimensions.set({ window, screen: window }));
 }
