@@ -34,7 +34,7 @@ export async function findBrowser() {
 }
 
 /** Keeps the browser from calling home, so that any request seen is the app's. */
-const QUIET_FLAGS = ['--disable-background-networking', '--disable-component-update', '--disable-sync'];
+export const QUIET_FLAGS = ['--disable-background-networking', '--disable-component-update', '--disable-sync'];
 
 export async function launchBrowser(args = []) {
   const { chromium } = await import('@playwright/test');
