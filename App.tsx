@@ -10,7 +10,7 @@ import { paperTheme } from './src/constants/theme';
 import { ServicesProvider } from './src/context/services';
 import { createEdition } from './src/edition';
 import { useShippedFonts } from './src/hooks/useShippedFonts';
-import { RootNavigator } from './src/navigation/RootNavigator';
+import { AppNavigator } from './src/navigation/AppNavigator';
 
 export default function App() {
   const [{ services, Frame }] = useState(createEdition);
@@ -23,7 +23,7 @@ export default function App() {
           <Frame>
             <SafeAreaProvider>
               <PaperProvider theme={paperTheme}>
-                <RootNavigator />
+                <AppNavigator />
                 <Toasts />
               </PaperProvider>
             </SafeAreaProvider>

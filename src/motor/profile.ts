@@ -5,7 +5,7 @@
 
 const uuid = (part: string) => `7c3e${part}-5b1d-4e8a-9f26-d04a6b91c3f5`;
 
-export const SERVICE_UUID = uuid('0001');
+export const MOTOR_SERVICE_UUID = uuid('0001');
 
 export type Ability = 'read' | 'write' | 'notify';
 

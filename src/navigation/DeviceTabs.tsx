@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { Icon } from '../components/common/Icon';
+import { AppIcon } from '../components/common/AppIcon';
 import { ConnectionPanel } from '../components/DeviceFrame/ConnectionPanel';
 import { DeviceBanner } from '../components/DeviceFrame/DeviceBanner';
 import type { TabName, TabRoutes } from '../constants/routes';
@@ -85,7 +85,7 @@ export const DeviceTabs = memo(function DeviceTabs({ name, onLeave }: { name: st
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarIcon: ({ color }) => <Icon name={TAB_ICONS[route.name]} color={color} />,
+        tabBarIcon: ({ color }) => <AppIcon name={TAB_ICONS[route.name]} color={color} />,
       })}
     >
       <Tabs.Screen name="Dashboard">{() => <DashboardScreen onButtonsInView={buttonsInView.setState} />}</Tabs.Screen>

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../components/common/Icon';
-import { Text } from '../components/common/Text';
+import { AppIcon } from '../components/common/AppIcon';
+import { AppText } from '../components/common/AppText';
 import { Touchable } from '../components/common/Touchable';
 import type { TabName } from '../constants/routes';
 import { colors, sizes } from '../constants/theme';
@@ -33,10 +33,10 @@ export function SideNavigation({ state, navigation }: BottomTabBarProps) {
             }
             style={[styles.entry, selected && styles.selected]}
           >
-            <Icon name={TAB_ICONS[tab]} color={color} size={28} />
-            <Text variant="strong" color={color} style={styles.title}>
+            <AppIcon name={TAB_ICONS[tab]} color={color} size={28} />
+            <AppText variant="strong" color={color} style={styles.title}>
               {title}
-            </Text>
+            </AppText>
           </Touchable>
         );
       })}

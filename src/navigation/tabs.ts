@@ -1,4 +1,4 @@
-import type { IconName } from '../components/common/Icon';
+import type { IconName } from '../components/common/AppIcon';
 import type { TabName } from '../constants/routes';
 
 export const TAB_ICONS: Record<TabName, IconName> = {

@@ -1,5 +1,5 @@
 /** What only the real library, over each system's habits, can show. */
-import { SERVICE_UUID } from '../../src/motor/profile';
+import { MOTOR_SERVICE_UUID } from '../../src/motor/profile';
 import { createPhoneRig, isAndroid, native } from '../support/phone';
 import { memoryShelf, MOTOR_ID } from '../support/rig';
 
@@ -26,7 +26,7 @@ test('the manager is made on first need, once, and the system is given the filte
   await rig.connect();
   rig.live.close();
   await rig.clock.advance(100);
-  expect([native.created, native.scanFilter, native.listenerCount]).toEqual([1, [SERVICE_UUID], 0]);
+  expect([native.created, native.scanFilter, native.listenerCount]).toEqual([1, [MOTOR_SERVICE_UUID], 0]);
 });
 
 test('field case 1: entering Scan six times in 20 s never fails, and leaves nothing behind', async () => {

@@ -6,7 +6,7 @@ import { Buffer } from 'node:buffer';
 
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { SERVICE_UUID } from '../../src/motor/profile';
+import { MOTOR_SERVICE_UUID } from '../../src/motor/profile';
 
 const STATES = {
   starting: 'Unknown',
@@ -122,7 +122,7 @@ export class FakeBleNative {
   async connectToDevice(id, options) {
     if (STATE_ERRORS[this.radio.state]) throw failure({ errorCode: STATE_ERRORS[this.radio.state] });
     if (this.link && !this.cancelIsIgnored) this.misuses.push('a second connection was begun');
-    const link = (this.link = { id, gatt: this.radio.device(id, SERVICE_UUID, () => this.lose(link)) });
+    const link = (this.link = { id, gatt: this.radio.device(id, MOTOR_SERVICE_UUID, () => this.lose(link)) });
     if (this.connectHangs) await new Promise(() => {});
     try {
       this.throwPlanned('connect');
@@ -173,7 +173,7 @@ export class FakeBleNative {
   }
 
   async servicesForDevice() {
-    return this.link?.found.length > 0 ? [{ uuid: SERVICE_UUID }] : [];
+    return this.link?.found.length > 0 ? [{ uuid: MOTOR_SERVICE_UUID }] : [];
   }
 
   async characteristicsForDevice() {

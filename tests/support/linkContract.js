@@ -1,5 +1,5 @@
 /** What must hold of the link over any side of the port. */
-import { SERVICE_UUID } from '../../src/motor/profile';
+import { MOTOR_SERVICE_UUID } from '../../src/motor/profile';
 import { LinkError } from '../../src/services/radio/port';
 import { otherDevice } from '../../src/simulator/peripheral';
 import { lateBy, LOSE, MOTOR_ID, textOf } from './rig';
@@ -35,7 +35,7 @@ function finding(createRig) {
   ])('a device that advertises the service but %s is neither saved nor written to', async (_, spoil) => {
     const rig = createRig();
     rig.motor.characteristics = spoil(rig.motor.characteristics);
-    expect(rig.motor.serviceUuid).toBe(SERVICE_UUID);
+    expect(rig.motor.serviceUuid).toBe(MOTOR_SERVICE_UUID);
     void rig.live.open(MOTOR_ID);
     await rig.clock.advance(2000);
     expect(rig.state).toMatchObject({ phase: 'down', problem: 'notAMotor' });

@@ -12,7 +12,7 @@ import { isReady, offers } from '../../services/live/state';
 import { Button, ButtonRow } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Section } from '../common/Section';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 
 const TICK_MS = 500;
 
@@ -27,11 +27,11 @@ function Face({ name, time, amber, outdated }: FaceProps) {
   const ink = outdated ? colors.outdated : amber ? colors.amberText : colors.text;
   return (
     <View style={[styles.face, amber && styles.amber]} testID={`${name.toLowerCase()}-clock`}>
-      <Text variant="note">{name}</Text>
-      <Text variant="number" color={ink} testID={`${name.toLowerCase()}-time`}>
+      <AppText variant="note">{name}</AppText>
+      <AppText variant="number" color={ink} testID={`${name.toLowerCase()}-time`}>
         {time ? formatZoned(time, timePattern({ seconds: true })) : DASH}
-      </Text>
-      <Text variant="note">{time ? formatZoned(time, 'D MMM YYYY[\n][UTC]Z') : ' '}</Text>
+      </AppText>
+      <AppText variant="note">{time ? formatZoned(time, 'D MMM YYYY[\n][UTC]Z') : ' '}</AppText>
     </View>
   );
 }

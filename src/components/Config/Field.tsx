@@ -11,7 +11,7 @@ import { DASH } from '../../motor/format';
 import { LIMITS, NAME_LENGTH } from '../../motor/limits';
 import type { Config } from '../../motor/messages';
 import { offers } from '../../services/live/state';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 
 interface Props {
   field: ConfigField;
@@ -42,7 +42,7 @@ export const Field = memo(function Field({ field, control, disabled, onEdit }: P
   return (
     <View style={styles.field}>
       <View style={styles.line}>
-        <Text style={styles.label}>{label}</Text>
+        <AppText style={styles.label}>{label}</AppText>
         <View style={[styles.entry, isName && styles.nameEntry]}>
           <TextInput
             mode="outlined"
@@ -62,12 +62,12 @@ export const Field = memo(function Field({ field, control, disabled, onEdit }: P
             style={styles.input}
             contentStyle={styles.typed}
           />
-          {!isName && <Text style={styles.unit}>{LIMITS[field].unit}</Text>}
+          {!isName && <AppText style={styles.unit}>{LIMITS[field].unit}</AppText>}
         </View>
       </View>
-      <Text variant="note" color={error ? colors.red : colors.muted} aria-live="polite" testID={`${field}-message`}>
+      <AppText variant="note" color={error ? colors.red : colors.muted} aria-live="polite" testID={`${field}-message`}>
         {error ?? hint(field)}
-      </Text>
+      </AppText>
     </View>
   );
 });

@@ -7,9 +7,9 @@ import { CONTROL_LABELS } from '../../motor/controls';
 import { DASH } from '../../motor/format';
 import { blockOf, isReady, offers, type LiveState } from '../../services/live/state';
 import { Button } from '../common/Button';
-import { Icon } from '../common/Icon';
+import { AppIcon } from '../common/AppIcon';
 import { StopButton } from '../common/StopButton';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
 function whyDisabled(state: LiveState): string | null {
@@ -55,11 +55,15 @@ function AutoButton() {
       onPress={() => motor.controls?.motion.move(autoMode ? 'autoOff' : 'autoOn')}
       style={[styles.button, styles.auto, autoMode && styles.autoOn, !ready && styles.autoDisabled]}
     >
-      {pending ? <ActivityIndicator color={ink} size={24} aria-hidden /> : <Icon name="thermometer-auto" color={ink} />}
-      <Text variant="title" color={ink}>
+      {pending ? (
+        <ActivityIndicator color={ink} size={24} aria-hidden />
+      ) : (
+        <AppIcon name="thermometer-auto" color={ink} />
+      )}
+      <AppText variant="title" color={ink}>
         Auto
-      </Text>
-      <Text color={ink}>{autoMode === null ? DASH : autoMode ? 'on' : 'off'}</Text>
+      </AppText>
+      <AppText color={ink}>{autoMode === null ? DASH : autoMode ? 'on' : 'off'}</AppText>
     </Touchable>
   );
 }
@@ -82,15 +86,15 @@ export function MotionButtons({ onLayout }: Pick<ViewProps, 'onLayout'>) {
       {/* Below the buttons, so that its coming and going never moves Stop. */}
       {reason && (
         <View style={styles.reason}>
-          <Icon name="lock-outline" size={20} color={isBlock ? colors.red : colors.muted} />
-          <Text
+          <AppIcon name="lock-outline" size={20} color={isBlock ? colors.red : colors.muted} />
+          <AppText
             variant="strong"
             color={isBlock ? colors.red : colors.muted}
             testID="disabled-reason"
             style={styles.words}
           >
             {reason}
-          </Text>
+          </AppText>
         </View>
       )}
     </>

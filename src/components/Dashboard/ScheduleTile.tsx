@@ -6,7 +6,7 @@ import { scheduleError } from '../../motor/limits';
 import { isReady, mayBeMoving, offers } from '../../services/live/state';
 import { SaveBar } from '../common/SaveBar';
 import { Row, Section } from '../common/Section';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { Toggle } from '../common/Toggle';
 import { Unloaded } from '../common/Unloaded';
 import { TimeField } from './TimeField';
@@ -50,11 +50,11 @@ export function ScheduleTile() {
           />
         </Row>
       ))}
-      {ready && moving && <Text variant="note">Times can be changed once the motor is at rest.</Text>}
+      {ready && moving && <AppText variant="note">Times can be changed once the motor is at rest.</AppText>}
       {error && (
-        <Text variant="note" color={colors.red} role="alert">
+        <AppText variant="note" color={colors.red} role="alert">
           {error}
-        </Text>
+        </AppText>
       )}
       <SaveBar {...draft} subject="schedule" isValid={!!schedule && !error} onSave={save} onDiscard={draft.discard} />
     </Section>

@@ -6,8 +6,8 @@ import { useLive } from '../../hooks/useLive';
 import { DASH } from '../../motor/format';
 import type { MotorState } from '../../motor/messages';
 import { isLinkUp } from '../../services/live/state';
-import { Icon, type IconName } from '../common/Icon';
-import { Text } from '../common/Text';
+import { AppIcon, type IconName } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
 
 const LOOKS: Record<MotorState, { icon: IconName; tone: Tone }> = {
   opening: { icon: 'arrow-up-bold', tone: 'active' },
@@ -33,11 +33,11 @@ export function StatusChip() {
 
   return (
     <Animated.View style={[styles.chip, FADE, { backgroundColor: tint }]}>
-      {look && <Icon name={look.icon} color={ink} size={20} />}
-      <Text variant="title" color={ink} testID="status-chip" style={styles.word}>
+      {look && <AppIcon name={look.icon} color={ink} size={20} />}
+      <AppText variant="title" color={ink} testID="status-chip" style={styles.word}>
         {state ?? DASH}
-      </Text>
-      {stale && <Text color={ink}>(stale)</Text>}
+      </AppText>
+      {stale && <AppText color={ink}>(stale)</AppText>}
     </Animated.View>
   );
 }

@@ -7,7 +7,7 @@ import { colors } from '../../constants/theme';
 import { scheduleTime } from '../../hooks/timeOfDay';
 import { uses24HourClock } from '../../hooks/uses24HourClock';
 import { DASH } from '../../motor/format';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { TIME_FIELD_STYLE, type TimeFieldProps } from './timeFieldShared';
 
@@ -28,9 +28,9 @@ export function TimeField({ label, value, disabled, onChange }: TimeFieldProps) 
   return (
     <>
       <Touchable label={`${label}, ${text}`} disabled={disabled} onPress={() => setPicking(true)} style={styles.field}>
-        <Text variant="number" color={disabled ? colors.outdated : colors.blue}>
+        <AppText variant="number" color={disabled ? colors.outdated : colors.blue}>
           {text}
-        </Text>
+        </AppText>
       </Touchable>
       {picking && (
         <DateTimePickerModal

@@ -10,7 +10,7 @@ import { isMoving } from '../../motor/messages';
 import { isLinkUp, isReady, type LiveState } from '../../services/live/state';
 import { Button, ButtonRow } from '../common/Button';
 import { PROBLEMS } from '../common/problems';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 
 const FAILURES_BEFORE_LEAVING = 3;
 
@@ -47,20 +47,20 @@ function Panel({ onLeave }: { onLeave(): void }) {
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.head}>
           {trying && <ActivityIndicator color={colors.white} aria-hidden />}
-          <Text variant="title" color={colors.white} role="heading" aria-level={2} style={styles.title}>
+          <AppText variant="title" color={colors.white} role="heading" aria-level={2} style={styles.title}>
             {title}
-          </Text>
+          </AppText>
         </View>
         {warning && (
-          <Text variant="strong" color={colors.amberTint}>
+          <AppText variant="strong" color={colors.amberTint}>
             {warning}
-          </Text>
+          </AppText>
         )}
-        <Text variant="note" color={colors.white}>
+        <AppText variant="note" color={colors.white}>
           {trying ? progress : `${cause}${explanation?.remedy ?? ''}`}
           {updatedAtWallMs !== null && `\nValues last updated ${timeOfDay(updatedAtWallMs)}.`}
           {giveUp && !trying && `\n${failures} attempts have failed.`}
-        </Text>
+        </AppText>
       </ScrollView>
       <ButtonRow>
         {trying && <Button title="Cancel" look="textOnDark" onPress={hadLink ? () => motor.cancel() : onLeave} />}

@@ -9,7 +9,7 @@ import { isMoving } from '../../motor/messages';
 import { isLinkUp, type LiveState } from '../../services/live/state';
 import { Emblem } from '../common/Emblem';
 import { StopButton } from '../common/StopButton';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 
 const CONDITIONS = {
   connecting: { words: 'Connecting', tone: 'plain' },
@@ -41,12 +41,12 @@ export function DeviceBanner({ fallbackName, showStop }: { fallbackName: string;
     <View style={[styles.banner, { backgroundColor: tint }]}>
       {!cramped && <Emblem size={48} />}
       <View style={styles.words}>
-        <Text variant="title" numberOfLines={2} testID="device-name">
+        <AppText variant="title" numberOfLines={2} testID="device-name">
           {nickname ?? fallbackName}
-        </Text>
-        <Text variant={tone === 'plain' ? 'note' : 'strong'} color={ink} testID="connection-state">
+        </AppText>
+        <AppText variant={tone === 'plain' ? 'note' : 'strong'} color={ink} testID="connection-state">
           {words}
-        </Text>
+        </AppText>
       </View>
       {showStop && <StopButton style={styles.stop} />}
     </View>

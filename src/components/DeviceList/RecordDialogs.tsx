@@ -6,7 +6,7 @@ import { useServices } from '../../context/services';
 import type { DeviceRecord } from '../../services/devices/records';
 import { Button } from '../common/Button';
 import { Question } from '../common/Question';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 
 export interface RecordTask {
   kind: 'menu' | 'rename' | 'forget';
@@ -41,9 +41,9 @@ function Rename({ record, onDone }: { record: DeviceRecord; onDone(): void }) {
         autoFocus
         selectTextOnFocus
       />
-      <Text variant="note" color={message ? colors.red : colors.muted}>
+      <AppText variant="note" color={message ? colors.red : colors.muted}>
         {message || 'The nickname is kept on this phone only.'}
-      </Text>
+      </AppText>
     </>
   );
   return (

@@ -8,10 +8,10 @@ import { useServices } from '../../context/services';
 import { useSampled } from '../../hooks/useSampled';
 import { percent } from '../../motor/format';
 import type { DeviceRecord } from '../../services/devices/records';
-import { Icon } from '../common/Icon';
+import { AppIcon } from '../common/AppIcon';
 import { listRow } from '../common/listRow';
 import { page } from '../common/page';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import type { RecordTask } from './RecordDialogs';
 import { SwipeActions } from './SwipeActions';
@@ -50,13 +50,13 @@ export const SavedRow = memo(function SavedRow({ record, onChoose, onTask }: Pro
               style={[styles.dot, { backgroundColor: reachable ? colors.green : colors.faint }]}
             />
             <View style={listRow.words}>
-              <Text variant="strong" numberOfLines={2}>
+              <AppText variant="strong" numberOfLines={2}>
                 {nickname}
-              </Text>
-              <Text variant="note" color={reachable ? colors.greenText : colors.muted}>
+              </AppText>
+              <AppText variant="note" color={reachable ? colors.greenText : colors.muted}>
                 {presence}
-              </Text>
-              <Text variant="note">{battery}</Text>
+              </AppText>
+              <AppText variant="note">{battery}</AppText>
             </View>
           </Touchable>
           <Touchable
@@ -65,7 +65,7 @@ export const SavedRow = memo(function SavedRow({ record, onChoose, onTask }: Pro
             onPress={() => onTask({ kind: 'menu', record })}
             style={styles.more}
           >
-            <Icon name="dots-vertical" />
+            <AppIcon name="dots-vertical" />
           </Touchable>
         </View>
       )}

@@ -11,7 +11,7 @@ import { isReady, offers } from '../../services/live/state';
 import { Button, ButtonRow } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Band, Box } from '../common/Section';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { Unloaded } from '../common/Unloaded';
 
 function FaultBox({ fault: { code, raisedAt, acknowledged } }: { fault: Fault }) {
@@ -25,14 +25,14 @@ function FaultBox({ fault: { code, raisedAt, acknowledged } }: { fault: Fault })
 
   return (
     <Box testID={`fault-${code}`}>
-      <Text variant="strong" color={ready && !acknowledged ? colors.red : colors.outdated}>
+      <AppText variant="strong" color={ready && !acknowledged ? colors.red : colors.outdated}>
         Fault {code}: {description}
-      </Text>
-      <Text>{remedy}.</Text>
-      <Text variant="note">
+      </AppText>
+      <AppText>{remedy}.</AppText>
+      <AppText variant="note">
         Raised {raised}
         {acknowledged && '. Acknowledged.'}
-      </Text>
+      </AppText>
       {persists && !acknowledged && <Callout role="alert" tone="warning" title="Condition still present" />}
       {offered && !acknowledged && (
         <ButtonRow>

@@ -8,27 +8,27 @@ import { DASH, withUnit } from '../../motor/format';
 import type { LoggedMessage } from '../../services/link/LinkLog';
 import { Button } from '../common/Button';
 import { Band, Box, Row } from '../common/Section';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 
 const REDRAW_MS = 1_000;
 
 const Line = memo(function Line({ message }: { message: LoggedMessage }) {
   return (
-    <Text variant="code" selectable>
+    <AppText variant="code" selectable>
       {timeOfDay(message.atWallMs, { seconds: true })} {message.channel}{' '}
-      <Text variant="code" color={colors.text}>
+      <AppText variant="code" color={colors.text}>
         {message.text}
-      </Text>
-    </Text>
+      </AppText>
+    </AppText>
   );
 });
 
 function Messages({ title, messages }: { title: string; messages: LoggedMessage[] }) {
   return (
     <Box testID={`link-${title.toLowerCase()}`}>
-      <Text variant="strong">
+      <AppText variant="strong">
         {title}: {messages.length}
-      </Text>
+      </AppText>
       {messages.map((message) => (
         <Line key={message.serial} message={message} />
       ))}
@@ -50,7 +50,7 @@ function LinkDetails() {
       <Box testID="link-facts">
         {Object.entries(facts).map(([label, value]) => (
           <Row key={label} label={label}>
-            <Text variant="number">{value}</Text>
+            <AppText variant="number">{value}</AppText>
           </Row>
         ))}
       </Box>

@@ -13,7 +13,7 @@ import { Button } from '../common/Button';
 import { scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';
 import { Section } from '../common/Section';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { CurrentChart, PLOT_INSETS, PositionStrip, timeScale } from './TraceCharts';
 
 const REDRAW_MS = 1_000;
@@ -71,10 +71,10 @@ export function LiveTrace() {
         {touched && <View style={[styles.cursor, { left: timeScale(frame.endMs, width)(touched.atMs) - 1 }]} />}
         <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={touch} style={StyleSheet.absoluteFill} />
       </View>
-      <Text variant="strong" testID="trace-readout">
+      <AppText variant="strong" testID="trace-readout">
         {readout(frame, touched)}
-      </Text>
-      <Text variant="note">Touch the trace to read a value. A peak between two reports is not seen.</Text>
+      </AppText>
+      <AppText variant="note">Touch the trace to read a value. A peak between two reports is not seen.</AppText>
     </Section>
   );
 }

@@ -6,7 +6,7 @@ import { useLive } from '../../hooks/useLive';
 import { useSampled } from '../../hooks/useSampled';
 import { isMoving } from '../../motor/messages';
 import { isLinkUp } from '../../services/live/state';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { ProfileChart } from './ProfileChart';
 
 const REDRAW_MS = 1_700;
@@ -23,7 +23,9 @@ export function LoadProfiles() {
 
   const drawable = [...(moving && sampled ? [sampled] : []), ...runs].filter(({ profile }) => profile.length > 0);
   if (drawable.length === 0) {
-    return <Text variant="note">Run the motor to draw its current. A tight spot shows as a bump at its place.</Text>;
+    return (
+      <AppText variant="note">Run the motor to draw its current. A tight spot shows as a bump at its place.</AppText>
+    );
   }
   const charts = (['opening', 'closing'] as const).map((direction) => {
     const [latest, previous] = drawable.filter((run) => run.direction === direction);
@@ -39,7 +41,7 @@ export function LoadProfiles() {
           <ProfileChart key={chart.direction} {...chart} topMa={topMa} thresholdMa={thresholdMa} />
         ))}
       </View>
-      <Text variant="note">{"The grey line is the run before. Position may be the motor's own estimate."}</Text>
+      <AppText variant="note">{"The grey line is the run before. Position may be the motor's own estimate."}</AppText>
     </>
   );
 }

@@ -10,7 +10,7 @@ import { clamp } from '../../motor/limits';
 import type { Direction } from '../../motor/messages';
 import { page } from '../common/page';
 import { LINE, pathThrough, Plot, PlotLabel, scale } from '../common/Plot';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 
 interface Props {
   direction: Direction;
@@ -91,7 +91,7 @@ export const ProfileChart = memo(function ProfileChart({ direction, latest, prev
 
   return (
     <View style={page.fill}>
-      <Text variant="strong">{capitalised(direction)}</Text>
+      <AppText variant="strong">{capitalised(direction)}</AppText>
       <Plot height={HEIGHT} label={`Current against position while ${direction}`} testID={`profile-${direction}`}>
         {draw}
       </Plot>

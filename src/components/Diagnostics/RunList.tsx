@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../../context/services';
 import { Band, Box } from '../common/Section';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { RunSummary } from './RunSummary';
 
 export function RunList() {
@@ -14,15 +14,15 @@ export function RunList() {
       <Band title={`Runs seen: ${runs.length}`} />
       {runs.length === 0 && (
         <Box>
-          <Text variant="note">Each run gets a summary here, however it was started.</Text>
+          <AppText variant="note">Each run gets a summary here, however it was started.</AppText>
         </Box>
       )}
       {runs.map((run, index) => (
         <Fragment key={run.number}>
           {run.gapAfter && (
-            <Text variant="note" style={styles.gap}>
+            <AppText variant="note" style={styles.gap}>
               The link was down here, so runs may be missing.
-            </Text>
+            </AppText>
           )}
           <RunSummary run={run} isLatest={index === 0} />
         </Fragment>

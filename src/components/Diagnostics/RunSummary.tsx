@@ -8,10 +8,10 @@ import { headroomPct, type RunEnding } from '../../motor/analysis/run';
 import { capitalised, milliamps, percent, seconds } from '../../motor/format';
 import type { RecordedRun } from '../../services/live/History';
 import { Callout } from '../common/Callout';
-import { Icon } from '../common/Icon';
+import { AppIcon } from '../common/AppIcon';
 import { page } from '../common/page';
 import { Box, Row } from '../common/Section';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
 const ENDINGS: Record<RunEnding, string> = {
@@ -43,7 +43,7 @@ function Figures({ run }: { run: RecordedRun }) {
   };
   return Object.entries(figures).map(([label, value]) => (
     <Row key={label} label={label}>
-      <Text variant="number">{value}</Text>
+      <AppText variant="number">{value}</AppText>
     </Row>
   ));
 }
@@ -64,14 +64,14 @@ export const RunSummary = memo(function RunSummary({ run, isLatest }: { run: Rec
         style={styles.head}
       >
         <View style={page.fill}>
-          <Text variant="strong">{title}</Text>
-          <Text color={tones[run.ending === 'fault' ? 'danger' : tone].ink}>{outcome}</Text>
-          <Text variant="note">
+          <AppText variant="strong">{title}</AppText>
+          <AppText color={tones[run.ending === 'fault' ? 'danger' : tone].ink}>{outcome}</AppText>
+          <AppText variant="note">
             Run {run.number}, ended {timeOfDay(run.endedAtWallMs)}
             {run.partial && '. Seen only in part'}
-          </Text>
+          </AppText>
         </View>
-        <Icon name={expanded ? 'chevron-up' : 'chevron-down'} />
+        <AppIcon name={expanded ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
       {expanded && (
         <>

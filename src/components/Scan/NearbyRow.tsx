@@ -7,9 +7,9 @@ import { useServices } from '../../context/services';
 import { useIsCramped } from '../../hooks/useWidth';
 import { defaultNickname, shortId } from '../../services/devices/records';
 import { MOTOR_ICON } from '../common/Emblem';
-import { Icon } from '../common/Icon';
+import { AppIcon } from '../common/AppIcon';
 import { listRow } from '../common/listRow';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { SignalBars } from './SignalBars';
 
@@ -40,19 +40,19 @@ export const NearbyRow = memo(function NearbyRow({ id, onChoose }: Props) {
       onPress={() => onChoose(id, name)}
       style={[listRow.row, listRow.ruled, styles.row]}
     >
-      {!cramped && <Icon name={MOTOR_ICON} color={ink} size={28} />}
+      {!cramped && <AppIcon name={MOTOR_ICON} color={ink} size={28} />}
       <View style={listRow.words}>
-        <Text variant="strong" color={ink} numberOfLines={2}>
+        <AppText variant="strong" color={ink} numberOfLines={2}>
           {name}
-        </Text>
-        <Text variant="note">ID: {shownId(id)}</Text>
+        </AppText>
+        <AppText variant="note">ID: {shownId(id)}</AppText>
         {/* The line is there from the start, so that a tag arriving later moves no row. */}
-        <Text variant="note" color={saved ? colors.tealText : colors.muted}>
+        <AppText variant="note" color={saved ? colors.tealText : colors.muted}>
           {tags || ' '}
-        </Text>
+        </AppText>
       </View>
       <SignalBars rssi={motor.silent ? null : motor.rssi} silent={motor.silent} />
-      {!cramped && <Icon name="chevron-right" color={ink} />}
+      {!cramped && <AppIcon name="chevron-right" color={ink} />}
     </Touchable>
   );
 });

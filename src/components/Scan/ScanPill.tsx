@@ -6,8 +6,8 @@ import { useServices } from '../../context/services';
 import { useSampled } from '../../hooks/useSampled';
 import type { ScanPhase } from '../../services/scan/Scanner';
 import { Button } from '../common/Button';
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
 
 const WORDS: Record<ScanPhase['kind'], string> = {
   idle: 'Starting Bluetooth',
@@ -21,7 +21,7 @@ const WORDS: Record<ScanPhase['kind'], string> = {
 
 function Countdown({ untilMs }: { untilMs: number }) {
   const seconds = useSampled((nowMs) => Math.max(0, Math.ceil((untilMs - nowMs) / 1000)), 250);
-  return <Text variant="number">{seconds} s</Text>;
+  return <AppText variant="number">{seconds} s</AppText>;
 }
 
 export function ScanPill() {
@@ -33,9 +33,9 @@ export function ScanPill() {
         {phase.kind === 'scanning' ? (
           <ActivityIndicator color={colors.teal} size={24} aria-hidden />
         ) : (
-          <Icon name="bluetooth" color={colors.muted} />
+          <AppIcon name="bluetooth" color={colors.muted} />
         )}
-        <Text style={styles.words}>{WORDS[phase.kind]}</Text>
+        <AppText style={styles.words}>{WORDS[phase.kind]}</AppText>
         {'untilMs' in phase && <Countdown key={phase.untilMs} untilMs={phase.untilMs} />}
       </View>
       <Button title="Rescan" onPress={() => scanner.rescan()} />

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
 import { withUnit } from '../../motor/format';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 
 /** The signal, in dBm, at which each bar lights. */
 const STEPS = [-100, -85, -72, -60];
@@ -17,7 +17,7 @@ export function SignalBars({ rssi, silent }: { rssi: number | null; silent: bool
         <Path d={BARS.join('')} stroke={colors.line} strokeWidth={5} />
         <Path d={BARS.slice(0, lit).join('')} stroke={colors.text} strokeWidth={5} />
       </Svg>
-      <Text variant="code">{silent ? 'Silent' : withUnit(rssi, 'dBm')}</Text>
+      <AppText variant="code">{silent ? 'Silent' : withUnit(rssi, 'dBm')}</AppText>
     </View>
   );
 }

@@ -7,9 +7,9 @@ import { exactCelsius } from '../../motor/format';
 import { clamp, LIMITS, type Range } from '../../motor/limits';
 import type { ThermostatSettings } from '../../motor/requests';
 import { stepSetting } from '../../motor/thermostat';
-import { Icon } from '../common/Icon';
+import { AppIcon } from '../common/AppIcon';
 import { Row } from '../common/Section';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
 const HOLD_MS = 350;
@@ -47,7 +47,7 @@ function StepButton({ label, icon, disabled, onStep }: StepButtonProps) {
       onPressOut={() => setHeld(false)}
       style={[styles.button, disabled && styles.disabled]}
     >
-      <Icon name={icon} color={disabled ? colors.faint : colors.tealText} />
+      <AppIcon name={icon} color={disabled ? colors.faint : colors.tealText} />
     </Touchable>
   );
 }
@@ -91,13 +91,13 @@ export function Stepper({ setting, value, edited, disabled, onChange }: Props) {
           onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
           style={styles.value}
         >
-          <Text
+          <AppText
             variant="number"
             color={edited ? colors.blue : disabled ? colors.outdated : colors.text}
             testID={`${name}-value`}
           >
             {exactCelsius(value)}
-          </Text>
+          </AppText>
         </View>
         <StepButton label={`Increase ${name}`} icon="plus" disabled={!canStep(1)} onStep={() => step(1)} />
       </View>

@@ -8,7 +8,7 @@ import { ambientOf, isLinkUp, isReady, offers, type LiveState } from '../../serv
 import { Reading } from '../common/Reading';
 import { SaveBar } from '../common/SaveBar';
 import { Row } from '../common/Section';
-import { Text } from '../common/Text';
+import { AppText } from '../common/AppText';
 import { AutoOffNotice } from './AutoOffNotice';
 import { BandGauge } from './BandGauge';
 import { Outlook } from './Outlook';
@@ -52,9 +52,9 @@ export function Thermostat() {
         <Reading variant="bigNumber" testID="ambient-value" select={ambientText} />
       </Row>
       {band && <BandGauge band={band} setpointC={draft.values.setpointC} savedBand={isDraft ? savedBand : null} />}
-      <Text variant="strong" color={linkUp ? colors.text : colors.outdated} testID="thermostat-summary">
+      <AppText variant="strong" color={linkUp ? colors.text : colors.outdated} testID="thermostat-summary">
         {band ? describeBand(band) : reported ? 'The motor does not report where it opens and closes' : DASH}
-      </Text>
+      </AppText>
       {steppers.map((key) => (
         <Stepper
           key={key}
@@ -69,16 +69,16 @@ export function Thermostat() {
       {/* All that comes and goes is below the steppers, so that they stay under a held finger. */}
       {band && linkUp && <Outlook band={band} isDraft={isDraft} />}
       {isDraft && savedBand && (
-        <Text variant="note" testID="thermostat-saved">
+        <AppText variant="note" testID="thermostat-saved">
           On the motor now: {describeBand(savedBand)}
-        </Text>
+        </AppText>
       )}
       {(draft.values.hysteresisC ?? Infinity) <= NARROW_HYSTERESIS_C && (
-        <Text variant="note" color={colors.amberText}>
+        <AppText variant="note" color={colors.amberText}>
           So narrow a band runs the motor often, which costs battery.
-        </Text>
+        </AppText>
       )}
-      {scheduled && <Text variant="note">The schedule is on, and wins over temperature at its times.</Text>}
+      {scheduled && <AppText variant="note">The schedule is on, and wins over temperature at its times.</AppText>}
       {steppers.length > 0 && (
         <SaveBar
           {...draft}

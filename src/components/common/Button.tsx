@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const LOOKS = {
@@ -40,10 +40,10 @@ export function Button({ title, label = title, look = 'text', icon, large, disab
       onPress={() => onPress()}
       style={[styles.button, large && styles.large, { backgroundColor }, style]}
     >
-      {busy ? <ActivityIndicator color={color} size={24} aria-hidden /> : icon && <Icon name={icon} color={color} />}
-      <Text variant={large ? 'title' : 'strong'} color={color} style={styles.title}>
+      {busy ? <ActivityIndicator color={color} size={24} aria-hidden /> : icon && <AppIcon name={icon} color={color} />}
+      <AppText variant={large ? 'title' : 'strong'} color={color} style={styles.title}>
         {title}
-      </Text>
+      </AppText>
     </Touchable>
   );
 }

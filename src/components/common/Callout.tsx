@@ -3,8 +3,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, sizes, tones, type Tone } from '../../constants/theme';
 import { ButtonRow } from './Button';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
 
 const ICONS: Record<Tone, IconName> = {
   plain: 'information-outline',
@@ -29,15 +29,15 @@ export function Callout({ tone, title, detail, icon = ICONS[tone], children, sty
   return (
     <View style={[styles.callout, { backgroundColor: tint }, style]} {...view}>
       <View style={styles.message}>
-        <Icon name={icon} color={ink} size={22} />
+        <AppIcon name={icon} color={ink} size={22} />
         <View style={styles.words}>
-          <Text variant="strong" color={ink}>
+          <AppText variant="strong" color={ink}>
             {title}
-          </Text>
+          </AppText>
           {detail ? (
-            <Text variant="note" color={colors.text}>
+            <AppText variant="note" color={colors.text}>
               {detail}
-            </Text>
+            </AppText>
           ) : null}
         </View>
       </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { Icon, type IconName } from './Icon';
+import { AppIcon, type IconName } from './AppIcon';
 
 export const MOTOR_ICON: IconName = 'window-open-variant';
 
@@ -9,7 +9,7 @@ export const MOTOR_ICON: IconName = 'window-open-variant';
 export function Emblem({ icon = MOTOR_ICON, size }: { icon?: IconName; size: number }) {
   return (
     <View style={[styles.ring, { width: size, height: size, borderRadius: size / 2 }]}>
-      <Icon name={icon} size={size * 0.55} />
+      <AppIcon name={icon} size={size * 0.55} />
     </View>
   );
 }

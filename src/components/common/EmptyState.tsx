@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Emblem } from './Emblem';
-import type { IconName } from './Icon';
-import { Text } from './Text';
+import type { IconName } from './AppIcon';
+import { AppText } from './AppText';
 
 export function EmptyState({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
   return (
     <View style={styles.empty}>
       <Emblem icon={icon} size={96} />
-      <Text style={styles.text}>{text}</Text>
+      <AppText style={styles.text}>{text}</AppText>
       {children}
     </View>
   );

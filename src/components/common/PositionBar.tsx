@@ -5,7 +5,7 @@ import { colors } from '../../constants/theme';
 import { useLive, useLiveWhileShown } from '../../hooks/useLive';
 import { percent } from '../../motor/format';
 import { Greyable } from './Reading';
-import { Text } from './Text';
+import { AppText } from './AppText';
 
 /** Short enough that the bar never shows a position much older than the number beside it. */
 const GLIDE_MS = 120;
@@ -50,13 +50,13 @@ export function PositionBar() {
         {limitPct < 100 && <View style={[styles.limit, { left: `${limitPct}%` }]} />}
       </Greyable>
       <View style={styles.ends}>
-        <Text variant="note">Shut</Text>
+        <AppText variant="note">Shut</AppText>
         {limitPct < 100 ? (
-          <Text variant="note" color={colors.red}>
+          <AppText variant="note" color={colors.red}>
             Limit {percent(limitPct)}
-          </Text>
+          </AppText>
         ) : (
-          <Text variant="note">Full travel</Text>
+          <AppText variant="note">Full travel</AppText>
         )}
       </View>
     </View>

@@ -8,7 +8,7 @@ import { useLive } from '../../hooks/useLive';
 import { isLinkUp } from '../../services/live/state';
 import { ButtonRow } from './Button';
 import { StopButton } from './StopButton';
-import { Text } from './Text';
+import { AppText } from './AppText';
 
 interface Props {
   title: string;
@@ -36,10 +36,10 @@ export function Question({ title, detail, input, onDismiss, children }: Props) {
             <View role="dialog" aria-label={title} style={styles.frame}>
               {linkUp && <StopButton />}
               <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-                <Text variant="title" role="heading" aria-level={2}>
+                <AppText variant="title" role="heading" aria-level={2}>
                   {title}
-                </Text>
-                {detail ? <Text>{detail}</Text> : null}
+                </AppText>
+                {detail ? <AppText>{detail}</AppText> : null}
                 {input}
                 <ButtonRow>{children}</ButtonRow>
               </ScrollView>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useLive, useLiveWhileShown } from '../../hooks/useLive';
 import { isLinkUp, type LiveState } from '../../services/live/state';
-import { Text } from './Text';
+import { AppText } from './AppText';
 
 interface Props {
   /** The text to show. It renders again only when that text changes. */
@@ -23,14 +23,14 @@ function Value({ select, variant = 'number', fromStatus, room, testID }: Props) 
   const text = useLiveWhileShown(select);
   const current = useLive((state) => isCurrent(state, fromStatus));
   return (
-    <Text
+    <AppText
       variant={variant}
       color={current ? colors.text : colors.outdated}
       testID={testID}
       style={room ? styles.inRoom : styles.value}
     >
       {text}
-    </Text>
+    </AppText>
   );
 }
 
@@ -39,9 +39,9 @@ export function Reading(props: Props) {
   if (!props.room) return <Value {...props} />;
   return (
     <View>
-      <Text variant={props.variant} aria-hidden>
+      <AppText variant={props.variant} aria-hidden>
         {'\u00a0'.repeat(props.room)}
-      </Text>
+      </AppText>
       <Value {...props} />
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
 import { Contained } from './Contained';
-import { Text } from './Text';
+import { AppText } from './AppText';
 
 interface BandProps {
   title: string;
@@ -14,9 +14,9 @@ interface BandProps {
 export function Band({ title, action }: BandProps) {
   return (
     <View style={styles.band}>
-      <Text variant="strong" role="heading" aria-level={2} style={styles.title}>
+      <AppText variant="strong" role="heading" aria-level={2} style={styles.title}>
         {title}
-      </Text>
+      </AppText>
       {action}
     </View>
   );
@@ -44,7 +44,7 @@ export function Section({ children, ...band }: BandProps & { children: ReactNode
 export function Row({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View style={styles.row}>
-      <Text style={styles.label}>{label}</Text>
+      <AppText style={styles.label}>{label}</AppText>
       {children}
     </View>
   );

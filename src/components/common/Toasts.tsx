@@ -7,7 +7,7 @@ import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useLive } from '../../hooks/useLive';
 import { isLinkUp } from '../../services/live/state';
-import { Text } from './Text';
+import { AppText } from './AppText';
 
 const SHOWN_MS = 5_000;
 const ABOVE_TABS = 68;
@@ -17,12 +17,12 @@ const config: ToastConfig = {
   error: ({ text1, text2, isVisible }) =>
     isVisible && (
       <View role="alert" testID="toast" style={styles.toast}>
-        <Text variant="strong" color={colors.white}>
+        <AppText variant="strong" color={colors.white}>
           {text1}
-        </Text>
-        <Text variant="note" color={colors.white} numberOfLines={3}>
+        </AppText>
+        <AppText variant="note" color={colors.white} numberOfLines={3}>
           {text2}
-        </Text>
+        </AppText>
       </View>
     ),
 };

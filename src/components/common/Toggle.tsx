@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { colors, sizes } from '../../constants/theme';
-import { Text } from './Text';
+import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 export function Toggle({ label, value, disabled, onChange }: Props) {
   return (
     <View style={styles.row}>
-      <Text style={styles.label}>{label}</Text>
+      <AppText style={styles.label}>{label}</AppText>
       <Touchable
         label={label}
         aria-hidden

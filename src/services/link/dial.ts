@@ -1,5 +1,5 @@
 import { isMakersMotor } from '../../motor/identity';
-import { SERVICE_UUID } from '../../motor/profile';
+import { MOTOR_SERVICE_UUID } from '../../motor/profile';
 import { Alarm } from '../clock';
 import type { Lifetime } from '../Lifetime';
 import { LinkError, problemOf, RADIO_PROBLEMS, type Gatt, type Problem, type RadioPort } from '../radio/port';
@@ -39,7 +39,7 @@ export async function dial({ port, id, life, released, opened, end }: Attempt): 
 
   async function connect(mayRetry: boolean): Promise<Gatt | null> {
     if (life.ended) return null;
-    const gatt = port.device(id, SERVICE_UUID, () => end('dropped'));
+    const gatt = port.device(id, MOTOR_SERVICE_UUID, () => end('dropped'));
     opened(gatt);
     try {
       await gatt.connect(TIME_LIMITS.systemConnect);

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { SERVICE_UUID } from '../../motor/profile';
+import { MOTOR_SERVICE_UUID } from '../../motor/profile';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import { Emitter } from '../Emitter';
 import type { MotorLink, Scan } from '../link/MotorLink';
@@ -143,7 +143,7 @@ export class Scanner {
     if (this.scan) return this.scan.runFor(durationMs);
     this.ration.count();
     this.list.scanStarted();
-    this.scan = this.link.scan(SERVICE_UUID, durationMs, {
+    this.scan = this.link.scan(MOTOR_SERVICE_UUID, durationMs, {
       found: (advertisement) => this.list.hear(advertisement),
       ended: (problem) => this.ended(problem),
     });

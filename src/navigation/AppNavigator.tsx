@@ -4,19 +4,19 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../components/common/Icon';
+import { AppIcon } from '../components/common/AppIcon';
 import { Touchable } from '../components/common/Touchable';
 import type { StackRoutes } from '../constants/routes';
 import { colors, fonts } from '../constants/theme';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
-import { ScanScreen } from '../screens/ScanScreen';
+import { NearbyScreen } from '../screens/NearbyScreen';
 import { DeviceNavigator } from './DeviceNavigator';
 
-const Stack = createNativeStackNavigator<StackRoutes>();
+const Pages = createNativeStackNavigator<StackRoutes>();
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.teal, background: colors.white } };
 
-export function RootNavigator() {
+export function AppNavigator() {
   // The first screen is built at low priority, in short slices, behind the splash screen.
   if (!useDeferredValue(true, false)) return null;
   return (
@@ -25,7 +25,7 @@ export function RootNavigator() {
       theme={theme}
       documentTitle={{ formatter: () => 'Solar Motor Control' }}
     >
-      <Stack.Navigator
+      <Pages.Navigator
         screenOptions={({ navigation }) => ({
           headerStyle: { backgroundColor: colors.red },
           headerTintColor: colors.white,
@@ -35,19 +35,19 @@ export function RootNavigator() {
           headerBackVisible: false,
           headerLeft: () => (
             <Touchable label="Back" onPress={() => navigation.goBack()} style={styles.back}>
-              <Icon name="chevron-left" color={colors.white} size={32} />
+              <AppIcon name="chevron-left" color={colors.white} size={32} />
             </Touchable>
           ),
         })}
       >
-        <Stack.Screen
+        <Pages.Screen
           name="Devices"
           component={DeviceListScreen}
           options={{ title: 'Solar Motors', headerTitleAlign: 'left', headerLeft: undefined }}
         />
-        <Stack.Screen name="Scan" component={ScanScreen} options={{ title: 'Scan' }} />
-        <Stack.Screen name="Device" component={DeviceNavigator} options={{ title: 'Motor' }} />
-      </Stack.Navigator>
+        <Pages.Screen name="Scan" component={NearbyScreen} options={{ title: 'Scan' }} />
+        <Pages.Screen name="Device" component={DeviceNavigator} options={{ title: 'Motor' }} />
+      </Pages.Navigator>
     </NavigationContainer>
   );
 }

@@ -7,7 +7,7 @@ interface Props extends TextProps {
   color?: string;
 }
 
-export function Text({ variant = 'body', color, style, ...rest }: Props) {
+export function AppText({ variant = 'body', color, style, ...rest }: Props) {
   return <NativeText style={[styles[variant], color !== undefined && { color }, style]} {...rest} />;
 }
 

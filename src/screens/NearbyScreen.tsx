@@ -4,7 +4,7 @@ import { page } from '../components/common/page';
 import { Scan } from '../components/Scan';
 import { useOpenMotor } from '../hooks/useOpenMotor';
 
-export function ScanScreen() {
+export function NearbyScreen() {
   return (
     <SafeAreaView edges={['left', 'right', 'bottom']} style={page.white}>
       <Scan onChoose={useOpenMotor()} />
