@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findBrowser, QUIET_FLAGS } from './scripts/browser.mjs';
+import { PHONE } from './tests/support/driver.mjs';
 
 export default defineConfig({
   testDir: 'tests/browser',
@@ -11,7 +12,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 10_000 },
   use: {
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE,
     locale: 'en-GB',
     actionTimeout: 15_000,
     launchOptions: { executablePath: await findBrowser(), args: QUIET_FLAGS },

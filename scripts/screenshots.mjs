@@ -1,12 +1,10 @@
 /** Takes the pictures under docs/images from the web demo. */
 import path from 'node:path';
 
-import { driver, TABLET } from '../tests/support/driver.mjs';
+import { driver, PHONE, TABLET } from '../tests/support/driver.mjs';
 import { launchBrowser } from './browser.mjs';
 import { exportDemo } from './exportDemo.mjs';
 import { installPackages, ROOT, serve } from './toolbox.mjs';
-
-const PHONE = { width: 390, height: 844 };
 
 installPackages();
 const [server, browser] = [await serve(exportDemo()), await launchBrowser()];

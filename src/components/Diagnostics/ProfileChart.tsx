@@ -4,7 +4,7 @@ import { Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
 import type { Finding } from '../../motor/analysis/findings';
-import type { Run } from '../../motor/analysis/run';
+import { LONGEST_STEP_PCT, type Run } from '../../motor/analysis/run';
 import { capitalised, milliamps, percent } from '../../motor/format';
 import { clamp } from '../../motor/limits';
 import type { Direction } from '../../motor/messages';
@@ -22,8 +22,6 @@ interface Props {
 
 const HEIGHT = 170;
 const PLOT = { top: 18, bottom: HEIGHT - 20 };
-/** Points further apart than the fastest motor moves between reports have a gap between them. */
-const JOINED_WITHIN_PCT = 12;
 const SPOT_HALF_WIDTH_PCT = 6;
 
 export const ProfileChart = memo(function ProfileChart({ direction, latest, previous, topMa, thresholdMa }: Props) {
@@ -36,7 +34,7 @@ export const ProfileChart = memo(function ProfileChart({ direction, latest, prev
       pathThrough(
         profile.flatMap(({ positionPct, currentMa }, index): ([number, number] | null)[] => {
           const point: [number, number] = [x(positionPct), y(currentMa)];
-          return positionPct - (profile[index - 1]?.positionPct ?? 0) > JOINED_WITHIN_PCT ? [null, point] : [point];
+          return positionPct - (profile[index - 1]?.positionPct ?? 0) > LONGEST_STEP_PCT ? [null, point] : [point];
         }),
       );
     const area = { y: PLOT.top, height: PLOT.bottom - PLOT.top };

@@ -4,6 +4,8 @@ import { GAP_MS, type Sample } from './trace';
 export const SURGE_MS = 500;
 /** Under this the motor is not being driven; its electronics alone draw a little. */
 export const NO_CURRENT_MA = 50;
+/** More than the fastest motor covers between two reports: a longer step means that reports were missed. */
+export const LONGEST_STEP_PCT = 12;
 
 export type RunEnding = Exclude<MotorState, Direction> | 'reversed' | 'linkLost';
 

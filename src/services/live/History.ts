@@ -1,15 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 import { findingsOf, type Finding, type Thresholds } from '../../motor/analysis/findings';
-import { RunTally, type Run, type RunEnding } from '../../motor/analysis/run';
+import { LONGEST_STEP_PCT, RunTally, type Run, type RunEnding } from '../../motor/analysis/run';
 import { logTemperature, type TemperaturePoint } from '../../motor/analysis/temperatureLog';
 import { Trace, type Sample } from '../../motor/analysis/trace';
 import { isAtRest, isMoving, type Status } from '../../motor/messages';
 import type { Clock } from '../clock';
 
 const RUNS_KEPT = 20;
-/** More than the fastest motor covers between two reports: past it, the start of the run went unseen. */
-const MISSED_START_PCT = 12;
 
 export interface RecordedRun extends Run {
   number: number;
@@ -55,7 +53,7 @@ export class History {
     if (isMoving(state)) {
       const { last } = this;
       const jumpPct = Math.abs((positionPct ?? 0) - (last?.positionPct ?? positionPct ?? 0));
-      const sawStart = last !== null && last.state !== 'unknown' && jumpPct <= MISSED_START_PCT;
+      const sawStart = last !== null && last.state !== 'unknown' && jumpPct <= LONGEST_STEP_PCT;
       // A motor that reverses without a pause starts from where it turned.
       const origin = isMoving(last?.state) ? status : last;
       (this.tally ??= new RunTally(state, sample.atMs, sawStart ? origin : null)).add(sample);

@@ -82,17 +82,18 @@ export class SettingsWriter {
     const { session } = this;
     const before = held(session.state);
     const outcomes = await send();
-    const confirmed = (await readBack()) && !session.life.ended;
-    const after = session.life.ended ? before : held(session.state);
+    const confirmed = await readBack();
+    const { ended } = session.life;
+    const after = ended ? before : held(session.state);
 
     const fateOf = (key: Key): SavedField['fate'] => {
-      if (session.life.ended) return 'unconfirmed';
+      if (ended) return 'unconfirmed';
       if (session.state.unsupported.includes(control ?? key)) return 'unsupported';
       if (after?.[key] === changes[key]) return 'saved';
       if (!confirmed || after?.[key] == null) return 'unconfirmed';
       return after[key] === before?.[key] ? 'kept' : 'adjusted';
     };
-    if (session.life.ended) outcomes.unshift({ result: 'disconnected' });
+    if (ended) outcomes.unshift({ result: 'disconnected' });
     return {
       fields: keysOf(changes).map((key) => ({ key, fate: fateOf(key), held: after?.[key] })),
       trouble: outcomes.map((it) => (isUnsupported(it) ? null : troubleWith(it))).find(Boolean) ?? null,
