@@ -8,26 +8,26 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from './src/components/common/Toasts';
 import { paperTheme } from './src/constants/theme';
 import { ServicesProvider } from './src/context/services';
-import { createEdition } from './src/edition';
+import { setUpApp } from './src/appSetup';
 import { useShippedFonts } from './src/hooks/useShippedFonts';
 import { AppNavigator } from './src/navigation/AppNavigator';
 
 export default function App() {
-  const [{ services, Frame }] = useState(createEdition);
+  const [{ services, Wrapper }] = useState(setUpApp);
   if (!useShippedFonts()) return null;
 
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ServicesProvider services={services}>
-          <Frame>
+          <Wrapper>
             <SafeAreaProvider>
               <PaperProvider theme={paperTheme}>
                 <AppNavigator />
                 <Toasts />
               </PaperProvider>
             </SafeAreaProvider>
-          </Frame>
+          </Wrapper>
         </ServicesProvider>
       </KeyboardProvider>
       <StatusBar style="light" />

@@ -2,14 +2,14 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import type { Services } from '../services';
-import { paced } from './paced';
+import { subscribeOncePerFrame } from './subscribeOncePerFrame';
 
-type Provided = Services & { onLiveChange: ReturnType<typeof paced> };
+type Provided = Services & { onLiveChange: ReturnType<typeof subscribeOncePerFrame> };
 
 const ServicesContext = createContext<Provided | null>(null);
 
 export function ServicesProvider({ services, children }: { services: Services; children: ReactNode }) {
-  const [provided] = useState(() => ({ ...services, onLiveChange: paced(services.motor.store) }));
+  const [provided] = useState(() => ({ ...services, onLiveChange: subscribeOncePerFrame(services.motor.store) }));
   useEffect(() => {
     // iOS is "inactive" behind its own permission and pairing prompts, which is not leaving.
     const subscription = AppState.addEventListener('change', (state) => {

@@ -1,9 +1,9 @@
 import { celsius } from './format';
 import type { MotorState } from './messages';
-import { demandAt, distanceC, type Band } from './thermostat';
+import { demandAt, distanceC, type TemperatureBand } from './thermostat';
 
 export interface Situation {
-  band: Band;
+  band: TemperatureBand;
   /** Whether the band is one that the motor does not hold yet. */
   isDraft: boolean;
   ambientC: number | null;
@@ -14,7 +14,7 @@ export interface Situation {
   block: string | null;
 }
 
-export const describeBand = ({ opensAtC, closesAtC }: Band) =>
+export const describeBand = ({ opensAtC, closesAtC }: TemperatureBand) =>
   `Opens at ${celsius(opensAtC)}, closes at ${celsius(closesAtC)}`;
 
 /** The end that the motor is at or heading for; null in between. */

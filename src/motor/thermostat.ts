@@ -2,7 +2,7 @@ import { clamp, LIMITS, THERMOSTAT_STEP_C } from './limits';
 import type { ThermostatSettings } from './requests';
 
 /** The first 0.1 °C readings at which Auto opens and closes. */
-export interface Band {
+export interface TemperatureBand {
   opensAtC: number;
   closesAtC: number;
 }
@@ -16,14 +16,14 @@ const hundredths = (celsius: number) => Math.round(celsius * 100);
 const tenths = (celsius: number) => Math.round(celsius * 10);
 
 /** The rule: setpoint ± hysteresis/2, both ends included. Whole hundredths keep binary fractions out of it. */
-export function bandOf({ setpointC, hysteresisC }: ThermostatSettings): Band {
+export function bandOf({ setpointC, hysteresisC }: ThermostatSettings): TemperatureBand {
   const centre = hundredths(setpointC);
   const half = hundredths(hysteresisC) / 2;
   // Adding zero turns -0 into 0.
   return { opensAtC: Math.ceil((centre + half) / 10) / 10 + 0, closesAtC: Math.floor((centre - half) / 10) / 10 };
 }
 
-export function demandAt(ambientC: number, { opensAtC, closesAtC }: Band): Demand {
+export function demandAt(ambientC: number, { opensAtC, closesAtC }: TemperatureBand): Demand {
   if (tenths(ambientC) >= tenths(opensAtC)) return 'open';
   return tenths(ambientC) <= tenths(closesAtC) ? 'close' : 'hold';
 }

@@ -1,6 +1,6 @@
 import type { Clock } from './clock';
 import { keepRecords } from './devices/keepRecords';
-import { SavedDevices, type Shelf } from './devices/SavedDevices';
+import { SavedDevices, type DeviceStorage } from './devices/SavedDevices';
 import { Emitter } from './Emitter';
 import { MotorLink } from './link/MotorLink';
 import { LiveMotor } from './live/LiveMotor';
@@ -11,15 +11,15 @@ import { Scanner } from './scan/Scanner';
 export interface Platform {
   port: RadioPort;
   clock: Clock;
-  shelf: Shelf;
+  storage: DeviceStorage;
 }
 
-export function createServices({ port, clock, shelf }: Platform) {
+export function createServices({ port, clock, storage }: Platform) {
   const notices = new Emitter<Notice>();
   const link = new MotorLink(port, clock);
   const scanner = new Scanner(link, clock);
   const motor = new LiveMotor(link, clock, notices);
-  const devices = new SavedDevices(shelf, notices);
+  const devices = new SavedDevices(storage, notices);
   keepRecords(devices, scanner, motor, clock);
   void devices.load();
 

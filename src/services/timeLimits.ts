@@ -2,8 +2,8 @@
 export const TIME_LIMITS = {
   scan: 15_000,
   /** The Device list's look for saved motors, and how often it looks again. */
-  glance: 5_000,
-  betweenGlances: 25_000,
+  presenceScan: 5_000,
+  betweenPresenceScans: 25_000,
   /** A motor not heard for this long during a scan is greyed. */
   silentRow: 4_000,
 

@@ -1,26 +1,26 @@
-import { createRig, memoryShelf, MOTOR_ID } from '../support/rig';
+import { createRig, memoryStorage, MOTOR_ID } from '../support/rig';
 import FORMAT_1 from '../fixtures/devices-format-1.json';
 
 const [FIRST, SECOND] = FORMAT_1;
 
 async function opened(stored) {
-  const rig = createRig({ shelf: memoryShelf(typeof stored === 'string' ? stored : JSON.stringify(stored)) });
+  const rig = createRig({ storage: memoryStorage(typeof stored === 'string' ? stored : JSON.stringify(stored)) });
   await rig.clock.advance(0);
   const { devices } = rig.services;
-  return { rig, devices, shown: () => devices.store.getState(), stored: () => JSON.parse(rig.shelf.json) };
+  return { rig, devices, shown: () => devices.store.getState(), stored: () => JSON.parse(rig.storage.json) };
 }
 
 // Every released format keeps its sample here, unedited.
 test('a list stored in format 1 opens whole, and opening writes nothing', async () => {
   const { rig, shown } = await opened(FORMAT_1);
-  expect([shown(), rig.shelf.writes]).toEqual([{ condition: 'fine', records: FORMAT_1, skipped: 0 }, 0]);
+  expect([shown(), rig.storage.writes]).toEqual([{ condition: 'fine', records: FORMAT_1, skipped: 0 }, 0]);
 });
 
 test('overlapping changes lose nothing, however slow storage is', async () => {
   const { rig, devices, stored } = await opened(FORMAT_1);
-  const { write } = rig.shelf;
+  const { write } = rig.storage;
   let delayMs = 400;
-  rig.shelf.write = (json) => new Promise((resolve) => rig.clock.after((delayMs /= 2), () => resolve(write(json))));
+  rig.storage.write = (json) => new Promise((resolve) => rig.clock.after((delayMs /= 2), () => resolve(write(json))));
   await rig.clock.result(
     Promise.all([
       devices.rename(FIRST.id, 'South'),
@@ -55,7 +55,7 @@ test('bad entries and unknown fields are kept through a change', async () => {
 test.each(['[{"id":"a","nick', '{"devices":[]}'])('%s is never overwritten unasked', async (json) => {
   const { rig, devices, shown, stored } = await opened(json);
   await rig.connect();
-  expect([rig.shelf.json, shown().condition, rig.notices]).toEqual([
+  expect([rig.storage.json, shown().condition, rig.notices]).toEqual([
     json,
     'corrupt',
     [expect.stringMatching(/^The motor was not saved/)],
@@ -66,15 +66,15 @@ test.each(['[{"id":"a","nick', '{"devices":[]}'])('%s is never overwritten unask
 
 test('a failed read writes nothing, and the next change finds the list whole', async () => {
   const { rig, devices, stored } = await opened(FORMAT_1);
-  jest.spyOn(rig.shelf, 'read').mockRejectedValueOnce(new Error('busy'));
-  expect([await devices.forget(FIRST.id), rig.shelf.writes]).toEqual([false, 0]);
+  jest.spyOn(rig.storage, 'read').mockRejectedValueOnce(new Error('busy'));
+  expect([await devices.forget(FIRST.id), rig.storage.writes]).toEqual([false, 0]);
   await devices.forget(SECOND.id);
   expect(stored()).toEqual([FIRST]);
 });
 
 test('a failed write is reported, and the list shows what is stored', async () => {
   const { rig, devices, shown } = await opened(FORMAT_1);
-  jest.spyOn(rig.shelf, 'write').mockRejectedValueOnce(new Error('full'));
+  jest.spyOn(rig.storage, 'write').mockRejectedValueOnce(new Error('full'));
   await devices.rename(FIRST.id, 'South');
   expect([shown().records, rig.notices]).toEqual([FORMAT_1, [expect.stringMatching(/^The new name was not saved/)]]);
 });
@@ -90,7 +90,7 @@ test('adding a saved motor again keeps its record, and a long visit writes three
   rig.live.close();
   await rig.clock.advance(10);
   expect(stored()).toMatchObject([{ nickname: FIRST.nickname, addedAt: FIRST.addedAt, lastBatteryPct: 50 }]);
-  expect(rig.shelf.writes).toBe(3);
+  expect(rig.storage.writes).toBe(3);
 });
 
 test.each([

@@ -44,7 +44,7 @@ test('a motor that falls silent is greyed in place, and leaves on a rescan', asy
 
 test('the Device list looks again and again, so a motor that goes away loses its dot', async () => {
   const rig = createRig();
-  rig.services.scanner.want('glance');
+  rig.services.scanner.want('presence');
   await rig.clock.advance(10_000);
   expect([rig.scan.nearby.get(MOTOR_ID).silent, rig.radio.activeScans]).toEqual([false, 0]);
   rig.motor.inRange = false;

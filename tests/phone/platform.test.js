@@ -1,7 +1,7 @@
 /** What only the real library, over each system's habits, can show. */
 import { MOTOR_SERVICE_UUID } from '../../src/motor/profile';
 import { createPhoneRig, isAndroid, native } from '../support/phone';
-import { memoryShelf, MOTOR_ID } from '../support/rig';
+import { memoryStorage, MOTOR_ID } from '../support/rig';
 
 afterEach(() => expect(native.misuses).toEqual([]));
 
@@ -50,7 +50,7 @@ test('field case 1: entering Scan six times in 20 s never fails, and leaves noth
 
 test('the Device list and Scan share one scan', async () => {
   const rig = createPhoneRig();
-  const release = rig.services.scanner.want('glance');
+  const release = rig.services.scanner.want('presence');
   await rig.clock.advance(2000);
   release();
   rig.services.scanner.want('search');
@@ -95,7 +95,7 @@ describe('field case 3', () => {
     await rig.clock.advance(1000);
     rig.live.close();
     await rig.clock.advance(10_000);
-    expect([rig.operations, rig.radio.connectedDevices, rig.state.deviceId, rig.shelf.json]).toEqual([
+    expect([rig.operations, rig.radio.connectedDevices, rig.state.deviceId, rig.storage.json]).toEqual([
       ['connect'],
       [],
       null,
@@ -144,14 +144,14 @@ test.each([
   ['Old name', 'New name'],
   ['My vent', 'My vent'],
 ])('field case 10: a renamed motor is one row and one record, and %s becomes %s', async (nickname, expected) => {
-  const shelf = memoryShelf(JSON.stringify([{ ...SAVED, nickname }]));
-  const rig = createPhoneRig({ shelf, motor: { settings: { name: 'New name' } } });
+  const storage = memoryStorage(JSON.stringify([{ ...SAVED, nickname }]));
+  const rig = createPhoneRig({ storage, motor: { settings: { name: 'New name' } } });
   native.cachedNames[MOTOR_ID] = 'Old name';
   rig.services.scanner.want('search');
   await rig.clock.advance(2000);
   expect([...rig.scan.nearby.values()]).toMatchObject([{ name: 'New name' }]);
   await rig.connect();
-  expect(JSON.parse(shelf.json)).toMatchObject([{ id: MOTOR_ID, advertisedName: 'New name', nickname: expected }]);
+  expect(JSON.parse(storage.json)).toMatchObject([{ id: MOTOR_ID, advertisedName: 'New name', nickname: expected }]);
 });
 
 if (isAndroid) {
@@ -160,7 +160,7 @@ if (isAndroid) {
 
     test("the Device list's look never prompts", async () => {
       const rig = createPhoneRig({ phone: { granted: false } });
-      rig.services.scanner.want('glance');
+      rig.services.scanner.want('presence');
       await rig.clock.advance(60_000);
       expect([rig.permissions.asked, native.created]).toEqual([[], 0]);
     });

@@ -40,7 +40,7 @@ function finding(createRig) {
     await rig.clock.advance(2000);
     expect(rig.state).toMatchObject({ phase: 'down', problem: 'notAMotor' });
     expect(rig.operations).toEqual(['connect', 'discover']);
-    expect([rig.shelf.json, rig.radio.connectedDevices]).toEqual([null, []]);
+    expect([rig.storage.json, rig.radio.connectedDevices]).toEqual([null, []]);
   });
 }
 

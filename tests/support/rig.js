@@ -9,17 +9,17 @@ export const uuidOf = (channel) => CHARACTERISTICS[channel].uuid;
 export const bytes = (text) => new TextEncoder().encode(text);
 export const textOf = (packet) => new TextDecoder().decode(packet);
 
-export function memoryShelf(json = null) {
-  const shelf = {
+export function memoryStorage(json = null) {
+  const storage = {
     json,
     writes: 0,
-    read: async () => shelf.json,
+    read: async () => storage.json,
     async write(next) {
-      shelf.writes++;
-      shelf.json = next;
+      storage.writes++;
+      storage.json = next;
     },
   };
-  return shelf;
+  return storage;
 }
 
 /**
@@ -30,7 +30,7 @@ export function createRig({
   air,
   motor: options,
   others = () => [],
-  shelf = memoryShelf(),
+  storage = memoryStorage(),
   portFor,
   startWallMs,
 } = {}) {
@@ -38,14 +38,14 @@ export function createRig({
   const motor = new SimulatedMotor(clock, { id: MOTOR_ID, ...options });
   const radio = new SimulatedRadio(clock, [motor, ...others(clock)], air);
   const timers = appClock(clock);
-  const services = createServices({ port: portFor?.(radio, clock) ?? radio, clock: timers, shelf });
+  const services = createServices({ port: portFor?.(radio, clock) ?? radio, clock: timers, storage });
 
   const rig = {
     clock,
     timers,
     motor,
     radio,
-    shelf,
+    storage,
     services,
     live: services.motor,
     /** The messages that reached the motor. */

@@ -9,10 +9,10 @@ import { CONFIG_FIELDS, configWarnings, reviewConfig } from '../../motor/configR
 import { isSettled } from '../../services/live/saveResult';
 import { isReady } from '../../services/live/state';
 import { Button } from '../common/Button';
-import { Question } from '../common/Question';
+import { AppDialog } from '../common/AppDialog';
 import { SaveBar } from '../common/SaveBar';
-import { Staged } from '../common/Staged';
-import { Unloaded } from '../common/Unloaded';
+import { IncrementalMount } from '../common/IncrementalMount';
+import { ReadProblemNotice } from '../common/ReadProblemNotice';
 import { Field } from './Field';
 import { useConfigForm } from './useConfigForm';
 
@@ -53,8 +53,8 @@ export function SettingsForm() {
 
   return (
     <>
-      <Unloaded channel="config" subject="settings" />
-      <Staged>
+      <ReadProblemNotice channel="config" subject="settings" />
+      <IncrementalMount>
         {CONFIG_FIELDS.map((field) => (
           <Field
             key={field}
@@ -72,12 +72,12 @@ export function SettingsForm() {
           onSave={warnOrWrite}
           onDiscard={discard}
         />
-      </Staged>
+      </IncrementalMount>
       {warnings.length > 0 && (
-        <Question title="Save these settings?" detail={warnings.join('\n\n')} onDismiss={() => setWarnings([])}>
+        <AppDialog title="Save these settings?" detail={warnings.join('\n\n')} onDismiss={() => setWarnings([])}>
           <Button title="Cancel" onPress={() => setWarnings([])} />
           <Button title="Save anyway" look="filled" disabled={!ready} onPress={write} />
-        </Question>
+        </AppDialog>
       )}
     </>
   );

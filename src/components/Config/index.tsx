@@ -1,6 +1,6 @@
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { Contained } from '../common/Contained';
+import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
 import { Section } from '../common/Section';
 import { ClockTile } from './ClockTile';
@@ -20,9 +20,9 @@ export function Config() {
       <Section title="Settings">
         <SettingsForm />
       </Section>
-      <Contained>
+      <ErrorBoundary>
         <ClockTile />
-      </Contained>
+      </ErrorBoundary>
     </KeyboardAwareScrollView>
   );
 }

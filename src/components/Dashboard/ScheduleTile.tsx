@@ -8,7 +8,7 @@ import { SaveBar } from '../common/SaveBar';
 import { Row, Section } from '../common/Section';
 import { AppText } from '../common/AppText';
 import { Toggle } from '../common/Toggle';
-import { Unloaded } from '../common/Unloaded';
+import { ReadProblemNotice } from '../common/ReadProblemNotice';
 import { TimeField } from './TimeField';
 
 const UNREAD = { enabled: null, openTime: null, closeTime: null };
@@ -32,7 +32,7 @@ export function ScheduleTile() {
 
   return (
     <Section title="Schedule">
-      <Unloaded channel="schedule" subject="schedule" />
+      <ReadProblemNotice channel="schedule" subject="schedule" />
       <Toggle
         label={enabled === null ? 'Run on a schedule (not reported)' : 'Run on a schedule'}
         value={enabled ?? false}

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Contained } from '../common/Contained';
+import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
 import { Section } from '../common/Section';
-import { Staged } from '../common/Staged';
+import { IncrementalMount } from '../common/IncrementalMount';
 import { Thermostat } from '../Thermostat';
 import { BatteryTile } from './BatteryTile';
 import { FaultBanner } from './FaultBanner';
@@ -23,24 +23,24 @@ export const Dashboard = memo(function Dashboard({ onShowFaults, onButtonsInView
   const { scrollProps, onTargetLayout } = useInView(onButtonsInView);
   return (
     <ScrollView style={page.grey} contentContainerStyle={page.scrollEnd} {...scrollProps}>
-      <Contained>
+      <ErrorBoundary>
         <MotionState />
-      </Contained>
+      </ErrorBoundary>
       <MotionButtons onLayout={onTargetLayout} />
-      <Staged>
-        <Contained>
+      <IncrementalMount>
+        <ErrorBoundary>
           <FaultBanner onPress={onShowFaults} />
-        </Contained>
+        </ErrorBoundary>
         <Section title="Temperature">
           <Thermostat />
         </Section>
-        <Contained>
+        <ErrorBoundary>
           <ScheduleTile />
-        </Contained>
+        </ErrorBoundary>
         <Section title="Battery">
           <BatteryTile />
         </Section>
-      </Staged>
+      </IncrementalMount>
     </ScrollView>
   );
 });

@@ -7,7 +7,7 @@ import { useLive } from '../../hooks/useLive';
 import { useIsCramped } from '../../hooks/useWidth';
 import { isMoving } from '../../motor/messages';
 import { isLinkUp, type LiveState } from '../../services/live/state';
-import { Emblem } from '../common/Emblem';
+import { IconBadge } from '../common/IconBadge';
 import { StopButton } from '../common/StopButton';
 import { AppText } from '../common/AppText';
 
@@ -39,7 +39,7 @@ export function DeviceBanner({ fallbackName, showStop }: { fallbackName: string;
 
   return (
     <View style={[styles.banner, { backgroundColor: tint }]}>
-      {!cramped && <Emblem size={48} />}
+      {!cramped && <IconBadge size={48} />}
       <View style={styles.words}>
         <AppText variant="title" numberOfLines={2} testID="device-name">
           {nickname ?? fallbackName}

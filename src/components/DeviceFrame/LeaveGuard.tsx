@@ -7,7 +7,7 @@ import { useServices } from '../../context/services';
 import { useLive } from '../../hooks/useLive';
 import { isLinkUp, mayBeMoving } from '../../services/live/state';
 import { Button } from '../common/Button';
-import { Question } from '../common/Question';
+import { AppDialog } from '../common/AppDialog';
 
 /** Asks before unsaved edits, or a moving motor, are left behind by any way out. */
 export function LeaveGuard() {
@@ -41,14 +41,14 @@ export function LeaveGuard() {
     };
     const subjects = edits.map(({ subject }) => subject).join(' and ');
     return (
-      <Question
+      <AppDialog
         title={subjects ? 'Unsaved changes' : 'Nothing is left to save'}
         detail={subjects && `Your changes to the ${subjects} have not been saved to the motor.`}
         onDismiss={stay}
       >
         <Button title="Keep editing" onPress={stay} />
         <Button title={subjects ? 'Discard changes' : 'Leave'} look="filled" onPress={discard} />
-      </Question>
+      </AppDialog>
     );
   }
 
@@ -60,7 +60,7 @@ export function LeaveGuard() {
   };
   const atRest = linkUp ? 'The motor is at rest' : 'Connection lost';
   return (
-    <Question
+    <AppDialog
       title={stopDoubted ? 'Stop not confirmed' : moving ? 'The motor is moving' : atRest}
       detail={moving ? 'Leaving disconnects, and the motor will carry on by itself.' : undefined}
       onDismiss={stay}
@@ -68,6 +68,6 @@ export function LeaveGuard() {
       <Button title="Stay" onPress={stay} />
       <Button title={moving ? 'Leave it moving' : 'Leave'} onPress={leave} />
       {moving && <Button title="Stop and leave" look="filled" busy={stopping} onPress={stopAndLeave} />}
-    </Question>
+    </AppDialog>
   );
 }

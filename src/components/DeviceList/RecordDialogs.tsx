@@ -5,7 +5,7 @@ import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import type { DeviceRecord } from '../../services/devices/records';
 import { Button } from '../common/Button';
-import { Question } from '../common/Question';
+import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
 
 export interface RecordTask {
@@ -47,10 +47,10 @@ function Rename({ record, onDone }: { record: DeviceRecord; onDone(): void }) {
     </>
   );
   return (
-    <Question title="Nickname" input={input} onDismiss={onDone}>
+    <AppDialog title="Nickname" input={input} onDismiss={onDone}>
       <Button title="Cancel" onPress={onDone} />
       <Button title="Save" look="filled" disabled={Boolean(error)} onPress={save} />
-    </Question>
+    </AppDialog>
   );
 }
 
@@ -63,11 +63,11 @@ export function RecordDialogs({ task, onTask }: { task: RecordTask; onTask(task:
   if (kind === 'rename') return <Rename record={record} onDone={close} />;
   if (kind === 'menu') {
     return (
-      <Question title={record.nickname} detail={`ID: ${record.id}`} onDismiss={close}>
+      <AppDialog title={record.nickname} detail={`ID: ${record.id}`} onDismiss={close}>
         <Button title="Cancel" onPress={close} />
         <Button title="Rename" onPress={() => onTask({ kind: 'rename', record })} />
         <Button title="Forget" onPress={() => onTask({ kind: 'forget', record })} />
-      </Question>
+      </AppDialog>
     );
   }
   const forget = () => {
@@ -75,13 +75,13 @@ export function RecordDialogs({ task, onTask }: { task: RecordTask; onTask(task:
     void devices.forget(record.id);
   };
   return (
-    <Question
+    <AppDialog
       title={`Forget ${record.nickname}?`}
       detail="It leaves this list only. The motor keeps its settings and goes on running."
       onDismiss={close}
     >
       <Button title="Cancel" onPress={close} />
       <Button title="Forget" look="danger" onPress={forget} />
-    </Question>
+    </AppDialog>
   );
 }

@@ -5,7 +5,7 @@ import { useServices } from '../../context/services';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { page } from '../common/page';
-import { Question } from '../common/Question';
+import { AppDialog } from '../common/AppDialog';
 
 /** Says so when the saved list, or part of it, cannot be read. */
 export function StorageTrouble() {
@@ -36,14 +36,14 @@ export function StorageTrouble() {
         {condition === 'corrupt' && <Button title="Start a new list" onPress={() => setAsking(true)} />}
       </Callout>
       {asking && (
-        <Question
+        <AppDialog
           title="Start a new list?"
           detail="The damaged list and its nicknames will be lost."
           onDismiss={cancel}
         >
           <Button title="Cancel" onPress={cancel} />
           <Button title="Replace the list" look="danger" onPress={reset} />
-        </Question>
+        </AppDialog>
       )}
     </>
   );

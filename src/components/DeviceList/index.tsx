@@ -8,10 +8,10 @@ import { useRamp } from '../../hooks/useRamp';
 import { useScan } from '../../hooks/useScan';
 import type { DeviceRecord } from '../../services/devices/records';
 import { Button } from '../common/Button';
-import { MOTOR_ICON } from '../common/Emblem';
+import { MOTOR_ICON } from '../common/IconBadge';
 import { EmptyState } from '../common/EmptyState';
 import { page } from '../common/page';
-import { Band } from '../common/Section';
+import { SectionHeader } from '../common/Section';
 import { RecordDialogs, type RecordTask } from './RecordDialogs';
 import { SavedRow } from './SavedRow';
 import { StorageTrouble } from './StorageTrouble';
@@ -27,7 +27,7 @@ const SCREENFUL = 24;
 export function DeviceList({ onChoose, onAdd }: Props) {
   const { records, condition } = useStore(useServices().devices.store);
   const [task, setTask] = useState<RecordTask | null>(null);
-  useScan('glance', records.length > 0);
+  useScan('presence', records.length > 0);
   const ramp = useRamp(Math.min(records.length, SCREENFUL), 0);
   const renderItem = useCallback(
     ({ item }: { item: DeviceRecord }) => <SavedRow record={item} onChoose={onChoose} onTask={setTask} />,
@@ -52,7 +52,7 @@ export function DeviceList({ onChoose, onAdd }: Props) {
   }
   return (
     <View style={[page.fill, page.column]}>
-      <Band title={`Saved motors: ${records.length}`} />
+      <SectionHeader title={`Saved motors: ${records.length}`} />
       <FlashList
         data={ramp < SCREENFUL ? records.slice(0, ramp) : records}
         keyExtractor={({ id }) => id}

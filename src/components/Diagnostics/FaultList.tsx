@@ -10,9 +10,9 @@ import { describeFault } from '../../motor/profile';
 import { isReady, offers } from '../../services/live/state';
 import { Button, ButtonRow } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { Band, Box } from '../common/Section';
+import { SectionHeader, Box } from '../common/Section';
 import { AppText } from '../common/AppText';
-import { Unloaded } from '../common/Unloaded';
+import { ReadProblemNotice } from '../common/ReadProblemNotice';
 
 function FaultBox({ fault: { code, raisedAt, acknowledged } }: { fault: Fault }) {
   const { motor } = useServices();
@@ -69,10 +69,10 @@ export function FaultList() {
   const unloaded = useLive((state) => isReady(state) && state.unloaded.includes('faults'));
   return (
     <>
-      <Band title={`Active faults: ${faults?.length ?? DASH}`} action={<RefreshButton />} />
+      <SectionHeader title={`Active faults: ${faults?.length ?? DASH}`} action={<RefreshButton />} />
       {unloaded && (
         <Box>
-          <Unloaded channel="faults" subject="faults" />
+          <ReadProblemNotice channel="faults" subject="faults" />
         </Box>
       )}
       {faults?.map((fault, index) => (

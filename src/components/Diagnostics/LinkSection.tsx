@@ -7,7 +7,7 @@ import { useSampled } from '../../hooks/useSampled';
 import { DASH, withUnit } from '../../motor/format';
 import type { LoggedMessage } from '../../services/link/LinkLog';
 import { Button } from '../common/Button';
-import { Band, Box, Row } from '../common/Section';
+import { SectionHeader, Box, Row } from '../common/Section';
 import { AppText } from '../common/AppText';
 
 const REDRAW_MS = 1_000;
@@ -74,7 +74,7 @@ export function LinkSection() {
   );
   return (
     <>
-      <Band title="Link" action={toggle} />
+      <SectionHeader title="Link" action={toggle} />
       {unfolded && <LinkDetails />}
     </>
   );

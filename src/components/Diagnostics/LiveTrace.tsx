@@ -18,12 +18,12 @@ import { CurrentChart, PLOT_INSETS, PositionStrip, timeScale } from './TraceChar
 
 const REDRAW_MS = 1_000;
 
-interface Frame {
+interface TraceWindow {
   endMs: number;
   points: Sample[];
 }
 
-function readout({ endMs, points }: Frame, touched: Sample | null): string {
+function readout({ endMs, points }: TraceWindow, touched: Sample | null): string {
   if (touched) {
     const ago = `${seconds((endMs - touched.atMs) / 1000)} earlier`;
     if (touched.currentMa === null && touched.positionPct === null) return `${ago}: no report`;
@@ -38,8 +38,8 @@ export function LiveTrace() {
   const { history } = useServices().motor;
   const thresholdMa = useLive((state) => state.config?.overcurrentMa ?? null);
   const [width, onLayout] = useWidth();
-  const [paused, setPaused] = useState<{ frame: Frame; touched: Sample | null } | null>(null);
-  const live = useSampled((endMs): Frame => ({ endMs, points: history.lastMinute(endMs) }), REDRAW_MS, !paused);
+  const [paused, setPaused] = useState<{ frame: TraceWindow; touched: Sample | null } | null>(null);
+  const live = useSampled((endMs): TraceWindow => ({ endMs, points: history.lastMinute(endMs) }), REDRAW_MS, !paused);
   const frame = paused?.frame ?? live;
   const touched = paused?.touched ?? null;
 

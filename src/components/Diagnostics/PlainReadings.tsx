@@ -1,7 +1,7 @@
 import { DASH, seconds, withUnit } from '../../motor/format';
 import { Reading } from '../common/Reading';
 import { Row } from '../common/Section';
-import { Unloaded } from '../common/Unloaded';
+import { ReadProblemNotice } from '../common/ReadProblemNotice';
 
 const INPUTS = [
   ['Open input', 'inputOpen'],
@@ -31,7 +31,7 @@ const COUNTERS = [
 export function CounterRows() {
   return (
     <>
-      <Unloaded channel="counters" subject="counters" />
+      <ReadProblemNotice channel="counters" subject="counters" />
       {COUNTERS.map(([label, key, format]) => (
         <Row key={key} label={label}>
           <Reading testID={key} select={({ counters }) => format(counters?.[key])} />

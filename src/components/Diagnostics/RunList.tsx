@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/services';
-import { Band, Box } from '../common/Section';
+import { SectionHeader, Box } from '../common/Section';
 import { AppText } from '../common/AppText';
 import { RunSummary } from './RunSummary';
 
@@ -11,7 +11,7 @@ export function RunList() {
   const runs = useStore(useServices().motor.history.store, (state) => state.runs);
   return (
     <>
-      <Band title={`Runs seen: ${runs.length}`} />
+      <SectionHeader title={`Runs seen: ${runs.length}`} />
       {runs.length === 0 && (
         <Box>
           <AppText variant="note">Each run gets a summary here, however it was started.</AppText>

@@ -1,10 +1,10 @@
 import { memo, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Contained } from '../common/Contained';
+import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
 import { Section } from '../common/Section';
-import { Staged } from '../common/Staged';
+import { IncrementalMount } from '../common/IncrementalMount';
 import { FaultList } from './FaultList';
 import { LinkSection } from './LinkSection';
 import { LiveGauges } from './LiveGauges';
@@ -20,32 +20,32 @@ export const Diagnostics = memo(function Diagnostics({ showFaults }: { showFault
 
   return (
     <ScrollView ref={scroll} style={page.grey} contentContainerStyle={page.scrollEnd} testID="diagnostics">
-      <Contained>
+      <ErrorBoundary>
         <FaultList />
-      </Contained>
-      <Staged>
+      </ErrorBoundary>
+      <IncrementalMount>
         <Section title="Current and position">
           <LiveGauges />
         </Section>
-        <Contained>
+        <ErrorBoundary>
           <LiveTrace />
-        </Contained>
+        </ErrorBoundary>
         <Section title="Current along the travel">
           <LoadProfiles />
         </Section>
-        <Contained>
+        <ErrorBoundary>
           <RunList />
-        </Contained>
+        </ErrorBoundary>
         <Section title="Wired inputs">
           <InputRows />
         </Section>
         <Section title="Counters">
           <CounterRows />
         </Section>
-        <Contained>
+        <ErrorBoundary>
           <LinkSection />
-        </Contained>
-      </Staged>
+        </ErrorBoundary>
+      </IncrementalMount>
     </ScrollView>
   );
 });

@@ -6,7 +6,7 @@ import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useIsCramped } from '../../hooks/useWidth';
 import { defaultNickname, shortId } from '../../services/devices/records';
-import { MOTOR_ICON } from '../common/Emblem';
+import { MOTOR_ICON } from '../common/IconBadge';
 import { AppIcon } from '../common/AppIcon';
 import { listRow } from '../common/listRow';
 import { AppText } from '../common/AppText';

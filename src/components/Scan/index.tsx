@@ -8,7 +8,7 @@ import { useServices } from '../../context/services';
 import { useScan } from '../../hooks/useScan';
 import { EmptyState } from '../common/EmptyState';
 import { page } from '../common/page';
-import { Band } from '../common/Section';
+import { SectionHeader } from '../common/Section';
 import { NearbyRow } from './NearbyRow';
 import { Obstacle } from './Obstacle';
 import { ScanPill } from './ScanPill';
@@ -39,7 +39,7 @@ export function Scan({ onChoose }: { onChoose(id: string, name: string): void })
   return (
     <View style={[page.fill, page.column]}>
       <ScanPill />
-      <Band title={`Motors nearby: ${ids.length}`} />
+      <SectionHeader title={`Motors nearby: ${ids.length}`} />
       <FlashList
         data={ids}
         keyExtractor={(id) => id}

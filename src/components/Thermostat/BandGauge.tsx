@@ -5,16 +5,16 @@ import { useLive } from '../../hooks/useLive';
 import { celsius } from '../../motor/format';
 import { clamp } from '../../motor/limits';
 import { describeBand } from '../../motor/outlook';
-import type { Band } from '../../motor/thermostat';
+import type { TemperatureBand } from '../../motor/thermostat';
 import { ambientOf } from '../../services/live/state';
 import { Plot, PlotLabel, scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';
 
 interface Props {
-  band: Band;
+  band: TemperatureBand;
   setpointC: number | null;
   /** The band that the motor holds, while another is being edited. */
-  savedBand: Band | null;
+  savedBand: TemperatureBand | null;
 }
 
 const HEIGHT = 92;

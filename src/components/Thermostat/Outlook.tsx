@@ -1,10 +1,10 @@
 import { useLive } from '../../hooks/useLive';
 import { outlook } from '../../motor/outlook';
-import type { Band } from '../../motor/thermostat';
+import type { TemperatureBand } from '../../motor/thermostat';
 import { ambientOf, blockOf } from '../../services/live/state';
 import { Callout } from '../common/Callout';
 
-export function Outlook({ band, isDraft }: { band: Band; isDraft: boolean }) {
+export function Outlook({ band, isDraft }: { band: TemperatureBand; isDraft: boolean }) {
   const text = useLive((state) =>
     outlook({
       band,

@@ -7,7 +7,7 @@ import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useSampled } from '../../hooks/useSampled';
 import { celsius } from '../../motor/format';
-import type { Band } from '../../motor/thermostat';
+import type { TemperatureBand } from '../../motor/thermostat';
 import { LINE, pathThrough, Plot, PlotLabel, scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';
 
@@ -16,7 +16,7 @@ const PLOT = { left: 52, top: 8, bottom: HEIGHT - 22 };
 const REDRAW_MS = 5_000;
 
 /** Temperature since connecting, over the band that the motor holds. */
-export const TemperatureTrace = memo(function TemperatureTrace({ opensAtC, closesAtC }: Partial<Band>) {
+export const TemperatureTrace = memo(function TemperatureTrace({ opensAtC, closesAtC }: Partial<TemperatureBand>) {
   const log = useStore(useServices().motor.history.store, (state) => state.temperatures);
   const sampledMs = useSampled((nowMs) => nowMs, REDRAW_MS);
   const [first, last] = [log[0], log.at(-1)];

@@ -3,7 +3,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useLive } from '../../hooks/useLive';
 import { celsius, DASH } from '../../motor/format';
 import { describeBand } from '../../motor/outlook';
-import { bandOf, NARROW_HYSTERESIS_C, type Band } from '../../motor/thermostat';
+import { bandOf, NARROW_HYSTERESIS_C, type TemperatureBand } from '../../motor/thermostat';
 import { ambientOf, isLinkUp, isReady, offers, type LiveState } from '../../services/live/state';
 import { Reading } from '../common/Reading';
 import { SaveBar } from '../common/SaveBar';
@@ -17,7 +17,7 @@ import { TemperatureTrace } from './TemperatureTrace';
 
 const KEYS = ['setpointC', 'hysteresisC'] as const;
 
-const bandFrom = ({ setpointC, hysteresisC }: Record<(typeof KEYS)[number], number | null>): Band | null =>
+const bandFrom = ({ setpointC, hysteresisC }: Record<(typeof KEYS)[number], number | null>): TemperatureBand | null =>
   setpointC === null || hysteresisC === null ? null : bandOf({ setpointC, hysteresisC });
 
 function ambientText(state: LiveState): string {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Emblem } from './Emblem';
+import { IconBadge } from './IconBadge';
 import type { IconName } from './AppIcon';
 import { AppText } from './AppText';
 
 export function EmptyState({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
   return (
     <View style={styles.empty}>
-      <Emblem icon={icon} size={96} />
+      <IconBadge icon={icon} size={96} />
       <AppText style={styles.text}>{text}</AppText>
       {children}
     </View>

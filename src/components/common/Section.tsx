@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
-import { Contained } from './Contained';
+import { ErrorBoundary } from './ErrorBoundary';
 import { AppText } from './AppText';
 
-interface BandProps {
+interface SectionHeaderProps {
   title: string;
   action?: ReactNode;
 }
 
 /** The full-width grey head of a section. */
-export function Band({ title, action }: BandProps) {
+export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
     <View style={styles.band}>
       <AppText variant="strong" role="heading" aria-level={2} style={styles.title}>
@@ -26,15 +26,15 @@ export function Band({ title, action }: BandProps) {
 export function Box({ testID, children }: { testID?: string; children: ReactNode }) {
   return (
     <View style={styles.box} testID={testID}>
-      <Contained>{children}</Contained>
+      <ErrorBoundary>{children}</ErrorBoundary>
     </View>
   );
 }
 
-export function Section({ children, ...band }: BandProps & { children: ReactNode }) {
+export function Section({ children, ...header }: SectionHeaderProps & { children: ReactNode }) {
   return (
     <>
-      <Band {...band} />
+      <SectionHeader {...header} />
       <Box>{children}</Box>
     </>
   );

@@ -5,7 +5,7 @@ import type { Notice } from '../notices';
 import { changesFrom, newRecord, toRecord, type DeviceNews, type DeviceRecord } from './records';
 
 /** The one stored value: a JSON list of Device records. */
-export interface Shelf {
+export interface DeviceStorage {
   read(): Promise<string | null>;
   write(json: string): Promise<void>;
 }
@@ -34,7 +34,7 @@ export class SavedDevices {
   private turn: Promise<unknown> = Promise.resolve();
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly storage: DeviceStorage,
     private readonly notices: Emitter<Notice>,
   ) {}
 
@@ -103,7 +103,7 @@ export class SavedDevices {
   private async readEntries(): Promise<unknown[] | null> {
     let condition: SavedState['condition'] = 'unreadable';
     try {
-      const json = await this.shelf.read();
+      const json = await this.storage.read();
       condition = 'corrupt';
       const stored: unknown = JSON.parse(json ?? '[]');
       if (Array.isArray(stored)) return stored as unknown[];
@@ -116,7 +116,7 @@ export class SavedDevices {
 
   private async write(failure: string, entries: unknown[]): Promise<boolean> {
     try {
-      await this.shelf.write(JSON.stringify(entries));
+      await this.storage.write(JSON.stringify(entries));
     } catch {
       this.notices.emit({ title: failure, detail: "The phone's storage refused the change. It may be full." });
       return false;

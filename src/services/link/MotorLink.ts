@@ -61,8 +61,8 @@ export class MotorLink {
     return this.port.permissions;
   }
 
-  get rationsScans(): boolean {
-    return this.port.rationsScans;
+  get limitsScanRate(): boolean {
+    return this.port.limitsScanRate;
   }
 
   watchRadio(listener: (state: RadioState) => void): Cancel {

@@ -116,7 +116,7 @@ class BlePlxGatt implements Gatt {
 
 export class BlePlxPort implements RadioPort {
   readonly permissions = phonePermissions;
-  readonly rationsScans = Platform.OS === 'android';
+  readonly limitsScanRate = Platform.OS === 'android';
   private madeManager: BleManager | null = null;
   private newest: BlePlxGatt | null = null;
 

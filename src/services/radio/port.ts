@@ -78,7 +78,7 @@ export interface Gatt {
 export interface RadioPort {
   readonly permissions: Permissions;
   /** Android refuses a sixth scan within 30 s. */
-  readonly rationsScans: boolean;
+  readonly limitsScanRate: boolean;
   /** Gives the present state soon after the call, then each change. On iOS the first call raises the prompt. */
   watchState(listener: (state: RadioState) => void): Cancel;
   scan(serviceUuid: string, onFound: (found: Advertisement) => void, onError: (error: LinkError) => void): Cancel;

@@ -9,7 +9,7 @@ import { merge, toRow, type NearbyMotor, type Sighting } from './sightings';
 const BURST_MS = 25;
 const SIGNAL_REFRESH_MS = 1_000;
 /** Long enough to span the Device list's pause between looks. */
-const REMEMBERED_MS = TIME_LIMITS.glance + TIME_LIMITS.betweenGlances + TIME_LIMITS.silentRow;
+const REMEMBERED_MS = TIME_LIMITS.presenceScan + TIME_LIMITS.betweenPresenceScans + TIME_LIMITS.silentRow;
 
 /** One row a motor, in the order first heard, so that no row ever moves under a finger. */
 export class NearbyList {

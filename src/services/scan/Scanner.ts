@@ -7,7 +7,7 @@ import type { MotorLink, Scan } from '../link/MotorLink';
 import { RADIO_PROBLEMS, type Problem, type RadioState } from '../radio/port';
 import { TIME_LIMITS } from '../timeLimits';
 import { NearbyList } from './NearbyList';
-import { ScanRation, STARTS_ALLOWED } from './ScanRation';
+import { ScanRateLimiter, STARTS_ALLOWED } from './ScanRateLimiter';
 import type { NearbyMotor, Sighting } from './sightings';
 
 export type ScanPhase =
@@ -20,11 +20,11 @@ interface ScanState {
   nearby: ReadonlyMap<string, NearbyMotor>;
 }
 
-/** search: the Scan screen's full scan. glance: the Device list's short, repeated look, which never prompts. */
-export type ScanKind = 'search' | 'glance';
+/** search: the Scan screen's full scan. presence: the Device list's short, repeated look, which never prompts. */
+export type ScanKind = 'search' | 'presence';
 
-/** Glances leave some of Android's starts for scans that a person asks for. */
-const GLANCE_STARTS_ALLOWED = 3;
+/** Presence scans leave some of Android's starts for scans that a person asks for. */
+const PRESENCE_STARTS_ALLOWED = 3;
 /** Nothing announces that location is on again or that the system will scan again, so these are tried anew. */
 const RETRY_MS = 8_000;
 
@@ -34,7 +34,7 @@ export class Scanner {
   /** The motors heard by a scan that has just ended. */
   readonly finished = new Emitter<Sighting[]>();
   private readonly list: NearbyList;
-  private readonly ration: ScanRation;
+  private readonly rateLimiter: ScanRateLimiter;
   private readonly retry: Alarm;
   private readonly windDown: Alarm;
   private wanted: { kind: ScanKind } | null = null;
@@ -48,7 +48,7 @@ export class Scanner {
     private readonly clock: Clock,
   ) {
     this.list = new NearbyList(clock, (nearby) => this.store.setState({ nearby }));
-    this.ration = new ScanRation(clock);
+    this.rateLimiter = new ScanRateLimiter(clock);
     this.retry = new Alarm(clock, () => this.start());
     this.windDown = new Alarm(clock, () => this.rest());
   }
@@ -74,7 +74,7 @@ export class Scanner {
     const granted = await this.link.permissions.isGranted('scan');
     if (!wanted || wanted !== this.wanted) return;
     if (granted) this.proceed();
-    else if (wanted.kind === 'glance') this.rest();
+    else if (wanted.kind === 'presence') this.rest();
     else if (this.link.permissions.scanNeedsLocation) this.show({ kind: 'explainLocation' });
     else await this.askPermission();
   }
@@ -135,13 +135,15 @@ export class Scanner {
     }
 
     const isSearch = wanted.kind === 'search';
-    const durationMs = isSearch ? TIME_LIMITS.scan : TIME_LIMITS.glance;
-    const waitMs = this.link.rationsScans ? this.ration.waitMs(isSearch ? STARTS_ALLOWED : GLANCE_STARTS_ALLOWED) : 0;
+    const durationMs = isSearch ? TIME_LIMITS.scan : TIME_LIMITS.presenceScan;
+    const waitMs = this.link.limitsScanRate
+      ? this.rateLimiter.waitMs(isSearch ? STARTS_ALLOWED : PRESENCE_STARTS_ALLOWED)
+      : 0;
     if (!this.scan && waitMs > 0) return this.delay(waitMs);
 
     this.show({ kind: 'scanning', untilMs: this.clock.now() + durationMs });
     if (this.scan) return this.scan.runFor(durationMs);
-    this.ration.count();
+    this.rateLimiter.count();
     this.list.scanStarted();
     this.scan = this.link.scan(MOTOR_SERVICE_UUID, durationMs, {
       found: (advertisement) => this.list.hear(advertisement),
@@ -151,11 +153,11 @@ export class Scanner {
 
   private ended(problem: Problem | null): void {
     this.stopScan();
-    if (problem === 'throttled') return this.delay(Math.max(RETRY_MS, this.ration.waitMs(STARTS_ALLOWED)));
+    if (problem === 'throttled') return this.delay(Math.max(RETRY_MS, this.rateLimiter.waitMs(STARTS_ALLOWED)));
     if (problem) this.block(problem);
     else this.show({ kind: 'done' });
 
-    if (this.wanted?.kind === 'glance') this.retry.set(TIME_LIMITS.betweenGlances);
+    if (this.wanted?.kind === 'presence') this.retry.set(TIME_LIMITS.betweenPresenceScans);
     else if (problem === 'locationOff' || problem === 'radioOff') this.retry.set(RETRY_MS);
   }
 

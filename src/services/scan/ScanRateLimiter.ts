@@ -5,7 +5,7 @@ const WINDOW_MS = 31_000;
 export const STARTS_ALLOWED = 5;
 
 /** Counts scan starts, to wait out Android's limit instead of running into it. */
-export class ScanRation {
+export class ScanRateLimiter {
   private startsMs: number[] = [];
 
   constructor(private readonly clock: Clock) {}

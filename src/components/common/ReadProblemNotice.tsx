@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { Callout } from './Callout';
 
 /** Says so when a reading failed to load, with a way to ask again. */
-export function Unloaded({ channel, subject }: { channel: Channel; subject: string }) {
+export function ReadProblemNotice({ channel, subject }: { channel: Channel; subject: string }) {
   const { motor } = useServices();
   const failed = useLive((state) => isReady(state) && state.unloaded.includes(channel));
   const busy = useLive((state) => state.refreshing);

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Shelf } from './SavedDevices';
+import type { DeviceStorage } from './SavedDevices';
 
-export const asyncStorageShelf = (key: string): Shelf => ({
+export const asyncDeviceStorage = (key: string): DeviceStorage => ({
   read: () => AsyncStorage.getItem(key),
   write: (json) => AsyncStorage.setItem(key, json),
 });

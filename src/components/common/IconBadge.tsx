@@ -6,7 +6,7 @@ import { AppIcon, type IconName } from './AppIcon';
 export const MOTOR_ICON: IconName = 'window-open-variant';
 
 /** An icon in a white ring. */
-export function Emblem({ icon = MOTOR_ICON, size }: { icon?: IconName; size: number }) {
+export function IconBadge({ icon = MOTOR_ICON, size }: { icon?: IconName; size: number }) {
   return (
     <View style={[styles.ring, { width: size, height: size, borderRadius: size / 2 }]}>
       <AppIcon name={icon} size={size * 0.55} />

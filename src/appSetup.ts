@@ -2,11 +2,11 @@ import { Fragment } from 'react';
 
 import { createServices } from './services';
 import { createSystemClock } from './services/clock';
-import { asyncStorageShelf } from './services/devices/asyncStorageShelf';
+import { asyncDeviceStorage } from './services/devices/asyncDeviceStorage';
 import { BlePlxPort } from './services/radio/BlePlxPort';
 
 /** The real app. A web or demo build is given src/demo in its place by metro.config.js, never at run time. */
-export function createEdition() {
-  const platform = { port: new BlePlxPort(), clock: createSystemClock(), shelf: asyncStorageShelf('devices') };
-  return { services: createServices(platform), Frame: Fragment };
+export function setUpApp() {
+  const platform = { port: new BlePlxPort(), clock: createSystemClock(), storage: asyncDeviceStorage('devices') };
+  return { services: createServices(platform), Wrapper: Fragment };
 }

@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { Callout } from './Callout';
 
 /** Keeps an unexpected error in one chart or tile from taking the screen, and Stop, with it. */
-export class Contained extends Component<{ children: ReactNode }, { failed: boolean }> {
+export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError() {

@@ -21,7 +21,7 @@ interface Props {
 }
 
 /** A dialog. It covers the screen's Stop, so it carries its own while a motor is connected. */
-export function Question({ title, detail, input, onDismiss, children }: Props) {
+export function AppDialog({ title, detail, input, onDismiss, children }: Props) {
   const linkUp = useLive(isLinkUp);
   useEffect(() => {
     if (linkUp) Keyboard.dismiss();
