@@ -118,7 +118,9 @@ test.describe('field case 11', () => {
         await expect(app.id('clock-trouble')).toContainText('another UTC offset');
         await app.tap('Sync clock to phone');
         await expect(app.id('clock-trouble')).toBeHidden();
-        const [{ text }] = await page.evaluate('demo.services.linkLog.snapshot().sent');
+        const [{ text }] = await page.evaluate(
+          "demo.services.linkLog.snapshot().messages.filter(({ way }) => way === 'sent')",
+        );
         expect(JSON.parse(text).deviceClock.replace(/:\d\d:\d\d(?=[+-])/, '')).toBe(`${date}T12${offset}`);
       });
     });

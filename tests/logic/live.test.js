@@ -59,12 +59,15 @@ describe('readings', () => {
     expect([rig.state.faults.length, rig.state.unloaded]).toEqual([10, []]);
   });
 
-  test('the link log keeps the last 100 messages each way', async () => {
+  test('a stream of Status pushes no command or reply out of the link log', async () => {
     const rig = await createRig({ motor: { statusHz: 50 } }).connect();
     await rig.clock.result(rig.controls.motion.move('open'));
     await rig.clock.advance(5000);
-    const { sent, received, lastReply } = rig.services.linkLog.snapshot();
-    expect([sent.map(({ text }) => text), received.length, lastReply.tookMs]).toEqual([['{"cmd":"open"}'], 100, 30]);
+    const { messages, lastReply } = rig.services.linkLog.snapshot();
+    const texts = (wanted) => messages.filter(({ channel }) => channel === wanted).map(({ text }) => text);
+    expect(texts('command')).toEqual(['{"ok":true}', '{"cmd":"open"}']);
+    expect(texts('status')).toHaveLength(60);
+    expect(lastReply.tookMs).toBe(30);
   });
 });
 

@@ -38,7 +38,7 @@ function Messages({ title, messages }: { title: string; messages: LoggedMessage[
 
 function LinkDetails() {
   const { linkLog } = useServices();
-  const { mtu, lastReply, dropped, sent, received } = useSampled(() => linkLog.snapshot(), REDRAW_MS);
+  const { mtu, lastReply, dropped, messages } = useSampled(() => linkLog.snapshot(), REDRAW_MS);
   const facts = {
     MTU: withUnit(mtu, 'bytes'),
     'Last reply': lastReply ? timeOfDay(lastReply.atWallMs, { seconds: true }) : DASH,
@@ -54,8 +54,8 @@ function LinkDetails() {
           </Row>
         ))}
       </Box>
-      <Messages title="Sent" messages={sent} />
-      <Messages title="Received" messages={received} />
+      <Messages title="Sent" messages={messages.filter(({ way }) => way === 'sent')} />
+      <Messages title="Received" messages={messages.filter(({ way, damage }) => way === 'received' && !damage)} />
     </>
   );
 }

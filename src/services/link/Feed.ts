@@ -103,7 +103,7 @@ export class Feed<C extends ChannelThatCan<'notify'>> implements Subscription {
       missing = frame.kind === 'damaged';
       if (frame.kind === 'damaged') this.damaged();
       else {
-        this.wire.log.message('received', this.channel, frame.text);
+        this.wire.log.received(this.channel, frame.text);
         this.retries = 0;
         this.onMessage(frame.message);
         this.answer(true);
@@ -148,7 +148,7 @@ export class Feed<C extends ChannelThatCan<'notify'>> implements Subscription {
   }
 
   private damaged(): void {
-    this.wire.log.dropped();
+    this.wire.log.damaged(this.channel, '', 'not a whole message');
     this.onDamage();
   }
 

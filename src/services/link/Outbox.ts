@@ -138,7 +138,7 @@ export class Outbox {
 
   private begin({ channel, make }: Request): Uint8Array[] {
     const json = JSON.stringify(make());
-    this.wire.log.message('sent', channel, json);
+    this.wire.log.sent(channel, json);
     return toPackets(json, this.wire.mtu, this.torn.delete(channel));
   }
 

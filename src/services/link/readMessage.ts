@@ -35,9 +35,9 @@ export function readMessage<C extends ChannelThatCan<'read'>>(
 
       const frames = reader.push(bytes);
       for (const frame of frames) {
-        if (frame.kind === 'damaged') wire.log.dropped();
+        if (frame.kind === 'damaged') wire.log.damaged(channel, '', 'not a whole message');
         else {
-          wire.log.message('received', channel, frame.text);
+          wire.log.received(channel, frame.text);
           result = { message: frame.message, askedAtMs };
         }
       }
