@@ -2,14 +2,20 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import type { Services } from '../services';
+import { keepPerVisit } from './keepPerVisit';
 import { subscribeOncePerFrame } from './subscribeOncePerFrame';
 
-type Provided = Services & { onLiveChange: ReturnType<typeof subscribeOncePerFrame> };
+function provide(services: Services) {
+  const { store } = services.motor;
+  return { ...services, onLiveChange: subscribeOncePerFrame(store), ofVisit: keepPerVisit(store) };
+}
+
+type Provided = ReturnType<typeof provide>;
 
 const ServicesContext = createContext<Provided | null>(null);
 
 export function ServicesProvider({ services, children }: { services: Services; children: ReactNode }) {
-  const [provided] = useState(() => ({ ...services, onLiveChange: subscribeOncePerFrame(services.motor.store) }));
+  const [provided] = useState(() => provide(services));
   useEffect(() => {
     // iOS is "inactive" behind its own permission and pairing prompts, which is not leaving.
     const subscription = AppState.addEventListener('change', (state) => {

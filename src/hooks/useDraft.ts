@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Settings } from '../motor/requests';
 import { isSettled, type SaveResult } from '../services/live/saveResult';
-import type { SettingsWriter } from '../services/live/SettingsWriter';
+import type { MotorActions } from '../services/live/actions';
 import { useUnsavedEdit } from './useExits';
 import { useSave } from './useSave';
 
@@ -37,7 +37,7 @@ export function useDraft<K extends keyof Settings>(subject: string, held: { [Key
       setChanges((last) => ({ ...last, ...edits }));
       forgetResult();
     },
-    async save(write: (settings: SettingsWriter) => Promise<SaveResult>) {
+    async save(write: (actions: MotorActions) => Promise<SaveResult | null>) {
       const settled = (await save(write))?.fields.filter(isSettled).map(({ key }) => key) ?? [];
       setChanges((last) => without(last, settled));
     },

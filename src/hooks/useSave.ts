@@ -1,19 +1,19 @@
 import { useCallback, useState } from 'react';
 
-import { useServices } from '../context/services';
+import type { MotorActions } from '../services/live/actions';
 import type { SaveResult } from '../services/live/saveResult';
-import type { SettingsWriter } from '../services/live/SettingsWriter';
+import { useMotorActions } from './useMotorActions';
 
 /** Runs one save at a time and keeps its result until told to forget it. */
 export function useSave() {
-  const { motor } = useServices();
+  const actions = useMotorActions();
   const [progress, setProgress] = useState<SaveResult | 'saving' | null>(null);
   const forgetResult = useCallback(() => setProgress((last) => (last === 'saving' ? last : null)), []);
 
-  async function save(write: (settings: SettingsWriter) => Promise<SaveResult>): Promise<SaveResult | null> {
-    if (!motor.controls || progress === 'saving') return null;
+  async function save(write: (actions: MotorActions) => Promise<SaveResult | null>): Promise<SaveResult | null> {
+    if (progress === 'saving') return null;
     setProgress('saving');
-    const result = await write(motor.controls.settings);
+    const result = await write(actions);
     setProgress(result);
     return result;
   }

@@ -21,6 +21,9 @@ export const CHARACTERISTICS = {
 
 export type Channel = keyof typeof CHARACTERISTICS;
 
+/** The channels that hold values to show. */
+export type ReadingChannel = Exclude<Channel, 'command'>;
+
 /** The channels that have an ability. */
 export type ChannelThatCan<A extends Ability> = {
   [C in Channel]: A extends (typeof CHARACTERISTICS)[C]['abilities'][number] ? C : never;
@@ -39,6 +42,9 @@ export const FAULT_CODES = {
   bothInputs: 40,
   clockNotSet: 50,
 } as const;
+
+/** Faults that a motor at rest cannot sense, so that only another run shows whether their cause has gone. */
+export const RUN_FAULTS: readonly number[] = [FAULT_CODES.runTooLong, FAULT_CODES.noCurrent, FAULT_CODES.overcurrent];
 
 interface FaultText {
   description: string;

@@ -2,6 +2,8 @@
 
 export type MotionCommand = 'open' | 'close' | 'stop' | 'autoOn' | 'autoOff';
 
+export type MoveCommand = Exclude<MotionCommand, 'stop'>;
+
 export interface ThermostatSettings {
   setpointC: number;
   hysteresisC: number;

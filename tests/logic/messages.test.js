@@ -9,7 +9,8 @@ import {
   firmwareTag,
   REFUSALS,
 } from '../../src/motor/profile';
-import { clockTrouble, parseZonedTime, toWireTime } from '../../src/motor/zonedTime';
+import { clockTrouble } from '../../src/motor/clockDrift';
+import { parseZonedTime, toWireTime } from '../../src/motor/zonedTime';
 
 const parse = (channel, text) => interpret(channel, JSON.parse(text));
 const TEN_IN_BERLIN = { epochMs: Date.UTC(2027, 0, 6, 9), offsetMin: 60 };

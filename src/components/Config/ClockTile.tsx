@@ -5,9 +5,11 @@ import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { timePattern } from '../../hooks/timeOfDay';
 import { useLive } from '../../hooks/useLive';
+import { useMotorActions } from '../../hooks/useMotorActions';
 import { useSampled } from '../../hooks/useSampled';
 import { DASH } from '../../motor/format';
-import { clockTrouble, formatZoned, phoneTime, type ZonedTime } from '../../motor/zonedTime';
+import { clockTrouble, countedOn } from '../../motor/clockDrift';
+import { formatZoned, phoneTime, type ZonedTime } from '../../motor/zonedTime';
 import { isReady, offers } from '../../services/live/state';
 import { Button, ButtonRow } from '../common/Button';
 import { Callout } from '../common/Callout';
@@ -37,7 +39,8 @@ function Face({ name, time, amber, outdated }: FaceProps) {
 }
 
 export function ClockTile() {
-  const { motor, clock } = useServices();
+  const { clock } = useServices();
+  const actions = useMotorActions();
   const offered = useLive((state) => offers(state, 'deviceClock'));
   const ready = useLive(isReady);
   const read = useLive((state) => state.config?.deviceClock);
@@ -46,14 +49,13 @@ export function ClockTile() {
   const [syncing, setSyncing] = useState(false);
   if (!offered) return null;
 
-  // The motor's clock is read once and counted on from there.
-  const motorTime = read ? { ...read, epochMs: read.epochMs + now.nowMs - readAtMs } : null;
+  const motorTime = read ? countedOn(read, now.nowMs - readAtMs) : null;
   const unreadable = read === null ? "The motor's clock gave no reading." : null;
   const trouble = motorTime ? clockTrouble(motorTime, now.phone) : unreadable;
   const sync = async () => {
     if (syncing) return;
     setSyncing(true);
-    await motor.controls?.settings.syncClock();
+    await actions.syncClock();
     setSyncing(false);
   };
 

@@ -8,10 +8,15 @@ export function BatteryTile() {
   return (
     <>
       <Row label="Charge">
-        <Reading testID="battery-value" select={({ environment }) => percent(environment?.batteryPct)} />
+        <Reading
+          channel="environment"
+          testID="battery-value"
+          select={({ environment }) => percent(environment?.batteryPct)}
+        />
       </Row>
       <Row label="Solar panel">
         <Reading
+          channel="environment"
           variant="strong"
           testID="charging-value"
           select={({ environment }) => (environment?.charging ? CHARGING_WORDS[environment.charging] : DASH)}

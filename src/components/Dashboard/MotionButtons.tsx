@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
-import { useServices } from '../../context/services';
 import { useLive } from '../../hooks/useLive';
+import { useMotorActions } from '../../hooks/useMotorActions';
 import { CONTROL_LABELS } from '../../motor/controls';
 import { DASH } from '../../motor/format';
-import { blockOf, isReady, offers, type LiveState } from '../../services/live/state';
+import { blockOf, isDown, isPending, isReady, offers, type LiveState } from '../../services/live/state';
 import { Button } from '../common/Button';
 import { AppIcon } from '../common/AppIcon';
 import { StopButton } from '../common/StopButton';
@@ -13,14 +13,14 @@ import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
 function whyDisabled(state: LiveState): string | null {
-  if (state.phase === 'ready') return blockOf(state);
-  return state.phase === 'down' ? 'Not connected' : 'Waiting for the motor';
+  if (isReady(state)) return blockOf(state);
+  return isDown(state) ? 'Not connected' : 'Waiting for the motor';
 }
 
 function MoveButton({ cmd, disabled }: { cmd: 'open' | 'close'; disabled: boolean }) {
-  const { motor } = useServices();
+  const actions = useMotorActions();
   const offered = useLive((state) => offers(state, cmd));
-  const pending = useLive((state) => state.pending[cmd]);
+  const pending = useLive((state) => isPending(state, cmd));
   if (!offered) return null;
   return (
     <Button
@@ -30,18 +30,18 @@ function MoveButton({ cmd, disabled }: { cmd: 'open' | 'close'; disabled: boolea
       large
       disabled={disabled}
       busy={pending}
-      onPress={() => motor.controls?.motion.move(cmd)}
+      onPress={() => actions.move(cmd)}
       style={styles.button}
     />
   );
 }
 
 function AutoButton() {
-  const { motor } = useServices();
+  const actions = useMotorActions();
   const autoMode = useLive((state) => state.status?.autoMode ?? null);
   const ready = useLive(isReady);
   const offered = useLive((state) => offers(state, 'auto'));
-  const pending = useLive((state) => state.pending.auto);
+  const pending = useLive((state) => isPending(state, 'auto'));
   if (!offered) return null;
 
   const ink = !ready ? colors.muted : autoMode ? colors.white : colors.tealText;
@@ -52,7 +52,7 @@ function AutoButton() {
       aria-checked={autoMode === true}
       aria-busy={pending}
       disabled={!ready}
-      onPress={() => motor.controls?.motion.move(autoMode ? 'autoOff' : 'autoOn')}
+      onPress={() => actions.move(autoMode ? 'autoOff' : 'autoOn')}
       style={[styles.button, styles.auto, autoMode && styles.autoOn, !ready && styles.autoDisabled]}
     >
       {pending ? (

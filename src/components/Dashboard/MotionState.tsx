@@ -14,7 +14,7 @@ export function MotionState() {
         <Reading
           variant="bigNumber"
           testID="position-value"
-          fromStatus
+          channel="status"
           room={5}
           select={(state) => percent(state.status?.positionPct)}
         />

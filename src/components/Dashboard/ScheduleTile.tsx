@@ -24,11 +24,7 @@ export function ScheduleTile() {
   const { enabled, openTime, closeTime } = draft.values;
   const disabled = !ready || !schedule || draft.saving;
   const error = schedule && draft.editedKeys.length > 0 ? scheduleError(openTime, closeTime) : null;
-  const save = () => {
-    if (openTime === null || closeTime === null) return;
-    const whole = { enabled: enabled ?? false, openTime, closeTime };
-    void draft.save((settings) => settings.saveSchedule(whole, draft.changes));
-  };
+  const save = () => draft.save((actions) => actions.saveSchedule(draft.changes));
 
   return (
     <Section title="Schedule">

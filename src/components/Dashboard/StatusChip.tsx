@@ -5,7 +5,7 @@ import { colors, tones, type Tone } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { DASH } from '../../motor/format';
 import type { MotorState } from '../../motor/messages';
-import { isLinkUp } from '../../services/live/state';
+import { isCurrent, isLinkUp } from '../../services/live/state';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 
@@ -24,7 +24,7 @@ const FADE = { transitionProperty: 'backgroundColor', transitionDuration: 250 } 
 /** The state that the motor last reported, never the last tap. */
 export function StatusChip() {
   const state = useLive(({ status }) => status?.state);
-  const stale = useLive((live) => live.stale);
+  const stale = useLive((live) => isLinkUp(live) && live.status !== null && !isCurrent(live, 'status'));
   const linkUp = useLive(isLinkUp);
   const look = state && LOOKS[state];
   const { ink, tint } = linkUp

@@ -2,7 +2,7 @@ import { useLive } from '../../hooks/useLive';
 import { describeFault } from '../../motor/profile';
 import { isLinkUp, type LiveState } from '../../services/live/state';
 import { PROBLEMS } from '../common/problems';
-import { Announcement } from './Announcement';
+import { Announcement } from '../common/Announcement';
 
 function link(state: LiveState): string {
   if (state.phase === 'down') return state.problem ? PROBLEMS[state.problem].title : '';

@@ -2,9 +2,9 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { colors, sizes } from '../../constants/theme';
-import { useServices } from '../../context/services';
 import { timeOfDay } from '../../hooks/timeOfDay';
 import { useLive } from '../../hooks/useLive';
+import { useMotorActions } from '../../hooks/useMotorActions';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { isMoving } from '../../motor/messages';
 import { isLinkUp, isReady, type LiveState } from '../../services/live/state';
@@ -21,7 +21,7 @@ function motionWarning({ stopDoubt, status }: LiveState): string | null {
 }
 
 function Panel({ onLeave }: { onLeave(): void }) {
-  const { motor } = useServices();
+  const actions = useMotorActions();
   const openSettings = useOpenSettings();
   const { phase, problem, failures, hadLink, updatedAtWallMs, warning } = useLive(
     useShallow((state) => ({
@@ -63,11 +63,13 @@ function Panel({ onLeave }: { onLeave(): void }) {
         </AppText>
       </ScrollView>
       <ButtonRow>
-        {trying && <Button title="Cancel" look="textOnDark" onPress={hadLink ? () => motor.cancel() : onLeave} />}
+        {trying && (
+          <Button title="Cancel" look="textOnDark" onPress={hadLink ? () => actions.cancelConnecting() : onLeave} />
+        )}
         {settings && <Button title="Open settings" look="textOnDark" onPress={() => openSettings(settings)} />}
         {!trying && (giveUp || hopeless) && <Button title="Device list" look="light" onPress={onLeave} />}
         {!trying && !hopeless && (
-          <Button title="Reconnect" look={giveUp ? 'textOnDark' : 'light'} onPress={() => motor.reconnect()} />
+          <Button title="Reconnect" look={giveUp ? 'textOnDark' : 'light'} onPress={() => actions.reconnect()} />
         )}
       </ButtonRow>
     </View>

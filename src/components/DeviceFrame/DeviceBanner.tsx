@@ -1,33 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { colors, sizes, tones, type Tone } from '../../constants/theme';
+import { colors, sizes, tones } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useLive } from '../../hooks/useLive';
 import { useIsCramped } from '../../hooks/useWidth';
-import { isMoving } from '../../motor/messages';
-import { isLinkUp, type LiveState } from '../../services/live/state';
 import { IconBadge } from '../common/IconBadge';
 import { StopButton } from '../common/StopButton';
 import { AppText } from '../common/AppText';
-
-const CONDITIONS = {
-  connecting: { words: 'Connecting', tone: 'plain' },
-  up: { words: 'Connected, loading', tone: 'plain' },
-  ready: { words: 'Connected', tone: 'plain' },
-  down: { words: 'Not connected', tone: 'plain' },
-  opening: { words: 'Connected, opening', tone: 'plain' },
-  closing: { words: 'Connected, closing', tone: 'plain' },
-  stale: { words: 'Stale: reports have stopped', tone: 'warning' },
-  stopDoubt: { words: 'Stop not confirmed', tone: 'danger' },
-} satisfies Record<string, { words: string; tone: Tone }>;
-
-function conditionOf(state: LiveState) {
-  if (!isLinkUp(state)) return CONDITIONS[state.phase];
-  if (state.stopDoubt) return CONDITIONS.stopDoubt;
-  if (state.stale) return CONDITIONS.stale;
-  return CONDITIONS[isMoving(state.status?.state) ? state.status.state : state.phase];
-}
+import { conditionOf } from './connectionWords';
 
 /** The motor's name and the state of the link. Its Stop is at the top, where no keyboard or toast reaches. */
 export function DeviceBanner({ fallbackName, showStop }: { fallbackName: string; showStop: boolean }) {

@@ -3,20 +3,20 @@ import { use, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { ExitsContext } from '../../context/exits';
-import { useServices } from '../../context/services';
 import { useLive } from '../../hooks/useLive';
-import { isLinkUp, mayBeMoving } from '../../services/live/state';
+import { useMotorActions } from '../../hooks/useMotorActions';
+import { isLinkUp, mayBeMoving, stopDoubtOf } from '../../services/live/state';
 import { Button } from '../common/Button';
 import { AppDialog } from '../common/AppDialog';
 
 /** Asks before unsaved edits, or a moving motor, are left behind by any way out. */
 export function LeaveGuard() {
-  const { motor } = useServices();
+  const actions = useMotorActions();
   const navigation = useNavigation();
   const exits = use(ExitsContext);
   const { unsaved, leaving } = useStore(exits);
   const moving = useLive((state) => isLinkUp(state) && mayBeMoving(state));
-  const stopDoubted = useLive((state) => state.stopDoubt !== null);
+  const stopDoubted = useLive((state) => stopDoubtOf(state) !== null);
   const linkUp = useLive(isLinkUp);
   const [stopping, setStopping] = useState(false);
 
@@ -54,7 +54,7 @@ export function LeaveGuard() {
 
   const stopAndLeave = async () => {
     setStopping(true);
-    const stopped = await motor.controls?.motion.stop();
+    const stopped = await actions.stop();
     setStopping(false);
     if (stopped) leave();
   };

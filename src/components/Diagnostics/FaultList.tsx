@@ -1,13 +1,13 @@
 import moment from 'moment';
 
 import { colors } from '../../constants/theme';
-import { useServices } from '../../context/services';
 import { timePattern } from '../../hooks/timeOfDay';
 import { useLive } from '../../hooks/useLive';
+import { useMotorActions } from '../../hooks/useMotorActions';
 import { DASH } from '../../motor/format';
 import type { Fault } from '../../motor/messages';
 import { describeFault } from '../../motor/profile';
-import { isReady, offers } from '../../services/live/state';
+import { hasReadProblem, isAcknowledging, isReady, isStillPresent, offers } from '../../services/live/state';
 import { Button, ButtonRow } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { SectionHeader, Box } from '../common/Section';
@@ -15,11 +15,11 @@ import { AppText } from '../common/AppText';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
 
 function FaultBox({ fault: { code, raisedAt, acknowledged } }: { fault: Fault }) {
-  const { motor } = useServices();
+  const actions = useMotorActions();
   const ready = useLive(isReady);
   const offered = useLive((state) => offers(state, 'ackFault'));
-  const busy = useLive((state) => state.acknowledging.includes(code));
-  const persists = useLive((state) => state.acknowledged.includes(code));
+  const busy = useLive((state) => isAcknowledging(state, code));
+  const persists = useLive((state) => isStillPresent(state, code));
   const { description, remedy } = describeFault(code);
   const raised = raisedAt ? moment(raisedAt.epochMs).format(`D MMM, ${timePattern()}`) : DASH;
 
@@ -41,7 +41,7 @@ function FaultBox({ fault: { code, raisedAt, acknowledged } }: { fault: Fault })
             look="filled"
             disabled={!ready}
             busy={busy}
-            onPress={() => motor.controls?.faults.acknowledge(code)}
+            onPress={() => actions.acknowledge(code)}
           />
         </ButtonRow>
       )}
@@ -50,23 +50,15 @@ function FaultBox({ fault: { code, raisedAt, acknowledged } }: { fault: Fault })
 }
 
 function RefreshButton() {
-  const { motor } = useServices();
+  const actions = useMotorActions();
   const ready = useLive(isReady);
   const busy = useLive((state) => state.refreshing);
-  return (
-    <Button
-      title="Refresh"
-      icon="refresh"
-      disabled={!ready}
-      busy={busy}
-      onPress={() => motor.controls?.reports.refresh()}
-    />
-  );
+  return <Button title="Refresh" icon="refresh" disabled={!ready} busy={busy} onPress={() => actions.refresh()} />;
 }
 
 export function FaultList() {
   const faults = useLive((state) => state.faults);
-  const unloaded = useLive((state) => isReady(state) && state.unloaded.includes('faults'));
+  const unloaded = useLive((state) => hasReadProblem(state, 'faults'));
   return (
     <>
       <SectionHeader title={`Active faults: ${faults?.length ?? DASH}`} action={<RefreshButton />} />

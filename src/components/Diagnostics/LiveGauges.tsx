@@ -48,7 +48,7 @@ function CurrentGauge() {
     </>
   );
   return (
-    <Greyable fromStatus>
+    <Greyable channel="status">
       <View style={[TRACK, styles.track]}>
         <CurrentFill fullMa={fullMa} thresholdMa={thresholdMa} />
       </View>
@@ -65,7 +65,7 @@ export function LiveGauges() {
       <Row label="Motor current">
         <Reading
           variant="bigNumber"
-          fromStatus
+          channel="status"
           room={8}
           testID="current-value"
           select={({ status }) => milliamps(status?.currentMa)}
@@ -75,7 +75,7 @@ export function LiveGauges() {
       <Row label="Position">
         <Reading
           variant="bigNumber"
-          fromStatus
+          channel="status"
           room={5}
           testID="diagnostics-position"
           select={({ status }) => percent(status?.positionPct)}

@@ -63,7 +63,7 @@ export function LiveTrace() {
     <Section title="Current (mA), last 60 s" action={toggle}>
       <View onLayout={onLayout} style={styles.charts} testID="live-trace">
         {width > 0 && (
-          <Greyable>
+          <Greyable channel="status">
             <CurrentChart points={frame.points} thresholdMa={thresholdMa} width={width} />
             <PositionStrip {...frame} endLabel={paused ? 'Paused' : 'Now'} />
           </Greyable>

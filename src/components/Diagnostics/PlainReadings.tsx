@@ -13,7 +13,7 @@ const activity = (active: boolean | null | undefined) => (active == null ? DASH 
 export function InputRows() {
   return INPUTS.map(([label, key]) => (
     <Row key={key} label={label}>
-      <Reading variant="strong" fromStatus testID={key} select={({ status }) => activity(status?.[key])} />
+      <Reading variant="strong" channel="status" testID={key} select={({ status }) => activity(status?.[key])} />
     </Row>
   ));
 }
@@ -34,7 +34,7 @@ export function CounterRows() {
       <ReadProblemNotice channel="counters" subject="counters" />
       {COUNTERS.map(([label, key, format]) => (
         <Row key={key} label={label}>
-          <Reading testID={key} select={({ counters }) => format(counters?.[key])} />
+          <Reading channel="counters" testID={key} select={({ counters }) => format(counters?.[key])} />
         </Row>
       ))}
     </>

@@ -114,7 +114,7 @@ export function BandGauge(props: Props) {
   };
 
   return (
-    <Greyable>
+    <Greyable channel="environment">
       <Plot height={HEIGHT} label={`Temperature band. ${describeBand(band)}`} testID="band-gauge">
         {draw}
       </Plot>

@@ -65,7 +65,7 @@ export const TemperatureTrace = memo(function TemperatureTrace({ opensAtC, close
 
   const range = `${celsius(Math.min(...readings))} to ${celsius(Math.max(...readings))}`;
   return (
-    <Greyable>
+    <Greyable channel="environment">
       <Plot height={HEIGHT} label={`Temperature since connecting: ${range}`} testID="temperature-trace">
         {draw}
       </Plot>

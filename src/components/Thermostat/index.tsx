@@ -49,7 +49,7 @@ export function Thermostat() {
   return (
     <>
       <Row label="Ambient">
-        <Reading variant="bigNumber" testID="ambient-value" select={ambientText} />
+        <Reading channel="environment" variant="bigNumber" testID="ambient-value" select={ambientText} />
       </Row>
       {band && <BandGauge band={band} setpointC={draft.values.setpointC} savedBand={isDraft ? savedBand : null} />}
       <AppText variant="strong" color={linkUp ? colors.text : colors.outdated} testID="thermostat-summary">

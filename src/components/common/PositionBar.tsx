@@ -45,7 +45,7 @@ export function PositionBar() {
   const limitPct = useLive((state) => state.config?.maxOpenPct ?? 100);
   return (
     <View>
-      <Greyable fromStatus>
+      <Greyable channel="status">
         <Fill />
         {limitPct < 100 && <View style={[styles.limit, { left: `${limitPct}%` }]} />}
       </Greyable>

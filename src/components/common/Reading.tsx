@@ -3,25 +3,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { useLive, useLiveWhileShown } from '../../hooks/useLive';
-import { isLinkUp, type LiveState } from '../../services/live/state';
+import type { ReadingChannel } from '../../motor/profile';
+import { isCurrent, type LiveState } from '../../services/live/state';
 import { AppText } from './AppText';
 
 interface Props {
   /** The text to show. It renders again only when that text changes. */
   select(state: LiveState): string;
   variant?: 'number' | 'bigNumber' | 'strong';
-  /** For a value from Status, which also goes grey when a moving motor falls silent. */
-  fromStatus?: boolean;
+  /** Where the value comes from, which decides when it goes grey. */
+  channel: ReadingChannel;
   /** Keeps room for this many characters, so that a changing number never lays the screen out again. */
   room?: number;
   testID?: string;
 }
 
-const isCurrent = (state: LiveState, fromStatus?: boolean) => isLinkUp(state) && !(fromStatus && state.stale);
-
-function Value({ select, variant = 'number', fromStatus, room, testID }: Props) {
+function Value({ select, variant = 'number', channel, room, testID }: Props) {
   const text = useLiveWhileShown(select);
-  const current = useLive((state) => isCurrent(state, fromStatus));
+  const current = useLive((state) => isCurrent(state, channel));
   return (
     <AppText
       variant={variant}
@@ -48,8 +47,8 @@ export function Reading(props: Props) {
 }
 
 /** Fades a gauge while its values are not current. */
-export function Greyable({ fromStatus, children }: { fromStatus?: boolean; children: ReactNode }) {
-  const current = useLive((state) => isCurrent(state, fromStatus));
+export function Greyable({ channel, children }: { channel: ReadingChannel; children: ReactNode }) {
+  const current = useLive((state) => isCurrent(state, channel));
   return <View style={!current && styles.faded}>{children}</View>;
 }
 

@@ -1,15 +1,15 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useServices } from '../../context/services';
 import { useLive } from '../../hooks/useLive';
-import { isLinkUp } from '../../services/live/state';
+import { useMotorActions } from '../../hooks/useMotorActions';
+import { isLinkUp, isPending } from '../../services/live/state';
 import { Button } from './Button';
 
 /** Enabled whenever the link is up, whatever else is going on. */
 export function StopButton({ style }: { style?: StyleProp<ViewStyle> }) {
-  const { motor } = useServices();
+  const actions = useMotorActions();
   const linkUp = useLive(isLinkUp);
-  const pending = useLive((state) => state.pending.stop);
+  const pending = useLive((state) => isPending(state, 'stop'));
   return (
     <Button
       title="Stop"
@@ -18,7 +18,7 @@ export function StopButton({ style }: { style?: StyleProp<ViewStyle> }) {
       large
       disabled={!linkUp}
       busy={pending}
-      onPress={() => motor.controls?.motion.stop()}
+      onPress={() => actions.stop()}
       style={style}
     />
   );

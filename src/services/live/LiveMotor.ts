@@ -7,6 +7,8 @@ import type { ConnectionState, MotorLink } from '../link/MotorLink';
 import type { Notice } from '../notices';
 import type { Problem } from '../radio/port';
 import { TIME_LIMITS } from '../timeLimits';
+import type { ScheduleSettings } from '../../motor/requests';
+import type { MotorActions } from './actions';
 import { FaultAcknowledger } from './FaultAcknowledger';
 import { History } from './History';
 import { Motion } from './Motion';
@@ -32,6 +34,23 @@ export class LiveMotor {
   readonly history: History;
   /** Null while the link is down, so nothing can be queued for later. */
   controls: Controls | null = null;
+  readonly actions: MotorActions = {
+    move: async (command) => this.controls?.motion.move(command) ?? false,
+    stop: async () => this.controls?.motion.stop() ?? false,
+    acknowledge: async (code) => this.controls?.faults.acknowledge(code),
+    refresh: async () => this.controls?.reports.refresh(),
+    readClock: async () => void (await this.controls?.reports.readConfig()),
+    syncClock: async () => this.controls?.settings.syncClock() ?? false,
+    saveThermostat: async (changes) => this.controls?.settings.saveThermostat(changes) ?? null,
+    saveConfig: async (changes) => this.controls?.settings.saveConfig(changes) ?? null,
+    saveSchedule: async (changes) => {
+      const { schedule } = this.store.getState();
+      const whole = { ...schedule, enabled: schedule?.enabled ?? false, ...changes } as ScheduleSettings;
+      return this.controls?.settings.saveSchedule(whole, changes) ?? null;
+    },
+    reconnect: () => this.reconnect(),
+    cancelConnecting: () => this.cancel(),
+  };
   private sessionLife: Lifetime | null = null;
   private attempts = 0;
   private retryDropUntilMs = -Infinity;

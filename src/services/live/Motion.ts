@@ -38,11 +38,11 @@ export class Motion {
     return this.openStops > 0;
   }
 
-  async move(cmd: Move): Promise<void> {
+  async move(cmd: Move): Promise<boolean> {
     const { session } = this;
     const button = cmd === 'open' || cmd === 'close' ? cmd : 'auto';
-    if (!isReady(session.state) || session.state.pending[button]) return;
-    if (button !== 'auto' && blockOf(session.state)) return;
+    if (!isReady(session.state) || session.state.pending[button]) return false;
+    if (button !== 'auto' && blockOf(session.state)) return false;
 
     const tap = this.begin(cmd, button);
     let outcome = await session.write('command', { cmd });
@@ -51,6 +51,7 @@ export class Motion {
     }
     this.setPending(button, false);
     session.conclude(button, outcome);
+    return !troubleWith(outcome) && outcome.result !== 'cancelled';
   }
 
   /** Resolves true once the motor is reported at rest. */
@@ -117,6 +118,7 @@ export class Motion {
 
   private begin(cmd: MotionCommand, button: MotionButton): Tap {
     const tap = (this.latest = { cmd, deadlineMs: this.session.life.now() + TIME_LIMITS.reply });
+    if (cmd !== 'autoOn' && this.session.state.status?.autoMode) this.session.set({ autoWasOn: true });
     this.setPending(button, true);
     return tap;
   }

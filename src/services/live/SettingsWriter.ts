@@ -70,12 +70,13 @@ export class SettingsWriter {
     });
   }
 
-  async syncClock(): Promise<void> {
+  async syncClock(): Promise<boolean> {
     const { session } = this;
     const stamp = () => ({ cmd: 'setClock' as const, deviceClock: toWireTime(phoneTime(session.life.wallMs())) });
     session.conclude('deviceClock', await session.write('command', stamp));
-    if (await this.reports.readConfig()) return;
+    if (await this.reports.readConfig()) return true;
     session.notify({ title: 'Clock not confirmed', detail: "The motor's clock could not be read back. Try again." });
+    return false;
   }
 
   private async save({ changes, held, send, readBack, control }: Save): Promise<SaveResult> {

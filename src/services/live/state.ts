@@ -9,7 +9,7 @@ import {
   type Schedule,
   type Status,
 } from '../../motor/messages';
-import type { Channel } from '../../motor/profile';
+import { RUN_FAULTS, type Channel, type ReadingChannel } from '../../motor/profile';
 import type { ConnectionState } from '../link/MotorLink';
 import type { Problem } from '../radio/port';
 
@@ -56,6 +56,8 @@ export interface LiveState extends Readings, Activity {
   updatedAtWallMs: number | null;
   /** Stands, also across a reconnect, until the motor reports rest. */
   stopDoubt: 'unconfirmed' | 'undelivered' | null;
+  /** Auto was on when this visit sent a command that turns it off. */
+  autoWasOn: boolean;
 }
 
 export const NO_READINGS: Readings = {
@@ -90,15 +92,48 @@ export const IDLE: LiveState = {
   hadLink: false,
   updatedAtWallMs: null,
   stopDoubt: null,
+  autoWasOn: false,
 };
 
 export const isLinkUp = ({ phase }: LiveState) => phase === 'up' || phase === 'ready';
+
+/** Neither connected nor connecting. */
+export const isDown = ({ phase }: LiveState) => phase === 'down';
 
 export const isReady = ({ phase }: LiveState) => phase === 'ready';
 
 /** Moving, or perhaps about to or still: whenever Stop has to be within reach. */
 export const mayBeMoving = ({ status, pending, stopDoubt }: LiveState) =>
   isMoving(status?.state) || pending.open || pending.close || stopDoubt !== null;
+
+/** Whether the values from this channel can be shown as the motor's present ones. Otherwise they go grey. */
+export const isCurrent = (state: LiveState, channel: ReadingChannel) =>
+  isLinkUp(state) && !(channel === 'status' && state.stale);
+
+export const isPending = ({ pending }: LiveState, button: MotionButton) => pending[button];
+
+/** A Stop has been tapped, and the motor has not yet shown that it took it. This outlasts the link. */
+export const isStopOwed = ({ pending, stopDoubt }: LiveState) => pending.stop || stopDoubt !== null;
+
+/** What to say of an owed Stop once it is overdue, refused or cut off. */
+export const stopDoubtOf = ({ stopDoubt }: LiveState) => stopDoubt;
+
+/** Auto is off because of something that was tapped during this visit. */
+export const turnedAutoOff = ({ autoWasOn, status }: LiveState) => autoWasOn && status?.autoMode === false;
+
+export const isAcknowledging = ({ acknowledging }: LiveState, code: number) => acknowledging.includes(code);
+
+/** The fault stayed or came back after the motor took its acknowledgement, with no healthy run since. */
+export const isStillPresent = ({ acknowledged, faults }: LiveState, code: number) =>
+  acknowledged.includes(code) && !!faults?.some((fault) => fault.code === code && !fault.acknowledged);
+
+/** Acknowledged faults that a motor can sense only while it runs, with no healthy run since. */
+export const faultsToRecheck = (state: LiveState) =>
+  state.acknowledged.filter((code) => RUN_FAULTS.includes(code) && !isStillPresent(state, code));
+
+/** Whether the channel's latest value could not be had, which ReadProblemNotice explains. */
+export const hasReadProblem = (state: LiveState, channel: Channel) =>
+  isReady(state) && state.unloaded.includes(channel);
 
 export const blockOf = (state: LiveState) =>
   motionBlock({ faults: state.faults, batteryPct: state.knownBatteryPct, lowBatteryPct: state.knownLowBatteryPct });
