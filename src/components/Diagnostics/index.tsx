@@ -14,7 +14,12 @@ import { CounterRows, InputRows } from './PlainReadings';
 import { RunList } from './RunList';
 
 /** @param showFaults a new value brings the fault list, which is first, into view */
-export const Diagnostics = memo(function Diagnostics({ showFaults }: { showFaults?: number }) {
+export const Diagnostics = memo(function Diagnostics({
+  showFaults,
+}: {
+  showFaults?: number;
+  besideDashboard?: boolean;
+}) {
   const scroll = useRef<ScrollView>(null);
   useEffect(() => scroll.current?.scrollTo({ y: 0 }), [showFaults]);
 
