@@ -19,3 +19,23 @@ export const milliamps = (value: number | null | undefined) => withUnit(value, '
 export const seconds = (value: number | null | undefined) => withUnit(value, 's', 1);
 
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** A long time to the nearest minute, as in "5 h 30 min". */
+export function hoursAndMinutes(totalS: number): string {
+  const minutes = Math.round(totalS / 60);
+  const parts = [
+    [Math.floor(minutes / 60), 'h'],
+    [minutes % 60, 'min'],
+  ] as const;
+  return parts.flatMap(([count, unit]) => (count > 0 ? `${count} ${unit}` : [])).join(' ') || '0 min';
+}
+
+/** A count of seconds, with hours and minutes beside it once it is too long to take in. */
+export function longSeconds(totalS: number | null | undefined): string {
+  const exact = withUnit(totalS, 's');
+  return totalS != null && totalS >= 120 ? `${exact} (${hoursAndMinutes(totalS)})` : exact;
+}
+
+/** Text from a motor on one line, with its control characters spelt out, such as a NUL as \x00. */
+export const printable = (text: string) =>
+  text.replace(/[\u0000-\u001f\u007f-\u009f]/g, (it) => `\\x${it.charCodeAt(0).toString(16).padStart(2, '0')}`);

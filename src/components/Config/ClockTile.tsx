@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { timePattern } from '../../hooks/timeOfDay';
+import { useFreshClock } from '../../hooks/useFreshClock';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
 import { useSampled } from '../../hooks/useSampled';
 import { DASH } from '../../motor/format';
 import { clockTrouble, countedOn } from '../../motor/clockDrift';
 import { formatZoned, phoneTime, type ZonedTime } from '../../motor/zonedTime';
-import { isReady, offers } from '../../services/live/state';
+import { isCurrent, isReady, offers } from '../../services/live/state';
 import { Button, ButtonRow } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Section } from '../common/Section';
@@ -27,48 +28,80 @@ interface FaceProps {
 
 function Face({ name, time, amber, outdated }: FaceProps) {
   const ink = outdated ? colors.outdated : amber ? colors.amberText : colors.text;
+  const offset = time?.offsetAssumed ? '[No offset given]' : '[UTC]Z';
   return (
     <View style={[styles.face, amber && styles.amber]} testID={`${name.toLowerCase()}-clock`}>
       <AppText variant="note">{name}</AppText>
       <AppText variant="number" color={ink} testID={`${name.toLowerCase()}-time`}>
         {time ? formatZoned(time, timePattern({ seconds: true })) : DASH}
       </AppText>
-      <AppText variant="note">{time ? formatZoned(time, 'D MMM YYYY[\n][UTC]Z') : ' '}</AppText>
+      <AppText variant="note">{time ? formatZoned(time, `D MMM YYYY[\n]${offset}`) : ' '}</AppText>
     </View>
+  );
+}
+
+type SyncStep = 'idle' | 'syncing' | 'readBack' | 'synced' | 'notTaken';
+
+function SyncButton({ step, onStep }: { step: SyncStep; onStep(step: SyncStep): void }) {
+  const actions = useMotorActions();
+  const ready = useLive(isReady);
+  const sync = async () => {
+    if (step === 'syncing') return;
+    onStep('syncing');
+    onStep((await actions.syncClock()) ? 'readBack' : 'idle');
+  };
+  return (
+    <>
+      <ButtonRow>
+        <Button title="Sync clock to phone" look="filled" disabled={!ready} busy={step === 'syncing'} onPress={sync} />
+      </ButtonRow>
+      {step === 'synced' && (
+        <Callout role="alert" tone="good" title="Synced: the motor's clock matches the phone's" testID="clock-result" />
+      )}
+      {step === 'notTaken' && (
+        <Callout role="alert" tone="warning" title="The motor did not take the phone's time" testID="clock-result" />
+      )}
+    </>
   );
 }
 
 export function ClockTile() {
   const { clock } = useServices();
-  const actions = useMotorActions();
-  const offered = useLive((state) => offers(state, 'deviceClock'));
-  const ready = useLive(isReady);
+  const canSet = useLive((state) => offers(state, 'deviceClock'));
+  const current = useLive((state) => isCurrent(state, 'config'));
   const read = useLive((state) => state.config?.deviceClock);
   const readAtMs = useLive((state) => state.configAtMs);
   const now = useSampled((nowMs) => ({ nowMs, phone: phoneTime(clock.wallMs()) }), TICK_MS);
-  const [syncing, setSyncing] = useState(false);
-  if (!offered) return null;
+  const [step, setStep] = useState<SyncStep>('idle');
+  useFreshClock();
+  if (!canSet && read === undefined) return null;
 
   const motorTime = read ? countedOn(read, now.nowMs - readAtMs) : null;
   const unreadable = read === null ? "The motor's clock gave no reading." : null;
   const trouble = motorTime ? clockTrouble(motorTime, now.phone) : unreadable;
-  const sync = async () => {
-    if (syncing) return;
-    setSyncing(true);
-    await actions.syncClock();
-    setSyncing(false);
-  };
+
+  // The word on a Sync comes from the reading that follows it, and goes once it is no longer true.
+  const agrees = current && motorTime !== null && trouble === null;
+  if (step === 'readBack') setStep(agrees ? 'synced' : 'notTaken');
+  else if (step === (agrees ? 'notTaken' : 'synced')) setStep('idle');
 
   return (
     <Section title="Clock">
       <View style={styles.faces}>
-        <Face name="Motor" time={motorTime} amber={trouble !== null} outdated={!ready} />
+        <Face name="Motor" time={motorTime} amber={trouble !== null} outdated={!current} />
         <Face name="Phone" time={now.phone} />
       </View>
+      {read?.offsetAssumed && (
+        <AppText variant="note">
+          {"The motor gives no UTC offset, so it is compared with the phone's local time."}
+        </AppText>
+      )}
       {trouble && <Callout tone="warning" title={trouble} testID="clock-trouble" />}
-      <ButtonRow>
-        <Button title="Sync clock to phone" look="filled" disabled={!ready} busy={syncing} onPress={sync} />
-      </ButtonRow>
+      {canSet ? (
+        <SyncButton step={step} onStep={setStep} />
+      ) : (
+        <AppText variant="note">{"This motor's clock cannot be set from the app."}</AppText>
+      )}
     </Section>
   );
 }

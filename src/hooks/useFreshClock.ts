@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useServices } from '../context/services';
+import { Alarm } from '../services/clock';
+import { isReady, mayBeMoving } from '../services/live/state';
+import { useLive } from './useLive';
+import { useMotorActions } from './useMotorActions';
+
+const BETWEEN_READS_MS = 10_000;
+
+/** Reads the motor's clock when the screen is shown, and again while it stays shown. A motor never reports it unasked. */
+export function useFreshClock(): void {
+  const { clock } = useServices();
+  const actions = useMotorActions();
+  const isShown = useIsFocused();
+  // A long read would make a Stop wait, so none starts while the motor may be moving.
+  const canRead = useLive((state) => isReady(state) && !mayBeMoving(state));
+
+  useEffect(() => {
+    if (!isShown || !canRead) return;
+    let ended = false;
+    const alarm = new Alarm(clock, async () => {
+      await actions.readClock();
+      if (!ended) alarm.set(BETWEEN_READS_MS);
+    });
+    alarm.set(0);
+    return () => {
+      ended = true;
+      alarm.clear();
+    };
+  }, [actions, canRead, clock, isShown]);
+}
