@@ -1,12 +1,11 @@
 import { findBrowser } from './browser.mjs';
 import { packageAll } from './packageAll.mjs';
-import { installPackages, tool } from './toolbox.mjs';
+import { installPackages, run, tool } from './toolbox.mjs';
 
 installPackages();
 await findBrowser();
-tool('eslint', ['--max-warnings', '0', '.']);
-tool('prettier', ['--check', '.']);
-tool('tsc', ['--noEmit']);
+run('node', ['scripts/lint.mjs']);
+run('node', ['scripts/typecheck.mjs']);
 tool('jest', []);
 packageAll();
 tool('playwright', ['test']);

@@ -1,0 +1,4 @@
+import { installPackages, tool } from './toolbox.mjs';
+
+installPackages();
+tool('tsc', ['--noEmit']);
