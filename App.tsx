@@ -8,26 +8,30 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from './src/components/common/Toasts';
 import { paperTheme } from './src/constants/theme';
 import { ServicesProvider } from './src/context/services';
+import { TapGuard, TapGuardContext } from './src/context/TapGuard';
 import { setUpApp } from './src/appSetup';
 import { useShippedFonts } from './src/hooks/useShippedFonts';
 import { AppNavigator } from './src/navigation/AppNavigator';
 
 export default function App() {
   const [{ services, Wrapper }] = useState(setUpApp);
+  const [tapGuard] = useState(() => new TapGuard());
   if (!useShippedFonts()) return null;
 
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ServicesProvider services={services}>
-          <Wrapper>
-            <SafeAreaProvider>
-              <PaperProvider theme={paperTheme}>
-                <AppNavigator />
-                <Toasts />
-              </PaperProvider>
-            </SafeAreaProvider>
-          </Wrapper>
+          <TapGuardContext value={tapGuard}>
+            <Wrapper>
+              <SafeAreaProvider>
+                <PaperProvider theme={paperTheme}>
+                  <AppNavigator />
+                  <Toasts />
+                </PaperProvider>
+              </SafeAreaProvider>
+            </Wrapper>
+          </TapGuardContext>
         </ServicesProvider>
       </KeyboardProvider>
       <StatusBar style="light" />

@@ -1,13 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
-import { useDeferredValue } from 'react';
+import { use, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppIcon } from '../components/common/AppIcon';
 import { Touchable } from '../components/common/Touchable';
 import type { StackRoutes } from '../constants/routes';
 import { colors, fonts } from '../constants/theme';
+import { TapGuardContext } from '../context/TapGuard';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
 import { NearbyScreen } from '../screens/NearbyScreen';
 import { DeviceNavigator } from './DeviceNavigator';
@@ -17,6 +18,7 @@ const Pages = createNativeStackNavigator<StackRoutes>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.teal, background: colors.white } };
 
 export function AppNavigator() {
+  const tapGuard = use(TapGuardContext);
   // The first screen is built at low priority, in short slices, behind the splash screen.
   if (!useDeferredValue(true, false)) return null;
   return (
@@ -26,6 +28,7 @@ export function AppNavigator() {
       documentTitle={{ formatter: () => 'Solar Motor Control' }}
     >
       <Pages.Navigator
+        screenListeners={{ blur: () => tapGuard.coverRemoved() }}
         screenOptions={({ navigation }) => ({
           headerStyle: { backgroundColor: colors.red },
           headerTintColor: colors.white,

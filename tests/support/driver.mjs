@@ -3,6 +3,27 @@ export const SMALL_PHONE = { width: 360, height: 640 };
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 
+/** Runs in the page. Notes each click, for `untilNotADoubleTap`. */
+function noteClicks() {
+  const note = ({ target, clientX, clientY }) => {
+    const control = target.closest('[role]');
+    const meaning = `${control?.ariaLabel} ${control?.ariaChecked}`;
+    globalThis.lastClick = { control, meaning, x: clientX, y: clientY, atMs: performance.now() };
+    setTimeout(() => (globalThis.lastClick.atMs = performance.now()), 0);
+  };
+  globalThis.addEventListener('click', note, true);
+}
+
+/** Runs in the page. Waits for as long as the app would ignore a click on a control that is new under the pointer. */
+async function untilNotADoubleTap(control) {
+  const last = globalThis.lastClick;
+  if (!last || (last.control === control && last.meaning === `${control.ariaLabel} ${control.ariaChecked}`)) return;
+  control.scrollIntoView({ block: 'nearest' });
+  const { x, y, width, height } = control.getBoundingClientRect();
+  if (Math.hypot(x + width / 2 - last.x, y + height / 2 - last.y) > 80) return;
+  while (performance.now() < last.atMs + 600) await new Promise((resolve) => setTimeout(resolve, 50));
+}
+
 /** Works the web demo as a person would. Shared by the browser tests, the screenshots and the benchmark. */
 export function driver(page, url) {
   const app = {
@@ -12,18 +33,24 @@ export function driver(page, url) {
     id: (testID) => page.getByTestId(testID),
     text: (text) => page.getByText(text).locator('visible=true'),
     dialog: () => page.getByRole('dialog'),
-    tap: (name) => app.button(name).click(),
-    tab: (name) => page.getByRole('tab', { name }).click(),
+    /** A click that is meant, which the app never takes for the second half of a double tap. */
+    async press(control) {
+      await control.evaluate(untilNotADoubleTap);
+      await control.click();
+    },
+    tap: (name) => app.press(app.button(name)),
+    tab: (name) => app.press(page.getByRole('tab', { name })),
     /** Lets simulated time go by at once. Needs page.clock installed. */
     pass: (ms) => page.clock.runFor(ms),
 
     async open(query = '') {
       await page.goto(url + query);
+      await page.evaluate(noteClicks);
       await app.button('Add device').waitFor();
     },
     async add(name = 'Roof vent') {
       await app.tap('Add device');
-      await app.button(new RegExp(`^${name}, ID`)).click();
+      await app.tap(new RegExp(`^${name}, ID`));
       await app.loaded();
     },
     loaded: () => page.waitForFunction(() => demo.services.motor.store.getState().counters !== null),
@@ -52,7 +79,7 @@ export function driver(page, url) {
     /** Works one control of the demo's panel. */
     async panel(name) {
       await app.tap('Demo controls');
-      await app.button(name).or(app.toggle(name)).click();
+      await app.press(app.button(name).or(app.toggle(name)));
       await app.tap('Demo controls');
     },
     /** Taps Open or Close, and lets the run take its course. */

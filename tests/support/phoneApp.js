@@ -24,8 +24,18 @@ export async function happen(change, thenMs = 250) {
 export const button = (name) => screen.getByRole('button', { name });
 export const reading = (testID) => screen.getByTestId(testID);
 
-export async function tap(target, thenMs = 250) {
-  fireEvent.press(typeof target === 'string' || target instanceof RegExp ? button(target) : target);
+const find = (target) => (typeof target === 'string' || target instanceof RegExp ? button(target) : target);
+let fingerY = 0;
+
+/** A tap that is meant: the finger has moved since the last one, so the app never takes it for half a double tap. */
+export function tap(target, thenMs) {
+  fingerY += 100;
+  return tapInSamePlace(target, thenMs);
+}
+
+/** A tap where the last one was, on whatever is there now. */
+export async function tapInSamePlace(target, thenMs = 250) {
+  fireEvent.press(find(target), { nativeEvent: { pageX: 100, pageY: fingerY } });
   await pass(thenMs);
 }
 

@@ -8,3 +8,6 @@ export function Announcement({ text }: { text: string }) {
   }, [text]);
   return null;
 }
+
+/** Goes with a view whose role is "alert": a browser speaks such a view by itself, and a phone does not. */
+export const AlertSpeech = Announcement;

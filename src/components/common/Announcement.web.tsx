@@ -9,6 +9,9 @@ export function Announcement({ text }: { text: string }) {
   );
 }
 
+/** A browser speaks a view whose role is "alert" by itself. */
+export const AlertSpeech = () => null;
+
 const styles = StyleSheet.create({
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
 });

@@ -5,6 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 
 import { colors, sizes } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
+import { useCoversControls, useTapGuard } from '../../hooks/useTapGuard';
 import { isLinkUp } from '../../services/live/state';
 import { ButtonRow } from './Button';
 import { StopButton } from './StopButton';
@@ -23,6 +24,8 @@ interface Props {
 /** A dialog. It covers the screen's Stop, so it carries its own while a motor is connected. */
 export function AppDialog({ title, detail, input, onDismiss, children }: Props) {
   const linkUp = useLive(isLinkUp);
+  const takesTap = useTapGuard('Dismiss');
+  useCoversControls();
   useEffect(() => {
     if (linkUp) Keyboard.dismiss();
   }, [linkUp]);
@@ -32,8 +35,14 @@ export function AppDialog({ title, detail, input, onDismiss, children }: Props) 
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           {/* A stray tap outside must not throw away typed text. */}
-          <Dialog visible dismissable={!input} dismissableBackButton onDismiss={onDismiss} style={styles.dialog}>
-            <View role="dialog" aria-label={title} style={styles.frame}>
+          <Dialog
+            visible
+            dismissable={!input}
+            dismissableBackButton
+            onDismiss={() => takesTap() && onDismiss()}
+            style={styles.dialog}
+          >
+            <View role="dialog" testID="dialog" aria-label={title} style={styles.frame}>
               {linkUp && <StopButton />}
               <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
                 <AppText variant="title" role="heading" aria-level={2}>

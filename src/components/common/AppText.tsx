@@ -1,6 +1,8 @@
+import { Children } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { colors, fonts } from '../../constants/theme';
+import { AlertSpeech } from './Announcement';
 
 interface Props extends TextProps {
   variant?: keyof typeof styles;
@@ -8,7 +10,15 @@ interface Props extends TextProps {
 }
 
 export function AppText({ variant = 'body', color, style, ...rest }: Props) {
-  return <NativeText style={[styles[variant], color !== undefined && { color }, style]} {...rest} />;
+  const text = <NativeText style={[styles[variant], color !== undefined && { color }, style]} {...rest} />;
+  if (rest.role !== 'alert') return text;
+  const words = Children.toArray(rest.children).filter((child) => typeof child !== 'object');
+  return (
+    <>
+      {text}
+      <AlertSpeech text={words.join('')} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

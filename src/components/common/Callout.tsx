@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, sizes, tones, type Tone } from '../../constants/theme';
+import { AlertSpeech } from './Announcement';
 import { ButtonRow } from './Button';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
@@ -41,6 +42,7 @@ export function Callout({ tone, title, detail, icon = ICONS[tone], children, sty
           ) : null}
         </View>
       </View>
+      {view.role === 'alert' && <AlertSpeech text={detail ? `${title}. ${detail}` : title} />}
       {children ? <ButtonRow>{children}</ButtonRow> : null}
     </View>
   );

@@ -1,0 +1,32 @@
+import { use, useLayoutEffect, useRef } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+import { TapGuardContext, type Point, type TapTarget } from '../context/TapGuard';
+
+/** A key press or a screen reader's tap has no coordinates, or zeros. */
+function pointOf(event?: GestureResponderEvent): Point | null {
+  const { pageX = 0, pageY = 0 } = event?.nativeEvent ?? {};
+  return pageX || pageY ? { x: pageX, y: pageY } : null;
+}
+
+/** Gives a function that says whether a control should act on a tap. `meaning` is what a tap on it would do now. */
+export function useTapGuard(meaning: string, isExempt = false) {
+  const guard = use(TapGuardContext);
+  const target = useRef<TapTarget>(null);
+  useLayoutEffect(() => {
+    target.current = guard.targetAppeared();
+  }, [guard, meaning]);
+
+  return (event?: GestureResponderEvent): boolean => {
+    const point = pointOf(event);
+    if (!target.current || (!isExempt && guard.isSecondTap(target.current, point))) return false;
+    guard.tapped(target.current, point);
+    return true;
+  };
+}
+
+/** For a dialog or screen, whose going uncovers other controls. */
+export function useCoversControls(): void {
+  const guard = use(TapGuardContext);
+  useLayoutEffect(() => () => guard.coverRemoved(), [guard]);
+}
