@@ -30,23 +30,30 @@ function readField(field: ConfigField, text: string): Typed<string | number> {
   return { error: `Must be ${describeRange(field)}.` };
 }
 
+/** Whether the text is the motor's value, however it is spelt. */
+export function matchesConfig(config: Config | null, field: ConfigField, text: string): boolean {
+  if (text === textOf(config, field)) return true;
+  const { value } = readField(field, text);
+  return value !== undefined && value === config?.[field];
+}
+
 export interface ConfigReview {
   changes: Partial<ConfigSettings>;
   errors: Partial<Record<ConfigField, string>>;
 }
 
 /** Compares typed texts with what the motor holds. An untouched field is neither checked nor sent. */
-export function reviewConfig(texts: Partial<ConfigTexts>, held: Config | null): ConfigReview {
+export function reviewConfig(texts: Partial<ConfigTexts>, config: Config | null): ConfigReview {
   const { changes, errors }: ConfigReview = { changes: {}, errors: {} };
   for (const field of CONFIG_FIELDS) {
     const text = texts[field];
-    if (text === undefined || text === textOf(held, field)) continue;
+    if (text === undefined || matchesConfig(config, field, text)) continue;
     const { value, error } = readField(field, text);
     if (error !== undefined) errors[field] = error;
-    else if (value !== held?.[field]) Object.assign(changes, { [field]: value });
+    else Object.assign(changes, { [field]: value });
   }
 
-  const after = { ...held, ...changes };
+  const after = { ...config, ...changes };
   if (!errors.travelTimeS && !errors.maxRunS && !runTimeFits(after)) {
     if ('travelTimeS' in changes) errors.travelTimeS = `Must not exceed the maximum run duration, ${after.maxRunS} s.`;
     if ('maxRunS' in changes) errors.maxRunS = `Must be at least the travel time, ${after.travelTimeS} s.`;
