@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useIsCramped } from '../../hooks/useWidth';
-import { defaultNickname, shortId } from '../../services/devices/records';
+import { nameOrId, shortId } from '../../services/devices/names';
 import { MOTOR_ICON } from '../common/IconBadge';
 import { AppIcon } from '../common/AppIcon';
 import { listRow } from '../common/listRow';
@@ -28,7 +28,7 @@ export const NearbyRow = memo(function NearbyRow({ id, onChoose }: Props) {
   const cramped = useIsCramped();
   if (!motor) return null;
 
-  const name = defaultNickname({ id, advertisedName: motor.name ?? '' });
+  const name = nameOrId(id, motor.name);
   const saved = nickname && (nickname === name ? 'Saved' : `Saved as ${nickname}`);
   const tags = [motor.firmware && `Firmware ${motor.firmware}`, saved].filter(Boolean).join(' · ');
   const ink = motor.silent ? colors.outdated : colors.text;

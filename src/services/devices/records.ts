@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { motorName, nameOrId, printable } from './names';
+
 const text = v.pipe(v.string(), v.nonEmpty());
 const timestamp = v.pipe(
   v.string(),
@@ -19,51 +21,69 @@ const deviceRecord = v.object({
 
 export type DeviceRecord = v.InferOutput<typeof deviceRecord>;
 
+/** Names may have been stored with a motor's padding, so they are cleaned on the way out of storage. */
 export function toRecord(stored: unknown): DeviceRecord | null {
   const result = v.safeParse(deviceRecord, stored);
   if (!result.success) return null;
   const { output } = result;
-  return { ...output, nickname: output.nickname || defaultNickname(output) };
+  const advertisedName = motorName(output.advertisedName) ?? '';
+  const chosen = output.nickname === output.advertisedName ? '' : printable(output.nickname);
+  return { ...output, advertisedName, nickname: chosen || nameOrId(output.id, advertisedName) };
 }
 
-/** The end of the id, which is what tells two motors of the same name apart. */
-export const shortId = (id: string) => id.replace(/[^0-9a-z]/gi, '').slice(-4);
-
-export const defaultNickname = ({ id, advertisedName }: Pick<DeviceRecord, 'id' | 'advertisedName'>) =>
-  advertisedName || `Motor ${shortId(id)}`;
+/** A nickname follows the motor's name until somebody chooses one. */
+export const followsMotorName = ({ id, nickname, advertisedName }: DeviceRecord) =>
+  nickname === nameOrId(id, advertisedName);
 
 /** What has just been learnt of a motor. Null and absent values leave the record as it is. */
 export interface DeviceNews {
   id: string;
   seenAtWallMs: number;
+  /** From an advertisement, which may cut the name short, or keep an old one until the motor restarts. */
   name?: string | null;
+  /** From the motor's Config, which is always whole and current. */
+  configName?: string | null;
   firmware?: string | null;
   batteryPct?: number | null;
 }
 
-/** The fields that news changes. A nickname follows the motor's name only until somebody chooses one. */
-export function changesFrom(record: DeviceRecord, news: DeviceNews): Partial<DeviceRecord> {
-  const advertisedName = news.name || record.advertisedName;
-  const chosen = record.nickname !== defaultNickname(record);
+function namesFrom(record: DeviceRecord, news: DeviceNews, outdatedNames: readonly string[]) {
+  const { advertisedName, nickname } = record;
+  const adopt = (name: string) => ({ advertisedName: name, nickname: followsMotorName(record) ? name : nickname });
+  const configName = motorName(news.configName);
+  if (configName) return adopt(configName);
+
+  const heard = motorName(news.name);
+  if (!heard || advertisedName.startsWith(heard)) return { advertisedName, nickname };
+  // Storing the outdated name beside the newer nickname keeps that nickname safe after the app restarts, too.
+  if (outdatedNames.some((name) => name.startsWith(heard))) return { advertisedName: heard, nickname };
+  return adopt(heard);
+}
+
+/** @param outdatedNames what the motor was called before its Config said otherwise */
+export function changesFrom(
+  record: DeviceRecord,
+  news: DeviceNews,
+  outdatedNames: readonly string[],
+): Partial<DeviceRecord> {
   return {
-    advertisedName,
-    nickname: chosen ? record.nickname : defaultNickname({ id: record.id, advertisedName }),
+    ...namesFrom(record, news, outdatedNames),
     lastSeenAt: new Date(news.seenAtWallMs).toISOString(),
     lastBatteryPct: news.batteryPct == null ? record.lastBatteryPct : Math.round(news.batteryPct),
     firmware: news.firmware ?? record.firmware,
   };
 }
 
-export function newRecord({ id, name, firmware, seenAtWallMs }: DeviceNews): DeviceRecord {
-  const advertisedName = name ?? '';
+export function newRecord({ id, name, configName, firmware, batteryPct, seenAtWallMs }: DeviceNews): DeviceRecord {
+  const advertisedName = motorName(configName) ?? motorName(name) ?? '';
   const now = new Date(seenAtWallMs).toISOString();
   return {
     id,
-    nickname: defaultNickname({ id, advertisedName }),
+    nickname: nameOrId(id, advertisedName),
     advertisedName,
     addedAt: now,
     lastSeenAt: now,
-    lastBatteryPct: null,
+    lastBatteryPct: batteryPct == null ? null : Math.round(batteryPct),
     firmware: firmware ?? null,
   };
 }
