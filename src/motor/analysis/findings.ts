@@ -2,13 +2,26 @@ import { milliamps, percent, seconds } from '../format';
 import { LIMITS } from '../limits';
 import type { Config } from '../messages';
 import { headroomPct, NO_CURRENT_MA, type Run } from './run';
+import type { Stretch } from './stretch';
 import { findTightSpots } from './tightSpots';
 
 export interface Finding {
-  kind: 'tightSpot' | 'headroom' | 'stall' | 'noCurrent' | 'travelTime' | 'maxRun';
+  kind: 'tightSpot' | 'heavier' | 'fault' | 'headroom' | 'stall' | 'noCurrent' | 'travelTime' | 'maxRun';
   text: string;
   advice: string;
   positionPct?: number;
+  stretch?: Stretch;
+}
+
+export interface RecordedRun extends Run {
+  /** Counts from 1 through the visit. */
+  number: number;
+  endedAtWallMs: number;
+  overcurrentMa: number | null;
+  /** What this run showed. The verdict says which of them still stand. */
+  findings: Finding[];
+  /** The link was down at some time after this run and before the next, so runs may be missing. */
+  gapAfter: boolean;
 }
 
 export type Thresholds = Pick<Config, 'travelTimeS' | 'maxOpenPct' | 'overcurrentMa' | 'maxRunS'>;

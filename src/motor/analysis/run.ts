@@ -1,4 +1,5 @@
 import type { Direction, MotorState } from '../messages';
+import { lengthPct, stretchBetween, type Stretch } from './stretch';
 import { GAP_MS, type Sample } from './trace';
 
 export const SURGE_MS = 500;
@@ -31,6 +32,10 @@ export interface Run {
   /** The longest time for which current flowed while the position stood still. */
   stall: { durationS: number; atPct: number } | null;
   profile: ProfilePoint[];
+  /** The travel that was seen well enough to find a tight spot in. Empty for a nudge. */
+  judged: Stretch[];
+  /** The highest current while pressing against the end stop; null if it did not press. */
+  pressMa: number | null;
   /** Null while the run goes on. */
   ending: RunEnding | null;
   /** Its start, its end or a stretch in between went unseen. */
@@ -64,6 +69,8 @@ export class RunTally {
       readings: 0,
       stall: null,
       profile: [],
+      judged: [],
+      pressMa: null,
       ending: null,
       partial: restingAt === null,
     };
@@ -104,7 +111,9 @@ export class RunTally {
     const profile = [...this.sums]
       .map(([positionPct, { totalMa, readings }]) => ({ positionPct, currentMa: totalMa / readings, readings }))
       .sort((a, b) => a.positionPct - b.positionPct);
-    return { ...this.run, profile, meanMa: this.run.readings > 0 ? this.totalMa / this.run.readings : null };
+    const seen = stretchBetween(profile[0]?.positionPct ?? 0, profile.at(-1)?.positionPct ?? 0);
+    const judged = lengthPct(seen) >= 20 ? [seen] : [];
+    return { ...this.run, profile, judged, meanMa: this.run.readings > 0 ? this.totalMa / this.run.readings : null };
   }
 
   private advance({ atMs, positionPct }: Sample): void {

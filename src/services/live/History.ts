@@ -1,32 +1,41 @@
 import { createStore } from 'zustand/vanilla';
 
-import { findingsOf, type Finding, type Thresholds } from '../../motor/analysis/findings';
+import { findingsOf, type RecordedRun, type Thresholds } from '../../motor/analysis/findings';
 import { LONGEST_STEP_PCT, RunTally, type Run, type RunEnding } from '../../motor/analysis/run';
+import { suggestionsFrom, type Suggestion } from '../../motor/analysis/suggestions';
 import { logTemperature, type TemperaturePoint } from '../../motor/analysis/temperatureLog';
 import { Trace, type Sample } from '../../motor/analysis/trace';
+import { verdictOf, type Verdict } from '../../motor/analysis/verdict';
+import { profilesOf, type Profiles } from '../../motor/analysis/visitProfiles';
 import { isAtRest, isMoving, type Status } from '../../motor/messages';
 import type { Clock } from '../clock';
 
 const RUNS_KEPT = 20;
 
-export interface RecordedRun extends Run {
-  number: number;
-  endedAtWallMs: number;
-  overcurrentMa: number | null;
-  findings: Finding[];
-  /** The link was down at some time after this run and before the next, so runs may be missing. */
-  gapAfter: boolean;
-}
+export type { RecordedRun };
 
-interface HistoryState {
+export interface HistoryState {
   /** Newest first. */
   runs: readonly RecordedRun[];
+  /** Every run of the visit, including those no longer kept. */
+  runCount: number;
+  verdict: Verdict;
+  profiles: Profiles;
+  suggestions: readonly Suggestion[];
   temperatures: readonly TemperaturePoint[];
 }
 
+const conclusionsFrom = (runs: readonly RecordedRun[]) => ({
+  runs,
+  runCount: runs[0]?.number ?? 0,
+  verdict: verdictOf(runs),
+  profiles: profilesOf(runs),
+  suggestions: suggestionsFrom(runs),
+});
+
 /** What a visit to one motor has seen, across reconnects. Bounded, and in memory only. */
 export class History {
-  readonly store = createStore<HistoryState>(() => ({ runs: [], temperatures: [] }));
+  readonly store = createStore<HistoryState>(() => ({ ...conclusionsFrom([]), temperatures: [] }));
   /** The trace and the run under way change with every report, so they notify nobody: charts sample them. */
   private trace = new Trace();
   private tally: RunTally | null = null;
@@ -94,6 +103,6 @@ export class History {
       findings: findingsOf(run, this.thresholds),
       gapAfter: false,
     };
-    this.store.setState({ runs: [recorded, ...runs].slice(0, RUNS_KEPT) });
+    this.store.setState(conclusionsFrom([recorded, ...runs].slice(0, RUNS_KEPT)));
   }
 }
