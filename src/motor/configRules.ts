@@ -16,7 +16,10 @@ export const CONFIG_FIELDS: readonly ConfigField[] = [
   'lowBatteryPct',
 ];
 
-export const textOf = (config: Config | null, field: ConfigField) => String(config?.[field] ?? '');
+const textOf = (config: Config | null, field: ConfigField) => String(config?.[field] ?? '');
+
+export const textsOf = (config: Config | null) =>
+  Object.fromEntries(CONFIG_FIELDS.map((field) => [field, textOf(config, field)])) as ConfigTexts;
 
 export function describeRange(field: Exclude<ConfigField, 'name'>): string {
   const { min, max, unit } = LIMITS[field];

@@ -24,8 +24,6 @@ export interface Summary {
   warnings: Warning[];
 }
 
-const NOTHING_ON = 'Nothing will move the motor: Auto and the schedule are both off.';
-
 const sentences = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(' ');
 
 const moveNow = (move: Move, { maxOpenPct }: Situation) =>
@@ -93,10 +91,13 @@ function conflict(situation: Situation, format: TimeFormat): string | null {
 
 function warningsOf(situation: Situation, clock: MotorClock, format: TimeFormat): Warning[] {
   const { block, state, autoMode, ambientC, enabled } = situation;
+  const moving = isMoving(state ?? undefined);
+  const nothing = moving ? 'After this run nothing' : 'Nothing';
   const texts: Record<Warning['kind'], string | null | false> = {
-    blocked: block && (isMoving(state ?? undefined) ? 'It will not start again after this run' : 'Cannot move'),
+    blocked: block && (moving ? 'It will not start again after this run' : 'Cannot move'),
     noTemperature: autoMode && ambientC === null && 'Auto cannot follow temperature without a reading.',
-    nothingOn: autoMode === false && enabled === false && NOTHING_ON,
+    nothingOn:
+      autoMode === false && enabled === false && `${nothing} will move the motor: Auto and the schedule are both off.`,
     autoOff: autoMode === false && enabled === null && 'Auto is off, so temperature is ignored.',
     clock: enabled && clock.trouble && `${clock.trouble} The schedule follows that clock.`,
     conflict: !block && conflict(situation, format),

@@ -1,3 +1,4 @@
+import { celsius } from './format';
 import { clamp, LIMITS, THERMOSTAT_STEP_C } from './limits';
 import type { ThermostatSettings } from './requests';
 
@@ -9,11 +10,13 @@ export interface TemperatureBand {
 
 export type Demand = 'open' | 'close' | 'hold';
 
+export const THERMOSTAT_KEYS = ['setpointC', 'hysteresisC'] as const;
+
 /** At or under this width a passing cloud is enough to run the motor. */
 export const NARROW_HYSTERESIS_C = 1;
 
-const hundredths = (celsius: number) => Math.round(celsius * 100);
-const tenths = (celsius: number) => Math.round(celsius * 10);
+const hundredths = (tempC: number) => Math.round(tempC * 100);
+const tenths = (tempC: number) => Math.round(tempC * 10);
 
 /** The rule: setpoint ± hysteresis/2, both ends included. Whole hundredths keep binary fractions out of it. */
 export function bandOf({ setpointC, hysteresisC }: ThermostatSettings): TemperatureBand {
@@ -21,6 +24,16 @@ export function bandOf({ setpointC, hysteresisC }: ThermostatSettings): Temperat
   const half = hundredths(hysteresisC) / 2;
   // Adding zero turns -0 into 0.
   return { opensAtC: Math.ceil((centre + half) / 10) / 10 + 0, closesAtC: Math.floor((centre - half) / 10) / 10 };
+}
+
+export const describeBand = ({ opensAtC, closesAtC }: TemperatureBand) =>
+  `Opens at ${celsius(opensAtC)}, closes at ${celsius(closesAtC)}`;
+
+/** As describeBand, for a motor that may report only a setpoint, or nothing. */
+export function describeThermostat({ setpointC, hysteresisC }: Record<keyof ThermostatSettings, number | null>) {
+  if (setpointC === null) return 'The motor does not report where it opens and closes';
+  if (hysteresisC === null) return `Opens somewhat above ${celsius(setpointC)}, closes somewhat below`;
+  return describeBand(bandOf({ setpointC, hysteresisC }));
 }
 
 export function demandAt(ambientC: number, { opensAtC, closesAtC }: TemperatureBand): Demand {

@@ -1,43 +1,56 @@
-import { memo } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { TextInput } from 'react-native-paper';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, sizes } from '../../constants/theme';
+import { colors, fonts, sizes } from '../../constants/theme';
+import { useDraftState } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
-import { describeRange, type ConfigField, type ConfigTexts } from '../../motor/configRules';
+import { describeRange, type ConfigField } from '../../motor/configRules';
 import { CONTROL_LABELS } from '../../motor/controls';
 import { DASH } from '../../motor/format';
 import { LIMITS, NAME_LENGTH } from '../../motor/limits';
-import type { Config } from '../../motor/messages';
-import { offers } from '../../services/live/state';
+import { isCurrent, isReady, offers } from '../../services/live/state';
+import { AlertSpeech } from '../common/Announcement';
 import { AppText } from '../common/AppText';
+import type { ConfigForm } from './useConfigForm';
 
 interface Props {
   field: ConfigField;
-  control: Control<ConfigTexts, { held: Config | null }>;
-  disabled: boolean;
-  onEdit(): void;
+  control: ConfigForm['control'];
+  onTyped(field: ConfigField, text: string): void;
 }
 
-const CHECKED_WITH: Partial<Record<ConfigField, ConfigField>> = { travelTimeS: 'maxRunS', maxRunS: 'travelTimeS' };
+const PURPOSES: Record<ConfigField, string> = {
+  name: 'What the motor calls itself in a scan.',
+  travelTimeS: 'How long a full run takes.',
+  maxOpenPct: 'It opens no further than this.',
+  overcurrentMa: 'It stops if it draws more than this.',
+  maxRunS: 'It stops if a run takes longer.',
+  lowBatteryPct: 'It will not start below this charge.',
+};
 
-function hint(field: ConfigField): string {
-  if (field === 'name') return `Up to ${NAME_LENGTH.max} plain letters, digits and signs`;
+function allowed(field: ConfigField): string {
+  if (field === 'name') return `Up to ${NAME_LENGTH.max} plain characters`;
   return field === 'maxRunS' ? `From the travel time to ${LIMITS.maxRunS.max} s` : describeRange(field);
 }
 
-export const Field = memo(function Field({ field, control, disabled, onEdit }: Props) {
+export function Field({ field, control, onTyped }: Props) {
   const offered = useLive((state) => offers(state, field));
-  const { field: input, fieldState } = useController({ name: field, control, rules: { deps: CHECKED_WITH[field] } });
+  const current = useLive((state) => state.config !== null && isCurrent(state, 'config'));
+  const ready = useLive((state) => state.config !== null && isReady(state));
+  const saving = useDraftState((drafts) => drafts.config.isSaving);
+  const edited = useDraftState((drafts) => field in drafts.config.edits);
+  const [focused, setFocused] = useState(false);
+  const { field: input, fieldState } = useController({ name: field, control });
   if (!offered) return null;
 
   const label = CONTROL_LABELS[field];
   const error = fieldState.error?.message;
   const isName = field === 'name';
+  const disabled = !ready || saving;
   const change = (text: string) => {
     input.onChange(text);
-    onEdit();
+    onTyped(field, text);
   };
   return (
     <View style={styles.field}>
@@ -45,41 +58,65 @@ export const Field = memo(function Field({ field, control, disabled, onEdit }: P
         <AppText style={styles.label}>{label}</AppText>
         <View style={[styles.entry, isName && styles.nameEntry]}>
           <TextInput
-            mode="outlined"
             aria-label={label}
             aria-invalid={error !== undefined}
+            aria-disabled={disabled}
+            accessibilityHint={error ?? `${PURPOSES[field]} ${allowed(field)}`}
             value={input.value}
             placeholder={DASH}
+            placeholderTextColor={colors.muted}
             onChangeText={change}
-            onBlur={input.onBlur}
-            error={error !== undefined}
-            disabled={disabled}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            editable={!disabled}
             // The ASCII keyboard keeps iOS from curling apostrophes.
             keyboardType={isName ? 'ascii-capable' : 'number-pad'}
             returnKeyType="done"
             autoCorrect={false}
-            dense
-            style={styles.input}
-            contentStyle={styles.typed}
+            // In landscape Android would otherwise edit full screen, hiding Stop, the message and Save.
+            disableFullscreenUI
+            style={[
+              styles.input,
+              { color: edited ? colors.blue : current ? colors.text : colors.outdated },
+              focused && styles.focused,
+              error !== undefined && styles.invalid,
+              disabled && styles.disabled,
+            ]}
           />
           {!isName && <AppText style={styles.unit}>{LIMITS[field].unit}</AppText>}
         </View>
       </View>
-      <AppText variant="note" color={error ? colors.red : colors.muted} aria-live="polite" testID={`${field}-message`}>
-        {error ?? hint(field)}
+      <AppText variant="note" aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
+        {error ? null : `${PURPOSES[field]} `}
+        <AppText variant="note" color={error ? colors.red : colors.muted} testID={`${field}-message`}>
+          {error ?? allowed(field)}
+        </AppText>
       </AppText>
+      {error && <AlertSpeech text={`${label}: ${error}`} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  field: { gap: 2, paddingBottom: 10, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.line },
+  field: { gap: 4, paddingBottom: 10, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.line },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   // The label takes the spare width; an entry pushed to its own line fills that line.
   label: { flexGrow: 1000, flexShrink: 1 },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, flexBasis: 120, flexGrow: 1 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, flexBasis: 116, flexGrow: 1 },
   nameEntry: { flexBasis: 180, flexGrow: 1000 },
-  input: { flex: 1, minHeight: sizes.target, justifyContent: 'center', backgroundColor: colors.white },
-  typed: { paddingLeft: 10, paddingRight: 4 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.target,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    borderRadius: sizes.corner,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+  },
+  focused: { borderWidth: 2, paddingHorizontal: 9, borderColor: colors.teal },
+  invalid: { borderWidth: 2, paddingHorizontal: 9, borderColor: colors.red },
+  disabled: { borderColor: colors.line, backgroundColor: colors.band },
   unit: { minWidth: 26 },
 });

@@ -1,28 +1,46 @@
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { CONFIG_FIELDS } from '../../motor/configRules';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
+import { ReadProblemNotice } from '../common/ReadProblemNotice';
 import { Section } from '../common/Section';
 import { ClockTile } from './ClockTile';
-import { SettingsForm } from './SettingsForm';
+import { ConfigSaveBar } from './ConfigSaveBar';
+import { Field } from './Field';
+import { useConfigForm } from './useConfigForm';
 
-/** Keeps the message under the focused field above the keyboard too. */
-const ROOM_UNDER_FIELD = 72;
+/** Keeps the message under the focused field in view too. */
+const ROOM_UNDER_FIELD = 44;
 
+/** The Save bar rides on the keyboard, and the focused field scrolls clear of both. */
 export function Config() {
+  const { form, onTyped } = useConfigForm();
+  const [barHeight, setBarHeight] = useState(0);
   return (
-    <KeyboardAwareScrollView
-      style={page.grey}
-      contentContainerStyle={[page.column, page.scrollEnd]}
-      keyboardShouldPersistTaps="handled"
-      bottomOffset={ROOM_UNDER_FIELD}
-    >
-      <Section title="Settings">
-        <SettingsForm />
-      </Section>
-      <ErrorBoundary>
-        <ClockTile />
-      </ErrorBoundary>
-    </KeyboardAwareScrollView>
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={page.grey}>
+      <KeyboardAwareScrollView
+        contentContainerStyle={[page.column, page.scrollEnd]}
+        keyboardShouldPersistTaps="handled"
+        bottomOffset={barHeight + ROOM_UNDER_FIELD}
+      >
+        <Section title="Settings">
+          <ReadProblemNotice channel="config" subject="settings" />
+          {CONFIG_FIELDS.map((field) => (
+            <Field key={field} field={field} control={form.control} onTyped={onTyped} />
+          ))}
+        </Section>
+        <ErrorBoundary>
+          <ClockTile />
+        </ErrorBoundary>
+      </KeyboardAwareScrollView>
+      <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
+        <ErrorBoundary>
+          <ConfigSaveBar form={form} />
+        </ErrorBoundary>
+      </View>
+    </KeyboardAvoidingView>
   );
 }

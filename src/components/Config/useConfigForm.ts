@@ -1,39 +1,76 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useForm, type Resolver } from 'react-hook-form';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, type ResolverResult } from 'react-hook-form';
 
-import { useLive } from '../../hooks/useLive';
-import { CONFIG_FIELDS, reviewConfig, textOf, type ConfigTexts } from '../../motor/configRules';
+import { useServices } from '../../context/services';
+import { useDrafts } from '../../hooks/useDrafts';
+import { CONFIG_FIELDS, reviewConfig, textsOf, type ConfigField, type ConfigTexts } from '../../motor/configRules';
 import type { Config } from '../../motor/messages';
+import type { ConfigSettings } from '../../motor/requests';
+import { hasEdits, type Drafts } from '../../services/drafts/Drafts';
 
-const resolver: Resolver<ConfigTexts, { held: Config | null }> = (values, context) => {
-  const messages = Object.entries(reviewConfig(values, context?.held ?? null).errors);
-  if (messages.length === 0) return { values, errors: {} };
+type Changes = Partial<ConfigSettings>;
+
+/** Two fields are checked against each other, so a key in one can raise or clear the other's error. */
+const CHECKED_WITH: Partial<Record<ConfigField, ConfigField>> = { travelTimeS: 'maxRunS', maxRunS: 'travelTimeS' };
+
+function validate(texts: ConfigTexts, config: Config | null): ResolverResult<ConfigTexts, Changes> {
+  const { changes, errors } = reviewConfig(texts, config);
+  const messages = Object.entries(errors);
+  if (messages.length === 0) return { values: changes, errors: {} };
   return {
     values: {},
     errors: Object.fromEntries(messages.map(([field, message]) => [field, { type: 'rule', message }])),
   };
-};
-
-/** The form over the motor's settings. A fresh read fills the untouched fields and leaves the edited ones alone. */
-export function useConfigForm() {
-  const config = useLive((state) => state.config);
-  // A reconnect empties the readings for a moment, which must not empty the form.
-  const [held, setHeld] = useState(config);
-  if (config && config !== held) setHeld(config);
-
-  const values = useMemo(
-    () => Object.fromEntries(CONFIG_FIELDS.map((field) => [field, textOf(held, field)])) as ConfigTexts,
-    [held],
-  );
-  const form = useForm({
-    values,
-    resolver,
-    context: { held },
-    mode: 'onChange',
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-  });
-  const { trigger } = form;
-  useEffect(() => void trigger(), [trigger, values]);
-
-  return { form, held, values, isCurrent: config !== null };
 }
+
+const textsToShow = (config: Config | null, drafts: Drafts): ConfigTexts => ({
+  ...textsOf(config),
+  ...drafts.store.getState().config.edits,
+});
+
+/** The form shows the motor's settings with the Config draft laid over them. It submits the changed values only. */
+export function useConfigForm() {
+  const live = useServices().motor.store;
+  const drafts = useDrafts();
+  const isTyping = useRef(false);
+  const [firstTexts] = useState(() => textsToShow(live.getState().config, drafts));
+  const form = useForm<ConfigTexts, unknown, Changes>({
+    defaultValues: firstTexts,
+    mode: 'onChange',
+    resolver: (texts) => validate(texts, live.getState().config),
+  });
+
+  // Brings in what changes from outside the form: a new reading, a save, a discard or a suggested value.
+  useEffect(() => {
+    let shown = form.getValues();
+    const follow = () => {
+      const texts = textsToShow(live.getState().config, drafts);
+      const changed = CONFIG_FIELDS.filter((field) => texts[field] !== shown[field]);
+      shown = texts;
+      if (isTyping.current || changed.length === 0) return;
+      changed.forEach((field) => form.setValue(field, texts[field]));
+      void form.trigger();
+    };
+    follow();
+    // A draft that was there before the form has not been checked yet.
+    if (hasEdits(drafts.store.getState().config)) void form.trigger();
+    const stops = [
+      drafts.store.subscribe(follow),
+      live.subscribe((now, before) => now.config !== before.config && follow()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [drafts, form, live]);
+
+  /** Records a key in the draft. The field keeps the text as typed, even where it means the motor's own value. */
+  function onTyped(field: ConfigField, text: string): void {
+    isTyping.current = true;
+    drafts.edit('config', { [field]: text });
+    isTyping.current = false;
+    const other = CHECKED_WITH[field];
+    if (other && other in drafts.store.getState().config.edits) void form.trigger(other);
+  }
+
+  return { form, onTyped };
+}
+
+export type ConfigForm = ReturnType<typeof useConfigForm>['form'];

@@ -1,6 +1,3 @@
-import { StyleSheet } from 'react-native';
-
-import { sizes } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { describeFault } from '../../motor/profile';
 import { Callout } from '../common/Callout';
@@ -13,10 +10,8 @@ export function FaultBanner({ onPress }: { onPress(): void }) {
 
   const title = faults.length > 1 ? `${faults.length} active faults` : describeFault(first.code).description;
   return (
-    <Touchable label={`${title}. Show faults`} testID="fault-banner" onPress={onPress} style={styles.banner}>
+    <Touchable label={`${title}. Show faults`} testID="fault-banner" onPress={onPress}>
       <Callout tone="danger" title={title} detail="Tap to see what to try, and to acknowledge." />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ banner: { marginHorizontal: sizes.gutter, marginTop: sizes.gutter } });

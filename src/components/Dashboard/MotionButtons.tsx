@@ -3,48 +3,38 @@ import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-nativ
 import { colors, sizes } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
-import { CONTROL_LABELS } from '../../motor/controls';
 import { DASH } from '../../motor/format';
-import { blockOf, isDown, isPending, isReady, offers, type LiveState } from '../../services/live/state';
-import { Button } from '../common/Button';
+import { isCurrent, isPending, isReady, offers } from '../../services/live/state';
 import { AppIcon } from '../common/AppIcon';
-import { StopButton } from '../common/StopButton';
 import { AppText } from '../common/AppText';
+import { StopButton } from '../common/StopButton';
 import { Touchable } from '../common/Touchable';
+import { motionRow, OpenCloseButtons } from './OpenCloseButtons';
 
-function whyDisabled(state: LiveState): string | null {
-  if (isReady(state)) return blockOf(state);
-  return isDown(state) ? 'Not connected' : 'Waiting for the motor';
-}
+const SWITCH_SIZE = 36;
 
-function MoveButton({ cmd, disabled }: { cmd: 'open' | 'close'; disabled: boolean }) {
-  const actions = useMotorActions();
-  const offered = useLive((state) => offers(state, cmd));
-  const pending = useLive((state) => isPending(state, cmd));
-  if (!offered) return null;
-  return (
-    <Button
-      title={CONTROL_LABELS[cmd]}
-      look="filled"
-      icon={cmd === 'open' ? 'arrow-up-bold' : 'arrow-down-bold'}
-      large
-      disabled={disabled}
-      busy={pending}
-      onPress={() => actions.move(cmd)}
-      style={styles.button}
-    />
-  );
-}
-
+/** Drawn as a switch in an outline, because it is a mode where its neighbours are commands. */
 function AutoButton() {
   const actions = useMotorActions();
   const autoMode = useLive((state) => state.status?.autoMode ?? null);
+  const current = useLive((state) => isCurrent(state, 'status'));
   const ready = useLive(isReady);
   const offered = useLive((state) => offers(state, 'auto'));
   const pending = useLive((state) => isPending(state, 'auto'));
-  if (!offered) return null;
+  const word = autoMode === null ? DASH : autoMode ? 'on' : 'off';
+  const isLit = autoMode && current && ready;
+  const ink = isLit ? colors.tealText : current && ready ? colors.text : colors.muted;
 
-  const ink = !ready ? colors.muted : autoMode ? colors.white : colors.tealText;
+  if (!offered) {
+    return (
+      <View accessible style={[motionRow.button, styles.fixed]} testID="auto-state">
+        <AppText variant="strong" color={ink}>
+          Auto {word}
+        </AppText>
+        <AppText variant="note">Cannot be changed</AppText>
+      </View>
+    );
+  }
   return (
     <Touchable
       label="Auto"
@@ -53,58 +43,37 @@ function AutoButton() {
       aria-busy={pending}
       disabled={!ready}
       onPress={() => actions.move(autoMode ? 'autoOff' : 'autoOn')}
-      style={[styles.button, styles.auto, autoMode && styles.autoOn, !ready && styles.autoDisabled]}
+      style={[motionRow.button, styles.auto, isLit && styles.lit, !ready && styles.disabled]}
     >
       {pending ? (
-        <ActivityIndicator color={ink} size={24} aria-hidden />
+        <ActivityIndicator color={ink} size={24} style={styles.spinner} aria-hidden />
       ) : (
-        <AppIcon name="thermometer-auto" color={ink} />
+        <AppIcon name={autoMode ? 'toggle-switch' : 'toggle-switch-off-outline'} size={SWITCH_SIZE} color={ink} />
       )}
       <AppText variant="title" color={ink}>
         Auto
       </AppText>
-      <AppText color={ink}>{autoMode === null ? DASH : autoMode ? 'on' : 'off'}</AppText>
+      <AppText color={ink}>{word}</AppText>
     </Touchable>
   );
 }
 
 export function MotionButtons({ onLayout }: Pick<ViewProps, 'onLayout'>) {
-  const reason = useLive(whyDisabled);
-  const isBlock = useLive((state) => isReady(state) && reason !== null);
   return (
-    <>
-      <View style={styles.deck} onLayout={onLayout}>
-        <View style={styles.pair}>
-          <MoveButton cmd="open" disabled={reason !== null} />
-          <MoveButton cmd="close" disabled={reason !== null} />
-        </View>
-        <View style={styles.pair}>
-          <StopButton style={styles.button} />
-          <AutoButton />
-        </View>
+    <View style={styles.deck} onLayout={onLayout}>
+      <OpenCloseButtons />
+      <View style={motionRow.row}>
+        <StopButton style={[motionRow.button, styles.stop]} />
+        <AutoButton />
       </View>
-      {/* Below the buttons, so that its coming and going never moves Stop. */}
-      {reason && (
-        <View style={styles.reason}>
-          <AppIcon name="lock-outline" size={20} color={isBlock ? colors.red : colors.muted} />
-          <AppText
-            variant="strong"
-            color={isBlock ? colors.red : colors.muted}
-            testID="disabled-reason"
-            style={styles.words}
-          >
-            {reason}
-          </AppText>
-        </View>
-      )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  deck: { gap: 10, padding: sizes.gutter, paddingTop: 10, backgroundColor: colors.white },
-  pair: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1, minHeight: sizes.motionTarget },
+  deck: { gap: 10 },
+  // Matches Auto's outline, which would otherwise make the two unequal in width.
+  stop: { paddingHorizontal: 12 },
   auto: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -112,20 +81,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 6,
-    paddingHorizontal: 10,
     borderWidth: 2,
-    borderColor: colors.teal,
+    borderColor: colors.muted,
     borderRadius: sizes.corner,
   },
-  autoOn: { backgroundColor: colors.teal },
-  autoDisabled: { borderColor: colors.line, backgroundColor: colors.line },
-  reason: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: sizes.gutter,
-    paddingBottom: 10,
-    backgroundColor: colors.white,
-  },
-  words: { flexShrink: 1 },
+  lit: { borderColor: colors.teal, backgroundColor: colors.tealTint },
+  disabled: { borderColor: colors.line, backgroundColor: colors.line },
+  fixed: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 12 },
+  spinner: { width: SWITCH_SIZE },
 });

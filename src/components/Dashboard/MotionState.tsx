@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes } from '../../constants/theme';
 import { percent } from '../../motor/format';
 import { PositionBar } from '../common/PositionBar';
 import { Reading } from '../common/Reading';
@@ -25,6 +24,7 @@ export function MotionState() {
 }
 
 const styles = StyleSheet.create({
-  state: { gap: 6, paddingHorizontal: sizes.gutter, paddingTop: 8, backgroundColor: colors.white },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  state: { gap: 6 },
+  // It never wraps, since a longer state would then push Stop down.
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,58 +1,122 @@
 import { colors } from '../../constants/theme';
-import { useDraft } from '../../hooks/useDraft';
+import { describeValue } from '../../hooks/describeSave';
+import { scheduleTime } from '../../hooks/timeOfDay';
+import { useDrafts, useDraftState } from '../../hooks/useDrafts';
+import { useFreshClock } from '../../hooks/useFreshClock';
 import { useLive } from '../../hooks/useLive';
+import { useMotorClock } from '../../hooks/useMotorClock';
+import { useSituation } from '../../hooks/useSituation';
 import { CONTROL_LABELS } from '../../motor/controls';
+import { capitalised } from '../../motor/format';
 import { scheduleError } from '../../motor/limits';
+import { scheduleSaveEffect } from '../../motor/nextMove';
+import { hasEdits } from '../../services/drafts/Drafts';
 import { isReady, mayBeMoving, offers } from '../../services/live/state';
-import { SaveBar } from '../common/SaveBar';
-import { Row, Section } from '../common/Section';
 import { AppText } from '../common/AppText';
-import { Toggle } from '../common/Toggle';
+import { Reading } from '../common/Reading';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
+import { IdleSaveButton, SaveBar } from '../common/SaveBar';
+import { Row, Section } from '../common/Section';
+import { Toggle } from '../common/Toggle';
 import { TimeField } from './TimeField';
 
 const UNREAD = { enabled: null, openTime: null, closeTime: null };
+const TIMES = ['openTime', 'closeTime'] as const;
 
-export function ScheduleTile() {
+/** The motor's schedule with the draft laid over it. */
+function useEditedSchedule() {
   const schedule = useLive((state) => state.schedule);
-  const offered = useLive((state) => offers(state, 'schedule'));
-  const ready = useLive(isReady);
-  const moving = useLive(mayBeMoving);
-  const draft = useDraft('schedule', schedule ?? UNREAD);
-  if (!offered) return null;
+  const draft = useDraftState((drafts) => drafts.schedule);
+  const values = { ...(schedule ?? UNREAD), ...draft.edits };
+  const error = hasEdits(draft) ? scheduleError(values.openTime, values.closeTime) : null;
+  return { isRead: schedule !== null, draft, values, error };
+}
 
-  const { enabled, openTime, closeTime } = draft.values;
-  const disabled = !ready || !schedule || draft.saving;
-  const error = schedule && draft.editedKeys.length > 0 ? scheduleError(openTime, closeTime) : null;
-  const save = () => draft.save((actions) => actions.saveSchedule(draft.changes));
+/** The schedule runs by the motor's clock, so that clock is watched for as long as this is mounted. */
+function ClockWatch() {
+  useFreshClock();
+  return null;
+}
 
+function FixedSchedule() {
   return (
-    <Section title="Schedule">
-      <ReadProblemNotice channel="schedule" subject="schedule" />
-      <Toggle
-        label={enabled === null ? 'Run on a schedule (not reported)' : 'Run on a schedule'}
-        value={enabled ?? false}
-        disabled={disabled}
-        onChange={(on) => draft.edit({ enabled: on })}
-      />
-      {(['openTime', 'closeTime'] as const).map((key) => (
-        <Row key={key} label={CONTROL_LABELS[key]}>
-          <TimeField
-            label={CONTROL_LABELS[key]}
-            value={draft.values[key]}
-            // The system's picker would cover Stop.
-            disabled={disabled || moving}
-            onChange={(time) => draft.edit({ [key]: time })}
+    <>
+      {(['enabled', ...TIMES] as const).map((key) => (
+        <Row key={key} label={key === 'enabled' ? 'Runs on a schedule' : CONTROL_LABELS[key]}>
+          <Reading
+            channel="schedule"
+            testID={`${key}-value`}
+            select={({ schedule }) => capitalised(describeValue(key, schedule?.[key]))}
           />
         </Row>
       ))}
-      {ready && moving && <AppText variant="note">Times can be changed once the motor is at rest.</AppText>}
+      <AppText variant="note">This motor does not let the app change its schedule.</AppText>
+    </>
+  );
+}
+
+function ScheduleFields() {
+  const drafts = useDrafts();
+  const { isRead, draft, values, error } = useEditedSchedule();
+  const ready = useLive(isReady);
+  const moving = useLive(mayBeMoving);
+  const disabled = !ready || !isRead || draft.isSaving;
+  return (
+    <>
+      <Toggle
+        label={isRead && values.enabled === null ? 'Run on a schedule (not reported)' : 'Run on a schedule'}
+        value={values.enabled ?? false}
+        disabled={disabled}
+        onChange={(enabled) => drafts.edit('schedule', { enabled })}
+      />
+      {TIMES.map((key) => (
+        <Row key={key} label={CONTROL_LABELS[key]}>
+          <TimeField
+            label={CONTROL_LABELS[key]}
+            value={values[key]}
+            // The system's picker would cover Stop.
+            disabled={disabled || moving}
+            onChange={(time) => drafts.edit('schedule', { [key]: time })}
+          />
+        </Row>
+      ))}
       {error && (
         <AppText variant="note" color={colors.red} role="alert">
           {error}
         </AppText>
       )}
-      <SaveBar {...draft} subject="schedule" isValid={!!schedule && !error} onSave={save} onDiscard={draft.discard} />
+      {ready && moving && <AppText variant="note">Times can be changed once the motor is at rest.</AppText>}
+      <IdleSaveButton subject="schedule" />
+    </>
+  );
+}
+
+export function ScheduleTile() {
+  const offered = useLive((state) => offers(state, 'schedule'));
+  const schedule = useLive((state) => state.schedule);
+  const isSwitchingOn = useDraftState((drafts) => drafts.schedule.edits.enabled);
+  if (!offered && !schedule) return null;
+  return (
+    <Section title="Schedule">
+      <ReadProblemNotice channel="schedule" subject="schedule" />
+      {offered ? <ScheduleFields /> : <FixedSchedule />}
+      {(schedule?.enabled || isSwitchingOn) && <ClockWatch />}
     </Section>
+  );
+}
+
+export function ScheduleSaveBar() {
+  const drafts = useDrafts();
+  const { isRead, draft, error } = useEditedSchedule();
+  const situation = useSituation();
+  const clock = useMotorClock(hasEdits(draft));
+  return (
+    <SaveBar
+      subject="schedule"
+      title="Schedule"
+      effect={scheduleSaveEffect(situation, draft.edits, clock, scheduleTime)}
+      problem={!isRead ? "Waiting for the motor's schedule." : error && 'Choose two different times to save.'}
+      onSave={() => drafts.save('schedule', draft.edits)}
+    />
   );
 }

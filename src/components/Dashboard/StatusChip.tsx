@@ -22,22 +22,24 @@ const LOOKS: Record<MotorState, { icon: IconName; tone: Tone }> = {
 const FADE = { transitionProperty: 'backgroundColor', transitionDuration: 250 } as const;
 
 /** The state that the motor last reported, never the last tap. */
-export function StatusChip() {
+export function StatusChip({ testID = 'status-chip' }: { testID?: string }) {
   const state = useLive(({ status }) => status?.state);
   const stale = useLive((live) => isLinkUp(live) && live.status !== null && !isCurrent(live, 'status'));
-  const linkUp = useLive(isLinkUp);
+  const current = useLive((live) => isCurrent(live, 'status'));
   const look = state && LOOKS[state];
-  const { ink, tint } = linkUp
-    ? tones[stale ? 'warning' : (look?.tone ?? 'plain')]
-    : { ink: colors.outdated, tint: colors.band };
+  const { ink, tint } = current ? tones[look?.tone ?? 'plain'] : { ink: colors.outdated, tint: colors.band };
 
   return (
     <Animated.View style={[styles.chip, FADE, { backgroundColor: tint }]}>
       {look && <AppIcon name={look.icon} color={ink} size={20} />}
-      <AppText variant="title" color={ink} testID="status-chip" style={styles.word}>
+      <AppText variant="title" color={ink} testID={testID} numberOfLines={1} adjustsFontSizeToFit style={styles.word}>
         {state ?? DASH}
       </AppText>
-      {stale && <AppText color={ink}>(stale)</AppText>}
+      {stale && (
+        <AppText color={ink} numberOfLines={1} style={styles.shrinks}>
+          (stale)
+        </AppText>
+      )}
     </Animated.View>
   );
 }
@@ -46,10 +48,12 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexShrink: 1,
     gap: 6,
     minHeight: 36,
     paddingHorizontal: 14,
     borderRadius: 18,
   },
-  word: { textTransform: 'capitalize' },
+  shrinks: { flexShrink: 1 },
+  word: { flexShrink: 1, textTransform: 'capitalize' },
 });

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ModalProps } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import { colors } from '../../constants/theme';
@@ -11,19 +11,22 @@ import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { TIME_FIELD_STYLE, type TimeFieldProps } from './timeFieldShared';
 
-/** A day on which no zone changes its clocks, so that every time of day exists. */
-const PLAIN_DAY = '2001-01-15';
+/** The picker takes only whole dates. In UTC the day is of no account, and no zone's rules can shift the time. */
+const ANY_DAY = '2001-01-15';
+
+/** A modal on an iPhone allows portrait only, unless told otherwise. */
+const ANY_ORIENTATION: ModalProps = { supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'] };
 
 /** A time that opens the system's picker. The picker closes as soon as the field is disabled. */
 export function TimeField({ label, value, disabled, onChange }: TimeFieldProps) {
   const [picking, setPicking] = useState(false);
   if (picking && disabled) setPicking(false);
-  const date = useMemo(() => moment(`${PLAIN_DAY}T${value ?? '12:00'}`).toDate(), [value]);
+  const date = useMemo(() => new Date(`${ANY_DAY}T${value ?? '12:00'}:00Z`), [value]);
   const text = value === null ? DASH : scheduleTime(value);
 
   const confirm = (picked: Date) => {
     setPicking(false);
-    onChange(moment(picked).format('HH:mm'));
+    onChange(moment.utc(picked).format('HH:mm'));
   };
   return (
     <>
@@ -37,6 +40,8 @@ export function TimeField({ label, value, disabled, onChange }: TimeFieldProps) 
           isVisible
           mode="time"
           date={date}
+          timeZoneName="UTC"
+          modalPropsIOS={ANY_ORIENTATION}
           is24Hour={uses24HourClock()}
           onConfirm={confirm}
           onCancel={() => setPicking(false)}

@@ -1,46 +1,79 @@
 import { memo } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { colors, sizes } from '../../constants/theme';
 import { ErrorBoundary } from '../common/ErrorBoundary';
-import { page } from '../common/page';
-import { Section } from '../common/Section';
 import { IncrementalMount } from '../common/IncrementalMount';
+import { page } from '../common/page';
+import { ReadProblemNotice } from '../common/ReadProblemNotice';
+import { Section } from '../common/Section';
 import { Thermostat } from '../Thermostat';
-import { BatteryTile } from './BatteryTile';
+import { ThermostatSaveBar } from '../Thermostat/ThermostatSaveBar';
 import { FaultBanner } from './FaultBanner';
 import { MotionButtons } from './MotionButtons';
 import { MotionState } from './MotionState';
-import { ScheduleTile } from './ScheduleTile';
+import { Readings } from './Readings';
+import { ScheduleSaveBar, ScheduleTile } from './ScheduleTile';
+import { Summary } from './Summary';
 import { useInView } from './useInView';
 
 interface Props {
   onShowFaults(): void;
-  /** Told whether the motion buttons are in plain view. When they are not, Stop has to be shown elsewhere. */
   onButtonsInView(inView: boolean): void;
 }
 
+/** All that comes and goes is below the motion buttons or beside them, so that Stop never shifts. */
 export const Dashboard = memo(function Dashboard({ onShowFaults, onButtonsInView }: Props) {
   const { scrollProps, onTargetLayout } = useInView(onButtonsInView);
   return (
-    <ScrollView style={page.grey} contentContainerStyle={page.scrollEnd} {...scrollProps}>
+    <View style={page.grey}>
+      <ScrollView contentContainerStyle={page.scrollEnd} {...scrollProps}>
+        <View style={styles.firstScreen}>
+          <View style={[styles.column, styles.controls]}>
+            <ErrorBoundary>
+              <MotionState />
+            </ErrorBoundary>
+            <MotionButtons onLayout={onTargetLayout} />
+          </View>
+          <View style={styles.column}>
+            <ErrorBoundary>
+              <Readings />
+              <ReadProblemNotice channel="status" subject="motor's state" />
+              <ReadProblemNotice channel="environment" subject="temperature and battery" />
+              <FaultBanner onPress={onShowFaults} />
+              <Summary onShowFaults={onShowFaults} />
+            </ErrorBoundary>
+          </View>
+        </View>
+        <View style={page.column}>
+          <IncrementalMount>
+            <Section title="Thermostat">
+              <Thermostat />
+            </Section>
+            <ErrorBoundary>
+              <ScheduleTile />
+            </ErrorBoundary>
+          </IncrementalMount>
+        </View>
+      </ScrollView>
       <ErrorBoundary>
-        <MotionState />
+        <ThermostatSaveBar />
+        <ScheduleSaveBar />
       </ErrorBoundary>
-      <MotionButtons onLayout={onTargetLayout} />
-      <IncrementalMount>
-        <ErrorBoundary>
-          <FaultBanner onPress={onShowFaults} />
-        </ErrorBoundary>
-        <Section title="Temperature">
-          <Thermostat />
-        </Section>
-        <ErrorBoundary>
-          <ScheduleTile />
-        </ErrorBoundary>
-        <Section title="Battery">
-          <BatteryTile />
-        </Section>
-      </IncrementalMount>
-    </ScrollView>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  // The two columns stand side by side where both fit, as on a phone in landscape.
+  firstScreen: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 16,
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: sizes.gutter,
+    backgroundColor: colors.white,
+  },
+  column: { flexBasis: 270, flexGrow: 1, flexShrink: 1, gap: 10, paddingTop: 10 },
+  controls: { gap: 8, paddingTop: 8 },
 });

@@ -3,7 +3,7 @@ import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 
 
 import { sizes } from '../../constants/theme';
 
-/** Reports whether a direct child of a scroll view is wholly in view, and clear of where toasts appear. */
+/** Reports whether a view is wholly in view, and clear of where toasts appear. Its parents must start at the top of the scrolled content. */
 export function useInView(onChange: (inView: boolean) => void) {
   const known = useRef({ offset: 0, viewport: 0, top: 0, height: 0 });
 

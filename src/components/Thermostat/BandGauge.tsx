@@ -4,8 +4,7 @@ import { colors, fonts } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { celsius } from '../../motor/format';
 import { clamp } from '../../motor/limits';
-import { describeBand } from '../../motor/outlook';
-import type { TemperatureBand } from '../../motor/thermostat';
+import { describeBand, type TemperatureBand } from '../../motor/thermostat';
 import { ambientOf } from '../../services/live/state';
 import { Plot, PlotLabel, scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';
@@ -17,9 +16,10 @@ interface Props {
   savedBand: TemperatureBand | null;
 }
 
-const HEIGHT = 92;
-const BAR = { top: 26, height: 28, bottom: 54 };
-const SAVED_Y = 84;
+/** Top to bottom: the Now label, the bar, the thresholds, the saved band. The Now line crosses only the bar. */
+const BAR = { top: 26, height: 18, bottom: 44 };
+const THRESHOLDS_Y = 62;
+const SAVED_Y = 76;
 /** Room that a label needs beside what it names. */
 const LABEL_ROOM = 56;
 
@@ -27,7 +27,7 @@ const LABEL_ROOM = 56;
 function extent({ band, savedBand }: Props): [number, number] {
   const low = Math.min(band.closesAtC, savedBand?.closesAtC ?? Infinity);
   const high = Math.max(band.opensAtC, savedBand?.opensAtC ?? -Infinity);
-  const margin = Math.max(2.5, (high - low) * 0.5);
+  const margin = Math.max(2.5, (high - low) * 0.85);
   return [low - margin, high + margin];
 }
 
@@ -65,7 +65,7 @@ export function BandGauge(props: Props) {
     const x = scale(extent(props), [0, width]);
     const [closes, opens] = [x(band.closesAtC), x(band.opensAtC)];
     const bar = { y: BAR.top, height: BAR.height };
-    const zoneLabel = { y: BAR.top + 19, fontFamily: fonts.bold, fontSize: 13 };
+    const threshold = { y: THRESHOLDS_Y, fontFamily: fonts.bold };
     const savedOnLeft = savedBand !== null && x(savedBand.opensAtC) > width - LABEL_ROOM;
     return (
       <>
@@ -74,21 +74,15 @@ export function BandGauge(props: Props) {
         <Rect {...bar} x={opens} width={width - opens} fill={colors.amberTint} />
         <Path d={`M${closes} ${BAR.top}V${BAR.bottom + 6}`} stroke={colors.blue} strokeWidth={2} />
         <Path d={`M${opens} ${BAR.top}V${BAR.bottom + 6}`} stroke={colors.amber} strokeWidth={2} />
-        <PlotLabel {...zoneLabel} x={8} fill={colors.blue}>
-          Closes
+        <PlotLabel {...threshold} x={closes - 3} fill={colors.blue} textAnchor="end">
+          {`Closes ${celsius(band.closesAtC)}`}
         </PlotLabel>
-        <PlotLabel {...zoneLabel} x={width - 8} fill={colors.amberText} textAnchor="end">
-          Opens
-        </PlotLabel>
-        <PlotLabel x={closes - 3} y={BAR.bottom + 16} fill={colors.blue} textAnchor="end">
-          {celsius(band.closesAtC)}
-        </PlotLabel>
-        <PlotLabel x={opens + 3} y={BAR.bottom + 16} fill={colors.amberText}>
-          {celsius(band.opensAtC)}
+        <PlotLabel {...threshold} x={opens + 3} fill={colors.amberText}>
+          {`Opens ${celsius(band.opensAtC)}`}
         </PlotLabel>
         {setpointC !== null && <Path d={`M${x(setpointC)} ${BAR.bottom - 9}l-5 9h10z`} fill={colors.teal} />}
         {opens - closes > LABEL_ROOM && (
-          <PlotLabel x={(opens + closes) / 2} y={BAR.bottom + 16} textAnchor="middle">
+          <PlotLabel x={(opens + closes) / 2} y={THRESHOLDS_Y} textAnchor="middle">
             Holds
           </PlotLabel>
         )}
@@ -115,7 +109,11 @@ export function BandGauge(props: Props) {
 
   return (
     <Greyable channel="environment">
-      <Plot height={HEIGHT} label={`Temperature band. ${describeBand(band)}`} testID="band-gauge">
+      <Plot
+        height={(savedBand ? SAVED_Y : THRESHOLDS_Y) + 8}
+        label={`Temperature band. ${describeBand(band)}`}
+        testID="band-gauge"
+      >
         {draw}
       </Plot>
     </Greyable>

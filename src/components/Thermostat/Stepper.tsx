@@ -8,12 +8,13 @@ import { clamp, LIMITS, type Range } from '../../motor/limits';
 import type { ThermostatSettings } from '../../motor/requests';
 import { stepSetting } from '../../motor/thermostat';
 import { AppIcon } from '../common/AppIcon';
-import { Row } from '../common/Section';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
 const HOLD_MS = 350;
 const REPEAT_MS = 100;
+
+const MEANINGS = { setpointC: 'The temperature Auto aims for', hysteresisC: 'Gap from closing to opening' };
 
 interface StepButtonProps {
   label: string;
@@ -23,19 +24,19 @@ interface StepButtonProps {
 }
 
 function StepButton({ label, icon, disabled, onStep }: StepButtonProps) {
-  const [held, setHeld] = useState(false);
+  const [repeating, setRepeating] = useState(false);
   // A disabled button is never told that the finger has lifted.
-  if (held && disabled) setHeld(false);
+  if (repeating && disabled) setRepeating(false);
   const step = useEffectEvent(onStep);
   useEffect(() => {
-    if (!held) return;
+    if (!repeating) return;
     const timer = setInterval(() => step(), REPEAT_MS);
     return () => clearInterval(timer);
-  }, [held]);
+  }, [repeating]);
 
   const hold = () => {
     onStep();
-    setHeld(true);
+    setRepeating(true);
   };
   return (
     <Touchable
@@ -44,7 +45,7 @@ function StepButton({ label, icon, disabled, onStep }: StepButtonProps) {
       delayLongPress={HOLD_MS}
       onPress={onStep}
       onLongPress={hold}
-      onPressOut={() => setHeld(false)}
+      onPressOut={() => setRepeating(false)}
       style={[styles.button, disabled && styles.disabled]}
     >
       <AppIcon name={icon} color={disabled ? colors.faint : colors.tealText} />
@@ -66,12 +67,12 @@ const adjustable = (label: string, value: number, { min, max }: Range) =>
 interface Props {
   setting: keyof ThermostatSettings;
   value: number | null;
-  edited: boolean;
+  color: string;
   disabled: boolean;
   onChange(value: number): void;
 }
 
-export function Stepper({ setting, value, edited, disabled, onChange }: Props) {
+export function Stepper({ setting, value, color, disabled, onChange }: Props) {
   const label = CONTROL_LABELS[setting];
   const { min, max } = LIMITS[setting];
   const canStep = (direction: 1 | -1) => !disabled && value !== null && (direction > 0 ? value < max : value > min);
@@ -81,7 +82,11 @@ export function Stepper({ setting, value, edited, disabled, onChange }: Props) {
   const name = label.toLowerCase();
 
   return (
-    <Row label={label}>
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <AppText>{label}</AppText>
+        <AppText variant="note">{MEANINGS[setting]}</AppText>
+      </View>
       <View style={styles.stepper}>
         <StepButton label={`Decrease ${name}`} icon="minus" disabled={!canStep(-1)} onStep={() => step(-1)} />
         <View
@@ -91,21 +96,19 @@ export function Stepper({ setting, value, edited, disabled, onChange }: Props) {
           onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
           style={styles.value}
         >
-          <AppText
-            variant="number"
-            color={edited ? colors.blue : disabled ? colors.outdated : colors.text}
-            testID={`${name}-value`}
-          >
+          <AppText variant="number" color={color} testID={`${name}-value`}>
             {exactCelsius(value)}
           </AppText>
         </View>
         <StepButton label={`Increase ${name}`} icon="plus" disabled={!canStep(1)} onStep={() => step(1)} />
       </View>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: 4 },
+  words: { flexGrow: 1, minWidth: 100, flexBasis: 100 },
   stepper: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   button: {
     alignItems: 'center',
@@ -114,5 +117,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tealTint,
   },
   disabled: { backgroundColor: colors.band },
-  value: { alignItems: 'center', flexShrink: 1, minWidth: 96, paddingHorizontal: 4 },
+  value: { alignItems: 'center', flexShrink: 1, minWidth: 88, paddingHorizontal: 4 },
 });

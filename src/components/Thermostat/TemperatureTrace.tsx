@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useSampled } from '../../hooks/useSampled';
+import type { TemperaturePoint } from '../../motor/analysis/temperatureLog';
 import { celsius } from '../../motor/format';
 import type { TemperatureBand } from '../../motor/thermostat';
 import { LINE, pathThrough, Plot, PlotLabel, scale } from '../common/Plot';
@@ -15,9 +16,7 @@ const HEIGHT = 96;
 const PLOT = { left: 52, top: 8, bottom: HEIGHT - 22 };
 const REDRAW_MS = 5_000;
 
-/** Temperature since connecting, over the band that the motor holds. */
-export const TemperatureTrace = memo(function TemperatureTrace({ opensAtC, closesAtC }: Partial<TemperatureBand>) {
-  const log = useStore(useServices().motor.history.store, (state) => state.temperatures);
+function Chart({ log, opensAtC, closesAtC }: { log: readonly TemperaturePoint[] } & Partial<TemperatureBand>) {
   const sampledMs = useSampled((nowMs) => nowMs, REDRAW_MS);
   const [first, last] = [log[0], log.at(-1)];
   if (!first || !last) return null;
@@ -71,4 +70,11 @@ export const TemperatureTrace = memo(function TemperatureTrace({ opensAtC, close
       </Plot>
     </Greyable>
   );
+}
+
+/** Temperature since connecting, over the band that the motor holds. Absent until the temperature has changed. */
+export const TemperatureTrace = memo(function TemperatureTrace(band: Partial<TemperatureBand>) {
+  const log = useStore(useServices().motor.history.store, (state) => state.temperatures);
+  const hasChanged = new Set(log.flatMap(({ ambientC }) => ambientC ?? [])).size > 1;
+  return hasChanged ? <Chart log={log} {...band} /> : null;
 });

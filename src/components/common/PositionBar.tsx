@@ -50,13 +50,13 @@ export function PositionBar() {
         {limitPct < 100 && <View style={[styles.limit, { left: `${limitPct}%` }]} />}
       </Greyable>
       <View style={styles.ends}>
-        <AppText variant="note">Shut</AppText>
+        <AppText variant="note">Closed</AppText>
         {limitPct < 100 ? (
           <AppText variant="note" color={colors.red}>
             Limit {percent(limitPct)}
           </AppText>
         ) : (
-          <AppText variant="note">Full travel</AppText>
+          <AppText variant="note">Fully open</AppText>
         )}
       </View>
     </View>

@@ -1,75 +1,153 @@
-import type { Tone } from '../../constants/theme';
-import { scheduleTime } from '../../hooks/timeOfDay';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, sizes, tones, type Tone } from '../../constants/theme';
+import { describeSave } from '../../hooks/describeSave';
+import { useDrafts, useDraftState } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
-import { CONTROL_LABELS, formatSetting } from '../../motor/controls';
-import { isSettled, type SavedField, type SaveResult } from '../../services/live/saveResult';
+import { hasEdits, type Subject } from '../../services/drafts/Drafts';
 import { isReady } from '../../services/live/state';
-import { Button, ButtonRow } from './Button';
-import { Callout } from './Callout';
+import { AlertSpeech } from './Announcement';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { page } from './page';
 
 interface Props {
-  /** Tells this Save from others on the same screen. */
-  subject?: string;
-  editedKeys: readonly string[];
-  isValid?: boolean;
-  saving: boolean;
-  result: SaveResult | null;
+  subject: Subject;
+  /** What the draft changes. */
+  title?: string;
+  /** What saving it will do. */
+  effect?: { text: string; isWarning: boolean };
+  /** Why the edits cannot be saved as they stand. */
+  problem?: string | null;
   onSave(): void;
-  onDiscard(): void;
 }
 
-function describe({ key, fate, held }: SavedField): string {
-  const isTime = typeof held === 'string' && (key === 'openTime' || key === 'closeTime');
-  const value = isTime ? scheduleTime(held) : formatSetting(key, held);
-  const words = {
-    saved: `the motor now holds ${value}`,
-    adjusted: `the motor chose ${value} instead`,
-    kept: `not saved, the motor holds ${value}`,
-    unconfirmed: `not confirmed, the motor last reported ${value}`,
-    unsupported: 'not supported by this motor',
-  };
-  return `${CONTROL_LABELS[key]}: ${words[fate]}.`;
+interface Message {
+  tone: Tone;
+  title?: string;
+  detail: string;
+  testID: string;
+  isSpoken?: boolean;
 }
 
-function verdict(fields: SavedField[]): { tone: Tone; title: string } {
-  const fates = new Set(fields.map(({ fate }) => fate));
-  const all = (...allowed: SavedField['fate'][]) => [...fates].every((fate) => allowed.includes(fate));
-  if (all('saved')) return { tone: 'good', title: 'Saved' };
-  if (all('saved', 'adjusted')) return { tone: 'warning', title: 'Adjusted by the motor' };
-  if (fates.has('saved') || fates.has('adjusted')) return { tone: 'warning', title: 'Only part was saved' };
-  return { tone: 'warning', title: fates.has('unconfirmed') ? 'Not confirmed' : 'Not saved' };
-}
+/** A long result scrolls, so that the bar never takes more of the window's height than this. */
+const MAX_HEIGHT_SHARE = 0.25;
 
-/** Save and Discard, and what the motor made of the last save. */
-export function SaveBar({ subject, editedKeys, isValid = true, saving, result, onSave, onDiscard }: Props) {
-  const ready = useLive(isReady);
-  const named = (verb: string) => (subject ? `${verb} ${subject}` : verb);
-  // A later report can still fulfil an edit that the save left open, which outdates what was said of it.
-  const fields = result?.fields.filter((field) => isSettled(field) || editedKeys.includes(field.key)) ?? [];
-  const trouble = fields.every(isSettled) ? null : result?.trouble;
-  const edited = editedKeys.length > 0;
+/** The Dashboard can show two bars, so its buttons say which they belong to. */
+const labelFor = (verb: string, subject: Subject) => (subject === 'config' ? verb : `${verb} ${subject}`);
 
+function Words({ tone, title, detail, testID, isSpoken }: Message) {
   return (
-    <>
-      <ButtonRow>
-        {edited && <Button title="Discard" label={named('Discard')} disabled={saving} onPress={onDiscard} />}
-        <Button
-          title={saving ? 'Saving' : 'Save'}
-          label={named('Save')}
-          look="filled"
-          busy={saving}
-          disabled={!ready || !edited || !isValid || saving}
-          onPress={onSave}
-        />
-      </ButtonRow>
-      {fields.length > 0 && (
-        <Callout
-          role="alert"
-          testID={`${subject ?? 'config'}-result`}
-          {...verdict(fields)}
-          detail={[trouble, ...fields.map(describe)].filter(Boolean).join('\n')}
-        />
-      )}
-    </>
+    <View testID={testID} role={isSpoken ? 'alert' : undefined}>
+      {title ? (
+        <AppText variant="strong" color={tones[tone].ink}>
+          {title}
+        </AppText>
+      ) : null}
+      <AppText variant="note" color={title || tone !== 'plain' ? colors.text : colors.muted}>
+        {detail}
+      </AppText>
+      {isSpoken && <AlertSpeech text={title ? `${title}. ${detail}` : detail} />}
+    </View>
   );
 }
+
+/**
+ * Save and Discard, for the foot of a screen, beside what saving will do, why it cannot, or what the motor made of it.
+ * Config's bar is always there; the Dashboard's come with a draft.
+ */
+export function SaveBar({ subject, title, effect, problem, onSave }: Props) {
+  const drafts = useDrafts();
+  const edited = useDraftState((all) => hasEdits(all[subject]));
+  const saving = useDraftState((all) => all[subject].isSaving);
+  const result = useDraftState((all) => all[subject].result);
+  const ready = useLive(isReady);
+  const { height } = useWindowDimensions();
+  const isShown = useIsFocused();
+  useEffect(() => (isShown ? drafts.showResults(subject) : undefined), [drafts, isShown, subject]);
+
+  const offersSave = edited || saving || subject === 'config';
+  if (!offersSave && !result) return null;
+
+  const whyNot = !ready ? 'Saving needs a connection to the motor.' : problem;
+  const testID = `${subject}-note`;
+  const messages: Message[] = [];
+  if (result) messages.push({ ...describeSave(result), testID: `${subject}-result`, isSpoken: isShown });
+  if (saving) {
+    messages.push({ tone: 'plain', title: 'Still saving', detail: 'Waiting for the motor to confirm.', testID });
+  } else if (edited && whyNot) {
+    messages.push({ tone: 'warning', title: result ? undefined : title, detail: whyNot, testID });
+  } else if (edited && effect && (effect.isWarning || !result)) {
+    const tone = effect.isWarning ? 'warning' : 'plain';
+    messages.push({ tone, title: result ? undefined : title, detail: effect.text, testID, isSpoken: effect.isWarning });
+  } else if (!result) {
+    messages.push({ tone: 'plain', detail: edited ? 'Only changed fields are sent.' : 'Nothing to save.', testID });
+  }
+  const tone = messages[0]?.tone ?? 'plain';
+  const isLong = messages.some(({ detail }) => detail.length > 48);
+
+  return (
+    <View style={[styles.bar, tone !== 'plain' && { backgroundColor: tones[tone].tint }]} testID={`${subject}-bar`}>
+      <View style={[page.column, styles.row]}>
+        <ScrollView style={[styles.words, isLong && styles.longWords, { maxHeight: height * MAX_HEIGHT_SHARE }]}>
+          {messages.map((message) => (
+            <Words key={message.testID} {...message} />
+          ))}
+        </ScrollView>
+        <View style={styles.buttons}>
+          {edited && !saving && (
+            <Button title="Discard" label={labelFor('Discard', subject)} onPress={() => drafts.discard(subject)} />
+          )}
+          {result && !edited && (
+            <Button title="OK" label={`OK, hide the ${subject} result`} onPress={() => drafts.dismissResult(subject)} />
+          )}
+          {offersSave && (
+            <Button
+              title="Save"
+              label={labelFor('Save', subject)}
+              look="filled"
+              busy={saving}
+              disabled={!edited || saving || !!whyNot}
+              onPress={onSave}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Shows in a Dashboard tile that changes need saving. With a draft, the bar's Save takes over from it. */
+export function IdleSaveButton({ subject }: { subject: Subject }) {
+  const hasDraft = useDraftState((all) => all[subject].isSaving || hasEdits(all[subject]));
+  if (hasDraft) return null;
+  return (
+    <Button
+      title="Save"
+      label={labelFor('Save', subject)}
+      look="filled"
+      disabled
+      style={styles.idle}
+      onPress={() => {}}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.white },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 4,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: 8,
+  },
+  words: { flexBasis: 150, flexGrow: 1 },
+  longWords: { flexBasis: 240 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, flexShrink: 1 },
+  idle: { alignSelf: 'flex-end' },
+});
