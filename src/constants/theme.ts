@@ -48,6 +48,8 @@ export const sizes = {
   cramped: 340,
   /** From this window width the side navigation and two panes fit. */
   wide: 720,
+  /** Below this window height a phone is on its side, and has no room for two panes or for tabs at the foot. */
+  short: 480,
   /** The strip above the tabs in which a toast may appear. */
   toastZone: 110,
 } as const;

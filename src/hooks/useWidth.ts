@@ -3,8 +3,17 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { sizes } from '../constants/theme';
 
-/** Whether the window has room for the tablet layout. */
+/** Whether a list has room for a tablet's margins and columns. */
 export const useIsWide = () => useWindowDimensions().width >= sizes.wide;
+
+/** An upright phone, a phone on its side, and a tablet. */
+export type Layout = 'bottomTabs' | 'sideTabs' | 'twoPanes';
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  if (height < sizes.short) return width > height ? 'sideTabs' : 'bottomTabs';
+  return width >= sizes.wide ? 'twoPanes' : 'bottomTabs';
+}
 
 /** Whether text, at the size that the system asks for, needs the room that ornaments take. */
 export function useIsCramped(): boolean {

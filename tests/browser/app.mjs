@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { driver } from '../support/driver.mjs';
 
 export { expect };
-export { SMALL_PHONE, TABLET } from '../support/driver.mjs';
+export { PHONE_ON_ITS_SIDE, SMALL_PHONE, TABLET } from '../support/driver.mjs';
 
 /** Every test also checks that the page threw nothing and asked for nothing but its own files. */
 export const test = base.extend({

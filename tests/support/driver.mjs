@@ -1,6 +1,7 @@
 /* global demo */
 export const SMALL_PHONE = { width: 360, height: 640 };
 export const PHONE = { width: 390, height: 844 };
+export const PHONE_ON_ITS_SIDE = { width: 844, height: 390 };
 export const TABLET = { width: 1180, height: 820 };
 
 /** Runs in the page. Notes each click, for `untilNotADoubleTap`. */

@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import App from '../../App';
 import { createSystemClock } from '../../src/services/clock';
 import { createSite } from '../../src/simulator/site';
-import { resetPhone } from './phone';
+import { isAndroid, resetPhone } from './phone';
 
 export const PHONE = { width: 390, height: 844 };
+export const PHONE_ON_ITS_SIDE = { width: 844, height: 390 };
 export const TABLET = { width: 1024, height: 768 };
 
 /** Time passes in short steps, so that React renders in between as it would on a phone. */
@@ -41,12 +42,21 @@ export async function tapInSamePlace(target, thenMs = 250) {
 
 export const openTab = (name) => tap(screen.getByLabelText(name), 500);
 
+/** Android's back button, or the swipe of iOS on a screen that has asked to be told of it. */
+export function systemBack() {
+  return happen(() => {
+    if (isAndroid) return DeviceEventEmitter.emit('hardwareBackPress');
+    const [guarded] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+    guarded.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
+  });
+}
+
 export async function type(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await pass(10);
 }
 
-function resize(size) {
+export function resize(size) {
   const window = { ...size, scale: 2, fontScale: 1 };
   act(() => Dimensions.set({ window, screen: window }));
 }

@@ -1,59 +1,77 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 
 import { colors, sizes } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { useCoversControls, useTapGuard } from '../../hooks/useTapGuard';
+import { useIsCramped, useLayout } from '../../hooks/useWidth';
 import { isLinkUp } from '../../services/live/state';
+import { AlertSpeech } from './Announcement';
+import { AppText } from './AppText';
 import { ButtonRow } from './Button';
 import { StopButton } from './StopButton';
-import { AppText } from './AppText';
 
 interface Props {
   title: string;
-  detail?: string;
+  /** A paragraph, or several. */
+  detail?: string | readonly string[];
   /** An input between the words and the answers. */
   input?: ReactNode;
+  /** Gives each answer a line of its own, where the screen is tall enough. */
+  stacked?: boolean;
   onDismiss(): void;
   /** The answers. */
   children: ReactNode;
 }
 
 /** A dialog. It covers the screen's Stop, so it carries its own while a motor is connected. */
-export function AppDialog({ title, detail, input, onDismiss, children }: Props) {
+export function AppDialog({ title, detail = [], input, stacked, onDismiss, children }: Props) {
   const linkUp = useLive(isLinkUp);
+  const isShort = useLayout() === 'sideTabs';
+  const isCramped = useIsCramped();
   const takesTap = useTapGuard('Dismiss');
   useCoversControls();
   useEffect(() => {
     if (linkUp) Keyboard.dismiss();
   }, [linkUp]);
 
+  const heading = (
+    <AppText variant="title" role="heading" aria-level={2} style={styles.title}>
+      {title}
+    </AppText>
+  );
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          {/* A stray tap outside must not throw away typed text. */}
-          <Dialog
+          <Modal
             visible
+            // A stray tap outside must not throw away typed text.
             dismissable={!input}
             dismissableBackButton
             onDismiss={() => takesTap() && onDismiss()}
-            style={styles.dialog}
+            contentContainerStyle={[styles.dialog, isShort && styles.wide]}
           >
-            <View role="dialog" testID="dialog" aria-label={title} style={styles.frame}>
-              {linkUp && <StopButton />}
-              <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-                <AppText variant="title" role="heading" aria-level={2}>
-                  {title}
-                </AppText>
-                {detail ? <AppText>{detail}</AppText> : null}
+            <View role="dialog" testID="dialog" aria-label={title} style={styles.content}>
+              {linkUp && (
+                <View style={!isCramped && styles.head}>
+                  {!isCramped && heading}
+                  <StopButton />
+                </View>
+              )}
+              <ScrollView contentContainerStyle={styles.scrolled} keyboardShouldPersistTaps="handled">
+                {(!linkUp || isCramped) && heading}
+                {[detail].flat().map((paragraph) => (
+                  <AppText key={paragraph}>{paragraph}</AppText>
+                ))}
                 {input}
-                <ButtonRow>{children}</ButtonRow>
+                {stacked && !isShort ? <View style={styles.stack}>{children}</View> : <ButtonRow>{children}</ButtonRow>}
               </ScrollView>
+              <AlertSpeech text={title} />
             </View>
-          </Dialog>
+          </Modal>
         </View>
       </KeyboardAvoidingView>
     </Portal>
@@ -64,13 +82,16 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   dialog: {
     alignSelf: 'center',
-    width: '90%',
+    width: '92%',
     maxWidth: 440,
-    maxHeight: '90%',
-    marginHorizontal: 0,
+    maxHeight: '94%',
     borderRadius: sizes.corner,
     backgroundColor: colors.white,
   },
-  frame: { flexShrink: 1, gap: 16, paddingHorizontal: 20, paddingBottom: 16 },
-  content: { gap: 12 },
+  wide: { maxWidth: 760 },
+  content: { flexShrink: 1, gap: 12, padding: 16 },
+  head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
+  title: { flexShrink: 1 },
+  scrolled: { gap: 12 },
+  stack: { gap: 8, marginTop: 4 },
 });

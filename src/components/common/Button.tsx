@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 const LOOKS = {
   filled: { fill: colors.teal, ink: colors.white },
   danger: { fill: colors.red, ink: colors.white },
+  onRed: { fill: colors.white, ink: colors.red },
+  tinted: { fill: colors.tealTint, ink: colors.tealText },
   light: { fill: colors.white, ink: colors.text },
   text: { fill: 'transparent', ink: colors.blue },
   textOnDark: { fill: 'transparent', ink: colors.white },

@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { toastSpace } from '../../hooks/useToastSpace';
+
+/** A view at the foot of the screen, which toasts stay above while its screen is shown. */
+export function ToastClearance({ place, ...view }: Omit<ViewProps, 'onLayout'> & { place: 'frame' | 'pane' }) {
+  const [height, setHeight] = useState(0);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    toastSpace.setState({ [place]: height });
+    return () => toastSpace.setState({ [place]: null });
+  }, [place, height, isFocused]);
+
+  return (
+    <View
+      testID={`${place}-clearance`}
+      {...view}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    />
+  );
+}
