@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '../context/services';
+import type { HistoryState } from '../services/live/History';
+
+/** One value of what the visit has seen and concluded. The component renders again only when that value changes. */
+export const useHistory = <T>(select: (history: HistoryState) => T): T =>
+  useStore(useServices().motor.history.store, select);
