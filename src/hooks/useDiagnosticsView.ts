@@ -1,4 +1,4 @@
-import { createStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 
 import type { Sample } from '../motor/analysis/trace';
 import { useVisitStore } from './useVisitStore';
@@ -17,7 +17,10 @@ export interface DiagnosticsView {
   place: { rowKey: string; offset: number } | null;
   /** A row that is waiting to be scrolled into view. */
   wantedRowKey: string | null;
-  rowKeysInView: readonly string[];
+  /** Null until the page is laid out. */
+  rowKeysInView: readonly string[] | null;
+  /** Whether the end of the page, where the Link section is, is in view. */
+  isEndInView: boolean;
 }
 
 export const FAULTS_ROW_KEY = 'faults';
@@ -30,11 +33,15 @@ const createView = () =>
     showsLink: false,
     place: null,
     wantedRowKey: null,
-    rowKeysInView: [],
+    rowKeysInView: null,
+    isEndInView: true,
   }));
 
 /** How the person has left Diagnostics. It is kept for the visit, because rotating builds the page anew. */
 export const useDiagnosticsView = () => useVisitStore(createView);
+
+export const useIsRowInView = (rowKey: string) =>
+  useStore(useDiagnosticsView(), (view) => view.rowKeysInView?.includes(rowKey) ?? false);
 
 /** Gives a function that brings the whole fault list into view, now or when Diagnostics is next shown. */
 export function useShowFaults(): () => void {

@@ -1,45 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import moment from 'moment';
 import { memo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { timeOfDay } from '../../hooks/timeOfDay';
+import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
+import { useMotorName } from '../../hooks/useMotorName';
 import { useSampled } from '../../hooks/useSampled';
-import { DASH, withUnit } from '../../motor/format';
+import { DASH, printable, withUnit } from '../../motor/format';
 import type { LoggedMessage } from '../../services/link/LinkLog';
-import { Button } from '../common/Button';
-import { SectionHeader, Box, Row } from '../common/Section';
 import { AppText } from '../common/AppText';
+import { Button, ButtonRow } from '../common/Button';
+import { Box, Row, SectionHeader } from '../common/Section';
+import { ShareButton } from './ShareButton';
 
 const REDRAW_MS = 1_000;
+/** The log scrolls by itself, so it leaves enough of the window to scroll the page by. */
+const LOG_SHARE_OF_WINDOW = 0.45;
+const KEEP_OFFSET = { disabled: true };
 
-const Line = memo(function Line({ message }: { message: LoggedMessage }) {
+const LogLine = memo(function LogLine({ message }: { message: LoggedMessage }) {
+  const { atWallMs, way, channel, text, damage } = message;
   return (
-    <AppText variant="code" selectable>
-      {timeOfDay(message.atWallMs, { seconds: true })} {message.channel}{' '}
-      <AppText variant="code" color={colors.text}>
-        {message.text}
+    <AppText variant="code" color={colors.text} selectable style={styles.line} testID={`link-${way}`}>
+      <AppText variant="code" color={way === 'sent' ? colors.blue : colors.muted}>
+        {`${moment(atWallMs).format('HH:mm:ss.SSS')} ${way} ${channel}\n`}
       </AppText>
+      {printable(text)}
+      {damage !== null && <AppText variant="code" color={colors.amberText}>{`\nDamaged: ${damage}`}</AppText>}
     </AppText>
   );
 });
 
-function Messages({ title, messages }: { title: string; messages: LoggedMessage[] }) {
-  return (
-    <Box testID={`link-${title.toLowerCase()}`}>
-      <AppText variant="strong">
-        {title}: {messages.length}
-      </AppText>
-      {messages.map((message) => (
-        <Line key={message.serial} message={message} />
-      ))}
-    </Box>
-  );
-}
+const renderLine = ({ item }: { item: LoggedMessage }) => <LogLine message={item} />;
+const keyOf = ({ serial }: LoggedMessage) => String(serial);
 
 function LinkDetails() {
+  const inView = useStore(useDiagnosticsView(), (view) => view.isEndInView);
   const { linkLog } = useServices();
-  const { mtu, lastReply, dropped, messages } = useSampled(() => linkLog.snapshot(), REDRAW_MS);
+  const { id, firmware } = useMotorName();
+  const { height } = useWindowDimensions();
+  const [isScrolled, setScrolled] = useState(false);
+  const snapshot = useSampled(() => linkLog.snapshot(), REDRAW_MS, inView && !isScrolled);
+  const { mtu, lastReply, dropped, messages } = snapshot;
   const facts = {
+    ID: id,
+    Firmware: firmware ?? DASH,
     MTU: withUnit(mtu, 'bytes'),
     'Last reply': lastReply ? timeOfDay(lastReply.atWallMs, { seconds: true }) : DASH,
     'It took': withUnit(lastReply?.tookMs, 'ms'),
@@ -50,26 +59,47 @@ function LinkDetails() {
       <Box testID="link-facts">
         {Object.entries(facts).map(([label, value]) => (
           <Row key={label} label={label}>
-            <AppText variant="number">{value}</AppText>
+            <AppText variant="number" selectable style={styles.fact}>
+              {value}
+            </AppText>
           </Row>
         ))}
       </Box>
-      <Messages title="Sent" messages={messages.filter(({ way }) => way === 'sent')} />
-      <Messages title="Received" messages={messages.filter(({ way, damage }) => way === 'received' && !damage)} />
+      <Box>
+        <AppText variant="strong">Messages: {messages.length}</AppText>
+        <AppText variant="note">{isScrolled ? 'Paused. Scroll to the top to follow.' : 'Newest first.'}</AppText>
+        <View style={{ height: Math.round(height * LOG_SHARE_OF_WINDOW) }}>
+          <FlashList
+            data={messages}
+            renderItem={renderLine}
+            keyExtractor={keyOf}
+            drawDistance={100}
+            maintainVisibleContentPosition={KEEP_OFFSET}
+            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 1)}
+            nestedScrollEnabled
+            tabIndex={0}
+            testID="link-log"
+          />
+        </View>
+        <ButtonRow>
+          <ShareButton withLinkLog />
+        </ButtonRow>
+      </Box>
     </>
   );
 }
 
-/** For installers: the state of the link and its latest messages, newest first. */
+/** For installers: the state of the link, and its latest messages in one list. */
 export function LinkSection() {
-  const [unfolded, setUnfolded] = useState(false);
+  const view = useDiagnosticsView();
+  const unfolded = useStore(view, (state) => state.showsLink);
   const verb = unfolded ? 'Hide' : 'Show';
   const toggle = (
     <Button
       title={verb}
       label={`${verb} link details`}
       icon={unfolded ? 'chevron-up' : 'chevron-down'}
-      onPress={() => setUnfolded(!unfolded)}
+      onPress={() => view.setState({ showsLink: !unfolded })}
     />
   );
   return (
@@ -79,3 +109,8 @@ export function LinkSection() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fact: { flexShrink: 1 },
+  line: { paddingVertical: 4, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
+});

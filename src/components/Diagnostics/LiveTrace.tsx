@@ -1,8 +1,15 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useStore } from 'zustand';
 
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
+import {
+  useDiagnosticsView,
+  useIsRowInView,
+  type DiagnosticsView,
+  type TraceWindow,
+} from '../../hooks/useDiagnosticsView';
 import { useLive } from '../../hooks/useLive';
 import { useSampled } from '../../hooks/useSampled';
 import { useWidth } from '../../hooks/useWidth';
@@ -14,14 +21,10 @@ import { scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';
 import { Section } from '../common/Section';
 import { AppText } from '../common/AppText';
+import { CurrentGauge } from './CurrentGauge';
 import { CurrentChart, PLOT_INSETS, PositionStrip, timeScale } from './TraceCharts';
 
 const REDRAW_MS = 1_000;
-
-interface TraceWindow {
-  endMs: number;
-  points: Sample[];
-}
 
 function readout({ endMs, points }: TraceWindow, touched: Sample | null): string {
   if (touched) {
@@ -34,52 +37,65 @@ function readout({ endMs, points }: TraceWindow, touched: Sample | null): string
 }
 
 /** Current and position over the last minute, on one time axis. Touching it pauses it and reads a value. */
-export function LiveTrace() {
+export function LiveTrace({ rowKey }: { rowKey: string }) {
   const { history } = useServices().motor;
   const thresholdMa = useLive((state) => state.config?.overcurrentMa ?? null);
   const [width, onLayout] = useWidth();
-  const [paused, setPaused] = useState<{ frame: TraceWindow; touched: Sample | null } | null>(null);
-  const live = useSampled((endMs): TraceWindow => ({ endMs, points: history.lastMinute(endMs) }), REDRAW_MS, !paused);
-  const frame = paused?.frame ?? live;
+  const view = useDiagnosticsView();
+  const paused = useStore(view, (state) => state.pausedTrace);
+  const setPaused = (pausedTrace: DiagnosticsView['pausedTrace']) => view.setState({ pausedTrace });
+  const inView = useIsRowInView(rowKey);
+  const [wasInView, setWasInView] = useState(inView);
+  if (inView && !wasInView) setWasInView(true);
+  const live = useSampled(
+    (endMs): TraceWindow => ({ endMs, points: history.lastMinute(endMs) }),
+    REDRAW_MS,
+    inView && !paused,
+  );
+  const shown = paused?.window ?? live;
   const touched = paused?.touched ?? null;
 
+  // The chart library's own cursor would pause the trace at the start of every scroll, and cannot land between points.
   const touch = ({ nativeEvent }: GestureResponderEvent) => {
-    const window = { min: frame.endMs - TRACE_WINDOW_MS, max: frame.endMs };
-    const toTime = scale([PLOT_INSETS.left, width - PLOT_INSETS.right], [window.min, window.max]);
+    const span = { min: shown.endMs - TRACE_WINDOW_MS, max: shown.endMs };
+    const toTime = scale([PLOT_INSETS.left, width - PLOT_INSETS.right], [span.min, span.max]);
     // A browser's click has offsetX where a phone's touch has locationX.
     const x = nativeEvent.locationX ?? (nativeEvent as { offsetX?: number }).offsetX;
-    setPaused({ frame, touched: valueAt(frame.points, clamp(toTime(x), window)) });
+    setPaused({ window: shown, touched: valueAt(shown.points, clamp(toTime(x), span)) });
   };
   const toggle = (
     <Button
       title={paused ? 'Resume' : 'Pause'}
       label={paused ? 'Resume trace' : 'Pause trace'}
       icon={paused ? 'play' : 'pause'}
-      onPress={() => setPaused(paused ? null : { frame, touched: null })}
+      onPress={() => setPaused(paused ? null : { window: shown, touched: null })}
     />
   );
 
   return (
     <Section title="Current (mA), last 60 s" action={toggle}>
       <View onLayout={onLayout} style={styles.charts} testID="live-trace">
-        {width > 0 && (
+        {width > 0 && wasInView && (
           <Greyable channel="status">
-            <CurrentChart points={frame.points} thresholdMa={thresholdMa} width={width} />
-            <PositionStrip {...frame} endLabel={paused ? 'Paused' : 'Now'} />
+            <CurrentChart points={shown.points} thresholdMa={thresholdMa} width={width} />
+            <PositionStrip {...shown} endLabel={paused ? 'Paused' : 'Now'} />
           </Greyable>
         )}
-        {touched && <View style={[styles.cursor, { left: timeScale(frame.endMs, width)(touched.atMs) - 1 }]} />}
+        {touched && <View style={[styles.cursor, { left: timeScale(shown.endMs, width)(touched.atMs) - 1 }]} />}
         <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={touch} style={StyleSheet.absoluteFill} />
       </View>
       <AppText variant="strong" testID="trace-readout">
-        {readout(frame, touched)}
+        {readout(shown, touched)}
       </AppText>
       <AppText variant="note">Touch the trace to read a value. A peak between two reports is not seen.</AppText>
+      <AppText>Current now</AppText>
+      <View style={styles.gauge}>{inView && <CurrentGauge />}</View>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   charts: { minHeight: 340, marginHorizontal: -10 },
+  gauge: { height: 40 },
   cursor: { position: 'absolute', top: 12, bottom: 22, width: 2, backgroundColor: colors.text },
 });

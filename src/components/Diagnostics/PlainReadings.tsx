@@ -1,4 +1,5 @@
-import { DASH, seconds, withUnit } from '../../motor/format';
+import { COUNTERS } from '../../motor/counterWords';
+import { DASH } from '../../motor/format';
 import { Reading } from '../common/Reading';
 import { Row } from '../common/Section';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
@@ -17,16 +18,6 @@ export function InputRows() {
     </Row>
   ));
 }
-
-const plain = (value: number | null | undefined) => withUnit(value, '');
-
-const COUNTERS = [
-  ['Total cycles', 'totalCycles', plain],
-  ['Open cycles', 'openCycles', plain],
-  ['Close cycles', 'closeCycles', plain],
-  ['Last operation', 'lastOpDurationS', seconds],
-  ['Total run time', 'totalRunS', (value: number | null | undefined) => withUnit(value, 's')],
-] as const;
 
 export function CounterRows() {
   return (

@@ -1,98 +1,182 @@
-import { memo } from 'react';
-import { View } from 'react-native';
+import { Fragment, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
 import type { Finding } from '../../motor/analysis/findings';
-import { LONGEST_STEP_PCT, type Run } from '../../motor/analysis/run';
-import { capitalised, milliamps, percent } from '../../motor/format';
+import { LONGEST_STEP_PCT, type ProfilePoint } from '../../motor/analysis/run';
+import { milliamps, percent } from '../../motor/format';
 import { clamp } from '../../motor/limits';
-import type { Direction } from '../../motor/messages';
-import { page } from '../common/page';
-import { LINE, pathThrough, Plot, PlotLabel, scale } from '../common/Plot';
 import { AppText } from '../common/AppText';
+import { LINE, pathThrough, Plot, PlotLabel, scale } from '../common/Plot';
+import { currentAxis } from './profileScale';
 
-interface Props {
-  direction: Direction;
-  latest?: Run & { findings?: Finding[] };
-  previous?: Run;
-  topMa: number;
-  thresholdMa: number | null;
+export const DIRECTION_COLORS = { opening: colors.teal, closing: colors.slate } as const;
+
+export interface ProfileLine {
+  name: string;
+  color: string;
+  points: readonly ProfilePoint[];
+  testID?: string;
 }
 
-const HEIGHT = 170;
-const PLOT = { top: 18, bottom: HEIGHT - 20 };
-const SPOT_HALF_WIDTH_PCT = 6;
+interface Props {
+  /** Drawn in order, so the last is on top. */
+  lines: readonly ProfileLine[];
+  /** Those with a place are marked there. */
+  findings: readonly Finding[];
+  thresholdMa: number | null;
+  label: string;
+  testID: string;
+}
 
-export const ProfileChart = memo(function ProfileChart({ direction, latest, previous, topMa, thresholdMa }: Props) {
-  const y = scale([0, topMa], [PLOT.bottom, PLOT.top]);
-  const spots = latest?.findings?.flatMap((it) => (it.kind === 'tightSpot' ? (it.positionPct ?? []) : [])) ?? [];
+const HEIGHT = 208;
+const AREA = { top: 20, bottom: HEIGHT - 34, left: 40, right: 10 };
+const POSITION_TICKS = [0, 25, 50, 75, 100];
+const SPOT_HALF_WIDTH_PCT = 3;
+const MARK_LABEL_WIDTH = 40;
 
-  const draw = (width: number) => {
-    const x = scale([0, 100], [1, width - 1]);
-    const line = ({ profile }: Run) =>
-      pathThrough(
-        profile.flatMap(({ positionPct, currentMa }, index): ([number, number] | null)[] => {
-          const point: [number, number] = [x(positionPct), y(currentMa)];
-          return positionPct - (profile[index - 1]?.positionPct ?? 0) > LONGEST_STEP_PCT ? [null, point] : [point];
-        }),
-      );
-    const area = { y: PLOT.top, height: PLOT.bottom - PLOT.top };
-    const label = (pct: number, text: string, fill: string) => (
-      <PlotLabel x={clamp(x(pct), { min: 24, max: width - 24 })} y={PLOT.bottom - 6} textAnchor="middle" fill={fill}>
-        {text}
-      </PlotLabel>
-    );
-    const trip = latest?.ending === 'fault' && latest.toPct !== null ? latest.toPct : null;
+const positionScale = (width: number) => scale([0, 100], [AREA.left, width - AREA.right]);
+const currentScale = (topMa: number) => scale([0, topMa], [AREA.bottom, AREA.top]);
 
-    return (
-      <>
-        <Rect {...area} x={0.5} width={width - 1} fill="none" stroke={colors.line} />
-        {spots.map((pct) => (
-          <Rect
-            key={pct}
-            {...area}
-            x={x(pct - SPOT_HALF_WIDTH_PCT)}
-            width={x(2 * SPOT_HALF_WIDTH_PCT)}
-            fill={colors.amberTint}
-          />
-        ))}
-        {thresholdMa !== null && thresholdMa <= topMa && (
-          <Path d={`M0 ${y(thresholdMa)}H${width}`} stroke={colors.red} strokeDasharray="6 4" />
-        )}
-        {previous && <Path {...LINE} d={line(previous)} stroke={colors.faint} strokeWidth={1.5} />}
-        {latest && <Path {...LINE} d={line(latest)} stroke={colors.teal} />}
-        {trip !== null && (
-          <>
-            <Path d={`M${x(trip)} ${PLOT.top}V${PLOT.bottom - 20}`} stroke={colors.red} strokeWidth={2} />
-            {label(trip, 'Fault', colors.red)}
-          </>
-        )}
-        {trip === null && spots[0] !== undefined && label(spots[0], percent(spots[0]), colors.amberText)}
-        {!latest && (
-          <PlotLabel x={width / 2} y={HEIGHT / 2} textAnchor="middle">
-            No run yet
-          </PlotLabel>
-        )}
-        <PlotLabel x={0} y={12}>
-          {milliamps(topMa)}
-        </PlotLabel>
-        <PlotLabel x={0} y={HEIGHT - 4}>
-          0 %
-        </PlotLabel>
-        <PlotLabel x={width} y={HEIGHT - 4} textAnchor="end">
-          100 %
-        </PlotLabel>
-      </>
-    );
-  };
+interface Size {
+  width: number;
+  topMa: number;
+}
 
+const Axes = memo(function Axes({ width, topMa, stepMa }: Size & { stepMa: number }) {
+  const [x, y] = [positionScale(width), currentScale(topMa)];
+  const currents = Array.from({ length: topMa / stepMa + 1 }, (_, index) => index * stepMa);
+  const grid = [
+    ...currents.map((ma) => `M${x(0)} ${y(ma)}H${x(100)}`),
+    ...POSITION_TICKS.map((pct) => `M${x(pct)} ${AREA.bottom}v4`),
+  ];
   return (
-    <View style={page.fill}>
-      <AppText variant="strong">{capitalised(direction)}</AppText>
-      <Plot height={HEIGHT} label={`Current against position while ${direction}`} testID={`profile-${direction}`}>
-        {draw}
-      </Plot>
+    <>
+      <Path d={grid.join('')} stroke={colors.line} />
+      <PlotLabel x={AREA.left - 6} y={10} textAnchor="end">
+        mA
+      </PlotLabel>
+      {currents.map((ma) => (
+        <PlotLabel key={ma} x={AREA.left - 6} y={y(ma) + 4} textAnchor="end">
+          {String(ma)}
+        </PlotLabel>
+      ))}
+      {POSITION_TICKS.map((pct) => (
+        <PlotLabel key={pct} x={x(pct)} y={AREA.bottom + 16} textAnchor="middle">
+          {String(pct)}
+        </PlotLabel>
+      ))}
+      <PlotLabel x={x(50)} y={HEIGHT - 3} textAnchor="middle">
+        Position, % open
+      </PlotLabel>
+    </>
+  );
+});
+
+const Marks = memo(function Marks({ width, findings }: { width: number; findings: readonly Finding[] }) {
+  const x = positionScale(width);
+  const xWithin = (pct: number) => x(clamp(pct, { min: 0, max: 100 }));
+  const places = findings.flatMap(({ kind, positionPct, stretch }) => {
+    const atPct = positionPct ?? (stretch && (stretch.fromPct + stretch.toPct) / 2);
+    if (atPct === undefined) return [];
+    const { fromPct, toPct } = stretch ?? { fromPct: atPct - SPOT_HALF_WIDTH_PCT, toPct: atPct + SPOT_HALF_WIDTH_PCT };
+    return {
+      isStop: kind === 'fault' || kind === 'stall',
+      left: xWithin(fromPct),
+      right: xWithin(toPct),
+      label: positionPct === undefined ? `${Math.round(fromPct)}–${percent(toPct)}` : percent(positionPct),
+      labelX: clamp(x(atPct), { min: AREA.left + MARK_LABEL_WIDTH / 2, max: width - MARK_LABEL_WIDTH / 2 }),
+    };
+  });
+  return places.map(({ isStop, left, right, label, labelX }, index) => (
+    <Fragment key={index}>
+      <Rect
+        x={left}
+        width={right - left}
+        y={AREA.top}
+        height={AREA.bottom - AREA.top}
+        fill={isStop ? colors.red : colors.amber}
+        fillOpacity={isStop ? 0.14 : 0.22}
+      />
+      {places.slice(0, index).every((earlier) => Math.abs(earlier.labelX - labelX) >= MARK_LABEL_WIDTH) && (
+        <PlotLabel x={labelX} y={AREA.top - 6} textAnchor="middle" fill={isStop ? colors.red : colors.amberText}>
+          {label}
+        </PlotLabel>
+      )}
+    </Fragment>
+  ));
+});
+
+/** The line is lifted over any stretch that has no readings. */
+const Line = memo(function Line({ width, topMa, points, color, testID }: Size & Omit<ProfileLine, 'name'>) {
+  const [x, y] = [positionScale(width), currentScale(topMa)];
+  const path = points.flatMap(({ positionPct, currentMa }, index): ([number, number] | null)[] => {
+    const point: [number, number] = [x(positionPct), y(currentMa)];
+    return positionPct - (points[index - 1]?.positionPct ?? 0) > LONGEST_STEP_PCT ? [null, point] : [point];
+  });
+  return <Path {...LINE} d={pathThrough(path)} stroke={color} testID={testID} />;
+});
+
+const LegendEntry = memo(function LegendEntry({ name, color }: Pick<ProfileLine, 'name' | 'color'>) {
+  return (
+    <View style={styles.entry}>
+      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <AppText variant="note">{name}</AppText>
     </View>
   );
+});
+
+/** Current against position. Its parts are drawn again only when their own values change. */
+export function ProfileChart({ lines, findings, thresholdMa, label, testID }: Props) {
+  const profiles = lines.map(({ points }) => points);
+  const { topMa, stepMa } = currentAxis(profiles, thresholdMa);
+  const isEmpty = profiles.every((points) => points.length === 0);
+
+  const draw = (width: number) => (
+    <>
+      <Marks width={width} findings={findings} />
+      <Axes width={width} topMa={topMa} stepMa={stepMa} />
+      {thresholdMa !== null && thresholdMa <= topMa && (
+        <>
+          <Path
+            d={`M${AREA.left} ${currentScale(topMa)(thresholdMa)}H${width - AREA.right}`}
+            stroke={colors.red}
+            strokeDasharray="6 4"
+          />
+          <PlotLabel x={AREA.left + 4} y={currentScale(topMa)(thresholdMa) + 14} fill={colors.red}>
+            {`Threshold ${milliamps(thresholdMa)}`}
+          </PlotLabel>
+        </>
+      )}
+      {lines.map(({ name, ...line }) => (
+        <Line key={name} width={width} topMa={topMa} {...line} />
+      ))}
+      {isEmpty && (
+        <PlotLabel x={positionScale(width)(50)} y={AREA.bottom - 52} fontSize={14} textAnchor="middle">
+          Nothing to draw yet
+        </PlotLabel>
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.chart}>
+      <Plot height={HEIGHT} label={label} testID={testID}>
+        {draw}
+      </Plot>
+      <View style={styles.legend}>
+        {lines.map(({ name, color }) => (
+          <LegendEntry key={name} name={name} color={color} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: 4, marginHorizontal: -6, marginVertical: -4 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  swatch: { width: 18, height: 4, borderRadius: 2 },
 });

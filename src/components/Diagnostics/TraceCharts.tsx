@@ -6,7 +6,6 @@ import { colors, fonts } from '../../constants/theme';
 import { TRACE_WINDOW_MS, type Sample } from '../../motor/analysis/trace';
 import { milliamps } from '../../motor/format';
 import { LINE, pathThrough, Plot, PlotLabel, scale } from '../common/Plot';
-import { OVER_THRESHOLD } from './LiveGauges';
 
 const Y_LABEL_WIDTH = 34;
 /** Where the chart library puts its plot, given that label width. The strip below it has to agree. */
@@ -26,6 +25,8 @@ const THEME = {
 };
 const SERIES = [{ yKey: 'currentMa' as const, color: colors.teal, strokeWidth: 2 }];
 const SMALLEST_SCALE_MA = 500;
+/** The scale runs a little past the threshold, so that going over it shows. */
+export const OVER_THRESHOLD = 1.15;
 const noLabel = () => '';
 
 interface ChartProps {

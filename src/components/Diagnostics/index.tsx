@@ -1,56 +1,117 @@
-import { memo, useEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback, useMemo } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
+import { useHistory } from '../../hooks/useHistory';
+import { useLive } from '../../hooks/useLive';
+import { faultsToRecheck } from '../../services/live/state';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
 import { Section } from '../common/Section';
-import { IncrementalMount } from '../common/IncrementalMount';
-import { FaultList } from './FaultList';
+import { FaultReminder } from './FaultReminder';
+import { FaultRow, FaultsHeader, MoreFaultsButton, RecheckRow } from './FaultRows';
+import { FindingRow } from './FindingRow';
 import { LinkSection } from './LinkSection';
-import { LiveGauges } from './LiveGauges';
 import { LiveTrace } from './LiveTrace';
-import { LoadProfiles } from './LoadProfiles';
+import { pageRows, type PageRow } from './pageRows';
 import { CounterRows, InputRows } from './PlainReadings';
-import { RunList } from './RunList';
+import { RunRow, RunsHeader } from './RunRow';
+import { Suggestions } from './Suggestions';
+import { usePlace } from './usePlace';
+import { VerdictSection } from './VerdictSection';
+import { VisitChart } from './VisitChart';
 
-/** @param showFaults a new value brings the fault list, which is first, into view */
+function contentOf(row: PageRow, besideDashboard: boolean) {
+  switch (row.kind) {
+    case 'verdict':
+      return <VerdictSection besideDashboard={besideDashboard} />;
+    case 'chart':
+      return <VisitChart rowKey={row.key} />;
+    case 'finding':
+      return <FindingRow finding={row.finding} />;
+    case 'faultsHeader':
+      return <FaultsHeader isBare={row.isBare} />;
+    case 'fault':
+      return <FaultRow fault={row.fault} />;
+    case 'recheck':
+      return <RecheckRow code={row.code} />;
+    case 'moreFaults':
+      return <MoreFaultsButton count={row.count} showsAll={row.showsAll} />;
+    case 'suggestions':
+      return <Suggestions />;
+    case 'trace':
+      return <LiveTrace rowKey={row.key} />;
+    case 'runsHeader':
+      return <RunsHeader />;
+    case 'run':
+      return <RunRow run={row.run} rowKey={row.key} />;
+  }
+}
+
+function usePageRows(): PageRow[] {
+  const faults = useLive((state) => state.faults);
+  // As text, because a new list on every report would build the page again each time.
+  const recheck = useLive((state) => JSON.stringify(faultsToRecheck(state)));
+  const showsAllFaults = useStore(useDiagnosticsView(), (view) => view.showsAllFaults);
+  const findings = useHistory((history) => history.verdict.findings);
+  const hasSuggestions = useHistory((history) => history.suggestions.length > 0);
+  const runs = useHistory((history) => history.runs);
+  return useMemo(() => {
+    const recheckCodes = JSON.parse(recheck) as number[];
+    return pageRows({ faults: faults ?? [], showsAllFaults, recheckCodes, findings, hasSuggestions, runs });
+  }, [faults, showsAllFaults, recheck, findings, hasSuggestions, runs]);
+}
+
+const PlainSections = memo(function PlainSections() {
+  return (
+    <>
+      <Section title="Wired inputs">
+        <InputRows />
+      </Section>
+      <Section title="Counters">
+        <CounterRows />
+      </Section>
+      <ErrorBoundary>
+        <LinkSection />
+      </ErrorBoundary>
+    </>
+  );
+});
+
+const keyOf = ({ key }: PageRow) => key;
+const kindOf = ({ kind }: PageRow) => kind;
+
+/** @param besideDashboard leaves out the position and the motion buttons, which the Dashboard is showing */
 export const Diagnostics = memo(function Diagnostics({
-  showFaults,
+  besideDashboard = false,
 }: {
-  showFaults?: number;
   besideDashboard?: boolean;
+  showFaults?: number;
 }) {
-  const scroll = useRef<ScrollView>(null);
-  useEffect(() => scroll.current?.scrollTo({ y: 0 }), [showFaults]);
+  const rows = usePageRows();
+  const { isLaidOut, listProps } = usePlace(rows);
+  const renderRow = useCallback(
+    ({ item }: { item: PageRow }) => <ErrorBoundary key={item.key}>{contentOf(item, besideDashboard)}</ErrorBoundary>,
+    [besideDashboard],
+  );
 
   return (
-    <ScrollView ref={scroll} style={page.grey} contentContainerStyle={page.scrollEnd} testID="diagnostics">
-      <ErrorBoundary>
-        <FaultList />
-      </ErrorBoundary>
-      <IncrementalMount>
-        <Section title="Current and position">
-          <LiveGauges />
-        </Section>
-        <ErrorBoundary>
-          <LiveTrace />
-        </ErrorBoundary>
-        <Section title="Current along the travel">
-          <LoadProfiles />
-        </Section>
-        <ErrorBoundary>
-          <RunList />
-        </ErrorBoundary>
-        <Section title="Wired inputs">
-          <InputRows />
-        </Section>
-        <Section title="Counters">
-          <CounterRows />
-        </Section>
-        <ErrorBoundary>
-          <LinkSection />
-        </ErrorBoundary>
-      </IncrementalMount>
-    </ScrollView>
+    <View style={page.grey} testID="diagnostics">
+      <FlashList
+        {...listProps}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        // A row that has left the view is unmounted, so that it stops following the motor.
+        maxItemsInRecyclePool={0}
+        ListFooterComponent={isLaidOut ? <PlainSections /> : null}
+        contentContainerStyle={page.scrollEnd}
+        testID="diagnostics-page"
+      />
+      {!besideDashboard && <FaultReminder />}
+    </View>
   );
 });

@@ -5,17 +5,14 @@ import { colors } from '../../constants/theme';
 import { useLive, useLiveWhileShown } from '../../hooks/useLive';
 import { LITTLE_HEADROOM_PCT } from '../../motor/analysis/findings';
 import { headroomPct } from '../../motor/analysis/run';
-import { milliamps, percent } from '../../motor/format';
+import { milliamps } from '../../motor/format';
 import { LIMITS } from '../../motor/limits';
 import { Plot, PlotLabel, scale } from '../common/Plot';
-import { filledTo, PositionBar, TRACK } from '../common/PositionBar';
-import { Greyable, Reading } from '../common/Reading';
-import { Row } from '../common/Section';
+import { filledTo, TRACK } from '../common/PositionBar';
+import { Greyable } from '../common/Reading';
+import { OVER_THRESHOLD } from './TraceCharts';
 
-/** The scale runs a little past the threshold, so that going over it shows. */
-export const OVER_THRESHOLD = 1.15;
-
-/** A view that slides under the drawn scale: redrawing the drawing for every report costs far more. */
+/** A plain view, because sliding it for every report costs far less than redrawing the SVG. */
 function CurrentFill({ fullMa, thresholdMa }: { fullMa: number; thresholdMa: number | null }) {
   const currentMa = useLiveWhileShown((state) => state.status?.currentMa ?? 0);
   const headroom = headroomPct(currentMa, thresholdMa) ?? 100;
@@ -23,7 +20,8 @@ function CurrentFill({ fullMa, thresholdMa }: { fullMa: number; thresholdMa: num
   return <View style={{ flex: 1, backgroundColor, ...filledTo((100 * currentMa) / fullMa) }} />;
 }
 
-function CurrentGauge() {
+/** The present current against the overcurrent threshold. */
+export function CurrentGauge() {
   const thresholdMa = useLive((state) => state.config?.overcurrentMa ?? null);
   const fullMa = thresholdMa === null ? LIMITS.overcurrentMa.max : thresholdMa * OVER_THRESHOLD;
   const limit = thresholdMa === null ? milliamps(fullMa) : `Threshold ${milliamps(thresholdMa)}`;
@@ -56,33 +54,6 @@ function CurrentGauge() {
         {draw}
       </Plot>
     </Greyable>
-  );
-}
-
-export function LiveGauges() {
-  return (
-    <>
-      <Row label="Motor current">
-        <Reading
-          variant="bigNumber"
-          channel="status"
-          room={8}
-          testID="current-value"
-          select={({ status }) => milliamps(status?.currentMa)}
-        />
-      </Row>
-      <CurrentGauge />
-      <Row label="Position">
-        <Reading
-          variant="bigNumber"
-          channel="status"
-          room={5}
-          testID="diagnostics-position"
-          select={({ status }) => percent(status?.positionPct)}
-        />
-      </Row>
-      <PositionBar />
-    </>
   );
 }
 

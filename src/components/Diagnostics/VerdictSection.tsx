@@ -1,0 +1,114 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, sizes, tones, type Tone } from '../../constants/theme';
+import { useHistory } from '../../hooks/useHistory';
+import { useLive } from '../../hooks/useLive';
+import type { Verdict } from '../../motor/analysis/verdict';
+import { capitalised, milliamps, percent } from '../../motor/format';
+import { isMoving } from '../../motor/messages';
+import { isCurrent, type LiveState } from '../../services/live/state';
+import { AppIcon, type IconName } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { ErrorBoundary } from '../common/ErrorBoundary';
+import { page } from '../common/page';
+import { Reading } from '../common/Reading';
+import { Section } from '../common/Section';
+import { DisabledReason, OpenCloseButtons } from '../Dashboard/OpenCloseButtons';
+import { ShareButton } from './ShareButton';
+
+const LOOKS: Record<Verdict['level'], { tone: Tone; icon: IconName }> = {
+  unknown: { tone: 'plain', icon: 'help-circle-outline' },
+  partial: { tone: 'plain', icon: 'progress-check' },
+  healthy: { tone: 'good', icon: 'check-circle' },
+  possible: { tone: 'warning', icon: 'alert-outline' },
+  confirmed: { tone: 'warning', icon: 'alert' },
+};
+
+function runUnderWay(state: LiveState): string | null {
+  const motion = state.status?.state;
+  return isCurrent(state, 'status') && isMoving(motion) ? `${capitalised(motion)}: judged when it stops.` : null;
+}
+
+function VerdictCard() {
+  const { level, headline, detail, next } = useHistory((history) => history.verdict);
+  const step = useLive(runUnderWay) ?? next?.text;
+  const { tone, icon } = LOOKS[level];
+  const { ink, tint } = tones[tone];
+  return (
+    <View style={[styles.card, { backgroundColor: tint }]} testID="verdict">
+      <View style={styles.headline}>
+        <AppIcon name={icon} color={ink} size={26} />
+        <AppText
+          variant="title"
+          color={ink}
+          role={level === 'unknown' ? undefined : 'alert'}
+          testID="verdict-headline"
+          style={page.fill}
+        >
+          {headline}
+        </AppText>
+      </View>
+      <AppText variant="note" color={colors.text}>
+        {detail}
+      </AppText>
+      {step ? <AppText variant="strong">{step}</AppText> : null}
+    </View>
+  );
+}
+
+interface FigureProps {
+  label: string;
+  room: number;
+  testID: string;
+  select(state: LiveState): string;
+}
+
+function LiveFigure({ label, ...reading }: FigureProps) {
+  return (
+    <View style={styles.figure}>
+      <AppText variant="note">{label}</AppText>
+      <Reading variant="bigNumber" channel="status" {...reading} />
+    </View>
+  );
+}
+
+/** The answer, and what it takes to get or check one. */
+export function VerdictSection({ besideDashboard }: { besideDashboard: boolean }) {
+  return (
+    <Section title="Verdict" action={<ShareButton />}>
+      <ErrorBoundary>
+        <VerdictCard />
+      </ErrorBoundary>
+      {!besideDashboard && (
+        <>
+          <OpenCloseButtons />
+          <DisabledReason testID="diagnostics-disabled-reason" />
+        </>
+      )}
+      <View style={styles.figures}>
+        <LiveFigure
+          label="Motor current"
+          room={8}
+          testID="current-value"
+          select={({ status }) => milliamps(status?.currentMa)}
+        />
+        {!besideDashboard && (
+          <LiveFigure
+            label="Position"
+            room={5}
+            testID="diagnostics-position"
+            select={({ status }) => percent(status?.positionPct)}
+          />
+        )}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tall enough for most verdicts, so that a new one seldom moves the buttons below it.
+  card: { minHeight: 104, justifyContent: 'center', gap: 4, padding: 10, borderRadius: sizes.corner },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, marginBottom: -4 },
+  figure: { flexGrow: 1, flexBasis: 0, minWidth: 130, alignItems: 'flex-end' },
+});

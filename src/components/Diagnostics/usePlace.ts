@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
+import type { PageRow } from './pageRows';
+
+const AT_ONCE = { minimumViewTime: 0 };
+/** A wanted row is left where it is if this much of the page lies below its top. */
+const ROOM_FOR_WANTED_ROW = 360;
+const LINK_SECTION_HEIGHT = 800;
+
+/** Keeps the page's place and the rows in view in the visit's store, and scrolls to a row when one is wanted. */
+export function usePlace(rows: readonly PageRow[]) {
+  const view = useDiagnosticsView();
+  const list = useRef<FlashListRef<PageRow>>(null);
+  const [isLaidOut, setLaidOut] = useState(false);
+  const wantedRowKey = useStore(view, (state) => state.wantedRowKey);
+  const isShown = useIsFocused();
+
+  const scrollTo = useEffectEvent(async (rowKey: string, offset: number) => {
+    const index = rows.findIndex(({ key }) => key === rowKey);
+    if (index < 0) return;
+    await list.current?.scrollToIndex({ index, viewOffset: offset });
+    // The list stops short of its footer, and cannot know that a row has just grown.
+    const top = list.current?.getLayout(index)?.y;
+    if (top !== undefined) list.current?.scrollToOffset({ offset: top + offset });
+  });
+
+  const isInReach = useEffectEvent((rowKey: string) => {
+    const top = list.current?.getLayout(rows.findIndex(({ key }) => key === rowKey))?.y;
+    if (!list.current || top === undefined) return false;
+    const fromTop = top - list.current.getAbsoluteLastScrollOffset();
+    return fromTop >= 0 && fromTop + ROOM_FOR_WANTED_ROW <= list.current.getWindowSize().height;
+  });
+
+  useEffect(() => {
+    const { place, wantedRowKey: wanted } = view.getState();
+    if (isLaidOut && place && !wanted) void scrollTo(place.rowKey, place.offset);
+  }, [isLaidOut, view]);
+
+  useEffect(() => {
+    if (!isLaidOut || !isShown || !wantedRowKey) return;
+    view.setState({ wantedRowKey: null });
+    if (!isInReach(wantedRowKey)) void scrollTo(wantedRowKey, 0);
+  }, [isLaidOut, isShown, view, wantedRowKey]);
+
+  useEffect(() => () => view.setState({ rowKeysInView: null }), [view]);
+
+  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const topOf = (index: number) => list.current?.getLayout(index)?.y ?? Infinity;
+    const index = rows.findLastIndex((_, each) => topOf(each) <= contentOffset.y);
+    const row = contentOffset.y > 0 ? rows[index] : undefined;
+    view.setState({
+      place: row ? { rowKey: row.key, offset: contentOffset.y - topOf(index) } : null,
+      isEndInView: contentSize.height - contentOffset.y - layoutMeasurement.height < LINK_SECTION_HEIGHT,
+    });
+  };
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<PageRow>[] }) =>
+      view.setState({ rowKeysInView: viewableItems.flatMap(({ item }) => item?.key ?? []) }),
+    [view],
+  );
+  const onLoad = useCallback(() => setLaidOut(true), []);
+
+  return { isLaidOut, listProps: { ref: list, onScroll, onLoad, onViewableItemsChanged, viewabilityConfig: AT_ONCE } };
+}
