@@ -14,7 +14,7 @@ export interface MotorClock {
 }
 
 export interface Warning {
-  kind: 'blocked' | 'noTemperature' | 'nothingOn' | 'autoOff' | 'clock' | 'conflict';
+  kind: 'blocked' | 'fault' | 'noTemperature' | 'nothingOn' | 'autoOff' | 'clock' | 'conflict';
   text: string;
 }
 
@@ -35,7 +35,7 @@ function immediateEffect(situation: Situation, certainly: 'will' | 'would'): str
   if (demand === null) return 'may move it now';
   const move = moveFor(demand, situation.place);
   if (!move) return `${certainly} not ${isMoving(situation.state ?? undefined) ? 'change this run' : 'move it now'}`;
-  const isCertain = situation.hysteresisC !== null && situation.place !== null;
+  const isCertain = situation.hysteresisC !== null && situation.place !== null && situation.state !== 'fault';
   return `${isCertain ? certainly : 'may'} ${moveNow(move, situation)}`;
 }
 
@@ -43,7 +43,7 @@ function autoLine(situation: Situation): string | null {
   const { autoMode, ambientC, setpointC, state, place, maxOpenPct } = situation;
   if (autoMode === null) return 'Auto: not reported.';
   if (!autoMode) return 'Auto is off, so temperature is ignored.';
-  if (ambientC === null) return null;
+  if (ambientC === null) return situation.hasEnvironment ? null : 'Auto is on. The temperature is not known yet.';
   const band = bandFrom(situation);
   if (!band) {
     if (setpointC === null) return 'Auto is on. The motor does not report where it opens and closes.';
@@ -79,11 +79,15 @@ function scheduleLine(situation: Situation, { time }: MotorClock, format: TimeFo
   return `Schedule: ${nextAt(openTime) < nextAt(closeTime) ? opens : closes}.`;
 }
 
+/** Whether Auto, at the present temperature, wants the opposite of one of the schedule's moves. */
+export const mayUndoSchedule = (situation: Situation): boolean =>
+  !!situation.autoMode && !!situation.enabled && situation.ambientC !== null && demandOf(situation) !== 'hold';
+
 /** Only the maker knows how long a scheduled move holds against temperature, so this never says "will". */
 function conflict(situation: Situation, format: TimeFormat): string | null {
-  const { autoMode, enabled, openTime, closeTime, ambientC } = situation;
+  if (!mayUndoSchedule(situation)) return null;
+  const { openTime, closeTime, ambientC } = situation;
   const demand = demandOf(situation);
-  if (!autoMode || !enabled || ambientC === null || demand === 'hold') return null;
   const [time, scheduledMove] = demand === 'close' ? [openTime, 'opening'] : [closeTime, 'closing'];
   if (demand === null || time === null) return 'Auto may undo the schedule.';
   return `Auto may undo the schedule: at ${celsius(ambientC)} it may ${demand} again just after the ${format(time)} ${scheduledMove}.`;
@@ -95,7 +99,9 @@ function warningsOf(situation: Situation, clock: MotorClock, format: TimeFormat)
   const nothing = moving ? 'After this run nothing' : 'Nothing';
   const texts: Record<Warning['kind'], string | null | false> = {
     blocked: block && (moving ? 'It will not start again after this run' : 'Cannot move'),
-    noTemperature: autoMode && ambientC === null && 'Auto cannot follow temperature without a reading.',
+    fault: !block && state === 'fault' && 'The motor reports a fault, so it may not move.',
+    noTemperature:
+      autoMode && situation.hasEnvironment && ambientC === null && 'Auto cannot follow temperature without a reading.',
     nothingOn:
       autoMode === false && enabled === false && `${nothing} will move the motor: Auto and the schedule are both off.`,
     autoOff: autoMode === false && enabled === null && 'Auto is off, so temperature is ignored.',
@@ -115,8 +121,8 @@ export function summarise(situation: Situation, clock: MotorClock, format: TimeF
 
 /** What switching Auto on would do. */
 export function resumeEffect(situation: Situation, format: TimeFormat): string {
-  if (situation.block) return `Auto cannot move it for now: ${situation.block}.`;
-  if (situation.ambientC === null) return 'Auto has no temperature reading to follow.';
+  if (situation.block) return `Auto cannot start a run for now: ${situation.block}.`;
+  if (situation.hasEnvironment && situation.ambientC === null) return 'Auto has no temperature reading to follow.';
   return sentences(`Auto ${immediateEffect(situation, 'would')}.`, conflict({ ...situation, autoMode: true }, format));
 }
 
@@ -133,9 +139,10 @@ export function thermostatSaveEffect(
 ): SaveEffect {
   const after = { ...saved, ...draft };
   if (after.autoMode === false) return { text: 'Auto is off, so saving moves nothing.', isWarning: false };
-  if (after.block) return { text: 'It cannot move for now, so saving moves nothing.', isWarning: false };
+  if (after.block) return { text: 'No run can start for now, so saving moves nothing.', isWarning: false };
   const effect = after.autoMode ? immediateEffect(after, 'will') : 'may move it now';
-  const undoing = conflict(after, format);
+  // A conflict that is already there is in the summary.
+  const undoing = mayUndoSchedule(saved) && demandOf(saved) === demandOf(after) ? null : conflict(after, format);
   const demand = demandOf(after);
   const mayMove = !after.autoMode || demand === null || moveFor(demand, after.place) !== null;
   return { text: sentences(`Saving ${effect}.`, undoing), isWarning: mayMove || undoing !== null };

@@ -11,6 +11,8 @@ export interface Situation {
   place: Place | null;
   maxOpenPct: number | null;
   autoMode: boolean | null;
+  /** False while the app has no present report of temperature, although the motor may be sensing it. */
+  hasEnvironment: boolean;
   ambientC: number | null;
   setpointC: number | null;
   hysteresisC: number | null;

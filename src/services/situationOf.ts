@@ -13,6 +13,7 @@ export function situationOf(live: LiveState): Situation {
     place: status && placeOf(status.state, status.positionPct, maxOpenPct),
     maxOpenPct,
     autoMode: status?.autoMode ?? null,
+    hasEnvironment: environment !== null,
     ambientC: environment && ambientOf(live),
     setpointC: environment?.setpointC ?? null,
     hysteresisC: environment?.hysteresisC ?? null,

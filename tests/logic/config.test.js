@@ -2,7 +2,7 @@ import { configWarnings, reviewConfig } from '../../src/motor/configRules';
 import { scheduleError } from '../../src/motor/limits';
 import { readName, readWholeNumber } from '../../src/motor/typedValues';
 
-const HELD = {
+const ON_MOTOR = {
   name: 'Roof vent',
   travelTimeS: 30,
   maxOpenPct: 80,
@@ -55,14 +55,14 @@ test.each([
   ['maxRunS', 30, 600],
   ['lowBatteryPct', 5, 50],
 ])('%s takes %i to %i and not a step more', (field, min, max) => {
-  const review = (value) => reviewConfig({ [field]: String(value) }, HELD);
+  const review = (value) => reviewConfig({ [field]: String(value) }, ON_MOTOR);
   for (const value of [min, max]) expect(review(value)).toEqual({ changes: { [field]: value }, errors: {} });
   for (const value of [min - 1, max + 1, -min])
     expect(review(value).errors).toEqual({ [field]: expect.stringMatching(/^Must/) });
 });
 
 test('travel time and maximum duration are checked against each other, whichever changes', () => {
-  const errors = (texts) => reviewConfig(texts, { ...HELD, maxRunS: 60 }).errors;
+  const errors = (texts) => reviewConfig(texts, { ...ON_MOTOR, maxRunS: 60 }).errors;
   expect(errors({ travelTimeS: '61' })).toEqual({ travelTimeS: 'Must not exceed the maximum run duration, 60 s.' });
   expect(errors({ maxRunS: '29' })).toEqual({ maxRunS: 'Must be at least the travel time, 30 s.' });
   expect(errors({ travelTimeS: '90', maxRunS: '90' })).toEqual({});
@@ -70,7 +70,7 @@ test('travel time and maximum duration are checked against each other, whichever
 
 test('only real changes are sent, and an odd value on the motor blocks nothing', () => {
   const texts = { name: 'Serre été', travelTimeS: '030', maxOpenPct: '60 %' };
-  expect(reviewConfig(texts, { ...HELD, name: 'Serre été' })).toEqual({ changes: { maxOpenPct: 60 }, errors: {} });
+  expect(reviewConfig(texts, { ...ON_MOTOR, name: 'Serre été' })).toEqual({ changes: { maxOpenPct: 60 }, errors: {} });
 });
 
 test('warnings start just past the present position and charge', () => {
@@ -83,8 +83,6 @@ test('warnings start just past the present position and charge', () => {
 });
 
 test('a schedule may run overnight, but not open and close at once', () => {
-  expect([scheduleError('22:00', '06:00'), scheduleError('07:00', '07:00')]).toEqual([
-    null,
-    expect.stringContaining('must differ'),
-  ]);
+  expect(scheduleError('22:00', '06:00')).toBeNull();
+  expect(scheduleError('07:00', '07:00')).toContain('must differ');
 });

@@ -1,7 +1,6 @@
 import { logTemperature, MAX_TEMPERATURE_POINTS } from '../../src/motor/analysis/temperatureLog';
 import { celsius, exactCelsius } from '../../src/motor/format';
-import { describeBand, outlook } from '../../src/motor/outlook';
-import { bandOf, demandAt, stepSetting } from '../../src/motor/thermostat';
+import { bandOf, demandAt, describeBand, stepSetting } from '../../src/motor/thermostat';
 
 test('all 2,420 pairs show the first readings that trigger', () => {
   // Worked out by search in twentieths of a degree, and spelt digit by digit.
@@ -20,49 +19,27 @@ test('all 2,420 pairs show the first readings that trigger', () => {
       if (got !== `Opens at ${spell(opens)}, closes at ${spell(closes)} open,hold,hold,close`) wrong.push(got);
     }
   }
-  expect([pairs, wrong]).toEqual([2420, []]);
+  expect(pairs).toBe(2420);
+  expect(wrong).toEqual([]);
   expect(describeBand(bandOf({ setpointC: 24, hysteresisC: 0.5 }))).toBe('Opens at 24.3 °C, closes at 23.7 °C');
 });
 
 test('no temperature is spelt with a minus before zero', () => {
-  expect([-0, -0.04, -0.06].map(celsius)).toEqual(['0.0 °C', '0.0 °C', '-0.1 °C']);
+  expect(celsius(-0)).toBe('0.0 °C');
+  expect(celsius(-0.04)).toBe('0.0 °C');
+  expect(celsius(-0.06)).toBe('-0.1 °C');
 });
 
 test('a value off the grid is shown as it is and snaps on the first step', () => {
-  expect([24.25, 24.3].map(exactCelsius)).toEqual(['24.25 °C', '24.3 °C']);
-  const steps = (key, value) => [stepSetting(key, value, -1), stepSetting(key, value, 1)];
-  expect(steps('setpointC', 24.3)).toEqual([24, 24.5]);
-  expect(steps('setpointC', -0.2)).toEqual([-0.5, 0]);
-  expect(steps('setpointC', -10)).toEqual([-10, -9.5]);
-  expect(steps('setpointC', 50)).toEqual([49.5, 50]);
-  expect(steps('hysteresisC', 0.5)).toEqual([0.5, 1]);
-  expect(steps('hysteresisC', 12)).toEqual([10, 10]);
-});
-
-test.each([
-  [{}, 'Holding. Opens after another 1.6 °C'],
-  [{ ambientC: 20 }, 'Opens after another 5.0 °C'],
-  [{ state: 'open', positionPct: 100 }, 'Holding. Closes after a drop of 0.4 °C'],
-  [{ state: 'stopped', positionPct: 40 }, 'Holding. Opens after another 1.6 °C. Closes after a drop of 0.4 °C'],
-  [{ ambientC: 25, isDraft: true }, 'Saving will open it now'],
-  [{ ambientC: 25, isDraft: true, autoMode: false }, 'Auto would open it now'],
-  [{ ambientC: 23, state: 'open', positionPct: 100, autoMode: false }, 'Auto would close it now'],
-  [{ autoMode: false }, 'Auto would not move it now'],
-  [{ ambientC: 25, state: 'opening', positionPct: 3 }, 'Opening now'],
-  [{ ambientC: 30, block: 'Battery 8 %, needs 10 %' }, 'Cannot move: Battery 8 %, needs 10 %'],
-  [{ ambientC: null }, 'Cannot follow temperature without a reading'],
-  [{ state: 'unknown' }, "Waiting for the motor's state"],
-])('the outlook with %j', (changes, expected) => {
-  const usual = {
-    isDraft: false,
-    ambientC: 23.4,
-    autoMode: true,
-    state: 'closed',
-    positionPct: 0,
-    maxOpenPct: 100,
-    block: null,
-  };
-  expect(outlook({ band: bandOf({ setpointC: 24, hysteresisC: 2 }), ...usual, ...changes })).toBe(expected);
+  expect(exactCelsius(24.25)).toBe('24.25 °C');
+  expect(exactCelsius(24.3)).toBe('24.3 °C');
+  const steps = (key, value) => ({ down: stepSetting(key, value, -1), up: stepSetting(key, value, 1) });
+  expect(steps('setpointC', 24.3)).toEqual({ down: 24, up: 24.5 });
+  expect(steps('setpointC', -0.2)).toEqual({ down: -0.5, up: 0 });
+  expect(steps('setpointC', -10)).toEqual({ down: -10, up: -9.5 });
+  expect(steps('setpointC', 50)).toEqual({ down: 49.5, up: 50 });
+  expect(steps('hysteresisC', 0.5)).toEqual({ down: 0.5, up: 1 });
+  expect(steps('hysteresisC', 12)).toEqual({ down: 10, up: 10 });
 });
 
 test('the temperature log stays bounded and keeps its start and its extremes', () => {
@@ -72,5 +49,8 @@ test('the temperature log stays bounded and keeps its start and its extremes', (
   }
   const readings = log.map(({ ambientC }) => ambientC);
   expect(log.length).toBeLessThanOrEqual(MAX_TEMPERATURE_POINTS);
-  expect([log[0].atMs, log.at(-1).atMs, Math.min(...readings), Math.max(...readings)]).toEqual([0, 19_999, -5, 45]);
+  expect(log[0].atMs).toBe(0);
+  expect(log.at(-1).atMs).toBe(19_999);
+  expect(Math.min(...readings)).toBe(-5);
+  expect(Math.max(...readings)).toBe(45);
 });

@@ -21,17 +21,17 @@ interface Props {
 }
 
 const PURPOSES: Record<ConfigField, string> = {
-  name: 'What the motor calls itself in a scan.',
+  name: 'Its name in a scan.',
   travelTimeS: 'How long a full run takes.',
   maxOpenPct: 'It opens no further than this.',
   overcurrentMa: 'It stops if it draws more than this.',
-  maxRunS: 'It stops if a run takes longer.',
+  maxRunS: 'It stops a longer run.',
   lowBatteryPct: 'It will not start below this charge.',
 };
 
 function allowed(field: ConfigField): string {
   if (field === 'name') return `Up to ${NAME_LENGTH.max} plain characters`;
-  return field === 'maxRunS' ? `From the travel time to ${LIMITS.maxRunS.max} s` : describeRange(field);
+  return field === 'maxRunS' ? `Travel time to ${LIMITS.maxRunS.max} s` : describeRange(field);
 }
 
 export function Field({ field, control, onTyped }: Props) {
@@ -114,6 +114,9 @@ const styles = StyleSheet.create({
     borderRadius: sizes.corner,
     fontFamily: fonts.regular,
     fontSize: 16,
+    // The border shows the focus; a browser's own ring would hide its red.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   focused: { borderWidth: 2, paddingHorizontal: 9, borderColor: colors.teal },
   invalid: { borderWidth: 2, paddingHorizontal: 9, borderColor: colors.red },

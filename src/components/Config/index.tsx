@@ -1,12 +1,13 @@
-import { useState } from 'react';
-import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
+import { toastSpace } from '../../hooks/useToastSpace';
 import { CONFIG_FIELDS } from '../../motor/configRules';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
 import { Section } from '../common/Section';
+import { ToastClearance } from '../common/ToastClearance';
 import { ClockTile } from './ClockTile';
 import { ConfigSaveBar } from './ConfigSaveBar';
 import { Field } from './Field';
@@ -18,7 +19,7 @@ const ROOM_UNDER_FIELD = 44;
 /** The Save bar rides on the keyboard, and the focused field scrolls clear of both. */
 export function Config() {
   const { form, onTyped } = useConfigForm();
-  const [barHeight, setBarHeight] = useState(0);
+  const barHeight = useStore(toastSpace, ({ pane }) => pane ?? 0);
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={page.grey}>
       <KeyboardAwareScrollView
@@ -36,11 +37,11 @@ export function Config() {
           <ClockTile />
         </ErrorBoundary>
       </KeyboardAwareScrollView>
-      <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
+      <ToastClearance place="pane">
         <ErrorBoundary>
           <ConfigSaveBar form={form} />
         </ErrorBoundary>
-      </View>
+      </ToastClearance>
     </KeyboardAvoidingView>
   );
 }

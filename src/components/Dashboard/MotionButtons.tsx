@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
@@ -12,6 +12,9 @@ import { Touchable } from '../common/Touchable';
 import { motionRow, OpenCloseButtons } from './OpenCloseButtons';
 
 const SWITCH_SIZE = 36;
+
+/** A browser would still tab to a button that is merely transparent. */
+const UNSEEN = Platform.select<object>({ web: { visibility: 'hidden' }, default: { opacity: 0 } });
 
 /** Drawn as a switch in an outline, because it is a mode where its neighbours are commands. */
 function AutoButton() {
@@ -58,22 +61,31 @@ function AutoButton() {
   );
 }
 
-export function MotionButtons({ onLayout }: Pick<ViewProps, 'onLayout'>) {
+interface Props {
+  /** False while the header shows a Stop instead. This one keeps its place, and a press already begun on it counts. */
+  showsStop: boolean;
+  onStopLayout: ViewProps['onLayout'];
+}
+
+export function MotionButtons({ showsStop, onStopLayout }: Props) {
   return (
-    <View style={styles.deck} onLayout={onLayout}>
+    <>
       <OpenCloseButtons />
-      <View style={motionRow.row}>
-        <StopButton style={[motionRow.button, styles.stop]} />
-        <AutoButton />
+      <View style={motionRow.row} onLayout={onStopLayout}>
+        <View aria-hidden={!showsStop} style={[styles.half, !showsStop && UNSEEN]}>
+          <StopButton style={styles.stop} />
+        </View>
+        <View style={styles.half}>
+          <AutoButton />
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  deck: { gap: 10 },
-  // Matches Auto's outline, which would otherwise make the two unequal in width.
-  stop: { paddingHorizontal: 12 },
+  half: { flex: 1, flexDirection: 'row' },
+  stop: { flex: 1 },
   auto: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -87,6 +99,6 @@ const styles = StyleSheet.create({
   },
   lit: { borderColor: colors.teal, backgroundColor: colors.tealTint },
   disabled: { borderColor: colors.line, backgroundColor: colors.line },
-  fixed: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 12 },
+  fixed: { alignItems: 'center', justifyContent: 'center' },
   spinner: { width: SWITCH_SIZE },
 });

@@ -23,7 +23,9 @@ export function Readings() {
   return (
     <View style={styles.tiles}>
       <View style={styles.tile}>
-        <AppText variant="note">Temperature</AppText>
+        <View style={styles.heading}>
+          <AppText variant="note">Temperature</AppText>
+        </View>
         <Reading channel="environment" variant="bigNumber" testID="ambient-value" select={ambientText} />
       </View>
       <View style={styles.tile}>
@@ -48,5 +50,12 @@ const styles = StyleSheet.create({
     borderRadius: sizes.corner,
     backgroundColor: colors.band,
   },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 6 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 6,
+    minHeight: 22,
+  },
 });

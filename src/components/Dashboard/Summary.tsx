@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, tones } from '../../constants/theme';
@@ -7,26 +7,42 @@ import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
 import { useMotorClock } from '../../hooks/useMotorClock';
 import { useSituation } from '../../hooks/useSituation';
-import { resumeEffect, summarise, type Warning } from '../../motor/nextMove';
-import { blockOf, isPending, isReady, offers } from '../../services/live/state';
+import { mayUndoSchedule, resumeEffect, summarise, type Warning } from '../../motor/nextMove';
+import { isPending, isReady, offers } from '../../services/live/state';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { DisabledReason } from './OpenCloseButtons';
 
-function AutoRemedy({ command, note }: { command: 'autoOn' | 'autoOff'; note: string | null }) {
+/** What would put a warning right, and what that will do. */
+function Remedy({ note, isCaution, children }: { note: string | null; isCaution?: boolean; children?: ReactNode }) {
+  return (
+    <View style={styles.remedy}>
+      <AppText variant="note" color={isCaution ? colors.amberText : colors.text} style={styles.note}>
+        {note}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+function AutoRemedy({
+  command,
+  ...remedy
+}: {
+  command: 'autoOn' | 'autoOff';
+  note: string | null;
+  isCaution?: boolean;
+}) {
   const actions = useMotorActions();
   const offered = useLive((state) => offers(state, 'auto'));
   const pending = useLive((state) => isPending(state, 'auto'));
   if (!offered) return null;
   const title = command === 'autoOn' ? 'Resume Auto' : 'Turn Auto off';
   return (
-    <View style={styles.remedy}>
-      <AppText variant="note" color={colors.text} style={styles.note} testID="remedy-effect">
-        {note}
-      </AppText>
+    <Remedy {...remedy}>
       <Button title={title} look="light" busy={pending} onPress={() => actions.move(command)} />
-    </View>
+    </Remedy>
   );
 }
 
@@ -42,25 +58,16 @@ function ClockRemedy() {
     setSyncing(false);
   };
   return (
-    <View style={styles.remedy}>
-      <AppText variant="note" color={colors.text} style={styles.note}>
-        {"Sets it to this phone's time."}
-      </AppText>
+    <Remedy note="Sets it to this phone's time.">
       <Button title="Sync clock" look="light" busy={syncing} onPress={sync} />
-    </View>
+    </Remedy>
   );
 }
 
-function BlockRemedy({ onShowFaults }: { onShowFaults(): void }) {
-  const isFault = useLive((state) => blockOf({ ...state, knownBatteryPct: null }) !== null);
-  return (
-    <View style={styles.remedy}>
-      <AppText variant="note" color={colors.text} style={styles.note}>
-        {isFault ? 'See what to try first.' : 'It needs sun on its panel. Check that the panel is clear.'}
-      </AppText>
-      {isFault && <Button title="Go to faults" look="light" onPress={onShowFaults} />}
-    </View>
-  );
+/** A fault's remedy is the banner above the summary. A low battery has none but the sun. */
+function BatteryRemedy() {
+  const hasFault = useLive((state) => !!state.faults?.some((fault) => !fault.acknowledged));
+  return hasFault ? null : <Remedy note="It needs sun. Check that its panel is clear." />;
 }
 
 function WarningText({ kind, text, block }: Warning & { block: string | null }) {
@@ -78,7 +85,7 @@ function WarningText({ kind, text, block }: Warning & { block: string | null }) 
 }
 
 /** What the motor will do next by itself, from the values that it holds. Amber if that is likely not what is wanted. */
-export function Summary({ onShowFaults }: { onShowFaults(): void }) {
+export function Summary() {
   const situation = useSituation();
   const ready = useLive(isReady);
   const clock = useMotorClock(situation.enabled === true);
@@ -94,31 +101,36 @@ export function Summary({ onShowFaults }: { onShowFaults(): void }) {
   }
 
   const { auto, schedule, warnings } = summarise(situation, clock, scheduleTime);
-  const { ink, tint } = tones[warnings.length > 0 ? 'warning' : 'active'];
+  const isAmber = warnings.length > 0;
+  const { ink, tint } = tones[isAmber ? 'warning' : autoMode ? 'active' : 'plain'];
   const lines = [auto, schedule].filter(Boolean).join('\n');
   return (
     <View style={[styles.summary, styles.known, { backgroundColor: tint }]} testID="next-summary">
-      <AppIcon name={warnings.length > 0 ? 'alert-outline' : 'clock-outline'} size={22} color={ink} />
+      <AppIcon name={isAmber ? 'alert-outline' : 'clock-outline'} size={22} color={ink} />
       <View style={styles.words}>
         {warnings.map((warning) => (
           <View key={warning.kind}>
             <WarningText {...warning} block={block} />
-            {warning.kind === 'blocked' && <BlockRemedy onShowFaults={onShowFaults} />}
+            {warning.kind === 'blocked' && <BatteryRemedy />}
             {warning.kind === 'clock' && <ClockRemedy />}
             {warning.kind === 'conflict' && <AutoRemedy command="autoOff" note="The schedule then rules alone." />}
           </View>
         ))}
         {lines !== '' && (
           <AppText
-            variant={warnings.length > 0 ? 'body' : 'strong'}
-            color={warnings.length > 0 ? colors.text : ink}
+            variant={isAmber ? 'body' : 'strong'}
+            color={isAmber ? colors.text : ink}
             testID="thermostat-outlook"
           >
             {lines}
           </AppText>
         )}
         {autoMode === false && (
-          <AutoRemedy command="autoOn" note={block ? null : resumeEffect(situation, scheduleTime)} />
+          <AutoRemedy
+            command="autoOn"
+            note={block ? null : resumeEffect(situation, scheduleTime)}
+            isCaution={mayUndoSchedule({ ...situation, autoMode: true })}
+          />
         )}
       </View>
     </View>

@@ -2,11 +2,13 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
+import { useLayout } from '../../hooks/useWidth';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { IncrementalMount } from '../common/IncrementalMount';
 import { page } from '../common/page';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
 import { Section } from '../common/Section';
+import { ToastClearance } from '../common/ToastClearance';
 import { Thermostat } from '../Thermostat';
 import { ThermostatSaveBar } from '../Thermostat/ThermostatSaveBar';
 import { FaultBanner } from './FaultBanner';
@@ -24,24 +26,27 @@ interface Props {
 
 /** All that comes and goes is below the motion buttons or beside them, so that Stop never shifts. */
 export const Dashboard = memo(function Dashboard({ onShowFaults, onButtonsInView }: Props) {
-  const { scrollProps, onTargetLayout } = useInView(onButtonsInView);
+  const { inView, scrollProps, onTargetLayout } = useInView(onButtonsInView);
+  // A phone on its side has no height to spare, so a long summary must not push the battery out of view.
+  const readingsFirst = useLayout() === 'sideTabs';
   return (
     <View style={page.grey}>
       <ScrollView contentContainerStyle={page.scrollEnd} {...scrollProps}>
         <View style={styles.firstScreen}>
-          <View style={[styles.column, styles.controls]}>
+          <View style={styles.column}>
             <ErrorBoundary>
               <MotionState />
             </ErrorBoundary>
-            <MotionButtons onLayout={onTargetLayout} />
+            <MotionButtons showsStop={inView} onStopLayout={onTargetLayout} />
           </View>
           <View style={styles.column}>
             <ErrorBoundary>
-              <Readings />
+              {readingsFirst && <Readings />}
               <ReadProblemNotice channel="status" subject="motor's state" />
               <ReadProblemNotice channel="environment" subject="temperature and battery" />
               <FaultBanner onPress={onShowFaults} />
-              <Summary onShowFaults={onShowFaults} />
+              <Summary />
+              {!readingsFirst && <Readings />}
             </ErrorBoundary>
           </View>
         </View>
@@ -56,10 +61,12 @@ export const Dashboard = memo(function Dashboard({ onShowFaults, onButtonsInView
           </IncrementalMount>
         </View>
       </ScrollView>
-      <ErrorBoundary>
-        <ThermostatSaveBar />
-        <ScheduleSaveBar />
-      </ErrorBoundary>
+      <ToastClearance place="pane">
+        <ErrorBoundary>
+          <ThermostatSaveBar />
+          <ScheduleSaveBar />
+        </ErrorBoundary>
+      </ToastClearance>
     </View>
   );
 });
@@ -75,5 +82,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   column: { flexBasis: 270, flexGrow: 1, flexShrink: 1, gap: 10, paddingTop: 10 },
-  controls: { gap: 8, paddingTop: 8 },
 });

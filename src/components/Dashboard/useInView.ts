@@ -1,18 +1,27 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
-import { sizes } from '../../constants/theme';
+import { useToastCover } from '../../hooks/useToastSpace';
 
-/** Reports whether a view is wholly in view, and clear of where toasts appear. Its parents must start at the top of the scrolled content. */
+/** Whether a view is wholly in view and clear of any toast. Its parents must start at the top of the scrolled content. */
 export function useInView(onChange: (inView: boolean) => void) {
-  const known = useRef({ offset: 0, viewport: 0, top: 0, height: 0 });
+  const toastCover = useToastCover();
+  const measured = useRef({ offset: 0, viewport: 0, top: 0, height: 0 });
+  const [inView, setInView] = useState(true);
 
-  const update = (changes: Partial<typeof known.current>) => {
-    const { offset, viewport, top, height } = Object.assign(known.current, changes);
-    if (viewport > 0 && height > 0) onChange(top >= offset && top + height <= offset + viewport - sizes.toastZone);
+  const update = (changes: Partial<typeof measured.current>) => {
+    const { offset, viewport, top, height } = Object.assign(measured.current, changes);
+    // A hidden tab measures as empty.
+    if (viewport === 0 || height === 0) return;
+    const isClear = top >= offset && top + height <= offset + viewport - toastCover;
+    setInView(isClear);
+    onChange(isClear);
   };
+  const recheck = useEffectEvent(() => update({}));
+  useEffect(() => recheck(), [toastCover]);
 
   return {
+    inView,
     scrollProps: {
       scrollEventThrottle: 32,
       onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>

@@ -1,4 +1,6 @@
-import { colors } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, sizes } from '../../constants/theme';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
 import { DASH } from '../../motor/format';
@@ -45,13 +47,17 @@ export function Thermostat() {
 
       {/* All that comes and goes is below the steppers, so that they stay under a held finger. */}
       {band && <BandGauge band={band} setpointC={values.setpointC} savedBand={isDraft ? savedBand : null} />}
-      <AppText
-        variant="strong"
-        color={isDraft ? colors.blue : current ? colors.text : colors.outdated}
-        testID="thermostat-summary"
-      >
-        {isReported ? `${isDraft ? 'After saving: ' : ''}${describeThermostat(values)}` : DASH}
-      </AppText>
+      <View style={styles.line}>
+        <AppText
+          variant="strong"
+          color={isDraft ? colors.blue : current ? colors.text : colors.outdated}
+          testID="thermostat-summary"
+          style={styles.summary}
+        >
+          {isReported ? `${isDraft ? 'After saving: ' : ''}${describeThermostat(values)}` : DASH}
+        </AppText>
+        {steppers.length > 0 && <IdleSaveButton subject="thermostat" />}
+      </View>
       {isDraft && (
         <AppText variant="note" testID="thermostat-saved">
           {current ? 'On the motor now' : 'Last reported'}: {describeThermostat(saved)}
@@ -63,8 +69,12 @@ export function Thermostat() {
         </AppText>
       )}
       {scheduled && <AppText variant="note">The schedule is on, and wins over temperature at its times.</AppText>}
-      {steppers.length > 0 && <IdleSaveButton subject="thermostat" />}
       <TemperatureTrace opensAtC={savedBand?.opensAtC} closesAtC={savedBand?.closesAtC} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: sizes.target },
+  summary: { flex: 1 },
+});
