@@ -14,6 +14,7 @@ const zones = [
     target: './src/simulator',
     from: [...LAYERS.slice(0, LAYERS.indexOf('services')), 'demo'].map((it) => `./src/${it}`),
   },
+  { target: './src', from: './tools' },
 ];
 
 const BLE_LIBRARY = { name: 'react-native-ble-plx', message: 'Only BlePlxPort.ts talks to the Bluetooth library.' };
@@ -34,6 +35,10 @@ module.exports = defineConfig([
   { files: ['src/services/**'], rules: banned(BLE_LIBRARY, 'react') },
   { files: ['src/services/radio/BlePlxPort.ts'], rules: banned('react') },
   { files: ['src/motor/**', 'src/simulator/**'], rules: banned(BLE_LIBRARY, 'react', 'react-native') },
-  { files: ['*.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'], languageOptions: { globals: globals.node } },
+  { files: ['tools/**/*.ts'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['*.js', 'plugins/**', 'scripts/**', 'tools/**', 'bench/**', 'tests/**'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['tests/**', 'bench/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -3,6 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -54,4 +55,11 @@ export async function serve(folder, port = 0) {
   const server = createServer(sirv(folder, { dev: true }));
   await new Promise((resolve, reject) => server.once('error', reject).listen(port, '127.0.0.1', resolve));
   return { url: `http://127.0.0.1:${server.address().port}/`, close: () => server.close().closeAllConnections() };
+}
+
+/** Runs a TypeScript file in this very process, so that Ctrl+C reaches it and nothing exits before it has tidied up. */
+export function runTypeScript(file) {
+  const require = createRequire(path.join(ROOT, 'package.json'));
+  require('tsx/cjs');
+  require(path.join(ROOT, file));
 }
