@@ -17,6 +17,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     { displayName: 'logic', testMatch: ['<rootDir>/tests/logic/**/*.test.js'] },
+    { displayName: 'bluetooth', testMatch: ['<rootDir>/tests/bluetooth/**/*.test.js'] },
     phone('ios'),
     phone('android'),
   ],

@@ -1,0 +1,4 @@
+import { installPackages, runTypeScript } from './toolbox.mjs';
+
+installPackages();
+runTypeScript('tools/check/main.ts');

@@ -1,0 +1,118 @@
+/** The two tools as processes, on the real clock. Nothing here depends on how quickly they run. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { createSystemClock } from '../../src/services/clock';
+import { adviceFor } from '../../tools/bluetooth/adapter';
+import { VirtualController } from './support/VirtualController';
+
+const ROOT = path.join(__dirname, '..', '..');
+
+let controller;
+let server;
+let children;
+
+beforeEach(async () => {
+  children = [];
+  controller = new VirtualController(createSystemClock());
+  server = createServer({ noDelay: true }, (socket) => {
+    const plug = controller.plugIn((packet) => socket.write(`${packet.toString('hex')}\n`));
+    createInterface(socket)
+      .on('line', (line) => plug.write(Buffer.from(line, 'hex')))
+      .on('error', () => {});
+    socket.on('close', plug.unplug);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+});
+
+afterEach(async () => {
+  children.forEach((child) => child.kill('SIGKILL'));
+  controller.close();
+  await once(server.close(), 'close');
+});
+
+function start(tool, args, { stdin = 'ignore', env } = {}) {
+  const preloads = ['tsx/cjs', './tests/bluetooth/support/loopbackAdapter.js'].flatMap((file) => ['--require', file]);
+  const child = spawn(process.execPath, [...preloads, `tools/${tool}/main.ts`, ...args], {
+    cwd: ROOT,
+    stdio: [stdin, 'pipe', 'pipe'],
+    env: { ...process.env, BLUETOOTH_HCI_SOCKET_UART_PORT: 'virtual', CONTROLLER_PORT: server.address().port, ...env },
+  });
+  children.push(child);
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
+  const ended = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
+
+  /** Waits for a pattern in what is printed from now on. */
+  async function prints(pattern) {
+    const from = output.length;
+    const failed = ended.then(() => Promise.reject(new Error(`Ended before printing ${pattern}:\n${output}`)));
+    failed.catch(() => {});
+    while (!pattern.test(output.slice(from))) await Promise.race([once(child.stdout, 'data'), failed]);
+    return output.slice(from).match(pattern)[0];
+  }
+  const press = (key, pattern) => child.stdin.write(key) && prints(pattern);
+  return { child, ended, prints, press };
+}
+
+// Windows has no signals that one process can send to another.
+const testWithSignals = process.platform === 'win32' ? test.skip : test;
+
+testWithSignals('Ctrl+C during a move, even twice, stops the motor and puts its settings back', async () => {
+  const motor = start('motor', ['--motor', 'skylight'], { stdin: 'pipe' });
+  await motor.prints(/Advertising as "Skylight"/);
+  const settingsBefore = await motor.press('=', /Auto .*\n/);
+
+  const check = start('check', ['--move', '--motor', 'Skylight']);
+  await Promise.race([
+    motor.prints(/command <- \{"cmd":"open"\}/),
+    check.ended.then(({ output }) => Promise.reject(new Error(`The check ended before moving:\n${output}`))),
+  ]);
+  const stopping = check.prints(/Stopping the motor/);
+  check.child.kill('SIGINT');
+  await stopping;
+  check.child.kill('SIGINT');
+
+  const { exitCode, output } = await check.ended;
+  expect(output).toContain('The check did not finish: interrupted.');
+  expect(exitCode).not.toBe(0);
+  const stateAfter = await motor.press('=', /State: .*\n/);
+  expect(stateAfter).toMatch(/State: (stopped|closed)/);
+  expect(stateAfter).toContain(settingsBefore);
+});
+
+test('a fault raised from the keyboard reaches the check, which passes and exits with 0', async () => {
+  const motor = start('motor', [], { stdin: 'pipe' });
+  const [menuLine] = (await motor.prints(/\w {2}Raise fault 12[^]*Advertising as/)).split('\n');
+  await motor.press(menuLine[0], /Raise fault 12/);
+
+  const { exitCode, output } = await start('check', []).ended;
+  expect(output).toMatch(/^ok +assumed +fault-fields/m);
+  expect(output).toContain('Nothing was written to the motor.');
+  expect(exitCode).toBe(0);
+});
+
+test.each(['motor', 'check'])('the %s tool explains an adapter that cannot be opened', async (tool) => {
+  const { exitCode, output } = await start(tool, [], { env: { ADAPTER_ERROR: 'No such device' } }).ended;
+  expect(output).toContain('No Bluetooth controller answers on virtual.');
+  expect(exitCode).not.toBe(0);
+});
+
+test('moving needs the motor to be named', async () => {
+  const { exitCode, output } = await start('check', ['--move']).ended;
+  expect(output).toContain('--move needs --motor');
+  expect(exitCode).not.toBe(0);
+});
+
+test.each([
+  ['unauthorized', 'linux', 'setcap cap_net_raw'],
+  ['unauthorized', 'darwin', 'Privacy & Security'],
+  ['poweredOff', 'linux', 'hciconfig hci0 up'],
+  ['unsupported', 'linux', 'plug in a USB adapter'],
+  ['unknown', 'win32', 'plug in a USB adapter'],
+])('an adapter that is %s on %s gets the advice "%s"', (state, platform, advice) => {
+  expect(adviceFor(state, platform).join('\n')).toContain(advice);
+});
