@@ -2,8 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabRoutes = {
   Dashboard: undefined;
-  /** A new value brings the fault list into view. */
-  Diagnostics: { showFaults: number } | undefined;
+  Diagnostics: undefined;
   Config: undefined;
 };
 

@@ -50,8 +50,6 @@ export const sizes = {
   wide: 720,
   /** Below this window height a phone is on its side, and has no room for two panes or for tabs at the foot. */
   short: 480,
-  /** The strip above the tabs in which a toast may appear. */
-  toastZone: 110,
 } as const;
 
 // Paper's Babel plugin does not know this theme by its other name, MD3LightTheme, and would bundle all of Paper.

@@ -1,28 +1,30 @@
-import { use, useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback } from 'react';
+import { createStore } from 'zustand';
 
 import type { TabName } from '../constants/routes';
-import { ExitsContext } from '../context/exits';
+import { unsavedDrafts, useDrafts } from './useDrafts';
+import { useVisitStore } from './useVisitStore';
 
-/** Makes every way out of the tab ask first, for as long as there is something to lose. */
-export function useUnsavedEdit(tab: TabName, subject: string, isUnsaved: boolean, discard: () => void): void {
-  const exits = use(ExitsContext);
-  const discardNow = useEffectEvent(discard);
-  useEffect(() => {
-    if (!isUnsaved) return;
-    const edit = { tab, subject, discard: () => discardNow() };
-    exits.setState(({ unsaved }) => ({ unsaved: [...unsaved, edit] }));
-    return () => exits.setState(({ unsaved }) => ({ unsaved: unsaved.filter((each) => each !== edit) }));
-  }, [exits, tab, subject, isUnsaved]);
+export interface Exit {
+  from: TabName | 'motor';
+  proceed(): void;
 }
 
-/** Gives a function that leaves a tab, after a question if the tab has unsaved edits. */
+const createPendingExit = () => createStore<Exit | null>(() => null);
+
+/** The attempt to leave a tab, or the motor, that is waiting for an answer. */
+export const usePendingExit = () => useVisitStore(createPendingExit);
+
+/** Gives a function that leaves a tab, after a question if the tab has unsaved edits or a save under way. */
 export function useLeaveTab() {
-  const exits = use(ExitsContext);
+  const pendingExit = usePendingExit();
+  const drafts = useDrafts();
   return useCallback(
     (from: TabName, proceed: () => void) => {
-      if (exits.getState().unsaved.some(({ tab }) => tab === from)) exits.setState({ leaving: { from, proceed } });
+      const isUnsaved = unsavedDrafts(drafts.store.getState()).some(({ tab }) => tab === from);
+      if (isUnsaved) pendingExit.setState({ from, proceed }, true);
       else proceed();
     },
-    [exits],
+    [drafts, pendingExit],
   );
 }

@@ -1,13 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { use, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppIcon } from '../components/common/AppIcon';
-import { Touchable } from '../components/common/Touchable';
+import { TitleHeader } from '../components/common/Header';
 import type { StackRoutes } from '../constants/routes';
-import { colors, fonts } from '../constants/theme';
+import { colors } from '../constants/theme';
 import { TapGuardContext } from '../context/TapGuard';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
 import { NearbyScreen } from '../screens/NearbyScreen';
@@ -16,6 +14,12 @@ import { DeviceNavigator } from './DeviceNavigator';
 const Pages = createNativeStackNavigator<StackRoutes>();
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.teal, background: colors.white } };
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  header: ({ options, back, navigation }) => (
+    <TitleHeader title={options.title ?? ''} onBack={back && (() => navigation.goBack())} />
+  ),
+};
 
 export function AppNavigator() {
   const tapGuard = use(TapGuardContext);
@@ -27,32 +31,11 @@ export function AppNavigator() {
       theme={theme}
       documentTitle={{ formatter: () => 'Solar Motor Control' }}
     >
-      <Pages.Navigator
-        screenListeners={{ blur: () => tapGuard.coverRemoved() }}
-        screenOptions={({ navigation }) => ({
-          headerStyle: { backgroundColor: colors.red },
-          headerTintColor: colors.white,
-          headerTitleStyle: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 20 },
-          headerTitleAlign: 'center',
-          headerShadowVisible: false,
-          headerBackVisible: false,
-          headerLeft: () => (
-            <Touchable label="Back" onPress={() => navigation.goBack()} style={styles.back}>
-              <AppIcon name="chevron-left" color={colors.white} size={32} />
-            </Touchable>
-          ),
-        })}
-      >
-        <Pages.Screen
-          name="Devices"
-          component={DeviceListScreen}
-          options={{ title: 'Solar Motors', headerTitleAlign: 'left', headerLeft: undefined }}
-        />
+      <Pages.Navigator screenListeners={{ blur: () => tapGuard.coverRemoved() }} screenOptions={SCREEN_OPTIONS}>
+        <Pages.Screen name="Devices" component={DeviceListScreen} options={{ title: 'Solar Motors' }} />
         <Pages.Screen name="Scan" component={NearbyScreen} options={{ title: 'Scan' }} />
-        <Pages.Screen name="Device" component={DeviceNavigator} options={{ title: 'Motor' }} />
+        <Pages.Screen name="Device" component={DeviceNavigator} options={{ headerShown: false }} />
       </Pages.Navigator>
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({ back: { alignItems: 'center', justifyContent: 'center' } });

@@ -31,10 +31,12 @@ export function DeviceNavigator({ navigation, route }: NativeStackScreenProps<St
     }
   }, [hadLink, navigation]);
 
+  const goBack = useCallback(() => navigation.goBack(), [navigation]);
   const leave = useCallback(() => navigation.popToTop(), [navigation]);
   return (
-    <DeviceFrame>
-      <DeviceTabs name={name} onLeave={leave} />
-    </DeviceFrame>
+    <>
+      <DeviceTabs name={name} onBack={goBack} onLeave={leave} />
+      <DeviceFrame />
+    </>
   );
 }

@@ -1,98 +1,103 @@
-import { BottomTabBar, createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, useState } from 'react';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo, useCallback } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
 
-import { AppIcon } from '../components/common/AppIcon';
+import { ToastClearance } from '../components/common/ToastClearance';
 import { ConnectionPanel } from '../components/DeviceFrame/ConnectionPanel';
-import { DeviceBanner } from '../components/DeviceFrame/DeviceBanner';
+import { MotorHeader } from '../components/DeviceFrame/MotorHeader';
 import type { TabName, TabRoutes } from '../constants/routes';
-import { colors, fonts } from '../constants/theme';
+import { colors } from '../constants/theme';
 import { useLeaveTab } from '../hooks/useExits';
-import { useIsWide } from '../hooks/useWidth';
+import { useLayout, type Layout } from '../hooks/useWidth';
 import { ConfigScreen } from '../screens/ConfigScreen';
-import { DashboardScreen } from '../screens/DashboardScreen';
+import { DashboardScreen, useDashboardStopInView } from '../screens/DashboardScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
-import { SideNavigation } from './SideNavigation';
-import { TAB_ICONS } from './tabs';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
-const TAB_BAR_HEIGHT = 60;
 
-interface BannerProps {
-  name: string;
-  tab: string | undefined;
-  buttonsInView: StoreApi<boolean>;
-}
+const currentTab = ({ routeNames, index }: { routeNames: string[]; index: number }) => routeNames[index] as TabName;
 
-/** There is always one Stop in view: the Dashboard's own, or failing that the banner's. */
-function Banner({ name, tab, buttonsInView }: BannerProps) {
-  const inView = useStore(buttonsInView);
-  return <DeviceBanner fallbackName={name} showStop={tab !== 'Dashboard' || !inView} />;
-}
-
-/** One navigator serves both layouts, so that rotating or resizing unmounts no screen. */
-export const DeviceTabs = memo(function DeviceTabs({ name, onLeave }: { name: string; onLeave(): void }) {
-  const isWide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+function GuardedTabBar({ state, navigation, layout }: BottomTabBarProps & { layout: Layout }) {
   const leaveTab = useLeaveTab();
-  // A store, so that scrolling the Dashboard renders only the banner again.
-  const [buttonsInView] = useState(() => createStore(() => true));
-  const panel = <ConnectionPanel onLeave={onLeave} />;
+  const choose = useCallback(
+    (tab: TabName) => {
+      const from = currentTab(navigation.getState());
+      if (from === tab) return;
+      Keyboard.dismiss();
+      leaveTab(from, () => navigation.navigate(tab));
+    },
+    [leaveTab, navigation],
+  );
+  return <TabBar layout={layout} current={currentTab(state)} onChoose={choose} />;
+}
 
-  const tabBar = (props: BottomTabBarProps) =>
-    isWide ? (
-      <SideNavigation {...props} />
+interface Props {
+  name: string;
+  onBack(): void;
+  /** Goes to the Device list, wherever the motor was opened from. */
+  onLeave(): void;
+}
+
+/** There is always one Stop in view: the Dashboard's own, or failing that the header's. */
+function HeaderOver({ tab, name, onBack }: Omit<Props, 'onLeave'> & { tab: TabName }) {
+  const isStopInView = useStore(useDashboardStopInView());
+  return <MotorHeader fallbackName={name} showsStop={tab !== 'Dashboard' || !isStopInView} onBack={onBack} />;
+}
+
+/** One navigator serves every layout, so that rotating or resizing unmounts no screen. */
+export const DeviceTabs = memo(function DeviceTabs({ name, onBack, onLeave }: Props) {
+  const layout = useLayout();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const hasSideTabs = layout !== 'bottomTabs';
+  const panel = <ConnectionPanel onLeave={onLeave} />;
+  const homeBar = <View style={[styles.homeBar, { height: bottom }]} />;
+
+  const tabBar = (props: BottomTabBarProps) => {
+    const tabs = <GuardedTabBar {...props} layout={layout} />;
+    return hasSideTabs ? (
+      tabs
     ) : (
-      <>
+      <ToastClearance place="frame" style={styles.foot}>
         {panel}
-        <BottomTabBar {...props} />
-      </>
+        {tabs}
+        {homeBar}
+      </ToastClearance>
     );
+  };
 
   return (
     <Tabs.Navigator
       // Back always leaves the motor, where the guard on leaving meets it.
       backBehavior="none"
       tabBar={tabBar}
+      screenOptions={{ headerShown: false, tabBarPosition: hasSideTabs ? 'left' : 'bottom' }}
       layout={({ state, children }) => (
         <>
-          <Banner name={name} tab={state.routeNames[state.index]} buttonsInView={buttonsInView} />
-          {children}
-          {isWide && panel}
-          {isWide && <View style={{ height: bottom }} />}
+          <HeaderOver tab={currentTab(state)} name={name} onBack={onBack} />
+          <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
+            {children}
+            {hasSideTabs && (
+              <ToastClearance place="frame" style={styles.foot}>
+                {panel}
+                {homeBar}
+              </ToastClearance>
+            )}
+          </View>
         </>
       )}
-      screenListeners={({ navigation, route }) => ({
-        tabPress(event) {
-          const { routeNames, index } = navigation.getState();
-          const from = routeNames[index] as TabName;
-          if (from === route.name) return;
-          event.preventDefault();
-          Keyboard.dismiss();
-          leaveTab(from, () => navigation.navigate(route.name));
-        },
-      })}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        tabBarPosition: isWide ? 'left' : 'bottom',
-        tabBarAccessibilityLabel: route.name,
-        tabBarActiveTintColor: colors.tealText,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarLabelPosition: 'below-icon',
-        // Three labels cannot grow in a phone's width. Both systems' own tab bars keep theirs fixed too.
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarIcon: ({ color }) => <AppIcon name={TAB_ICONS[route.name]} color={color} />,
-      })}
     >
-      <Tabs.Screen name="Dashboard">{() => <DashboardScreen onButtonsInView={buttonsInView.setState} />}</Tabs.Screen>
+      <Tabs.Screen name="Dashboard" component={DashboardScreen} />
       <Tabs.Screen name="Diagnostics" component={DiagnosticsScreen} />
       <Tabs.Screen name="Config" component={ConfigScreen} />
     </Tabs.Navigator>
   );
 });
 
-const styles = StyleSheet.create({ label: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 13 } });
+const styles = StyleSheet.create({
+  body: { flex: 1, backgroundColor: colors.white },
+  foot: { maxHeight: '70%', backgroundColor: colors.band },
+  homeBar: { backgroundColor: colors.white },
+});

@@ -1,35 +1,42 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand';
 
 import { page } from '../components/common/page';
 import { Dashboard } from '../components/Dashboard';
 import { Diagnostics } from '../components/Diagnostics';
 import type { TabRoutes } from '../constants/routes';
 import { colors } from '../constants/theme';
+import { useShowFaults } from '../hooks/useDiagnosticsView';
 import { useLeaveTab } from '../hooks/useExits';
-import { useIsWide } from '../hooks/useWidth';
+import { useVisitStore } from '../hooks/useVisitStore';
+import { useLayout } from '../hooks/useWidth';
 
-/** With room, Diagnostics stands beside the Dashboard, which keeps its place in the tree and so its drafts. */
-export function DashboardScreen({ onButtonsInView }: { onButtonsInView(inView: boolean): void }) {
-  const navigation = useNavigation<NavigationProp<TabRoutes>>();
+const createStopInView = () => createStore(() => true);
+
+/** A store, so that scrolling the Dashboard renders only the header again. */
+export const useDashboardStopInView = () => useVisitStore(createStopInView);
+
+/** On a tablet, Diagnostics stands beside the Dashboard. */
+export function DashboardScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Dashboard'>) {
   const leaveTab = useLeaveTab();
-  const isWide = useIsWide();
-  const [faultRequests, setFaultRequests] = useState(0);
+  const scrollToFaults = useShowFaults();
+  const stopInView = useDashboardStopInView();
+  const hasTwoPanes = useLayout() === 'twoPanes';
 
-  const showFaults = useCallback(() => {
-    if (isWide) setFaultRequests((count) => count + 1);
-    else leaveTab('Dashboard', () => navigation.navigate('Diagnostics', { showFaults: Date.now() }));
-  }, [isWide, leaveTab, navigation]);
+  const showFaults = () => {
+    scrollToFaults();
+    if (!hasTwoPanes) leaveTab('Dashboard', () => navigation.navigate('Diagnostics'));
+  };
 
   return (
     <View style={styles.panes}>
       <View style={page.fill} testID="dashboard">
-        <Dashboard onShowFaults={showFaults} onButtonsInView={onButtonsInView} />
+        <Dashboard onShowFaults={showFaults} onButtonsInView={stopInView.setState} />
       </View>
-      {isWide && (
+      {hasTwoPanes && (
         <View style={styles.second}>
-          <Diagnostics showFaults={faultRequests} />
+          <Diagnostics besideDashboard />
         </View>
       )}
     </View>

@@ -1,12 +1,12 @@
 /** What the screens do only on a phone, or that a browser cannot show. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useKeepAwake } from 'expo-keep-awake';
+import KeepAwake from 'expo-keep-awake/src/ExpoKeepAwake';
 import * as Linking from 'expo-linking';
 import { getCalendars } from 'expo-localization';
-import { AccessibilityInfo, AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import { AccessibilityInfo, AppState, NativeModules } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
-import * as outlook from '../../src/motor/outlook';
+import * as thermostat from '../../src/motor/thermostat';
 import { History } from '../../src/services/live/History';
 import { isAndroid } from '../support/phone';
 import {
@@ -26,20 +26,32 @@ beforeEach(() => jest.clearAllMocks());
 
 const picker = () => screen.UNSAFE_queryByType(DateTimePickerModal);
 
-test('the screen is kept awake only once connected', async () => {
-  await launch();
+test('the screen is kept awake while connected, and released on a lost link and on leaving', async () => {
+  const locks = new Set();
+  KeepAwake.activate.mockImplementation((tag) => locks.add(tag));
+  KeepAwake.deactivate.mockImplementation((tag) => locks.delete(tag));
+  const { radio } = await launch();
   await tap('Add device', 750);
-  expect(useKeepAwake).not.toHaveBeenCalled();
-  await tap(/^Roof vent/, 1000);
-  expect(useKeepAwake).toHaveBeenCalled();
+  expect(locks.size).toBe(0);
+  await tap(/^Roof vent/, 1500);
+  expect(locks.size).toBe(1);
+  await happen(() => radio.dropLinks());
+  expect(locks.size).toBe(0);
+  await tap('Reconnect', 1500);
+  expect(locks.size).toBe(1);
+  await tap('Back', 1000);
+  expect(locks.size).toBe(0);
 });
 
 test('the Bluetooth banner opens the nearest page of settings that the system allows', async () => {
   await launch({ before: ({ radio }) => radio.setState('off') });
   await tap('Add device');
   await tap('Open settings');
-  const opened = [Linking.sendIntent.mock.calls, Linking.openSettings.mock.calls];
-  expect(opened).toEqual(isAndroid ? [[['android.settings.BLUETOOTH_SETTINGS']], []] : [[], [[]]]);
+  expect({ intents: Linking.sendIntent.mock.calls, appSettings: Linking.openSettings.mock.calls }).toEqual(
+    isAndroid
+      ? { intents: [['android.settings.BLUETOOTH_SETTINGS']], appSettings: [] }
+      : { intents: [], appSettings: [[]] },
+  );
 });
 
 test('a slow start and a refused permission each have their words', async () => {
@@ -52,29 +64,12 @@ test('a slow start and a refused permission each have their words', async () => 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-test("the system's back button or gesture asks about unsaved changes", async () => {
-  const { radio } = await launchConnected();
-  await openTab('Config');
-  await type('Travel time', '20');
-  const goBack = () => {
-    if (isAndroid) return DeviceEventEmitter.emit('hardwareBackPress');
-    const [held] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
-    held.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
-  };
-  await happen(goBack);
-  await tap('Keep editing');
-  expect([screen.getByLabelText('Travel time').props.value, radio.connectedDevices.length]).toEqual(['20', 1]);
-  await happen(goBack);
-  await tap('Discard changes');
-  expect([screen.getByText('Saved motors: 1'), radio.connectedDevices]).toEqual([expect.anything(), []]);
-});
-
 test("the time picker follows the phone's habit, and closes when motion starts", async () => {
   getCalendars.mockReturnValue([{ uses24hourClock: false }]);
   const { controller, heard } = await launchConnected();
   await tap('Closing time, 8:30 PM');
   expect(picker().props.is24Hour).toBe(false);
-  act(() => picker().props.onConfirm(new Date(2001, 0, 15, 5, 45)));
+  act(() => picker().props.onConfirm(new Date('2001-01-15T05:45:00Z')));
   await tap('Save schedule', 1000);
   expect(heard).toEqual([{ enabled: false, openTime: '07:00', closeTime: '05:45' }]);
 
@@ -133,7 +128,7 @@ test('an unexpected error in a chart or tile leaves Stop working', async () => {
   };
   const spies = [
     jest.spyOn(console, 'error').mockImplementation(() => {}),
-    jest.spyOn(outlook, 'outlook').mockImplementation(fail),
+    jest.spyOn(thermostat, 'describeThermostat').mockImplementation(fail),
   ];
   const { controller } = await launchConnected({ size: TABLET });
   await tap('Open', 1000);

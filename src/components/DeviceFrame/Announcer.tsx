@@ -1,17 +1,16 @@
 import { useLive } from '../../hooks/useLive';
 import { describeFault } from '../../motor/profile';
-import { isLinkUp, type LiveState } from '../../services/live/state';
-import { PROBLEMS } from '../common/problems';
+import { isCurrent, isReady, type LiveState } from '../../services/live/state';
 import { Announcement } from '../common/Announcement';
+import { conditionOf } from './connectionWords';
 
+/** The header's words, less the motion that they may name, which is spoken by itself. */
 function link(state: LiveState): string {
-  if (state.phase === 'down') return state.problem ? PROBLEMS[state.problem].title : '';
-  if (state.phase !== 'ready') return '';
-  if (state.stopDoubt) return 'Stop not confirmed';
-  return state.stale ? 'Reports from the motor have stopped' : 'Connected';
+  const { words, tone } = conditionOf(state);
+  return isReady(state) && tone === 'plain' ? 'Connected' : words;
 }
 
-const motion = (state: LiveState) => (isLinkUp(state) && state.status ? `Motor ${state.status.state}` : '');
+const motion = (state: LiveState) => (isCurrent(state, 'status') && state.status ? `Motor ${state.status.state}` : '');
 
 function auto({ status }: LiveState): string {
   return status?.autoMode == null ? '' : `Auto ${status.autoMode ? 'on' : 'off'}`;
