@@ -26,7 +26,6 @@ export interface ControllerOptions {
   mechanics?: Partial<Mechanics>;
 }
 
-const REVERSE_PAUSE_MS = 400;
 const HOUSEKEEPING_MS = 1_000;
 const OVERCURRENT_GRACE_MS = 300;
 const CRITICAL_BATTERY_PCT = 3;
@@ -45,15 +44,17 @@ export class MotorController {
   autoMode = false;
   lastAmbientC: number;
   statusHz: number;
+  /** How long it stands, reporting rest, before it starts and before it reverses. */
+  readonly delays = { startMs: 0, reverseMs: 400 };
   private clockSkew: { ms: number; offsetMin: number };
   private targetPct = 0;
   private overcurrentMs = 0;
   private steppedAtMs = 0;
   private scheduledMinute = '';
   private scheduleMoving = false;
-  private reversingTo: 'open' | 'close' | null = null;
+  private startingTo: 'open' | 'close' | null = null;
   private readonly stepper: Alarm;
-  private readonly reverser: Alarm;
+  private readonly starter: Alarm;
   private readonly housekeeper: Alarm;
 
   /** @param changed called whenever a report may have changed */
@@ -78,7 +79,7 @@ export class MotorController {
     this.lastAmbientC = this.world.ambientC ?? 20;
     this.clockSkew = { ms: 0, offsetMin: phoneTime(clock.wallMs()).offsetMin };
     this.stepper = new Alarm(clock, () => this.step());
-    this.reverser = new Alarm(clock, () => this.reversingTo && this.go(this.reversingTo));
+    this.starter = new Alarm(clock, () => this.startingTo && this.go(this.startingTo, true));
     this.housekeeper = new Alarm(clock, () => this.keepHouse());
     this.housekeeper.set(HOUSEKEEPING_MS);
   }
@@ -89,6 +90,11 @@ export class MotorController {
     if (this.faults.size > 0) return 'fault';
     if (positionPct === 0) return 'closed';
     return positionPct === this.settings.maxOpenPct ? 'open' : 'stopped';
+  }
+
+  /** Moving, or waiting to start. */
+  get isUnderWay(): boolean {
+    return this.drive.direction !== null || this.startingTo !== null;
   }
 
   get time(): ZonedTime {
@@ -147,7 +153,7 @@ export class MotorController {
       this.go(scheduled);
     }
     this.scheduledMinute = minute;
-    this.scheduleMoving &&= this.drive.direction !== null || this.reversingTo !== null;
+    this.scheduleMoving &&= this.isUnderWay;
 
     if (this.autoMode && !scheduled && !this.scheduleMoving && world.ambientC !== null) {
       const demand = demandAt(world.ambientC, bandOf(settings));
@@ -165,20 +171,21 @@ export class MotorController {
     ].filter((code) => code !== false);
   }
 
-  private go(end: 'open' | 'close'): void {
+  private go(end: 'open' | 'close', hasWaited = false): void {
     const { drive } = this;
-    const waiting = this.reverser.isSet;
-    this.reversingTo = waiting ? end : null;
+    const waiting = this.starter.isSet;
+    this.startingTo = waiting ? end : null;
     if (this.refusal || waiting) return;
 
     const targetPct = end === 'open' ? this.settings.maxOpenPct : 0;
     const direction = targetPct > drive.positionPct ? 'opening' : 'closing';
     this.targetPct = targetPct;
     if (targetPct === drive.positionPct) this.halt();
-    else if (drive.direction && drive.direction !== direction) {
+    else if (drive.direction ? drive.direction !== direction : !hasWaited && this.delays.startMs > 0) {
+      const delayMs = drive.direction ? this.delays.reverseMs : this.delays.startMs;
       this.halt();
-      this.reversingTo = end;
-      this.reverser.set(REVERSE_PAUSE_MS);
+      this.startingTo = end;
+      this.starter.set(delayMs);
     } else if (!drive.direction) {
       this.overcurrentMs = 0;
       this.steppedAtMs = this.clock.now();
@@ -211,8 +218,8 @@ export class MotorController {
   private halt(): void {
     const { drive, counters } = this;
     this.stepper.clear();
-    this.reverser.clear();
-    this.reversingTo = null;
+    this.starter.clear();
+    this.startingTo = null;
     if (!drive.direction) return;
     counters.totalCycles++;
     counters[drive.direction === 'opening' ? 'openCycles' : 'closeCycles']++;
