@@ -6,7 +6,7 @@ import type { LiveState } from '../services/live/state';
 export function keepPerVisit(live: StoreApi<LiveState>) {
   const made = new Map<() => unknown, unknown>();
   live.subscribe((now, before) => {
-    if (now.deviceId !== before.deviceId) made.clear();
+    if (before.deviceId !== null && now.deviceId !== before.deviceId) made.clear();
   });
   return <T>(make: () => T): T => {
     if (!made.has(make)) made.set(make, make());

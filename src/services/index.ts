@@ -19,7 +19,7 @@ export function createServices({ port, clock, storage }: Platform) {
   const link = new MotorLink(port, clock);
   const scanner = new Scanner(link, clock);
   const motor = new LiveMotor(link, clock, notices);
-  const devices = new SavedDevices(storage, notices);
+  const devices = new SavedDevices(storage, notices, clock);
   keepRecords(devices, scanner, motor, clock);
   void devices.load();
 

@@ -2,4 +2,6 @@
 export interface Notice {
   title: string;
   detail: string;
+  /** A warning unless it says otherwise. */
+  tone?: 'good' | 'warning';
 }

@@ -6,6 +6,17 @@ export const TIME_LIMITS = {
   betweenPresenceScans: 25_000,
   /** A motor not heard for this long during a scan is greyed. */
   silentRow: 4_000,
+  /** Before a scan that location or the system blocked is tried again, and until that try counts as running. */
+  scanRetry: 8_000,
+  scanProof: 500,
+  /** Listening before the Device list sorts by signal. */
+  freshSignal: 2_000,
+  /** Before Scan says that Bluetooth is still starting. */
+  slowRadioStart: 2_000,
+  /** For one read or write of the saved list. */
+  storage: 5_000,
+  /** While the motor's clock is on show. */
+  betweenClockReads: 10_000,
 
   /** For Bluetooth to settle, which on iOS includes answering its permission prompt. */
   radioStart: 30_000,
