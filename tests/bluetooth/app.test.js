@@ -102,3 +102,19 @@ test('reports that outrun the radio are thinned, so that the end of a run does n
   await clock.advance(200);
   expect(state().status.state).toBe('open');
 });
+
+test('the motor says that it is advertising again after the phone has left', async () => {
+  const { radio, close, clock } = await openApp();
+  const events = [];
+  radio.events.on((text) => events.push(text));
+  close();
+  await clock.advance(1_000);
+  expect(events).toEqual(['Disconnected', 'Advertising as "Roof vent"']);
+});
+
+test('where the system controls the advertisement, the motor has no tag and is still driven', async () => {
+  const { row, actions, settled, until } = await openApp({ ownsLink: false });
+  expect(row).toMatchObject({ name: 'Roof vent', firmware: null });
+  expect(await settled(actions.move('open'))).toBe(true);
+  await until(({ status }) => status.state === 'open');
+});

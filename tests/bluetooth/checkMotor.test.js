@@ -90,6 +90,14 @@ const keepsAutoOn = onController((controller) => {
   const command = controller.command.bind(controller);
   controller.command = (action) => (action === 'stop' && controller.autoMode ? undefined : command(action));
 });
+function subscribesOnlyOnce(motor) {
+  const setNotifying = motor.setNotifying.bind(motor);
+  const subscribed = new Set();
+  motor.setNotifying = (uuid) => {
+    if (!subscribed.has(uuid)) setNotifying(uuid, true);
+    subscribed.add(uuid);
+  };
+}
 const ignoresLimit = hearing((text, controller) => {
   if (text.includes('"open"') && controller.settings.maxOpenPct < 100) controller.settings.maxOpenPct += 20;
   return text;
@@ -108,6 +116,7 @@ describe('a planted departure is caught by name, and no other rule is blamed', (
       ['newline', 'read', rewriting('status', '\n', ''), 23],
       ['no-padding', 'read', rewriting('status', /$/, '\0')],
       ['report-on-subscription', 'read', silentOnSubscription],
+      ['report-on-resubscription', 'read', subscribesOnlyOnce],
       ['status-fields', 'read', rewriting('status', '"closed"', '"CLOSED"')],
       ['environment-fields', 'read', rewriting('environment', '23.4', '"23.4"')],
       ['charging-words', 'read', rewriting('environment', ':"charging"', ':"yes"')],
@@ -127,6 +136,7 @@ describe('a planted departure is caught by name, and no other rule is blamed', (
         'write',
         beforeObeying((text, { settings }) => text.includes('61') && (settings.overcurrentMa = 500)),
       ],
+      ['split-write', 'write', hearing((text) => (text === '{"maxRun' ? '{"maxRunS":61}\n' : text))],
       ['fragment-dropped', 'write', hearing((text) => (text === '{"maxRu' ? '{"noSuchField":1}' : text))],
       ['unknown-field', 'write', hearing((text) => text.replace('"noSuchField":1', '"maxRunS":1'))],
       ['unknown-command', 'write', ignoring('noSuchCommand')],

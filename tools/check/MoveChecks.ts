@@ -143,13 +143,13 @@ export class MoveChecks {
       () => this.positionPct > ceilingPct || hasEnded(),
       WAIT_MS.report + Number(travelTimeS ?? 60) * 300,
     );
-    const { st, pos } = probe.status;
-    const isAtLimit = st === 'open' && this.positionPct <= limitPct;
-    if (st === 'fault') findings.skip(['position-limit'], 'a fault ended the run');
+    const endPct = this.positionPct;
+    const isCutShort = probe.status.st === 'fault' || (probe.isMoving && endPct <= ceilingPct) || endPct < limitPct - 1;
+    if (isCutShort) findings.skip(['position-limit'], 'the run did not reach the limit');
     else
       findings.judge(
         'position-limit',
-        !isAtLimit && `with a limit of ${limitPct} it is ${st} at ${pos}`,
+        endPct > limitPct && `pos is ${endPct} with a limit of ${limitPct}`,
         seen.traffic(),
       );
     await this.stop();

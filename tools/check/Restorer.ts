@@ -107,9 +107,10 @@ export class Restorer {
         if (isStopped && (left.size === 0 || !this.autoWasOn)) isAutoRestored = await this.restoreAuto();
         if (isAutoRestored && left.size === 0) break;
       } catch {
-        // A new connection also empties the motor's buffers of any half-sent message.
-        await probe.disconnect();
+        // Whatever failed is still listed, and is tried again.
       }
+      // A new connection also empties the motor's buffers of any half-sent message.
+      await probe.disconnect();
     }
 
     if (!isAutoRestored) left.set('Auto', autoMode(this.autoWasOn));

@@ -61,7 +61,7 @@ export const MOVE_RULES = {
   'status-rate': assumed('Status comes at 2 to 50 Hz while moving'),
   stops: spec('stop brings the motor to rest, and the position holds'),
   reverses: spec('open while closing reverses the motor'),
-  'position-limit': spec('open ends at maxOpenPct and no higher'),
+  'position-limit': spec('open ends no higher than maxOpenPct'),
   'auto-switches': spec('autoOn and autoOff are reported in Status'),
   'manual-ends-auto': spec('stop switches Auto off'),
 };

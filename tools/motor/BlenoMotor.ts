@@ -6,7 +6,6 @@ import type { Clock } from '../../src/services/clock';
 import { Emitter } from '../../src/services/Emitter';
 import type { RadioState } from '../../src/services/radio/port';
 import type { Peripheral } from '../../src/simulator/peripheral';
-import { usesRawHci } from '../bluetooth/adapter';
 import { advertisingData } from './advertisement';
 import { NotificationQueue } from './NotificationQueue';
 
@@ -29,13 +28,13 @@ export class BlenoMotor implements ControlledRadio {
   state: RadioState = 'on';
   private client: Client | null = null;
   private advertising = false;
-  /** macOS and Windows keep the link and the advertisement's bytes to themselves, and macOS reports no disconnect. */
-  private readonly ownsLink = usesRawHci();
 
+  /** @param ownsLink false on macOS and Windows, which control the link and advertisement. macOS reports no disconnect. */
   constructor(
     private readonly bleno: Bleno,
     private readonly motor: Peripheral,
     private readonly clock: Clock,
+    private readonly ownsLink: boolean,
   ) {}
 
   /** The adapter has to be on. */
@@ -143,6 +142,7 @@ export class BlenoMotor implements ControlledRadio {
     this.client?.subscriptions.forEach((queue) => queue.close());
     this.client = null;
     this.motor.attach(null);
-    this.updateAdvertising();
+    // bleno is still handling the disconnect, and would start a second time and lose the result of ours.
+    this.clock.after(0, () => this.updateAdvertising());
   }
 }

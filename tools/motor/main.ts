@@ -7,7 +7,7 @@ import { demoControlsFor } from '../../src/demo/demoControls';
 import { createSystemClock } from '../../src/services/clock';
 import type { SimulatedMotor } from '../../src/simulator/SimulatedMotor';
 import { createSite } from '../../src/simulator/site';
-import { openAdapter } from '../bluetooth/adapter';
+import { openAdapter, usesRawHci } from '../bluetooth/adapter';
 import { printable } from '../printable';
 import { BlenoMotor } from './BlenoMotor';
 import { keyMenu, pressKey } from './keyboard';
@@ -65,7 +65,7 @@ async function main(): Promise<void> {
   process.env.BLENO_DEVICE_NAME = motor.name;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- loading can throw, which openAdapter explains
   const bleno = await openAdapter(() => require('@stoprocent/bleno') as Bleno);
-  const radio = new BlenoMotor(bleno, motor, clock);
+  const radio = new BlenoMotor(bleno, motor, clock, usesRawHci());
   radio.events.on(log);
   motor.heard.on(({ channel, message }) => log(`${channel} <- ${JSON.stringify(message)}`));
   // As the process exits, bleno stops advertising and disconnects.

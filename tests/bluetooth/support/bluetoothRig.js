@@ -30,7 +30,7 @@ afterEach(() => {
  * It ends any earlier rig.
  * @param prepare may change the motor before it goes on the air
  */
-export async function createBluetoothRig({ motor: options, mtu, prepare } = {}) {
+export async function createBluetoothRig({ motor: options, mtu, prepare, ownsLink = true } = {}) {
   stopStacks();
   const clock = new VirtualClock();
   const controller = new VirtualController(clock);
@@ -45,7 +45,7 @@ export async function createBluetoothRig({ motor: options, mtu, prepare } = {}) 
     const motor = new SimulatedMotor(clock, { id: 'unused', ...motorOptions });
     prepareMotor?.(motor, clock);
     const bleno = await powerOn('bleno');
-    const radio = new BlenoMotor(bleno, motor, clock);
+    const radio = new BlenoMotor(bleno, motor, clock, ownsLink);
     await radio.start();
     return { motor, radio, bleno };
   }
