@@ -98,7 +98,7 @@ test.describe('Config', () => {
   }
 });
 
-test.describe('field case 11', () => {
+test.describe("Sync sends the phone's UTC offset", () => {
   for (const [timezoneId, date, offset] of [
     ['Europe/Berlin', '2027-01-15', '+01:00'],
     ['Europe/Berlin', '2027-07-15', '+02:00'],
@@ -137,7 +137,7 @@ test('the schedule refuses equal times, takes an overnight pair, and shows what 
   await expect(app.button('Save schedule')).toBeDisabled();
   await app.motor(({ quirks }) => void (quirks.adjust = (it) => ({ ...it, closeTime: '06:00' })));
   await page.getByLabel('Closing time').fill('06:07');
-  await app.toggle('Run on a schedule').click();
+  await app.press(app.toggle('Run on a schedule'));
   await app.tap('Save schedule');
   await expect(page.getByLabel('Closing time')).toHaveValue('06:00');
   expect(await app.heard()).toEqual([{ enabled: true, openTime: '20:30', closeTime: '06:07' }]);

@@ -7,7 +7,7 @@ async function tapTimes(app, name, times) {
   for (let count = 0; count < times; count++) await app.tap(name);
 }
 
-test('field case 7: the motor moves exactly when the tile said it would', async ({ app }) => {
+test('the motor moves exactly when the tile said it would', async ({ app }) => {
   await app.connect();
   await tapTimes(app, 'Decrease hysteresis', 2);
   await app.tap('Save thermostat');
@@ -17,10 +17,10 @@ test('field case 7: the motor moves exactly when the tile said it would', async 
   await app.tap('Resume Auto');
 
   for (const [ambientC, state, says] of [
-    [24.4, 'closed', 'Holding. Opens after another 0.1 °C'],
-    [24.5, 'open', 'Closes after a drop of 1.0 °C'],
-    [23.6, 'open', 'Holding. Closes after a drop of 0.1 °C'],
-    [23.5, 'closed', 'Opens after another 1.0 °C'],
+    [24.4, 'closed', 'opens at 24.5 °C, 0.1 °C from now'],
+    [24.5, 'open', 'closes at 23.5 °C, 1.0 °C from now'],
+    [23.6, 'open', 'closes at 23.5 °C, 0.1 °C from now'],
+    [23.5, 'closed', 'opens at 24.5 °C, 1.0 °C from now'],
   ]) {
     await app.world({ ambientC });
     await app.pass(13_000);
@@ -33,15 +33,15 @@ test('field case 7: the motor moves exactly when the tile said it would', async 
 
 test('"Saving will open it now" comes true', async ({ app }) => {
   await app.connect();
-  await app.toggle('Auto').click();
+  await app.press(app.toggle('Auto'));
   await tapTimes(app, 'Decrease setpoint', 4);
-  await expect(app.id('thermostat-outlook')).toContainText('Saving will open it now');
+  await expect(app.id('thermostat-note')).toContainText('Saving will open it now');
   await expect(app.id('thermostat-saved')).toContainText('Opens at 25.0 °C, closes at 23.0 °C');
   await app.tap('Save thermostat');
   await expect(app.id('status-chip')).toHaveText('opening');
 });
 
-test('field case 8: a dead sensor is no reading', async ({ app }) => {
+test('a dead sensor is no reading', async ({ app }) => {
   await app.connect();
   await app.panel('Sensor dead');
   await expect(app.id('ambient-value')).toHaveText('No reading');
@@ -81,7 +81,7 @@ test('reports and a lost link leave a draft alone, and leaving with it asks', as
   await expect(app.id('setpoint-value')).toHaveText('20.5 °C');
 });
 
-for (const [name, misbehave, says, shown, kept] of [
+for (const [name, misbehave, says, shown, keepsDraft] of [
   ['refused', ({ quirks }) => (quirks.refuseWith = 'BUSY'), /Not saved.*busy.*motor holds 24.0 °C/s, '24.5 °C', true],
   ['silent', ({ quirks }) => (quirks.silent = true), /Not confirmed.*last reported 24.0 °C/s, '24.5 °C', true],
   [
@@ -107,7 +107,7 @@ for (const [name, misbehave, says, shown, kept] of [
     await app.run('Save thermostat', 9000);
     await expect(result(app)).toContainText(says);
     await expect(app.id('setpoint-value')).toHaveText(shown);
-    await expect(app.button('Discard thermostat')).toBeVisible({ visible: kept });
+    await expect(app.button('Discard thermostat')).toBeVisible({ visible: keepsDraft });
     await expect(app.button('Increase hysteresis')).toBeVisible({ visible: name !== 'half-supported' });
   });
 }

@@ -1,0 +1,126 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import * as configRules from '../../src/motor/configRules';
+import {
+  button,
+  happen,
+  launchConnected,
+  openTab,
+  pass,
+  PHONE_ON_ITS_SIDE,
+  reading,
+  resize,
+  tap,
+  type,
+} from '../support/phoneApp';
+
+const says = (element, text) => expect(element).toHaveTextContent(text, { exact: false });
+const spoken = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
+beforeEach(() => AccessibilityInfo.announceForAccessibilityWithOptions.mockClear());
+
+const switchScheduleOn = () =>
+  happen(() => screen.getByLabelText('Run on a schedule').props.onChange({ nativeEvent: { value: true } }));
+
+async function typeTravelTime() {
+  await openTab('Config');
+  await type('Travel time', '20');
+}
+
+describe.each([
+  ['thermostat', () => tap('Increase setpoint'), 'Save thermostat', { setpointC: 24.5 }, { setpointC: 24 }],
+  ['schedule', switchScheduleOn, 'Save schedule', { enabled: true }, { enabled: false }],
+  ['config', typeTravelTime, 'Save', { travelTimeS: 20 }, { travelTimeS: 12 }],
+])('a %s save', (subject, edit, save, wanted, original) => {
+  const result = () => screen.queryByTestId(`${subject}-result`);
+
+  async function reconnectWith({ radio, controller }, settings) {
+    await happen(() => radio.dropLinks(), 500);
+    Object.assign(controller.settings, settings);
+    await tap('Reconnect', 2500);
+  }
+
+  test('is spoken once, and its message goes when the motor holds something else', async () => {
+    const world = await launchConnected();
+    await edit();
+    await tap(save, 1500);
+    says(result(), 'the motor now holds');
+    expect(spoken().filter((text) => text.startsWith('Saved'))).toHaveLength(1);
+    await reconnectWith(world, original);
+    expect(result()).toBeNull();
+  });
+
+  test('that was refused stops saying so when the motor reports the value after all', async () => {
+    const world = await launchConnected();
+    world.motor.quirks.refuseWith = 'BUSY';
+    await edit();
+    await tap(save, 6000);
+    says(result(), 'Not saved');
+    await reconnectWith(world, wanted);
+    expect(result()).toBeNull();
+    expect(button(save)).toBeDisabled();
+  });
+
+  test('cannot be discarded while it is under way', async () => {
+    const { radio, controller } = await launchConnected();
+    radio.air.roundTripMs = 300;
+    await edit();
+    await tap(save, 100);
+    says(reading(`${subject}-note`), 'Still saving');
+    expect(screen.queryByRole('button', { name: /^Discard/ })).toBeNull();
+    await pass(12_000);
+    says(result(), 'Saved');
+    expect(controller.settings).toMatchObject(wanted);
+  });
+
+  test('can still be made after a reconnect and a rotation', async () => {
+    const world = await launchConnected();
+    await edit();
+    await reconnectWith(world, {});
+    resize(PHONE_ON_ITS_SIDE);
+    await tap(save, 1500);
+    expect(world.controller.settings).toMatchObject(wanted);
+  });
+});
+
+test('a field error is spoken with its field, and the bar says why Save is disabled', async () => {
+  await launchConnected();
+  await openTab('Config');
+  await type('Travel time', '400');
+  await type('Travel time', '4000');
+  expect(spoken().filter((text) => text.includes('Must be'))).toEqual(['Travel time: Must be 5–300 s.']);
+  expect(reading('config-note')).toHaveTextContent('Correct the travel time to save.');
+});
+
+test('a key in Config is validated once, and renders no other field', async () => {
+  await launchConnected();
+  await typeTravelTime();
+  const review = jest.spyOn(configRules, 'reviewConfig');
+  const { props } = screen.getByLabelText('Maximum opening');
+  await type('Travel time', '2');
+  expect(review).toHaveBeenCalledTimes(1);
+  expect(screen.getByLabelText('Maximum opening').props).toBe(props);
+  review.mockRestore();
+});
+
+test("typing that passes through the motor's own value is left as typed", async () => {
+  await launchConnected();
+  await openTab('Config');
+  await type('Device name', 'Roof ven');
+  await type('Device name', 'Roof vent ');
+  await pass(12_000);
+  expect(screen.getByLabelText('Device name')).toHaveDisplayValue('Roof vent ', { normalizer: (text) => text });
+  expect(button('Save')).toBeDisabled();
+});
+
+test('Config warns before a threshold that a run already seen would have tripped', async () => {
+  const { controller } = await launchConnected();
+  await tap('Open', 13_000);
+  await openTab('Config');
+  await type('Overcurrent threshold', '1500');
+  await tap('Save');
+  expect(screen.getByText(/Run 1 drew .* would have tripped/)).toBeOnTheScreen();
+  expect(controller.settings.overcurrentMa).toBe(4000);
+  await tap('Save anyway', 1500);
+  expect(controller.settings.overcurrentMa).toBe(1500);
+});
