@@ -1,16 +1,8 @@
+import { DIALECTS } from '../../src/simulator/dialect';
 import { EXIT_CODES } from '../../tools/check/checkMotor';
 import { RULES } from '../../tools/check/rules';
 import { createBluetoothRig } from './support/bluetoothRig';
-import {
-  all,
-  hearing,
-  notifying,
-  reading,
-  rewriting,
-  silentOnSubscription,
-  withAbilities,
-  withFaults,
-} from './support/departures';
+import { all, hearing, notifying, reading, rewriting, withAbilities, withFaults } from './support/departures';
 
 const stateOf = ({ motor: { controller }, clock }) => ({
   settings: { ...controller.settings },
@@ -115,7 +107,7 @@ describe('a planted departure is caught by name, and no other rule is blamed', (
       ['json', 'read', rewriting('environment', '23.4', 'nan')],
       ['newline', 'read', rewriting('status', '\n', ''), 23],
       ['no-padding', 'read', rewriting('status', /$/, '\0')],
-      ['report-on-subscription', 'read', silentOnSubscription],
+      ['report-on-subscription', 'read', notifying('environment', () => {})],
       ['report-on-resubscription', 'read', subscribesOnlyOnce],
       ['status-fields', 'read', rewriting('status', '"closed"', '"CLOSED"')],
       ['environment-fields', 'read', rewriting('environment', '23.4', '"23.4"')],
@@ -202,29 +194,52 @@ describe('a planted departure is caught by name, and no other rule is blamed', (
 });
 
 describe('a motor with only what the spec asks', () => {
-  const prepare = all(
-    withAbilities('command', ['write']),
-    silentOnSubscription,
-    reading('faults', () => '[]'),
-  );
+  const withoutReplies = [
+    'command-notifies',
+    'report-on-subscription',
+    'faults-wrapped',
+    'replies',
+    'faults-after-ack',
+  ];
 
-  test('breaks only assumptions, and is still moved, stopped and restored', async () => {
-    const rig = await createBluetoothRig({ prepare });
-    const before = stateOf(rig);
-    const { findings, exitCode } = await rig.check('move', { autoIsOn: false });
-    expect(findings.named('broken')).toEqual([
-      'command-notifies',
-      'report-on-subscription',
-      'faults-wrapped',
-      'replies',
-    ]);
-    expect(findings.named('kept')).toEqual(expect.arrayContaining(['config-write', 'moves', 'stops']));
-    expect(exitCode).toBe(EXIT_CODES.differsFromAssumption);
-    expect(stateOf(rig)).toEqual(before);
+  describe.each([23, 517])('asking for MTU %i', (mtu) => {
+    test.each([
+      ['repliesOnStatus', ['command-notifies', 'faults-wrapped', 'replies-on-command']],
+      ['minimal', withoutReplies],
+      ['minimalReadable', withoutReplies],
+    ])('%s breaks only assumptions, and is still moved, stopped and restored', async (dialect, differences) => {
+      const rig = await createBluetoothRig({
+        ...IN_SERVICE,
+        motor: { ...IN_SERVICE.motor, dialect: DIALECTS[dialect] },
+        mtu,
+      });
+      const before = stateOf(rig);
+      const { findings, broken, exitCode } = await rig.check('move', { autoIsOn: true });
+      expect(broken).toEqual(differences);
+      expect(findings.named('kept')).toEqual(
+        expect.arrayContaining(['config-write', 'moves', 'stops', 'position-limit']),
+      );
+      expect(exitCode).toBe(EXIT_CODES.differsFromAssumption);
+      expect(stateOf(rig)).toEqual(before);
+    });
+
+    test('a NUL after every message breaks only that assumption', async () => {
+      const rig = await createBluetoothRig({ prepare: ({ quirks }) => (quirks.rewrite = (json) => `${json}\0`), mtu });
+      expect((await rig.check('move')).broken).toEqual(['no-padding']);
+    });
+  });
+
+  test('is not blamed for staying still on a low battery that it never reported', async () => {
+    const rig = await createBluetoothRig({
+      motor: { dialect: DIALECTS.minimal, world: { batteryPct: 8, sunny: false } },
+    });
+    const { findings } = await rig.check('move', { autoIsOn: false });
+    expect(findings.broken('spec')).toEqual([]);
+    expect(findings.named('unchecked')).toContain('moves');
   });
 
   test('is not written to while the state of its Auto is unknown', async () => {
-    const rig = await createBluetoothRig({ prepare });
+    const rig = await createBluetoothRig({ motor: { dialect: DIALECTS.minimal } });
     const { output, exitCode } = await rig.check('move');
     expect(rig.heard).toEqual([]);
     expect(output).toContain('--auto on or --auto off');
@@ -233,23 +248,23 @@ describe('a motor with only what the spec asks', () => {
 });
 
 describe('a check that ends early leaves the motor stopped and as found', () => {
-  async function messagesInAWholeCheck() {
-    const rig = await createBluetoothRig(IN_SERVICE);
-    await rig.check('move');
-    return rig.heard.length;
-  }
+  const cases = ['interrupted', 'cut off'].flatMap((how) =>
+    ['recommended', 'minimal'].map((dialect) => ({ how, dialect })),
+  );
 
-  test.each(['interrupted', 'cut off'])('when it is %s after any of its messages', async (how) => {
-    const messages = await messagesInAWholeCheck();
-    expect(messages).toBeGreaterThan(25);
-    for (let last = 1; last <= messages; last++) {
-      const rig = await createBluetoothRig({ ...IN_SERVICE, mtu: last % 2 ? 23 : 517 });
+  test.each(cases)('when it is $how after any of its messages to a $dialect firmware', async ({ how, dialect }) => {
+    const options = { ...IN_SERVICE, motor: { ...IN_SERVICE.motor, dialect: DIALECTS[dialect] } };
+    const whole = await createBluetoothRig(options);
+    await whole.check('move', { autoIsOn: true });
+    expect(whole.heard.length).toBeGreaterThan(25);
+
+    for (let last = 1; last <= whole.heard.length; last++) {
+      const rig = await createBluetoothRig({ ...options, mtu: last % 2 ? 23 : 517 });
       const before = stateOf(rig);
       const ending = new AbortController();
-      rig.motor.heard.on(
-        () => rig.heard.length === last && (how === 'interrupted' ? ending.abort() : rig.controller.dropLinks()),
-      );
-      const { output } = await rig.check('move', { signal: ending.signal });
+      const end = how === 'interrupted' ? () => ending.abort() : () => rig.controller.dropLinks();
+      rig.motor.heard.on(() => rig.heard.length === last && end());
+      const { output } = await rig.check('move', { signal: ending.signal, autoIsOn: true });
       await rig.clock.advance(1_000);
       expect({ last, ...stateOf(rig) }).toEqual({ last, ...before });
       expect(output).toContain('as they were found');

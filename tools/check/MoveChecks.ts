@@ -85,6 +85,7 @@ export class MoveChecks {
       const { err } = fieldsOf(seen.replies().at(-1));
       await probe.send('command', { cmd: 'stop' });
       if (typeof err === 'string') return `the motor refused ${cmd} with ${err}`;
+      if (!probe.latest('environment')) return 'the motor did not move, and has not said whether its battery is low';
       findings.judge('moves', `the motor never reported ${state}`, seen.traffic());
       return 'the motor did not report a move';
     }

@@ -48,17 +48,3 @@ export const all =
   (...plants) =>
   (motor, clock) =>
     plants.forEach((plant) => plant(motor, clock));
-
-export const silentOnSubscription = (motor) => {
-  const { attach, setNotifying } = motor;
-  let isSubscribing = false;
-  motor.attach = (peer) => {
-    const notify = (...message) => isSubscribing || peer.notify(...message);
-    attach.call(motor, peer && Object.create(peer, { notify: { value: notify } }));
-  };
-  motor.setNotifying = (...change) => {
-    isSubscribing = true;
-    setNotifying.call(motor, ...change);
-    isSubscribing = false;
-  };
-};
