@@ -1,6 +1,6 @@
 /** What the screens do only on a phone, or that a browser cannot show. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import KeepAwake from 'expo-keep-awake/src/ExpoKeepAwake';
+import KeepAwake from '../../node_modules/expo-keep-awake/src/ExpoKeepAwake';
 import * as Linking from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import { AccessibilityInfo, AppState, NativeModules } from 'react-native';

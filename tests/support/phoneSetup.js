@@ -14,7 +14,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(() => [{ uses24hourClock: true }]) }));
-jest.mock('expo-keep-awake/src/ExpoKeepAwake', () => ({ activate: jest.fn(), deactivate: jest.fn() }));
+jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
+  activate: jest.fn(),
+  deactivate: jest.fn(),
+}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 
 // No native layout runs here, so the list is told the size of a phone and of a row.
