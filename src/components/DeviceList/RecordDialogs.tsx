@@ -3,6 +3,7 @@ import { TextInput } from 'react-native-paper';
 
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
+import { printable } from '../../services/devices/names';
 import type { DeviceRecord } from '../../services/devices/records';
 import { Button } from '../common/Button';
 import { AppDialog } from '../common/AppDialog';
@@ -11,15 +12,17 @@ import { AppText } from '../common/AppText';
 export interface RecordTask {
   kind: 'menu' | 'rename' | 'forget';
   record: DeviceRecord;
+  /** As its row shows it, with the short id if another motor shares the nickname. */
+  name: string;
 }
 
 const MAX_NICKNAME_LENGTH = 40;
 
-function Rename({ record, onDone }: { record: DeviceRecord; onDone(): void }) {
+function Rename({ task: { record, name }, onDone }: { task: RecordTask; onDone(): void }) {
   const { devices } = useServices();
   const [text, setText] = useState(record.nickname);
   const [failed, setFailed] = useState(false);
-  const nickname = text.trim();
+  const nickname = printable(text);
   const tooLong = [...nickname].length > MAX_NICKNAME_LENGTH && `Use at most ${MAX_NICKNAME_LENGTH} characters.`;
   const error = nickname === '' ? 'Enter a name.' : tooLong;
   const message = error || (failed && 'The phone could not store the name. Try again.');
@@ -41,8 +44,8 @@ function Rename({ record, onDone }: { record: DeviceRecord; onDone(): void }) {
         autoFocus
         selectTextOnFocus
       />
-      <AppText variant="note" color={message ? colors.red : colors.muted}>
-        {message || 'The nickname is kept on this phone only.'}
+      <AppText variant="note" role={message ? 'alert' : undefined} color={message ? colors.red : colors.muted}>
+        {message || `The nickname for ${name} is kept on this phone only.`}
       </AppText>
     </>
   );
@@ -57,16 +60,17 @@ function Rename({ record, onDone }: { record: DeviceRecord; onDone(): void }) {
 /** Renaming and forgetting a saved motor, and the menu that reaches both without a swipe. */
 export function RecordDialogs({ task, onTask }: { task: RecordTask; onTask(task: RecordTask | null): void }) {
   const { devices } = useServices();
-  const { kind, record } = task;
+  const { kind, record, name } = task;
   const close = () => onTask(null);
 
-  if (kind === 'rename') return <Rename record={record} onDone={close} />;
+  if (kind === 'rename') return <Rename task={task} onDone={close} />;
   if (kind === 'menu') {
+    const firmware = record.firmware ? `\nFirmware ${record.firmware}` : '';
     return (
-      <AppDialog title={record.nickname} detail={`ID: ${record.id}`} onDismiss={close}>
+      <AppDialog title={name} detail={`ID: ${record.id}${firmware}`} onDismiss={close}>
         <Button title="Cancel" onPress={close} />
-        <Button title="Rename" onPress={() => onTask({ kind: 'rename', record })} />
-        <Button title="Forget" onPress={() => onTask({ kind: 'forget', record })} />
+        <Button title="Rename" onPress={() => onTask({ ...task, kind: 'rename' })} />
+        <Button title="Forget" onPress={() => onTask({ ...task, kind: 'forget' })} />
       </AppDialog>
     );
   }
@@ -76,7 +80,7 @@ export function RecordDialogs({ task, onTask }: { task: RecordTask; onTask(task:
   };
   return (
     <AppDialog
-      title={`Forget ${record.nickname}?`}
+      title={`Forget ${name}?`}
       detail="It leaves this list only. The motor keeps its settings and goes on running."
       onDismiss={close}
     >

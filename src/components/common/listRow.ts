@@ -6,5 +6,11 @@ import { colors } from '../../constants/theme';
 export const listRow = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 72, paddingVertical: 10, paddingLeft: 16 },
   words: { flex: 1, gap: 2 },
-  ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.line, backgroundColor: colors.white },
+  /** The rule on the right shows where rows stand side by side. */
+  ruled: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.line,
+    backgroundColor: colors.white,
+  },
 });

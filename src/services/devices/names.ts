@@ -10,6 +10,10 @@ export const printable = (text: string) => text.replace(INVISIBLES, '').replace(
 /** A name from a motor, or null if it has none. Firmware ends a name with NUL, and what follows is leftover memory. */
 export const motorName = (sent: string | null | undefined) => printable(sent?.split('\0', 1)[0] ?? '') || null;
 
+/** An advertisement may have no room for the name, or only for its start. Neither replaces a known name. */
+export const fullerName = (known: string | null, heard: string | null) =>
+  !heard || known?.startsWith(heard) ? known : heard;
+
 /** The end of an id, which tells two motors of one name apart. */
 export const shortId = (id: string, length = SHORT_ID_LENGTH) => id.replace(/[^0-9a-z]/gi, '').slice(-length);
 

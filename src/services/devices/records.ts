@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { motorName, nameOrId, printable } from './names';
+import { fullerName, motorName, nameOrId, printable } from './names';
 
 const text = v.pipe(v.string(), v.nonEmpty());
 const timestamp = v.pipe(
@@ -53,8 +53,8 @@ function namesFrom(record: DeviceRecord, news: DeviceNews, outdatedNames: readon
   const configName = motorName(news.configName);
   if (configName) return adopt(configName);
 
-  const heard = motorName(news.name);
-  if (!heard || advertisedName.startsWith(heard)) return { advertisedName, nickname };
+  const heard = fullerName(advertisedName, motorName(news.name));
+  if (!heard || heard === advertisedName) return { advertisedName, nickname };
   // Storing the outdated name beside the newer nickname keeps that nickname safe after the app restarts, too.
   if (outdatedNames.some((name) => name.startsWith(heard))) return { advertisedName: heard, nickname };
   return adopt(heard);

@@ -11,10 +11,19 @@ const SIGNAL_REFRESH_MS = 1_000;
 /** Long enough to span the Device list's pause between looks. */
 const REMEMBERED_MS = TIME_LIMITS.presenceScan + TIME_LIMITS.betweenPresenceScans + TIME_LIMITS.silentRow;
 
+export interface Nearby {
+  /** It may still hold motors from an earlier scan. */
+  nearby: ReadonlyMap<string, NearbyMotor>;
+  /** How many of them this scan has heard. */
+  heardCount: number;
+}
+
 /** One row a motor, in the order first heard, so that no row ever moves under a finger. */
 export class NearbyList {
   private readonly sightings = new Map<string, Sighting>();
-  private rows = new Map<string, NearbyMotor>();
+  private readonly heardIds = new Set<string>();
+  private rows: Nearby['nearby'] = new Map();
+  private heardCount = 0;
   private readonly burst: Alarm;
   private readonly refresh: Alarm;
   private unpublished = false;
@@ -22,7 +31,7 @@ export class NearbyList {
 
   constructor(
     private readonly clock: Clock,
-    private readonly onRows: (rows: ReadonlyMap<string, NearbyMotor>) => void,
+    private readonly onChange: (nearby: Nearby) => void,
   ) {
     this.burst = new Alarm(clock, () => this.unpublished && this.publishSoon());
     this.refresh = new Alarm(clock, () => {
@@ -48,21 +57,25 @@ export class NearbyList {
     const { id } = advertisement;
     const sighting = merge(this.sightings.get(id), advertisement, this.clock.now(), this.clock.wallMs());
     this.sightings.set(id, sighting);
-    const shown = this.rows.get(id);
+    // A change of signal alone waits for the next refresh.
+    const shown = this.heardIds.has(id) && this.rows.get(id);
+    this.heardIds.add(id);
     if (!shown || !shallow(shown, { ...toRow(sighting, false), rssi: shown.rssi })) this.publishSoon();
   }
 
   /** Removes a motor and gives what was heard of it. */
   take(id: string): Sighting | undefined {
     const sighting = this.sightings.get(id);
+    this.heardIds.delete(id);
     if (this.sightings.delete(id)) this.publish();
     return sighting;
   }
 
-  /** Rows only ever leave here, between scans. */
-  prune({ all = false } = {}): void {
+  /** Starts the count again, and drops motors that are silent or were last heard too long ago. Only here do rows move. */
+  startOver(keptForMs = REMEMBERED_MS): void {
+    this.heardIds.clear();
     for (const { id, seenAtMs } of this.sightings.values()) {
-      if (all || this.rows.get(id)?.silent || this.clock.now() - seenAtMs > REMEMBERED_MS) this.sightings.delete(id);
+      if (this.rows.get(id)?.silent || this.clock.now() - seenAtMs >= keptForMs) this.sightings.delete(id);
     }
     this.publish();
   }
@@ -87,6 +100,9 @@ export class NearbyList {
       const row = toRow(sighting, stillSilent || (listening && unheard));
       rows.set(sighting.id, shown && shallow(shown, row) ? shown : row);
     }
-    if (!shallow(rows, this.rows)) this.onRows((this.rows = rows));
+    if (shallow(rows, this.rows) && this.heardIds.size === this.heardCount) return;
+    this.rows = rows;
+    this.heardCount = this.heardIds.size;
+    this.onChange({ nearby: rows, heardCount: this.heardCount });
   }
 }

@@ -6,18 +6,17 @@ import { Emitter } from '../Emitter';
 import type { MotorLink, Scan } from '../link/MotorLink';
 import { RADIO_PROBLEMS, type Problem, type RadioState } from '../radio/port';
 import { TIME_LIMITS } from '../timeLimits';
-import { NearbyList } from './NearbyList';
+import { NearbyList, type Nearby } from './NearbyList';
 import { ScanRateLimiter, STARTS_ALLOWED } from './ScanRateLimiter';
-import type { NearbyMotor, Sighting } from './sightings';
+import type { Sighting } from './sightings';
 
 export type ScanPhase =
   | { kind: 'idle' | 'starting' | 'explainLocation' | 'done' }
   | { kind: 'scanning' | 'delayed'; untilMs: number }
   | { kind: 'blocked'; problem: Problem };
 
-interface ScanState {
+interface ScanState extends Nearby {
   phase: ScanPhase;
-  nearby: ReadonlyMap<string, NearbyMotor>;
 }
 
 /** search: the Scan screen's full scan. presence: the Device list's short, repeated look, which never prompts. */
@@ -27,10 +26,12 @@ export type ScanKind = 'search' | 'presence';
 const PRESENCE_STARTS_ALLOWED = 3;
 /** Nothing announces that location is on again or that the system will scan again, so these are tried anew. */
 const RETRY_MS = 8_000;
+const PROOF_MS = 500;
+const FRESH_SIGNAL_MS = 2_000;
 
 /** Runs the one system scan on behalf of whichever screen wants it, and starts it again when an obstacle clears. */
 export class Scanner {
-  readonly store = createStore<ScanState>(() => ({ phase: { kind: 'idle' }, nearby: new Map() }));
+  readonly store = createStore<ScanState>(() => ({ phase: { kind: 'idle' }, nearby: new Map(), heardCount: 0 }));
   /** The motors heard by a scan that has just ended. */
   readonly finished = new Emitter<Sighting[]>();
   private readonly list: NearbyList;
@@ -42,14 +43,16 @@ export class Scanner {
   private radio: RadioState = 'starting';
   private stopWatching: Cancel | null = null;
   private scan: Scan | null = null;
+  private cancelProof: Cancel | null = null;
+  private listeningSinceMs = 0;
 
   constructor(
     private readonly link: MotorLink,
     private readonly clock: Clock,
   ) {
-    this.list = new NearbyList(clock, (nearby) => this.store.setState({ nearby }));
+    this.list = new NearbyList(clock, (nearby) => this.store.setState(nearby));
     this.rateLimiter = new ScanRateLimiter(clock);
-    this.retry = new Alarm(clock, () => this.start());
+    this.retry = new Alarm(clock, () => this.start({ isRetry: true }));
     this.windDown = new Alarm(clock, () => this.rest());
   }
 
@@ -57,6 +60,8 @@ export class Scanner {
   want(kind: ScanKind): Cancel {
     const wanted = (this.wanted = { kind });
     this.windDown.clear();
+    // The Device list remembers motors for half a minute, which is too long to offer one as nearby.
+    if (kind === 'search') this.list.startOver(TIME_LIMITS.silentRow);
     void this.rescan();
     return () => {
       if (this.wanted !== wanted) return;
@@ -68,19 +73,20 @@ export class Scanner {
 
   async rescan(): Promise<void> {
     this.retry.clear();
-    this.list.prune();
+    this.list.startOver();
     this.show({ kind: 'starting' });
     const { wanted } = this;
     const granted = await this.link.permissions.isGranted('scan');
     if (!wanted || wanted !== this.wanted) return;
     if (granted) this.proceed();
-    else if (wanted.kind === 'presence') this.rest();
     else if (this.link.permissions.scanNeedsLocation) this.show({ kind: 'explainLocation' });
+    else if (wanted.kind === 'presence') this.block('denied');
     else await this.askPermission();
   }
 
   async askPermission(): Promise<void> {
     const { wanted } = this;
+    this.show({ kind: 'starting' });
     const answer = await this.link.permissions.request('scan');
     if (!wanted || wanted !== this.wanted) return;
     if (answer === 'granted') this.proceed();
@@ -90,15 +96,26 @@ export class Scanner {
   async setForeground(foreground: boolean): Promise<void> {
     this.foreground = foreground;
     const { wanted } = this;
-    if (!wanted || (wanted.kind === 'search' && this.phase.kind === 'done')) return;
+    if (!wanted) return;
     if (!foreground) {
       this.retry.clear();
-      if (this.scan) this.show({ kind: 'starting' });
-      this.stopScan();
-    } else if ((await this.link.permissions.isGranted('scan')) && wanted === this.wanted && !this.scan) {
-      this.list.prune();
-      this.proceed();
+      if (this.phase.kind === 'scanning') this.show({ kind: 'starting' });
+      return this.stopScan();
     }
+    const granted = await this.link.permissions.isGranted('scan');
+    if (!granted || wanted !== this.wanted || this.scan) return;
+    // A suspended app may have missed a change of Bluetooth's state, and a new watch reports the present one.
+    this.watchRadio();
+    if (wanted.kind === 'search' && this.phase.kind === 'done') return;
+    this.list.startOver();
+    this.start();
+  }
+
+  /** Listens now if the Device list is between looks. Gives the wait, in milliseconds, until the signals are current. */
+  refreshSignals(): number {
+    const isResting = this.phase.kind === 'done' || this.phase.kind === 'delayed';
+    if (isResting) this.start({ startsAllowed: STARTS_ALLOWED });
+    return this.scan ? Math.max(0, this.listeningSinceMs + FRESH_SIGNAL_MS - this.clock.now()) : 0;
   }
 
   /** Gives what was heard of a motor and drops its row: once connected, it no longer advertises. */
@@ -114,41 +131,55 @@ export class Scanner {
     this.store.setState({ phase });
   }
 
-  private proceed(): void {
-    this.stopWatching ??= this.link.watchRadio((radio) => {
+  private watchRadio(): void {
+    this.stopWatching?.();
+    this.stopWatching = this.link.watchRadio((radio) => {
       if (radio === this.radio) return;
       this.radio = radio;
       this.start();
     });
+  }
+
+  private proceed(): void {
+    if (!this.stopWatching) this.watchRadio();
     this.start();
   }
 
-  private start(): void {
+  private start({ isRetry = false, startsAllowed = this.usualStartsAllowed } = {}): void {
     const { wanted, radio } = this;
     this.retry.clear();
-    if (!wanted || !this.foreground) return;
+    this.cancelProof?.();
+    if (!wanted) return;
     if (radio !== 'on') {
       this.stopScan();
       if (radio === 'starting') this.show({ kind: 'starting' });
       else this.block(RADIO_PROBLEMS[radio]);
       return;
     }
+    if (!this.foreground) return;
 
-    const isSearch = wanted.kind === 'search';
-    const durationMs = isSearch ? TIME_LIMITS.scan : TIME_LIMITS.presenceScan;
-    const waitMs = this.link.limitsScanRate
-      ? this.rateLimiter.waitMs(isSearch ? STARTS_ALLOWED : PRESENCE_STARTS_ALLOWED)
-      : 0;
+    const waitMs = this.link.limitsScanRate ? this.rateLimiter.waitMs(startsAllowed) : 0;
     if (!this.scan && waitMs > 0) return this.delay(waitMs);
 
-    this.show({ kind: 'scanning', untilMs: this.clock.now() + durationMs });
+    const durationMs = wanted.kind === 'search' ? TIME_LIMITS.scan : TIME_LIMITS.presenceScan;
+    const scanning = { kind: 'scanning', untilMs: this.clock.now() + durationMs } as const;
+    // A retry may fail at once. Its obstacle stays up meanwhile, or it would blink and be spoken again each time.
+    const keepsObstacle = isRetry && this.phase.kind === 'blocked';
+    if (keepsObstacle) this.cancelProof = this.clock.after(PROOF_MS, () => this.show(scanning));
+    else this.show(scanning);
+
     if (this.scan) return this.scan.runFor(durationMs);
     this.rateLimiter.count();
+    this.listeningSinceMs = this.clock.now();
     this.list.scanStarted();
     this.scan = this.link.scan(MOTOR_SERVICE_UUID, durationMs, {
       found: (advertisement) => this.list.hear(advertisement),
       ended: (problem) => this.ended(problem),
     });
+  }
+
+  private get usualStartsAllowed(): number {
+    return this.wanted?.kind === 'presence' ? PRESENCE_STARTS_ALLOWED : STARTS_ALLOWED;
   }
 
   private ended(problem: Problem | null): void {
@@ -167,12 +198,13 @@ export class Scanner {
   }
 
   private block(problem: Problem): void {
-    this.list.prune({ all: true });
+    this.list.startOver(0);
     this.show({ kind: 'blocked', problem });
   }
 
   private stopScan(): void {
     if (!this.scan) return;
+    this.cancelProof?.();
     this.scan.stop();
     this.scan = null;
     this.finished.emit(this.list.scanEnded());

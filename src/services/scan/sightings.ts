@@ -1,4 +1,5 @@
 import { firmwareTag } from '../../motor/profile';
+import { fullerName, motorName } from '../devices/names';
 import type { Advertisement } from '../radio/port';
 
 /** All that has been heard of one motor. */
@@ -9,6 +10,8 @@ export interface Sighting {
   firmware: string | null;
   /** Smoothed, in dBm. */
   rssi: number | null;
+  /** How many readings the smoothed signal rests on, older ones counting for less. */
+  rssiWeight: number;
   seenAtMs: number;
   seenAtWallMs: number;
 }
@@ -22,18 +25,24 @@ export interface NearbyMotor {
   silent: boolean;
 }
 
-/** The weight of a new signal reading. Single readings jump by 10 dB with the phone held still. */
-const SMOOTHING = 0.25;
+/** Single readings jump by 10 dB with the phone held still, so the signal is a mean over about this long. */
+const SMOOTHING_MS = 1_500;
+
+/** Readings fade with time, not with their number: motors advertise at any rate, and scans pause. */
+function smoothed(known: Sighting | undefined, rssi: number | null, atMs: number) {
+  const oldWeight = known ? known.rssiWeight * Math.exp((known.seenAtMs - atMs) / SMOOTHING_MS) : 0;
+  if (rssi === null) return { rssi: known?.rssi ?? null, rssiWeight: oldWeight };
+  return { rssi: ((known?.rssi ?? 0) * oldWeight + rssi) / (oldWeight + 1), rssiWeight: oldWeight + 1 };
+}
 
 /** The name and tag may come in any packet or none, so each field keeps the last value heard. */
 export function merge(known: Sighting | undefined, heard: Advertisement, atMs: number, atWallMs: number): Sighting {
-  const smoothed = known?.rssi ?? heard.rssi;
   return {
     id: heard.id,
-    localName: heard.localName?.trim() || (known?.localName ?? null),
-    cachedName: heard.cachedName?.trim() || (known?.cachedName ?? null),
+    localName: fullerName(known?.localName ?? null, motorName(heard.localName)),
+    cachedName: motorName(heard.cachedName) ?? known?.cachedName ?? null,
     firmware: firmwareTag(heard.manufacturerData) ?? known?.firmware ?? null,
-    rssi: smoothed === null || heard.rssi === null ? smoothed : smoothed + SMOOTHING * (heard.rssi - smoothed),
+    ...smoothed(known, heard.rssi, atMs),
     seenAtMs: atMs,
     seenAtWallMs: atWallMs,
   };
@@ -46,3 +55,12 @@ export const toRow = ({ id, localName, cachedName, firmware, rssi }: Sighting, s
   rssi: rssi === null ? null : Math.round(rssi),
   silent,
 });
+
+/** Strongest signal first. Motors with no signal to go by come last, in the order given. */
+export function nearestFirst(ids: readonly string[], nearby: ReadonlyMap<string, NearbyMotor>): string[] {
+  const signal = (id: string) => {
+    const motor = nearby.get(id);
+    return motor && !motor.silent ? (motor.rssi ?? -1_000) : -2_000;
+  };
+  return [...ids].sort((a, b) => signal(b) - signal(a));
+}

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/services';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
+import type { ScanKind } from '../../services/scan/Scanner';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { page } from '../common/page';
@@ -18,6 +20,7 @@ function StillStarting() {
   if (!slow) return null;
   return (
     <Callout
+      role="alert"
       tone="plain"
       title="Bluetooth is still starting"
       detail="If the phone asks for permission, answer it. Otherwise turn Bluetooth off and on."
@@ -26,8 +29,7 @@ function StillStarting() {
   );
 }
 
-/** Why no scan is running, and the way out. */
-export function Obstacle() {
+function Notice({ kind }: { kind: ScanKind }) {
   const { scanner } = useServices();
   const phase = useStore(scanner.store, (state) => state.phase);
   const openSettings = useOpenSettings();
@@ -36,6 +38,7 @@ export function Obstacle() {
   if (phase.kind === 'explainLocation') {
     return (
       <Callout
+        role="alert"
         tone="plain"
         icon="map-marker-outline"
         title="Android asks for Location first"
@@ -46,7 +49,9 @@ export function Obstacle() {
       </Callout>
     );
   }
-  if (phase.kind !== 'blocked' && phase.kind !== 'delayed') return null;
+  // Nobody is waiting for the Device list's next look.
+  const isDelayed = phase.kind === 'delayed' && kind === 'search';
+  if (phase.kind !== 'blocked' && !isDelayed) return null;
 
   const problem = phase.kind === 'blocked' ? phase.problem : 'throttled';
   const { title, remedy, settings } = PROBLEMS[problem];
@@ -54,10 +59,15 @@ export function Obstacle() {
     <Callout role="alert" tone="warning" title={title} detail={remedy} style={page.gutter}>
       {settings && (
         <>
-          {problem === 'denied' && <Button title="Try again" onPress={() => scanner.rescan()} />}
+          {problem === 'denied' && <Button title="Try again" onPress={() => scanner.askPermission()} />}
           <Button title="Open settings" onPress={() => openSettings(settings)} />
         </>
       )}
     </Callout>
   );
+}
+
+/** Why no scan is running, and the way out. The Device list stays mounted under Scan, and must not speak as well. */
+export function Obstacle({ kind }: { kind: ScanKind }) {
+  return useIsFocused() ? <Notice kind={kind} /> : null;
 }

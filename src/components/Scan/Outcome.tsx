@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/services';
+import { Announcement } from '../common/Announcement';
+import { AppText } from '../common/AppText';
+import { EmptyState } from '../common/EmptyState';
+import { Obstacle } from '../MotorList/Obstacle';
+import { Skeletons } from './Skeletons';
+
+const NONE_FOUND = 'No motors found. Make sure the motor is powered and within about 10 m.';
+
+/** How the scan is going. It comes below the rows, so that its coming and going moves none of them. */
+export function Outcome() {
+  const { scanner } = useServices();
+  const kind = useStore(scanner.store, (state) => state.phase.kind);
+  const hasRows = useStore(scanner.store, (state) => state.nearby.size > 0);
+  const hasHeard = useStore(scanner.store, (state) => state.heardCount > 0);
+
+  if (kind !== 'done') {
+    return (
+      <>
+        <Obstacle kind="search" />
+        {!hasRows && (kind === 'scanning' || kind === 'starting' || kind === 'idle') && <Skeletons />}
+      </>
+    );
+  }
+  if (hasHeard) {
+    return (
+      <AppText variant="note" style={styles.advice}>
+        Is one missing? It may be out of range, without power, or connected to another phone.
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <EmptyState icon="bluetooth-off" text={NONE_FOUND} />
+      <Announcement text={NONE_FOUND} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ advice: { padding: 16, textAlign: 'center' } });
