@@ -1,3 +1,6 @@
+import { SavedDevices } from '../../src/services/devices/SavedDevices';
+import { Emitter } from '../../src/services/Emitter';
+import { VirtualClock } from '../support/VirtualClock';
 import { createRig, memoryStorage, MOTOR_ID } from '../support/rig';
 import FORMAT_1 from '../fixtures/devices-format-1.json';
 
@@ -106,21 +109,24 @@ test.each([
 
 test('a read that hangs is given up, and its late answer still brings the list', async () => {
   let answer;
-  const rig = createRig({ storage: { ...memoryStorage(), read: () => new Promise((resolve) => (answer = resolve)) } });
-  const { store } = rig.services.devices;
-  await rig.clock.advance(6000);
+  const clock = new VirtualClock();
+  const devices = new SavedDevices({ read: () => new Promise((resolve) => (answer = resolve)) }, new Emitter(), clock);
+  const { store } = devices;
+  await clock.result(devices.load());
   expect(store.getState().condition).toBe('unreadable');
   answer(JSON.stringify(FORMAT_1));
-  await rig.clock.advance(0);
+  await clock.advance(0);
   expect(store.getState()).toMatchObject({ condition: 'fine', records: FORMAT_1 });
 });
 
 test.each(['read', 'write'])('a %s that hangs holds up no later change', async (operation) => {
-  const { rig, devices, stored } = await opened(FORMAT_1);
-  jest.spyOn(rig.storage, operation).mockReturnValueOnce(new Promise(() => {}));
-  const results = await rig.clock.result(Promise.all([devices.forget(FIRST.id), devices.forget(SECOND.id)]));
+  const clock = new VirtualClock();
+  const storage = memoryStorage(JSON.stringify(FORMAT_1));
+  const devices = new SavedDevices(storage, new Emitter(), clock);
+  jest.spyOn(storage, operation).mockReturnValueOnce(new Promise(() => {}));
+  const results = await clock.result(Promise.all([devices.forget(FIRST.id), devices.forget(SECOND.id)]));
   expect(results).toEqual([false, true]);
-  expect(stored()).toEqual([FIRST]);
+  expect(JSON.parse(storage.json)).toEqual([FIRST]);
 });
 
 test('full storage is reported once for scans and visits, and each time for a rename', async () => {

@@ -75,7 +75,7 @@ test('no scan runs in the background, and one that was cut short starts over', a
 });
 
 test.each([20, 2000])(
-  'advertising every %i ms, a signal follows a walk within seconds and shrugs off one dip',
+  'advertising every %i ms, a signal follows a walk within seconds and softens one dip',
   (everyMs) => {
     let sighting;
     let atMs = 0;

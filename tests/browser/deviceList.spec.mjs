@@ -1,0 +1,59 @@
+/* global demo */
+import { expect, TABLET, test } from './app.mjs';
+
+async function openWithSaved(app, page, count) {
+  await app.open(`?motors=${count}`);
+  await page.evaluate(() => {
+    const records = demo.motors.map(({ id, name }) => ({ id, nickname: name, advertisedName: name }));
+    localStorage.setItem('demo-devices', JSON.stringify(records));
+  });
+  await page.reload();
+  await expect(app.button(/^Roof vent, In range/)).toBeVisible();
+}
+
+test('a row that was swiped open still works after scrolling away and back', async ({ app, page }) => {
+  await openWithSaved(app, page, 30);
+  const row = app.button(/^Roof vent, In range/);
+  const { x, y, width } = await row.boundingBox();
+  await page.mouse.move(x + width - 10, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(x + 40, y + 30, { steps: 12 });
+  await page.mouse.up();
+  await expect(app.button('Rename Roof vent')).toBeVisible();
+
+  await page.mouse.wheel(0, 5000);
+  await expect(app.button(/^Vent 30, /)).toBeInViewport();
+  await expect(app.text('Rename')).toHaveCount(0);
+  await page.mouse.wheel(0, -5000);
+  await expect(row).toBeInViewport({ ratio: 1 });
+  await app.press(row);
+  await expect(app.id('status-chip')).toBeVisible();
+});
+
+test('a sort brings the nearest of 200 motors into view at the top', async ({ app, page }) => {
+  await openWithSaved(app, page, 200);
+  const top = await app.button(/^Roof vent, /).boundingBox();
+  await page.evaluate(() => (demo.motors[150].rssi = -25));
+  await page.mouse.move(100, 400);
+  await page.mouse.wheel(0, 3000);
+  await app.pass(8000);
+  await app.tap('Sort nearest first');
+  await expect.poll(async () => (await app.button(/^Vent 151, /).boundingBox())?.y).toBe(top.y);
+});
+
+test('no row moves as motors come and go, or as Bluetooth goes off', async ({ app, page }) => {
+  await openWithSaved(app, page, 5);
+  const last = app.button(/^Vent 5, /);
+  const before = await last.boundingBox();
+  await page.evaluate(() => demo.radio.setState('off'));
+  await expect(app.text('Bluetooth is off')).toBeVisible();
+  await expect(app.button(/^Roof vent, Last seen/)).toBeVisible();
+  expect(await last.boundingBox()).toEqual(before);
+});
+
+test('a tablet shows twelve motors and Add device at once', async ({ app, page }) => {
+  await page.setViewportSize(TABLET);
+  await openWithSaved(app, page, 12);
+  await expect(app.button(/^Vent 12, /)).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Add device')).toBeInViewport({ ratio: 1 });
+});

@@ -1,0 +1,204 @@
+/** Scan and the Device list, over the real Bluetooth library. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, within } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { AccessibilityInfo } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { timeWithDay } from '../../src/hooks/timeOfDay';
+import { isAndroid, native } from '../support/phone';
+import { button, happen, launch, pass, tap } from '../support/phoneApp';
+
+beforeEach(() => jest.clearAllMocks());
+
+const text = (words) => screen.getByText(words);
+const timesSpoken = (pattern) =>
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.filter(([words]) => pattern.test(words)).length;
+const stored = async () => JSON.parse(await AsyncStorage.getItem('devices'));
+const motorsOf = (radio) => radio.devices.filter((device) => device.controller);
+
+/** Launches with the three simulated motors saved, under these nicknames. */
+async function launchSaved(nicknames = ['Roof vent', 'Coop door', 'Skylight'], { before, ...options } = {}) {
+  const world = await launch({
+    ...options,
+    async before(early) {
+      const records = motorsOf(early.radio).map(({ id, name }, at) => ({
+        id,
+        advertisedName: name,
+        nickname: nicknames[at],
+      }));
+      await AsyncStorage.setItem('devices', JSON.stringify(records));
+      await before?.(early);
+    },
+  });
+  await pass(750);
+  return world;
+}
+
+/** The name of the row that a person sees first. The list reuses rows, so the tree's order says nothing. */
+function topRow(prefix) {
+  const cellOf = (node) => (node.props.index === undefined ? cellOf(node.parent) : node);
+  const row = screen.getAllByTestId(new RegExp(`^${prefix}-`)).find((each) => cellOf(each).props.index === 0);
+  return (row.props['aria-label'] ?? row.props.accessibilityLabel).split(',')[0];
+}
+
+describe('sorting', () => {
+  test('Scan sorts nearest first when asked, and never by itself', async () => {
+    const { radio } = await launch();
+    const [, door, skylight] = motorsOf(radio);
+    skylight.rssi = -35;
+    await tap('Add device', 3000);
+    await tap('Sort nearest first');
+    expect(topRow('nearby')).toBe('Skylight');
+    expect(text('Nearest first')).toBeOnTheScreen();
+    door.rssi = -20;
+    await pass(6000);
+    expect(topRow('nearby')).toBe('Skylight');
+    await tap('Sort nearest first');
+    expect(topRow('nearby')).toBe('Coop door');
+  });
+
+  test('the Device list listens before it sorts, takes no tap meanwhile, and stores no order', async () => {
+    const { radio } = await launchSaved();
+    expect(within(button(/^Skylight, In range/)).getByText(/^-\d+ dBm$/)).toBeOnTheScreen();
+    await pass(8000);
+    motorsOf(radio)[2].rssi = -35;
+    await tap('Sort nearest first');
+    await tap(/^Roof vent, In range/, 2500);
+    expect(radio.connectedDevices).toEqual([]);
+    expect(topRow('saved')).toBe('Skylight');
+    expect((await stored()).map(({ nickname }) => nickname)).toEqual(['Roof vent', 'Coop door', 'Skylight']);
+  });
+});
+
+describe('names', () => {
+  test('two motors of one name differ by their short id, in the list and in its dialogs', async () => {
+    await launchSaved(['Vent', 'Vent', 'Skylight']);
+    expect(text('Vent (2A11)')).toBeOnTheScreen();
+    expect(text('Skylight')).toBeOnTheScreen();
+    await tap('Options for Vent (2B18)');
+    await tap('Forget');
+    expect(text('Forget Vent (2B18)?')).toBeOnTheScreen();
+    await tap('Forget');
+    expect(text('Vent')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Roof vent\0\0\0', 'Roof vent'],
+    ['\0', 'Motor 2A11'],
+  ])('a motor that advertises %j is listed as %s, and no padding is stored', async (advertised, shown) => {
+    await launch({
+      before: ({ motor }) => {
+        Object.defineProperty(motor, 'name', { value: advertised });
+        native.cachedNames[motor.id] = advertised;
+      },
+    });
+    await tap('Add device', 1000);
+    await tap(new RegExp(`^${shown}, ID ending 2A11`), 3000);
+    expect(await stored()).toHaveLength(1);
+    expect(await AsyncStorage.getItem('devices')).not.toContain('\\u0000');
+  });
+});
+
+describe('obstacles', () => {
+  test('with a saved motor gone out of range, Scan ends on none and gives advice', async () => {
+    const { radio } = await launchSaved();
+    motorsOf(radio).forEach((motor) => (motor.inRange = false));
+    await tap('Add device', 15_500);
+    expect(text('Motors nearby: 0')).toBeOnTheScreen();
+    expect(text(/within about 10 m/)).toBeOnTheScreen();
+    expect(timesSpoken(/No motors found/)).toBe(1);
+  });
+
+  test('the Device list says that Bluetooth is off, until it is on again', async () => {
+    const { radio } = await launchSaved();
+    await happen(() => radio.setState('off'));
+    expect(text('Bluetooth is off')).toBeOnTheScreen();
+    expect(timesSpoken(/Bluetooth is off/)).toBe(1);
+    await happen(() => radio.setState('on'), 1000);
+    expect(screen.queryByText('Bluetooth is off')).toBeNull();
+    expect(button(/^Roof vent, In range/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['off', /Bluetooth is off/],
+    ['unauthorized', /Permission/],
+    ['unsupported', /No Bluetooth LE/],
+    ['starting', /still starting/],
+  ])('Scan speaks once of Bluetooth that is %s', async (state, words) => {
+    const { radio } = await launchSaved();
+    await tap('Add device', 750);
+    await happen(() => radio.setState(state), 3000);
+    expect(timesSpoken(words)).toBe(1);
+  });
+
+  test('a storage read that hangs leaves Add device, and then offers to try again', async () => {
+    await launch({ before: () => AsyncStorage.getItem.mockReturnValueOnce(new Promise(() => {})) });
+    expect(button('Add device')).toBeOnTheScreen();
+    await pass(5000);
+    await tap('Try again');
+    expect(text('No devices yet. Add a motor nearby.')).toBeOnTheScreen();
+  });
+});
+
+if (isAndroid) {
+  describe('Android permissions', () => {
+    test('a dismissed dialog offers to try again, and settings too', async () => {
+      const { permissions } = await launch({ phone: { granted: false, answer: 'denied' } });
+      await tap('Add device');
+      await tap('Open settings');
+      expect(Linking.openSettings).toHaveBeenCalled();
+      permissions.answer = 'granted';
+      await tap('Try again', 1000);
+      expect(text('Motors nearby: 3')).toBeOnTheScreen();
+    });
+
+    test('the Device list says that permission is missing, and asks only when told to', async () => {
+      const { permissions } = await launchSaved(undefined, { phone: { granted: false } });
+      expect(permissions.asked).toEqual([]);
+      await tap('Try again', 1000);
+      expect(button(/^Roof vent, In range/)).toBeOnTheScreen();
+    });
+
+    test('Location being off is spoken once, however often the scan is retried', async () => {
+      await launch({ phone: { granted: false, androidVersion: 30 }, before: () => (native.locationOn = false) });
+      await tap('Add device');
+      expect(timesSpoken(/asks for Location first/)).toBe(1);
+      await tap('Continue', 20_000);
+      expect(timesSpoken(/Location is off/)).toBe(1);
+      await happen(() => (native.locationOn = true), 9000);
+      expect(screen.queryByText('Location is off')).toBeNull();
+      expect(text('Motors nearby: 3')).toBeOnTheScreen();
+    });
+  });
+}
+
+test('a swipe opens one row at a time, and a tap closes it without connecting', async () => {
+  const { radio } = await launchSaved();
+  const swipe = ({ id }, translationX) =>
+    happen(() =>
+      fireGestureHandler(getByGestureTestId(`swipe-${id}`), [
+        { state: State.ACTIVE, translationX },
+        { state: State.END, translationX, velocityX: 0 },
+      ]),
+    );
+  const [vent, door] = motorsOf(radio);
+  await swipe(vent, -30);
+  expect(screen.queryByText('Rename')).toBeNull();
+  await swipe(vent, -200);
+  await swipe(door, -200);
+  expect(screen.getAllByText('Rename')).toHaveLength(1);
+  await tap('Hide actions for Coop door');
+  expect(button(/^Coop door, In range/)).toBeEnabled();
+  expect(radio.connectedDevices).toEqual([]);
+});
+
+test.each([
+  ['2027-01-06T23:59', '09:40'],
+  ['2027-01-07T00:01', 'yesterday at 09:40'],
+  ['2027-01-08T09:40', '6 Jan at 09:40'],
+  ['2028-01-06T09:40', '6 Jan 2027 at 09:40'],
+])('at %s, 09:40 on 6 January 2027 reads "%s"', (now, words) => {
+  expect(timeWithDay(Date.parse('2027-01-06T09:40'), Date.parse(now))).toBe(words);
+});
