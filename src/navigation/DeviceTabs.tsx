@@ -1,16 +1,18 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, useCallback } from 'react';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { NavigationHelpers, ParamListBase } from '@react-navigation/native';
+import { memo, useCallback, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { page } from '../components/common/page';
 import { ToastClearance } from '../components/common/ToastClearance';
 import { ConnectionPanel } from '../components/DeviceFrame/ConnectionPanel';
 import { MotorHeader } from '../components/DeviceFrame/MotorHeader';
 import type { TabName, TabRoutes } from '../constants/routes';
 import { colors } from '../constants/theme';
 import { useLeaveTab } from '../hooks/useExits';
-import { useLayout, type Layout } from '../hooks/useWidth';
+import { useLayout } from '../hooks/useWidth';
 import { ConfigScreen } from '../screens/ConfigScreen';
 import { DashboardScreen, useDashboardStopInView } from '../screens/DashboardScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
@@ -18,21 +20,10 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const currentTab = ({ routeNames, index }: { routeNames: string[]; index: number }) => routeNames[index] as TabName;
+const SCREEN_OPTIONS = { headerShown: false };
+const noTabBar = () => null;
 
-function GuardedTabBar({ state, navigation, layout }: BottomTabBarProps & { layout: Layout }) {
-  const leaveTab = useLeaveTab();
-  const choose = useCallback(
-    (tab: TabName) => {
-      const from = currentTab(navigation.getState());
-      if (from === tab) return;
-      Keyboard.dismiss();
-      leaveTab(from, () => navigation.navigate(tab));
-    },
-    [leaveTab, navigation],
-  );
-  return <TabBar layout={layout} current={currentTab(state)} onChoose={choose} />;
-}
+const currentTab = ({ routeNames, index }: { routeNames: string[]; index: number }) => routeNames[index] as TabName;
 
 interface Props {
   name: string;
@@ -41,52 +32,64 @@ interface Props {
   onLeave(): void;
 }
 
+interface SurroundProps extends Props {
+  tab: TabName;
+  navigation: NavigationHelpers<ParamListBase>;
+  children: ReactNode;
+}
+
 /** There is always one Stop in view: the Dashboard's own, or failing that the header's. */
-function HeaderOver({ tab, name, onBack }: Omit<Props, 'onLeave'> & { tab: TabName }) {
+function HeaderOver({ tab, name, onBack }: Pick<SurroundProps, 'tab' | 'name' | 'onBack'>) {
   const isStopInView = useStore(useDashboardStopInView());
   return <MotorHeader fallbackName={name} showsStop={tab !== 'Dashboard' || !isStopInView} onBack={onBack} />;
 }
 
-/** One navigator serves every layout, so that rotating or resizing unmounts no screen. */
-export const DeviceTabs = memo(function DeviceTabs({ name, onBack, onLeave }: Props) {
+/** The header, the tabs and the connection panel, around the screen in view. */
+function Surround({ tab, navigation, name, onBack, onLeave, children }: SurroundProps) {
   const layout = useLayout();
   const { left, right, bottom } = useSafeAreaInsets();
-  const hasSideTabs = layout !== 'bottomTabs';
-  const panel = <ConnectionPanel onLeave={onLeave} />;
-  const homeBar = <View style={[styles.homeBar, { height: bottom }]} />;
+  const leaveTab = useLeaveTab();
+  const choose = useCallback(
+    (to: TabName) => {
+      const from = currentTab(navigation.getState());
+      if (from === to) return;
+      Keyboard.dismiss();
+      leaveTab(from, () => navigation.navigate(to));
+    },
+    [leaveTab, navigation],
+  );
+  const tabs = <TabBar layout={layout} current={tab} onChoose={choose} />;
 
-  const tabBar = (props: BottomTabBarProps) => {
-    const tabs = <GuardedTabBar {...props} layout={layout} />;
-    return hasSideTabs ? (
-      tabs
-    ) : (
-      <ToastClearance place="frame" style={styles.foot}>
-        {panel}
-        {tabs}
-        {homeBar}
-      </ToastClearance>
-    );
-  };
+  return (
+    <>
+      <HeaderOver tab={tab} name={name} onBack={onBack} />
+      <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
+        {layout !== 'bottomTabs' && tabs}
+        <View style={page.grey}>
+          {children}
+          <ToastClearance place="frame" style={styles.foot}>
+            <ConnectionPanel onLeave={onLeave} />
+            {layout === 'bottomTabs' && tabs}
+            <View style={[styles.homeBar, { height: bottom }]} />
+          </ToastClearance>
+        </View>
+      </View>
+    </>
+  );
+}
 
+/** One navigator serves every layout, so that rotating or resizing unmounts no screen. */
+export const DeviceTabs = memo(function DeviceTabs(props: Props) {
   return (
     <Tabs.Navigator
       // Back always leaves the motor, where the guard on leaving meets it.
       backBehavior="none"
-      tabBar={tabBar}
-      screenOptions={{ headerShown: false, tabBarPosition: hasSideTabs ? 'left' : 'bottom' }}
-      layout={({ state, children }) => (
-        <>
-          <HeaderOver tab={currentTab(state)} name={name} onBack={onBack} />
-          <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
-            {children}
-            {hasSideTabs && (
-              <ToastClearance place="frame" style={styles.foot}>
-                {panel}
-                {homeBar}
-              </ToastClearance>
-            )}
-          </View>
-        </>
+      tabBar={noTabBar}
+      screenOptions={SCREEN_OPTIONS}
+      layout={({ state, navigation, children }) => (
+        <Surround {...props} tab={currentTab(state)} navigation={navigation}>
+          {children}
+        </Surround>
       )}
     >
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />
@@ -97,7 +100,7 @@ export const DeviceTabs = memo(function DeviceTabs({ name, onBack, onLeave }: Pr
 });
 
 const styles = StyleSheet.create({
-  body: { flex: 1, backgroundColor: colors.white },
-  foot: { maxHeight: '70%', backgroundColor: colors.band },
+  body: { flex: 1, flexDirection: 'row', backgroundColor: colors.white },
+  foot: { maxHeight: '70%' },
   homeBar: { backgroundColor: colors.white },
 });

@@ -50,7 +50,7 @@ test('a save that was not confirmed is not said to be unsaved', () => {
   const question = ask({ edited: ['settings'], saveOutcome });
   expect(question.title).toBe('Not confirmed');
   expect(wordsOf(question)).toContain(saveOutcome.detail);
-  expect(wordsOf(question)).not.toContain('not been saved');
+  expect(wordsOf(question)).not.toContain('unsaved');
 });
 
 test('in any mix, one question names all that would be left behind, and offers only what is safe', () => {

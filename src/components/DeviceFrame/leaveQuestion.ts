@@ -69,13 +69,12 @@ function saveUnderWay({ saving, leaving }: LeaveFacts): Concern | null {
   };
 }
 
-function unsavedEdits({ edited, saveOutcome, leaving }: LeaveFacts): Concern | null {
+function unsavedEdits({ edited, saveOutcome }: LeaveFacts): Concern | null {
   if (edited.length === 0) return null;
-  // After a save that was not confirmed, nobody knows that the motor lacks the changes.
-  const state = saveOutcome ? 'are still in the form' : 'have not been saved to the motor';
   return {
     title: saveOutcome?.title ?? 'Unsaved changes',
-    words: `Your changes to ${the(edited)} ${state}.${leaving === 'motor' ? ' Leaving discards them.' : ''}`,
+    // After a save that was not confirmed, nobody knows that the motor lacks the changes.
+    words: `Leaving discards your ${saveOutcome ? '' : 'unsaved '}changes to ${the(edited)}.`,
     leave: 'Discard changes',
   };
 }

@@ -42,6 +42,10 @@ export function AppDialog({ title, detail = [], input, stacked, onDismiss, child
       {title}
     </AppText>
   );
+  const answers =
+    stacked && !isShort ? <View style={styles.stack}>{children}</View> : <ButtonRow>{children}</ButtonRow>;
+  // Large text or a keyboard leaves too little room for anything to be pinned but Stop.
+  const areAnswersPinned = !isCramped && !input;
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -67,8 +71,9 @@ export function AppDialog({ title, detail = [], input, stacked, onDismiss, child
                   <AppText key={paragraph}>{paragraph}</AppText>
                 ))}
                 {input}
-                {stacked && !isShort ? <View style={styles.stack}>{children}</View> : <ButtonRow>{children}</ButtonRow>}
+                {!areAnswersPinned && answers}
               </ScrollView>
+              {areAnswersPinned && answers}
               <AlertSpeech text={title} />
             </View>
           </Modal>
@@ -93,5 +98,5 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
   title: { flexShrink: 1 },
   scrolled: { gap: 12 },
-  stack: { gap: 8, marginTop: 4 },
+  stack: { gap: 6 },
 });
