@@ -72,7 +72,7 @@ export const MotorHeader = memo(function MotorHeader({ fallbackName, showsStop, 
           <AppIcon name="information-outline" color={colors.white} size={26} />
         </Touchable>
       )}
-      {showsStop && <StopButton style={styles.stop} />}
+      {showsStop && <StopButton look="onRed" style={styles.stop} />}
       {showsAbout && (
         <AppDialog
           title={name}
@@ -97,7 +97,5 @@ const styles = StyleSheet.create({
     maxWidth: '36%',
     marginVertical: 4,
     marginHorizontal: 6,
-    borderWidth: 3,
-    borderColor: colors.white,
   },
 });

@@ -5,15 +5,20 @@ import { useMotorActions } from '../../hooks/useMotorActions';
 import { isLinkUp, isPending } from '../../services/live/state';
 import { Button } from './Button';
 
+interface Props {
+  look?: 'danger' | 'onRed';
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Enabled whenever the link is up, whatever else is going on. */
-export function StopButton({ style }: { style?: StyleProp<ViewStyle> }) {
+export function StopButton({ look = 'danger', style }: Props) {
   const actions = useMotorActions();
   const linkUp = useLive(isLinkUp);
   const pending = useLive((state) => isPending(state, 'stop'));
   return (
     <Button
       title="Stop"
-      look="danger"
+      look={look}
       icon="stop"
       large
       disabled={!linkUp}

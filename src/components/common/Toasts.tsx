@@ -5,13 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 
-import { colors, sizes, type Tone } from '../../constants/theme';
+import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useLive } from '../../hooks/useLive';
 import { toastSpace } from '../../hooks/useToastSpace';
 import { useLayout } from '../../hooks/useWidth';
 import { isLinkUp } from '../../services/live/state';
-import type { Notice } from '../../services/notices';
 import { AppText } from './AppText';
 
 const SHOWN_MS = 5_000;
@@ -69,7 +68,7 @@ export function Toasts() {
 
   useEffect(
     () =>
-      notices.on(({ title, detail, tone }: Notice & { tone?: Tone }) => {
+      notices.on(({ title, detail, tone }) => {
         isSaveResult.current = tone !== undefined;
         Toast.show({ type: tone === 'good' ? 'success' : 'error', text1: title, text2: detail });
         AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
