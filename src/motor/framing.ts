@@ -1,20 +1,24 @@
+import { parseJson } from './wire/json';
+
 export const MAX_MESSAGE_BYTES = 16 * 1024;
 export const MAX_PACKET_BYTES = 512;
 export const DEFAULT_MTU = 23;
 
-const NEWLINE = 0x0a;
-const SPACE = 0x20;
-const OPEN_BRACE = 0x7b;
-const CLOSE_BRACE = 0x7d;
-/** After `:`, `[` or `,` a brace may open a nested object. Anywhere else it opens a new message or sits in a string. */
-const BEFORE_A_VALUE = [0x3a, 0x5b, 0x2c];
-/** A quote followed by a letter cannot close a string, so a brace before it was not inside one. */
-const OPENS_WITH_A_KEY = /^\s*\{\s*"[a-z]/i;
-/** How many possible fresh starts are tried, so that a stream of junk costs a bounded effort per packet. */
-const RESTARTS_TRIED = 3;
-
 const encoder = new TextEncoder();
-const strictDecoder = new TextDecoder('utf-8', { fatal: true });
+const decoder = new TextDecoder();
+const bytesOf = (characters: string) => [...encoder.encode(characters)];
+
+const [NUL, NEWLINE, SEMICOLON] = bytesOf('\0\n;');
+const OPENERS = bytesOf('{[');
+const CLOSERS = bytesOf('}]');
+/** After one of these, a brace or bracket may open a nested value instead of a new message. */
+const BEFORE_A_VALUE = bytesOf(':[,');
+/** Neither can lie inside a string: a quote before a letter closes none, and only a message's last packet is short. */
+const FRESH_START = /^(\[\s*)?\{\s*"[a-z]|^\[\s*\]$/i;
+const FRESH_START_BYTES = 16;
+
+/** Around a message, anything else is a terminator or padding. */
+const isContent = (byte: number) => byte > 0x20 && byte < 0x7f && byte !== SEMICOLON;
 
 export const packetBytes = (mtu: number) => Math.min(mtu - 3, MAX_PACKET_BYTES);
 
@@ -35,113 +39,97 @@ export function toPackets(json: string, mtu: number, afterFailure = false): Uint
   return packets;
 }
 
-export type Frame<T> = { kind: 'message'; message: T; text: string } | { kind: 'damaged' };
-
-interface Piece {
-  bytes: Uint8Array;
-  couldStartMessage: boolean;
-}
+export type Assembled = { text: string } & ({ kind: 'json'; json: unknown } | { kind: 'damaged'; cause: string });
 
 /**
  * Turns one characteristic's packets into messages. A short message needs no newline, so a torn message is not
- * always ended by one either: the reader finds its feet again at the next packet that can only be a fresh start.
+ * always ended by one either: reading starts again at the next packet that can only begin a message.
  */
-export class FrameReader<T> {
-  private pieces: Piece[] = [];
+export class MessageAssembler {
+  private pieces: Uint8Array[] = [];
   private size = 0;
-  private lastVisibleByte = 0;
-  private overflowed = false;
-
-  /** @param interpret gives the message that a JSON object holds, or null if the object is not one */
-  constructor(private readonly interpret: (json: object) => T | null) {}
+  private lastContentByte = 0;
+  /** The rest of a message that has been reported as damaged is going by. */
+  private skipping = false;
 
   get bufferedBytes(): number {
     return this.size;
   }
 
-  push(packet: Uint8Array): Frame<T>[] {
-    const frames: Frame<T>[] = [];
+  get isMidMessage(): boolean {
+    return this.size > 0 || this.skipping;
+  }
+
+  get textSoFar(): string {
+    const joined = new Uint8Array(this.size);
+    this.pieces.reduce((offset, piece) => (joined.set(piece, offset), offset + piece.length), 0);
+    return decoder.decode(joined);
+  }
+
+  push(packet: Uint8Array): Assembled[] {
+    const found: Assembled[] = [];
+    let afterTerminator = false;
     for (let start = 0; start < packet.length;) {
-      const newline = packet.indexOf(NEWLINE, start);
-      const end = newline < 0 ? packet.length : newline;
-      this.append(packet.subarray(start, end), frames);
-      if (this.size > 0 && this.lastVisibleByte === CLOSE_BRACE) this.takeMessage(frames);
-      if (this.size > 0 && newline >= 0) this.discard(frames);
+      let end = start;
+      while (end < packet.length && packet[end] !== NEWLINE && packet[end] !== NUL) end++;
+      const piece = packet.subarray(start, end);
+      // After a message and its NUL, a C buffer may hold what is left of an older and longer one.
+      if (afterTerminator && piece.some(isContent) && !this.startsAfresh(piece)) break;
+
+      this.append(piece, found);
+      const message = this.takeMessage();
+      if (message) found.push(message);
+      if (packet[end] === NEWLINE) found.push(...this.abandon('it is not JSON'));
+      if (message) afterTerminator = packet[end] === NUL;
       start = end + 1;
     }
-    return frames;
+    return found;
   }
 
-  reset(): void {
+  /** Gives up on the message under way. @returns it as damaged, unless there is none or it was reported already */
+  abandon(cause: string): Assembled[] {
+    const damaged: Assembled[] = this.size > 0 ? [{ kind: 'damaged', cause, text: this.textSoFar }] : [];
+    this.reset();
+    return damaged;
+  }
+
+  private reset(): void {
     this.pieces = [];
-    this.size = 0;
-    this.lastVisibleByte = 0;
-    this.overflowed = false;
+    this.size = this.lastContentByte = 0;
+    this.skipping = false;
   }
 
-  private append(bytes: Uint8Array, frames: Frame<T>[]): void {
-    const first = bytes.find((byte) => byte > SPACE);
-    if (bytes.length === 0 || (this.size === 0 && first === undefined)) return;
-
-    this.pieces.push({
-      bytes,
-      couldStartMessage: first === OPEN_BRACE && !BEFORE_A_VALUE.includes(this.lastVisibleByte),
-    });
-    this.size += bytes.length;
-    this.lastVisibleByte = bytes.findLast((byte) => byte > SPACE) ?? this.lastVisibleByte;
-
-    while (this.size > MAX_MESSAGE_BYTES) {
-      this.size -= this.pieces.shift()?.bytes.length ?? 0;
-      if (!this.overflowed) frames.push({ kind: 'damaged' });
-      this.overflowed = true;
-    }
-    if (this.size === 0) this.reset();
+  private startsAfresh(piece: Uint8Array): boolean {
+    const first = piece.findIndex(isContent);
+    if (!OPENERS.includes(piece[first] ?? 0) || BEFORE_A_VALUE.includes(this.lastContentByte)) return false;
+    return FRESH_START.test(decoder.decode(piece.subarray(first, first + FRESH_START_BYTES)).trim());
   }
 
-  private takeMessage(frames: Frame<T>[]): void {
-    const whole = this.overflowed ? null : this.parseFrom(0);
-    if (whole) {
-      this.reset();
-      frames.push(this.toFrame(whole));
-      return;
-    }
-    for (let index = this.pieces.length - 1, tried = 0; index >= 0 && tried < RESTARTS_TRIED; index--) {
-      if (!this.pieces[index]?.couldStartMessage || (index === 0 && !this.overflowed)) continue;
-      tried++;
-      const rest = this.parseFrom(index);
-      if (rest && OPENS_WITH_A_KEY.test(rest.text)) {
-        this.discard(frames);
-        frames.push(this.toFrame(rest));
-        return;
+  private append(piece: Uint8Array, found: Assembled[]): void {
+    if (this.isMidMessage && this.startsAfresh(piece)) found.push(...this.abandon('it is cut short or not JSON'));
+    const bytes = this.size > 0 ? piece : piece.subarray(piece.findIndex(isContent));
+    if (this.size === 0 && !piece.some(isContent)) return;
+
+    const lastContentByte = bytes.findLast(isContent) ?? this.lastContentByte;
+    if (!this.skipping) {
+      const lacksStart = this.size === 0 && !OPENERS.includes(bytes[0] ?? 0);
+      this.pieces.push(bytes);
+      this.size += bytes.length;
+      if (lacksStart || this.size > MAX_MESSAGE_BYTES) {
+        found.push(...this.abandon(lacksStart ? 'it lacks its start or is not JSON' : 'it is longer than 16 KiB'));
+        this.skipping = true;
       }
     }
+    this.lastContentByte = lastContentByte;
   }
 
-  private toFrame({ json, text }: { json: object; text: string }): Frame<T> {
-    const message = this.interpret(json);
-    return message === null ? { kind: 'damaged' } : { kind: 'message', message, text: text.trim() };
-  }
-
-  private discard(frames: Frame<T>[]): void {
-    if (!this.overflowed) frames.push({ kind: 'damaged' });
+  private takeMessage(): Assembled | null {
+    if (this.size === 0 || !CLOSERS.includes(this.lastContentByte)) return null;
+    const padded = this.textSoFar;
+    const text = padded.slice(0, padded.lastIndexOf(String.fromCharCode(this.lastContentByte)) + 1);
+    const json = parseJson(text);
+    if (json === undefined) return null;
     this.reset();
-  }
-
-  private parseFrom(index: number): { json: object; text: string } | null {
-    if (!this.pieces[index]?.couldStartMessage) return null;
-    const pieces = this.pieces.slice(index);
-    const joined = new Uint8Array(pieces.reduce((sum, piece) => sum + piece.bytes.length, 0));
-    let offset = 0;
-    for (const { bytes } of pieces) {
-      joined.set(bytes, offset);
-      offset += bytes.length;
-    }
-    try {
-      const text = strictDecoder.decode(joined);
-      // The text opens with a brace, so whatever parses is an object.
-      return { json: JSON.parse(text) as object, text };
-    } catch {
-      return null;
-    }
+    return { kind: 'json', json, text };
   }
 }

@@ -9,8 +9,9 @@ export const MOTOR_SERVICE_UUID = uuid('0001');
 
 export type Ability = 'read' | 'write' | 'notify';
 
+/** Each with what it must be able to do. The link makes use of any more that it finds. */
 export const CHARACTERISTICS = {
-  command: { uuid: uuid('0002'), abilities: ['write', 'notify'] },
+  command: { uuid: uuid('0002'), abilities: ['write'] },
   status: { uuid: uuid('0003'), abilities: ['notify'] },
   environment: { uuid: uuid('0004'), abilities: ['notify'] },
   faults: { uuid: uuid('0005'), abilities: ['read', 'notify'] },
@@ -23,11 +24,6 @@ export type Channel = keyof typeof CHARACTERISTICS;
 
 /** The channels that hold values to show. */
 export type ReadingChannel = Exclude<Channel, 'command'>;
-
-/** The channels that have an ability. */
-export type ChannelThatCan<A extends Ability> = {
-  [C in Channel]: A extends (typeof CHARACTERISTICS)[C]['abilities'][number] ? C : never;
-}[Channel];
 
 /** The company id that opens the firmware tag, as sent. */
 export const COMPANY_ID = [0xff, 0xff] as const;
@@ -81,18 +77,7 @@ export const REFUSALS = {
   busy: 'BUSY',
 } as const;
 
-const REFUSAL_TEXTS = new Map<string, string>([
-  [REFUSALS.lowBattery, 'The battery is under its threshold. Let it charge.'],
-  [REFUSALS.unsupported, "This motor's firmware does not support it."],
-  [REFUSALS.fault, 'A fault has to be acknowledged first.'],
-  [REFUSALS.range, "A value is outside the motor's limits."],
-  [REFUSALS.busy, 'The motor is busy. Try again shortly.'],
-]);
-
-export function describeRefusal(err: string | null): string {
-  if (!err) return 'The motor gave no reason.';
-  return REFUSAL_TEXTS.get(err) ?? `The motor said: ${err}`;
-}
+export type RefusalReason = keyof typeof REFUSALS;
 
 /** The version in an advertisement's manufacturer data, or null when that data is something else. */
 export function firmwareTag(data: Uint8Array | null): string | null {

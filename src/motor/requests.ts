@@ -1,4 +1,5 @@
-/** What the app says. A firmware refuses keys that it does not know, so these are all there is. */
+/** What the app asks of the motor, in the app's words. */
+import type { ZonedTime } from './zonedTime';
 
 export type MotionCommand = 'open' | 'close' | 'stop' | 'autoOn' | 'autoOff';
 
@@ -26,15 +27,10 @@ export interface ScheduleSettings {
 
 export type Settings = ThermostatSettings & ConfigSettings & ScheduleSettings;
 
-export interface Outgoing {
-  command:
-    | { cmd: MotionCommand }
-    | { cmd: 'ackFault'; code: number }
-    | { cmd: 'setClock'; deviceClock: string }
-    | ({ cmd: 'write' } & Partial<ThermostatSettings>);
-  config: Partial<ConfigSettings>;
-  schedule: ScheduleSettings;
-}
-
-/** The commands that can set the motor going, which is what Stop cancels. */
-export const startsMotion = (cmd: string | null) => cmd === 'open' || cmd === 'close' || cmd === 'autoOn';
+export type Request =
+  | { kind: MotionCommand }
+  | { kind: 'acknowledge'; code: number }
+  | { kind: 'setClock'; time: ZonedTime }
+  | { kind: 'thermostat'; changes: Partial<ThermostatSettings> }
+  | { kind: 'config'; changes: Partial<ConfigSettings> }
+  | { kind: 'schedule'; schedule: ScheduleSettings };

@@ -8,11 +8,19 @@ export interface ZonedTime {
   offsetAssumed?: true;
 }
 
-/** Null without an offset: such a time could be any of a day's worth of instants. */
+/** An ISO date and time, also with a space or slashes. One with no offset is read as the phone's local time. */
 export function parseZonedTime(text: string): ZonedTime | null {
-  if (!/T.*(Z|[+-]\d\d:?\d\d)$/.test(text)) return null;
-  const time = moment.parseZone(text, moment.ISO_8601, true);
-  return time.isValid() ? { epochMs: time.valueOf(), offsetMin: time.utcOffset() } : null;
+  const iso = text
+    .toUpperCase()
+    .replace(/\//g, '-')
+    .replace(/ (?=\d)/, 'T')
+    .replace(/ ?(UTC|GMT)$/, 'Z')
+    .replace(/ (UTC|GMT)?/, '');
+  if (!/^\d{4}.*T\d\d:?\d\d/.test(iso)) return null;
+  const hasOffset = /T.*(Z|[+-]\d\d(:?\d\d)?)$/.test(iso);
+  const time = hasOffset ? moment.parseZone(iso, moment.ISO_8601, true) : moment(iso, moment.ISO_8601, true);
+  if (!time.isValid()) return null;
+  return { epochMs: time.valueOf(), offsetMin: time.utcOffset(), ...(!hasOffset && { offsetAssumed: true }) };
 }
 
 export const phoneTime = (epochMs: number): ZonedTime => ({ epochMs, offsetMin: moment(epochMs).utcOffset() });

@@ -1,0 +1,15 @@
+import type { Refusal } from './messages';
+import type { RefusalReason } from './profile';
+
+const EXPLANATIONS: Record<RefusalReason, string> = {
+  lowBattery: 'The battery is under its threshold. Let it charge.',
+  unsupported: "This motor's firmware does not support it.",
+  fault: 'A fault has to be acknowledged first.',
+  range: "A value is outside the motor's limits.",
+  busy: 'The motor is busy. Try again shortly.',
+};
+
+export function describeRefusal({ reason, said }: Refusal): string {
+  if (reason) return EXPLANATIONS[reason];
+  return said ? `The motor said: ${said}` : 'The motor gave no reason.';
+}
