@@ -1,28 +1,47 @@
 export type Cancel = () => void;
 
 export interface Clock {
-  /** Milliseconds that never run backwards and go on counting while the phone sleeps. */
+  /** Milliseconds that ignore changes to the phone's date, and go on counting while it sleeps. */
   now(): number;
   /** The date, in epoch milliseconds. */
   wallMs(): number;
   after(ms: number, action: () => void): Cancel;
+  /** A phone sleeps only while the app is in the background. */
+  setForeground?(isForeground: boolean): void;
 }
 
+/** Less than this between the two clocks is their rounding. */
+const SHORTEST_SLEEP_MS = 50;
+
+/**
+ * performance.now() can stand still in deep sleep, which would let a command outlive its time limit, and the date can
+ * be changed at any time. So the date counts only for how far it outruns the other clock in the background.
+ */
 export function createSystemClock(): Clock {
-  // performance.now() can stand still in deep sleep, which would let a command outlive its time limit.
-  let lastWallMs = Date.now();
-  let elapsedMs = 0;
+  const leadMs = () => Date.now() - performance.now();
+  let sleptMs = 0;
+  let backgroundLeadMs: number | null = null;
+
+  function now(): number {
+    if (backgroundLeadMs !== null) {
+      const gainedMs = leadMs() - backgroundLeadMs;
+      if (Math.abs(gainedMs) >= SHORTEST_SLEEP_MS) {
+        sleptMs += Math.max(0, gainedMs);
+        backgroundLeadMs += gainedMs;
+      }
+    }
+    return Math.round(performance.now() + sleptMs);
+  }
   return {
-    now() {
-      const wallMs = Date.now();
-      elapsedMs += Math.max(0, wallMs - lastWallMs);
-      lastWallMs = wallMs;
-      return elapsedMs;
-    },
+    now,
     wallMs: () => Date.now(),
     after(ms, action) {
       const timer = setTimeout(action, ms);
       return () => clearTimeout(timer);
+    },
+    setForeground(isForeground) {
+      now();
+      backgroundLeadMs = isForeground ? null : leadMs();
     },
   };
 }

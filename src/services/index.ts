@@ -18,17 +18,21 @@ export function createServices({ port, clock, storage }: Platform) {
   const notices = new Emitter<Notice>();
   const link = new MotorLink(port, clock);
   const scanner = new Scanner(link, clock);
-  const motor = new LiveMotor(link, clock, notices);
   const devices = new SavedDevices(storage, notices, clock);
-  keepRecords(devices, scanner, motor, clock);
+  const isSaved = (id: string) => devices.store.getState().records.some((record) => record.id === id);
+  const motor = new LiveMotor(link, clock, notices, isSaved);
+  const saveOpenMotor = keepRecords(devices, scanner, motor, clock);
   void devices.load();
 
   let foreground = true;
   function setForeground(isForeground: boolean): void {
     if (isForeground === foreground) return;
     foreground = isForeground;
+    clock.setForeground?.(foreground);
     void scanner.setForeground(foreground);
-    if (foreground) motor.returnedFromBackground();
+    motor.setForeground(foreground);
+    // An app in the background can be closed without another word.
+    if (!foreground) saveOpenMotor();
   }
 
   return { clock, notices, linkLog: link.log, scanner, motor, devices, setForeground };

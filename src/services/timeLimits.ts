@@ -1,4 +1,4 @@
-/** Every time limit of the link and the live connection, in milliseconds. */
+/** Every time limit of scanning, storage, the link and the live connection, in milliseconds. */
 export const TIME_LIMITS = {
   scan: 15_000,
   /** The Device list's look for saved motors, and how often it looks again. */
@@ -26,22 +26,44 @@ export const TIME_LIMITS = {
   systemConnect: 10_000,
   connect: 12_000,
   connectRetryPause: 600,
-  discovery: 15_000,
-  pairing: 60_000,
 
+  /** For an operation of one round trip. A longer one gets at least `furtherRoundTrip` more for each further one. */
   operation: 5_000,
-  reply: 3_000,
-  /** Silence on Command after which replies that were out of step are given up. */
-  quiet: 3_000,
+  furtherRoundTrip: 500,
+  /** For an operation that the system's pairing prompt may be holding up. Android itself gives up after 30 s. */
+  pairing: 60_000,
+  /** How far past its usual time such an operation is before a failure is put down to pairing, and before the screen says so. */
+  pairingSuspected: 700,
+  pairingShown: 2_000,
+  /** What a round trip is taken to last until one has been timed, and the longest that is believed. */
+  assumedRoundTrip: 50,
+  longestRoundTrip: 2_000,
+  /** Beyond its round trips, for a subscription to take effect. */
+  subscription: 100,
 
-  /** For a report that is due, before the motor is asked for it again. */
+  reply: 3_000,
+  /** Silence after which replies that were out of step are given up. */
+  quiet: 3_000,
+  /** Beyond two round trips, for the true reply to follow a refusal that may be the last one sent twice. */
+  repeatedReply: 300,
+
+  /** For the report of a request's effect, or the one after a damaged report, before the motor is asked for it. */
+  effect: 600,
+  /** For the rest of a message, and beyond its round trips for one asked for. */
   report: 1_000,
-  /** For the report that answers a subscription, and the most allowed while its packets keep coming. */
-  answer: 3_000,
-  longAnswer: 15_000,
-  longestRetryPause: 30_000,
-  /** Silence from a motor that is said to be moving. */
+  /** For a value in doubt to be confirmed before it goes grey. */
+  doubtedValue: 2_000,
+  /** Between askings of a motor that does not answer: the most in the first minute or so, and after that. */
+  retryPause: 4_000,
+  longRetryPause: 30_000,
+  /** Silence from a motor that is said to be moving, before it is asked and before its values go grey. */
+  silence: 1_400,
   stale: 2_000,
+  /** A rest this long is not the pause before a motor reverses. */
+  lastingRest: 1_500,
+
   /** A link that drops this soon after the app returns was lost in the background. */
   afterBackground: 3_000,
+  /** For a link that was let go in the background to be made again before the overlay shows. */
+  quietReconnect: 5_000,
 } as const;

@@ -2,10 +2,11 @@
 import { CONFIG_FIELDS } from '../motor/configRules';
 import { LIMITS, runTimeFits, scheduleError, within } from '../motor/limits';
 import { REFUSALS, type Channel } from '../motor/profile';
-import type { Outgoing } from '../motor/requests';
 import { readName } from '../motor/typedValues';
 import { parseZonedTime, toWireTime } from '../motor/zonedTime';
 import type { MotorController } from './MotorController';
+
+export type WritableChannel = keyof typeof FIELDS;
 
 type Json = Record<string, unknown>;
 
@@ -53,7 +54,7 @@ function isAllowed(key: string, value: unknown): boolean {
   return typeof value === 'string' && (key === 'name' ? !readName(value).error : /^\d\d:\d\d$/.test(value));
 }
 
-function writeSettings(motor: MotorController, channel: keyof Outgoing, fields: Json): string | null {
+function writeSettings(motor: MotorController, channel: WritableChannel, fields: Json): string | null {
   const known: readonly string[] = FIELDS[channel];
   if (Object.keys(fields).some((key) => !known.includes(key))) return REFUSALS.unsupported;
   const after = { ...motor.settings, ...fields };
@@ -64,7 +65,7 @@ function writeSettings(motor: MotorController, channel: keyof Outgoing, fields: 
 }
 
 /** Carries out a message, whole or not at all. @returns the wire error, or null if it was accepted */
-export function obey(motor: MotorController, channel: keyof Outgoing, message: Json): string | null {
+export function obey(motor: MotorController, channel: WritableChannel, message: Json): string | null {
   if (channel !== 'command') return writeSettings(motor, channel, message);
   const { cmd, ...fields } = message;
   if (cmd === 'write') return writeSettings(motor, channel, fields);

@@ -1,6 +1,6 @@
 import { LinkError } from '../../src/services/radio/port';
-import { ambientOf, blockOf, offers } from '../../src/services/live/state';
-import { createRig, LOSE, MOTOR_ID, uuidOf } from '../support/rig';
+import { ambientOf, blockOf, isCurrent, offers, stopDoubtOf } from '../../src/services/live/state';
+import { createRig, LOSE, uuidOf } from '../support/rig';
 
 const fates = ({ fields }) => Object.fromEntries(fields.map(({ key, fate, held }) => [key, `${fate} ${held}`]));
 
@@ -8,9 +8,10 @@ describe('readings', () => {
   test('no reading does not lift a block that a good one set', async () => {
     const rig = await createRig({ motor: { world: { batteryPct: 8 } } }).connect();
     await rig.report('environment', '{"ambientTempC":20,"batteryPct":null}');
-    expect([rig.state.environment.batteryPct, blockOf(rig.state)]).toEqual([null, 'Battery 8 %, needs 10 %']);
+    expect(rig.state.environment.batteryPct).toBeNull();
+    expect(blockOf(rig.state)).toBe('Battery 8 %, needs 10 %');
     expect(offers(rig.state, 'setpointC')).toBe(true);
-    await rig.controls.motion.move('open');
+    await rig.actions.move('open');
     expect(rig.commands).toEqual([]);
 
     rig.motor.controller.raiseFault(12);
@@ -22,46 +23,52 @@ describe('readings', () => {
   test('an acknowledged fault stays listed and blocks nothing', async () => {
     const rig = await createRig().connect();
     await rig.report('faults', '{"faults":[{"code":21,"acknowledged":true}]}');
-    expect([rig.state.faults.length, blockOf(rig.state)]).toEqual([1, null]);
+    expect(rig.state.faults.length).toBe(1);
+    expect(blockOf(rig.state)).toBeNull();
   });
 
-  test('field case 8: the value that a dead sensor leaves behind is no reading', async () => {
+  test('the value that a dead sensor leaves behind is no reading', async () => {
     const rig = await createRig().connect();
     rig.motor.controller.changeWorld({ ambientC: null });
     await rig.clock.advance(100);
-    expect([rig.state.environment.ambientTempC, ambientOf(rig.state)]).toEqual([23.4, null]);
+    expect(rig.state.environment.ambientTempC).toBe(23.4);
+    expect(ambientOf(rig.state)).toBeNull();
   });
 
-  test('field case 9: silence is stale within 3 s while moving, and fine for an hour at rest', async () => {
+  test('silence is stale within 3 s while moving, and fine for an hour at rest', async () => {
     const rig = await createRig().connect();
     rig.operations.length = 0;
     await rig.clock.advance(3_600_000);
-    expect([rig.state.stale, rig.operations]).toEqual([false, []]);
+    expect(rig.freshness.status).toBe('current');
+    expect(rig.operations).toEqual([]);
 
-    await rig.clock.result(rig.controls.motion.move('open'));
+    await rig.clock.result(rig.actions.move('open'));
     await rig.clock.advance(1000);
     rig.tamper('status', LOSE, Infinity);
-    await rig.clock.until(() => rig.state.stale, 3000);
-    await rig.clock.result(rig.controls.motion.move('close'));
-    await rig.clock.result(rig.controls.motion.stop());
+    await rig.clock.until(() => rig.freshness.status === 'overdue', 3000);
+    await rig.clock.result(rig.actions.move('close'));
+    await rig.clock.result(rig.actions.stop());
     expect(rig.commands).toEqual(['open', 'close', 'stop']);
 
     rig.radio.air.tamper = undefined;
-    await rig.clock.until(() => !rig.state.stale, 5000);
-    expect([rig.state.status.state, rig.state.stopDoubt]).toEqual([rig.motor.controller.state, null]);
+    await rig.clock.until(() => isCurrent(rig.state, 'status'), 5000);
+    await rig.clock.advance(1500);
+    expect(rig.state.status.state).toEqual(rig.motor.controller.state);
+    expect(stopDoubtOf(rig.state)).toBeNull();
   });
 
   test('a read that starts in the middle of a message is made good', async () => {
     const rig = createRig();
     for (let code = 100; code < 110; code++) rig.motor.controller.raiseFault(code);
-    rig.interfere = (name) => void (name === 'subscribe status' && rig.motor.read(uuidOf('faults')));
+    rig.interfere = (name) => void (name === 'mtu' && rig.motor.read(uuidOf('faults')));
     await rig.connect();
-    expect([rig.state.faults.length, rig.state.unloaded]).toEqual([10, []]);
+    expect(rig.state.faults.length).toBe(10);
+    expect(rig.freshness.faults).toBe('current');
   });
 
   test('a stream of Status pushes no command or reply out of the link log', async () => {
     const rig = await createRig({ motor: { statusHz: 50 } }).connect();
-    await rig.clock.result(rig.controls.motion.move('open'));
+    await rig.clock.result(rig.actions.move('open'));
     await rig.clock.advance(5000);
     const { messages, lastReply } = rig.services.linkLog.snapshot();
     const texts = (wanted) => messages.filter(({ channel }) => channel === wanted).map(({ text }) => text);
@@ -76,13 +83,14 @@ describe('saving', () => {
   async function save(misbehave, changes = BOTH) {
     const rig = await createRig().connect();
     misbehave(rig.motor.quirks, rig);
-    const result = await rig.clock.result(rig.controls.settings.saveThermostat(changes));
+    const result = await rig.clock.result(rig.actions.saveThermostat(changes));
     return { rig, result };
   }
 
   test('only what changed is sent', async () => {
     const { rig, result } = await save(() => {}, { hysteresisC: 3 });
-    expect([rig.heard, fates(result)]).toEqual([[{ cmd: 'write', hysteresisC: 3 }], { hysteresisC: 'saved 3' }]);
+    expect(rig.heard).toEqual([{ cmd: 'write', hysteresisC: 3 }]);
+    expect(fates(result)).toEqual({ hysteresisC: 'saved 3' });
   });
 
   test.each([
@@ -95,18 +103,13 @@ describe('saving', () => {
     ['cut off', (_, rig) => rig.clock.after(5, () => rig.radio.dropLinks()), 'unconfirmed 24', 'unconfirmed 2', /lost/],
   ])('a save %s', async (_, misbehave, setpointC, hysteresisC, trouble) => {
     const { result } = await save(misbehave);
-    expect([fates(result), String(result.trouble)]).toEqual([
-      { setpointC, hysteresisC },
-      expect.stringMatching(trouble),
-    ]);
+    expect(fates(result)).toEqual({ setpointC, hysteresisC });
+    expect(String(result.trouble)).toEqual(expect.stringMatching(trouble));
   });
 
-  test('an unsupported control is hidden alone, announced once, and back after a reconnect', async () => {
+  test('an unsupported control is hidden alone, and back after a reconnect', async () => {
     const { rig } = await save((quirks) => (quirks.refusesToWrite = ['hysteresisC']));
-    expect([rig.state.unsupported, rig.notices]).toEqual([
-      ['hysteresisC'],
-      [expect.stringMatching(/^Hysteresis is not supported/)],
-    ]);
+    expect(rig.state.unsupported).toEqual(['hysteresisC']);
     rig.radio.dropLinks();
     await rig.clock.result(rig.live.reconnect());
     expect(rig.state.unsupported).toEqual([]);
@@ -118,7 +121,7 @@ describe('saving', () => {
   ])('sent singly, %j keeps the run time above the travel time', async (changes, order) => {
     const rig = await createRig().connect();
     rig.motor.quirks.refusesToWrite = ['lowBatteryPct'];
-    const { fields } = await rig.clock.result(rig.controls.settings.saveConfig({ ...changes, lowBatteryPct: 20 }));
+    const { fields } = await rig.clock.result(rig.actions.saveConfig({ ...changes, lowBatteryPct: 20 }));
     expect(rig.heard.slice(1).flatMap(Object.keys)).toEqual(order);
     expect(fields.map(({ fate }) => fate)).toEqual(['saved', 'saved', 'unsupported']);
   });
@@ -126,16 +129,16 @@ describe('saving', () => {
   test('a Config save whose read-back fails is not called saved', async () => {
     const rig = await createRig().connect();
     rig.interfere = (name) => (name === 'read config' ? new LinkError('failed') : undefined);
-    expect(fates(await rig.clock.result(rig.controls.settings.saveConfig({ maxOpenPct: 60 })))).toEqual({
+    expect(fates(await rig.clock.result(rig.actions.saveConfig({ maxOpenPct: 60 })))).toEqual({
       maxOpenPct: 'unconfirmed 100',
     });
   });
 
   test('the clock is stamped when it is sent, not when it is tapped', async () => {
     const rig = await createRig().connect();
-    rig.interfere = (name) => (name === 'read counters' ? { delayMs: 4000 } : undefined);
-    void rig.controls.reports.read('counters');
-    await rig.clock.result(rig.controls.settings.syncClock());
+    rig.interfere = (name) => (name === 'read config' ? { delayMs: 4000 } : undefined);
+    void rig.actions.readClock();
+    await rig.clock.result(rig.actions.syncClock());
     expect(Math.abs(rig.motor.controller.time.epochMs - rig.clock.wallMs())).toBeLessThan(600);
   });
 });
@@ -146,10 +149,12 @@ describe('faults', () => {
     const codes = Array.from({ length: 30 }, (_, index) => 100 + index);
     codes.forEach((code) => rig.motor.controller.raiseFault(code));
     await rig.connect();
-    const all = Promise.all([...codes, ...codes].map((code) => rig.controls.faults.acknowledge(code)));
+    const all = Promise.all([...codes, ...codes].map((code) => rig.actions.acknowledge(code)));
     expect(rig.state.faults).toHaveLength(30);
     await rig.clock.result(all);
-    expect([rig.state.faults, rig.heard.length, rig.notices]).toEqual([[], 30, []]);
+    expect(rig.state.faults).toEqual([]);
+    expect(rig.heard.length).toBe(30);
+    expect(rig.notices).toEqual([]);
   });
 
   test.each([
@@ -163,53 +168,10 @@ describe('faults', () => {
       rig.motor.controller.raiseFault(12);
       await rig.clock.advance(100);
       misbehave(rig.motor);
-      await rig.clock.result(rig.controls.faults.acknowledge(12));
-      expect([rig.state.faults.length, rig.state.acknowledged, rig.state.acknowledging]).toEqual([1, marked, []]);
+      await rig.clock.result(rig.actions.acknowledge(12));
+      expect(rig.state.faults.length).toBe(1);
+      expect(rig.state.acknowledged).toEqual(marked);
+      expect(rig.state.acknowledging).toEqual([]);
     },
   );
-});
-
-describe('the background', () => {
-  async function away(rig, meanwhile = () => {}) {
-    rig.services.setForeground(false);
-    await rig.clock.advance(100);
-    meanwhile();
-    await rig.clock.advance(100);
-    rig.services.setForeground(true);
-  }
-  const connects = (rig) => rig.operations.filter((name) => name === 'connect').length;
-
-  test('a live link is kept, and read afresh', async () => {
-    const rig = await createRig().connect();
-    rig.tamper('environment', LOSE);
-    await away(rig, () => rig.motor.controller.changeWorld({ ambientC: 31 }));
-    await rig.clock.advance(1000);
-    expect([connects(rig), rig.state.environment.ambientTempC]).toEqual([1, 31]);
-  });
-
-  test('a pending attempt is kept', async () => {
-    const rig = createRig({ air: { roundTripMs: 500 } });
-    void rig.live.open(MOTOR_ID);
-    await away(rig);
-    await rig.clock.until(() => rig.state.phase === 'ready');
-    expect(connects(rig)).toBe(1);
-  });
-
-  test.each(['while away', 'just after returning'])('a link found lost %s is made again', async (when) => {
-    const rig = await createRig().connect();
-    await away(rig, () => when === 'while away' && rig.radio.dropLinks());
-    if (when !== 'while away') rig.radio.dropLinks();
-    await rig.clock.advance(2000);
-    expect([connects(rig), rig.state.phase]).toEqual([2, 'ready']);
-  });
-
-  test('a refused pairing is not asked for again unbidden', async () => {
-    const rig = createRig();
-    rig.interfere = (name) => (name === 'read faults' ? new LinkError('pairingRefused') : undefined);
-    void rig.live.open(MOTOR_ID);
-    await rig.clock.until(() => rig.state.problem);
-    await away(rig);
-    await rig.clock.advance(2000);
-    expect(connects(rig)).toBe(1);
-  });
 });

@@ -15,9 +15,9 @@ test('it travels in its travel time, with a surge, to its limit, and counts the 
   motor.command('open');
   expect(await clock.until(() => motor.state === 'open')).toBeCloseTo(18_000, -2);
   expect(seen[0].mA).toBeGreaterThan(1.5 * seen[20].mA);
-  expect([Math.max(...seen.map(({ pos }) => pos)), motor.counters.openCycles, motor.counters.lastOpDurationS]).toEqual([
-    60, 207, 18,
-  ]);
+  expect(Math.max(...seen.map(({ pos }) => pos))).toBe(60);
+  expect(motor.counters.openCycles).toBe(207);
+  expect(motor.counters.lastOpDurationS).toBe(18);
 });
 
 test('the same seed gives the same run', async () => {
@@ -60,7 +60,8 @@ test.each([
   const { clock, motor } = bench({ mechanics });
   motor.command('open');
   await clock.until(() => motor.state === 'fault', 61_000);
-  expect([[...motor.faults.keys()], obey(motor, 'command', { cmd: 'close' })]).toEqual([[code], 'FAULT']);
+  expect([...motor.faults.keys()]).toEqual([code]);
+  expect(obey(motor, 'command', { cmd: 'close' })).toBe('FAULT');
   obey(motor, 'command', { cmd: 'ackFault', code });
   expect(obey(motor, 'command', { cmd: 'close' })).toBeNull();
 });
@@ -82,5 +83,6 @@ test('a write is applied whole or not at all', () => {
   expect(obey(motor, 'config', { maxOpenPct: 50, travelTimeS: 61 })).toBe('RANGE');
   expect(obey(motor, 'config', { maxOpenPct: 50, colour: 'red' })).toBe('UNSUPPORTED');
   expect(obey(motor, 'command', { cmd: 'stop', id: 1 })).toBe('UNSUPPORTED');
-  expect([obey(motor, 'command', { cmd: 'open' }), motor.settings.maxOpenPct]).toEqual(['LOW_BATT', 100]);
+  expect(obey(motor, 'command', { cmd: 'open' })).toBe('LOW_BATT');
+  expect(motor.settings.maxOpenPct).toBe(100);
 });

@@ -26,7 +26,8 @@ test('1. First launch', async () => {
   await launch();
   expect(screen.getByText('No devices yet. Add a motor nearby.')).toBeOnTheScreen();
   expect(button('Add device')).toBeEnabled();
-  expect([network.mock.calls, native.created]).toEqual([[], 0]);
+  expect(network.mock.calls).toEqual([]);
+  expect(native.created).toBe(0);
 });
 
 test('2. Bluetooth off', async () => {
@@ -41,7 +42,8 @@ test('2. Bluetooth off', async () => {
 test('3. Add a device', async () => {
   const { radio } = await launchConnected();
   expect(reading('device-name')).toHaveTextContent('Roof vent');
-  expect([reading('connection-state').props.children, radio.activeScans]).toEqual(['Connected', 0]);
+  expect(reading('connection-state').props.children).toBe('Connected');
+  expect(radio.activeScans).toBe(0);
   await tap('Back', 1000);
   expect(button('Roof vent, In range, Last battery 87 %')).toBeOnTheScreen();
   expect(radio.connectedDevices).toEqual([]);
@@ -57,7 +59,8 @@ test('4. Open with live status', async () => {
     expect(position()).toBeGreaterThan(before);
   }
   await pass(1500);
-  expect([reading('status-chip').props.children, position()]).toEqual(['open', 100]);
+  expect(reading('status-chip').props.children).toBe('open');
+  expect(position()).toBe(100);
 });
 
 test.each([23, 185, 517])('5. Stop, at MTU %i', async (mtu) => {
@@ -66,7 +69,9 @@ test.each([23, 185, 517])('5. Stop, at MTU %i', async (mtu) => {
   await tap('Stop');
   const held = position();
   await pass(2000);
-  expect([reading('status-chip').props.children, position(), held]).toEqual(['stopped', held, expect.closeTo(25, -1)]);
+  expect(reading('status-chip').props.children).toBe('stopped');
+  expect(position()).toEqual(held);
+  expect(held).toEqual(expect.closeTo(25, -1));
   expect(heard).toEqual([{ cmd: 'open' }, { cmd: 'stop' }]);
 });
 

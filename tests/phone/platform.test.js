@@ -26,10 +26,12 @@ test('the manager is made on first need, once, and the system is given the filte
   await rig.connect();
   rig.live.close();
   await rig.clock.advance(100);
-  expect([native.created, native.scanFilter, native.listenerCount]).toEqual([1, [MOTOR_SERVICE_UUID], 0]);
+  expect(native.created).toBe(1);
+  expect(native.scanFilter).toEqual([MOTOR_SERVICE_UUID]);
+  expect(native.listenerCount).toBe(0);
 });
 
-test('field case 1: entering Scan six times in 20 s never fails, and leaves nothing behind', async () => {
+test('entering Scan six times in 20 s never fails, and leaves nothing behind', async () => {
   const rig = createPhoneRig();
   const phases = phasesOf(rig);
   let release;
@@ -40,12 +42,16 @@ test('field case 1: entering Scan six times in 20 s never fails, and leaves noth
     release();
     await rig.clock.advance(1000);
   }
-  expect([rig.scan.phase.kind, rig.scan.nearby.size]).toEqual([isAndroid ? 'delayed' : 'scanning', 1]);
+  expect(rig.scan.phase.kind).toEqual(isAndroid ? 'delayed' : 'scanning');
+  expect(rig.scan.nearby.size).toBe(1);
   await rig.clock.until(() => rig.scan.phase.kind === 'done', 31_000);
-  expect([phases.indexOf('done'), native.scanStarts.length]).toEqual([phases.length - 1, 6]);
+  expect(phases.indexOf('done')).toEqual(phases.length - 1);
+  expect(native.scanStarts.length).toBe(6);
   release();
   await rig.clock.advance(10);
-  expect([native.listenerCount, rig.timers.pendingTimers, rig.radio.activeScans]).toEqual([0, 0, 0]);
+  expect(native.listenerCount).toBe(0);
+  expect(rig.timers.pendingTimers).toBe(0);
+  expect(rig.radio.activeScans).toBe(0);
 });
 
 test('the Device list and Scan share one scan', async () => {
@@ -55,14 +61,15 @@ test('the Device list and Scan share one scan', async () => {
   release();
   rig.services.scanner.want('search');
   await rig.clock.advance(14_000);
-  expect([rig.scan.phase.kind, native.scanStarts.length]).toEqual(['scanning', 1]);
+  expect(rig.scan.phase.kind).toBe('scanning');
+  expect(native.scanStarts.length).toBe(1);
 });
 
 test.each([
   ['on', ['starting', 'scanning', 'done'], 1],
   ['unauthorized', ['starting', 'deniedForGood'], 0],
   ['unsupported', ['starting', 'unsupported'], 0],
-])('field case 2: Unknown for 8 s and then %s is never called off', async (state, expected, scans) => {
+])('Unknown for 8 s and then %s is never called off', async (state, expected, scans) => {
   const rig = createPhoneRig();
   rig.radio.state = 'starting';
   const phases = phasesOf(rig);
@@ -72,7 +79,8 @@ test.each([
   await rig.clock.advance(14_900);
   expect(rig.radio.activeScans).toBe(scans);
   await rig.clock.advance(200);
-  expect([phases, native.scanStarts.length]).toEqual([expected, scans]);
+  expect(phases).toEqual(expected);
+  expect(native.scanStarts.length).toEqual(scans);
 });
 
 describe('field case 3', () => {
@@ -95,16 +103,14 @@ describe('field case 3', () => {
     await rig.clock.advance(1000);
     rig.live.close();
     await rig.clock.advance(10_000);
-    expect([rig.operations, rig.radio.connectedDevices, rig.state.deviceId, rig.storage.json]).toEqual([
-      ['connect'],
-      [],
-      null,
-      null,
-    ]);
+    expect(rig.operations).toEqual(['connect']);
+    expect(rig.radio.connectedDevices).toEqual([]);
+    expect(rig.state.deviceId).toBeNull();
+    expect(rig.storage.json).toBeNull();
   });
 });
 
-test('field case 4: iosErrorCode 14 is a stale pairing, and a drop with attErrorCode 8 is a plain drop', async () => {
+test('iosErrorCode 14 is a stale pairing, and a drop with attErrorCode 8 is a plain drop', async () => {
   const rig = createPhoneRig();
   native.failNext.connect = [{ errorCode: 200, iosErrorCode: 14 }];
   await rig.clock.result(rig.live.open(MOTOR_ID));
@@ -143,7 +149,7 @@ test("an earlier connection's late disconnect event does not end the next", asyn
 test.each([
   ['Old name', 'New name'],
   ['My vent', 'My vent'],
-])('field case 10: a renamed motor is one row and one record, and %s becomes %s', async (nickname, expected) => {
+])('a renamed motor is one row and one record, and %s becomes %s', async (nickname, expected) => {
   const storage = memoryStorage(JSON.stringify([{ ...SAVED, nickname }]));
   const rig = createPhoneRig({ storage, motor: { settings: { name: 'New name' } } });
   native.cachedNames[MOTOR_ID] = 'Old name';
@@ -162,24 +168,27 @@ if (isAndroid) {
       const rig = createPhoneRig({ phone: { granted: false } });
       rig.services.scanner.want('presence');
       await rig.clock.advance(60_000);
-      expect([rig.permissions.asked, native.created]).toEqual([[], 0]);
+      expect(rig.permissions.asked).toEqual([]);
+      expect(native.created).toBe(0);
     });
 
     test.each([
       ['denied', 'denied'],
-      ['never_ask_again', 'deniedForGood'],
+      ['never_ask_again', 'denied'],
     ])('%s blocks scanning, which starts by itself once settings allow it', async (answer, problem) => {
       const rig = createPhoneRig({ phone: { granted: false, answer } });
       rig.services.scanner.want('search');
       for (const granted of [false, true]) {
         await rig.clock.advance(1000);
-        expect([rig.scan.phase.problem, native.scanStarts]).toEqual([problem, []]);
+        expect(rig.scan.phase.problem).toEqual(problem);
+        expect(native.scanStarts).toEqual([]);
         rig.services.setForeground(false);
         rig.permissions.granted = granted;
         rig.services.setForeground(true);
       }
       await rig.clock.advance(1000);
-      expect([rig.scan.nearby.size, rig.permissions.asked]).toEqual([1, [NEARBY]]);
+      expect(rig.scan.nearby.size).toBe(1);
+      expect(rig.permissions.asked).toEqual([NEARBY]);
     });
 
     test('a denied connect says so, and is not asked again on returning from the prompt', async () => {
@@ -187,7 +196,9 @@ if (isAndroid) {
       await rig.clock.result(rig.live.open(MOTOR_ID));
       [false, true].forEach(rig.services.setForeground);
       await rig.clock.advance(1000);
-      expect([rig.state.problem, rig.permissions.asked, rig.operations]).toEqual(['denied', [NEARBY], []]);
+      expect(rig.state.problem).toBe('denied');
+      expect(rig.permissions.asked).toEqual([NEARBY]);
+      expect(rig.operations).toEqual([]);
     });
 
     test('Android 11 explains location before asking, and recovers when location is turned on', async () => {
@@ -195,13 +206,12 @@ if (isAndroid) {
       native.locationOn = false;
       rig.services.scanner.want('search');
       await rig.clock.advance(1000);
-      expect([rig.scan.phase.kind, rig.permissions.asked]).toEqual(['explainLocation', []]);
+      expect(rig.scan.phase.kind).toBe('explainLocation');
+      expect(rig.permissions.asked).toEqual([]);
       void rig.services.scanner.askPermission();
       await rig.clock.advance(1000);
-      expect([rig.scan.phase.problem, rig.permissions.asked]).toEqual([
-        'locationOff',
-        [['android.permission.ACCESS_FINE_LOCATION']],
-      ]);
+      expect(rig.scan.phase.problem).toBe('locationOff');
+      expect(rig.permissions.asked).toEqual([['android.permission.ACCESS_FINE_LOCATION']]);
       native.locationOn = true;
       await rig.clock.until(() => rig.scan.nearby.size === 1, 9000);
     });

@@ -1,13 +1,8 @@
 /** What must hold of the link over any side of the port. */
-import { MOTOR_SERVICE_UUID } from '../../src/motor/profile';
+import { isPending, stopDoubtOf } from '../../src/services/live/state';
 import { LinkError } from '../../src/services/radio/port';
 import { otherDevice } from '../../src/simulator/peripheral';
-import { lateBy, LOSE, MOTOR_ID, textOf } from './rig';
-
-const once = (name, interference) => {
-  let spent = false;
-  return (operation) => (operation === name && !spent && (spent = true) ? interference : undefined);
-};
+import { lateBy, LOSE, MOTOR_ID, once, textOf } from './rig';
 
 function finding(createRig) {
   test("lists only the maker's motors, one row each, whatever the others are called", async () => {
@@ -23,24 +18,30 @@ function finding(createRig) {
     const rig = createRig();
     rig.services.scanner.want('search');
     await rig.clock.advance(14_900);
-    expect([rig.scan.phase.kind, rig.radio.activeScans]).toEqual(['scanning', 1]);
+    expect(rig.scan.phase.kind).toBe('scanning');
+    expect(rig.radio.activeScans).toBe(1);
     await rig.clock.advance(200);
-    expect([rig.scan.phase.kind, rig.radio.activeScans]).toEqual(['done', 0]);
+    expect(rig.scan.phase.kind).toBe('done');
+    expect(rig.radio.activeScans).toBe(0);
   });
 
   test.each([
-    ['has no such service', () => []],
-    ['lacks a characteristic', (all) => all.slice(0, -1)],
-    ['cannot notify its replies', ([command, ...rest]) => [{ ...command, abilities: ['write'] }, ...rest]],
-  ])('a device that advertises the service but %s is neither saved nor written to', async (_, spoil) => {
+    ['has no such service', () => [], "the motor's service"],
+    ['lacks a characteristic', (all) => all.slice(0, -1), 'the Schedule characteristic'],
+    [
+      'takes no write',
+      ([command, ...rest]) => [{ ...command, abilities: ['notify'] }, ...rest],
+      '“write with response” on Command',
+    ],
+  ])('a device that advertises the service but %s is neither saved nor written to', async (_, spoil, lacks) => {
     const rig = createRig();
     rig.motor.characteristics = spoil(rig.motor.characteristics);
-    expect(rig.motor.serviceUuid).toBe(MOTOR_SERVICE_UUID);
     void rig.live.open(MOTOR_ID);
     await rig.clock.advance(2000);
-    expect(rig.state).toMatchObject({ phase: 'down', problem: 'notAMotor' });
+    expect(rig.state).toMatchObject({ phase: 'down', problem: 'notAMotor', lacks });
     expect(rig.operations).toEqual(['connect', 'discover']);
-    expect([rig.storage.json, rig.radio.connectedDevices]).toEqual([null, []]);
+    expect(rig.storage.json).toBeNull();
+    expect(rig.radio.connectedDevices).toEqual([]);
   });
 }
 
@@ -55,12 +56,13 @@ function connecting(createRig) {
       counters: { totalCycles: 412 },
       faults: [],
     });
-    void rig.controls.motion.move('open');
+    void rig.actions.move('open');
     await rig.clock.advance(3000);
-    expect(await rig.clock.result(rig.controls.motion.stop())).toBe(true);
+    expect(await rig.clock.result(rig.actions.stop())).toBe(true);
     await rig.clock.advance(1000);
     expect(rig.state).toMatchObject({ status: { state: 'stopped', positionPct: 10 }, counters: { totalCycles: 413 } });
-    expect([rig.commands, rig.notices]).toEqual([['open', 'stop'], []]);
+    expect(rig.commands).toEqual(['open', 'stop']);
+    expect(rig.notices).toEqual([]);
     expect(rig.services.linkLog.snapshot()).toMatchObject({ mtu, dropped: 0 });
   });
 
@@ -68,31 +70,31 @@ function connecting(createRig) {
     const rig = createRig();
     rig.motor.quirks.newlineAfterShortMessages = true;
     await rig.connect();
-    await rig.clock.result(rig.controls.motion.move('open'));
+    await rig.clock.result(rig.actions.move('open'));
     await rig.clock.advance(100);
-    expect([rig.state.status.state, rig.notices, rig.services.linkLog.snapshot().dropped]).toEqual(['opening', [], 0]);
+    expect(rig.state.status.state).toBe('opening');
+    expect(rig.notices).toEqual([]);
+    expect(rig.services.linkLog.snapshot().dropped).toBe(0);
   });
 
-  test.each([23, 517])('reads thirty faults to their end before subscribing, at MTU %i', async (mtu) => {
+  test.each([23, 517])('loads thirty faults, at MTU %i', async (mtu) => {
     const rig = createRig({ air: { mtu } });
     for (let code = 100; code < 130; code++) rig.motor.controller.raiseFault(code);
     await rig.connect();
-    await rig.clock.result(rig.controls.reports.refresh());
+    await rig.clock.result(rig.actions.refresh());
     expect(rig.state.faults).toHaveLength(30);
-    expect(rig.operations.lastIndexOf('read faults')).toBeLessThan(rig.operations.indexOf('subscribe faults'));
   });
 
   test.each([
     ['connect', 'hangs', 'unreachable', 12_100],
     ['connect', 'fails', 'unreachable', 100],
-    ['discover', 'hangs', 'unreachable', 15_100],
+    ['discover', 'hangs', 'pairingTimedOut', 60_100],
     ['discover', 'fails', 'unreachable', 100],
-    ['mtu', 'hangs', 'stuck', 5_100],
-    ['subscribe command', 'hangs', 'pairingTimedOut', 60_100],
+    ['subscribe command', 'hangs', 'pairingTimedOut', 60_500],
     ['read faults', 'hangs', 'pairingTimedOut', 60_100],
     ['subscribe status', 'needs pairing', 'pairingRefused', 300],
     ['read faults', 'needs pairing', 'pairingRefused', 300],
-    ['read config', 'hangs', 'stuck', 5_400],
+    ['read config', 'hangs', 'pairingTimedOut', 60_400],
   ])('when %s %s, the attempt ends as %s in bounded time and leaves nothing', async (step, how, problem, withinMs) => {
     const rig = createRig();
     const failure = new LinkError(how === 'fails' ? 'failed' : 'pairingRefused');
@@ -101,25 +103,28 @@ function connecting(createRig) {
     await rig.clock.until(() => rig.state.problem, withinMs);
     await rig.clock.advance(100);
     expect(rig.state).toMatchObject({ phase: 'down', problem });
-    expect([rig.radio.connectedDevices, rig.timers.pendingTimers]).toEqual([[], 0]);
+    expect(rig.radio.connectedDevices).toEqual([]);
+    expect(rig.timers.pendingTimers).toBe(0);
   });
 
   const LATER_STEPS = ['mtu', 'subscribe command', 'subscribe status', 'read faults', 'subscribe environment'];
   const LAST_STEPS = ['read config', 'subscribe faults', 'read schedule', 'read counters'];
 
-  test.each([...LATER_STEPS, ...LAST_STEPS])('when %s fails, control still works', async (step) => {
-    const rig = createRig();
-    rig.interfere = once(step, new LinkError('failed'));
-    void rig.live.open(MOTOR_ID);
-    await rig.clock.advance(4000);
-    await rig.clock.result(rig.controls.motion.move('open'));
-    await rig.clock.advance(100);
-    expect([rig.state.status.state, rig.notices]).toEqual(['opening', []]);
+  test.each([...LATER_STEPS, ...LAST_STEPS])(
+    'when %s fails, control still works and the rest follows by itself',
+    async (step) => {
+      const rig = createRig();
+      rig.interfere = once(step, new LinkError('failed'));
+      void rig.live.open(MOTOR_ID);
+      await rig.clock.advance(4000);
+      await rig.clock.result(rig.actions.move('open'));
+      await rig.clock.advance(100);
+      expect(rig.state.status.state).toBe('opening');
+      expect(rig.notices).toEqual([]);
 
-    await rig.clock.result(rig.controls.reports.refresh());
-    expect(rig.state.unloaded).toEqual([]);
-    expect(['environment', 'faults', 'config', 'schedule', 'counters'].filter((key) => !rig.state[key])).toEqual([]);
-  });
+      expect(new Set(Object.values(rig.freshness))).toEqual(new Set(['current']));
+    },
+  );
 
   test.each(['discover', ...LATER_STEPS, ...LAST_STEPS])(
     'a drop during %s is survived by reconnecting',
@@ -135,15 +140,16 @@ function connecting(createRig) {
     },
   );
 
-  test('pairing may take most of a minute, and Open waits for it', async () => {
+  test('pairing may take most of half a minute, and Open waits for it', async () => {
     const rig = createRig();
-    rig.interfere = once('subscribe command', { delayMs: 55_000 });
+    rig.interfere = once('subscribe command', { delayMs: 25_000 });
     void rig.live.open(MOTOR_ID);
-    await rig.clock.advance(50_000);
-    await rig.controls.motion.move('open');
+    await rig.clock.advance(20_000);
+    await rig.actions.move('open');
     expect(rig.state.phase).toBe('up');
     await rig.clock.advance(7000);
-    expect([rig.state.phase, rig.commands]).toEqual(['ready', []]);
+    expect(rig.state.phase).toBe('ready');
+    expect(rig.commands).toEqual([]);
   });
 
   test('switching Bluetooth off ends the connection and says why', async () => {
@@ -155,12 +161,14 @@ function connecting(createRig) {
 
   test('leaving disconnects and leaves no timer or scan', async () => {
     const rig = await createRig().connect();
-    void rig.controls.motion.move('open');
+    void rig.actions.move('open');
     await rig.clock.advance(500);
-    void rig.controls.reports.refresh();
+    void rig.actions.refresh();
     rig.live.close();
     await rig.clock.advance(100);
-    expect([rig.radio.connectedDevices, rig.timers.pendingTimers, rig.radio.activeScans]).toEqual([[], 0, 0]);
+    expect(rig.radio.connectedDevices).toEqual([]);
+    expect(rig.timers.pendingTimers).toBe(0);
+    expect(rig.radio.activeScans).toBe(0);
     expect(rig.state).toMatchObject({ deviceId: null, status: null });
   });
 }
@@ -170,46 +178,50 @@ function commanding(createRig) {
     const rig = createRig({ air: { mtu: 23 } });
     rig.motor.controller.command('open');
     void rig.live.open(MOTOR_ID);
-    await rig.clock.until(() => rig.controls);
-    expect(await rig.clock.result(rig.controls.motion.stop())).toBe(true);
+    await rig.clock.until(() => rig.state.phase === 'up');
+    expect(await rig.clock.result(rig.actions.stop())).toBe(true);
     expect(rig.operations.slice(0, 4)).toEqual(['connect', 'discover', 'mtu', 'write command']);
-    expect([rig.state.stopDoubt, rig.notices]).toEqual([null, []]);
+    expect(stopDoubtOf(rig.state)).toBeNull();
+    expect(rig.notices).toEqual([]);
   });
 
-  test('field case 5: with notifications slow to start, the first reply is not lost', async () => {
+  test('with notifications slow to start, the first reply is not lost', async () => {
     const rig = createRig();
     rig.interfere = (name) => (name.startsWith('subscribe') ? { delayMs: 800 } : undefined);
     rig.motor.quirks.refuseWith = 'BUSY';
     void rig.live.open(MOTOR_ID);
     await rig.clock.until(() => rig.state.phase === 'ready');
-    await rig.clock.result(rig.controls.motion.move('open'));
+    await rig.clock.result(rig.actions.move('open'));
     expect(rig.notices).toEqual(['Open refused: The motor is busy. Try again shortly.']);
   });
 
-  test('field case 5: a write that is acknowledged but never answered times out at 3 s', async () => {
+  test('a write that is acknowledged but never answered times out at 3 s', async () => {
     const rig = await createRig().connect();
     rig.motor.quirks.silent = true;
-    void rig.controls.motion.move('open');
+    void rig.actions.move('open');
     await rig.clock.advance(2999);
-    void rig.controls.motion.move('open');
-    expect([rig.state.pending.open, rig.notices]).toEqual([true, []]);
+    void rig.actions.move('open');
+    expect(isPending(rig.state, 'open')).toBe(true);
+    expect(rig.notices).toEqual([]);
     await rig.clock.advance(1);
     expect(rig.notices).toEqual(['Open timed out: No reply within 3 s. The motor may still have acted.']);
     await rig.clock.advance(10_000);
-    expect([rig.state.status.state, rig.commands]).toEqual(['closed', ['open']]);
+    expect(rig.state.status.state).toBe('closed');
+    expect(rig.commands).toEqual(['open']);
   });
 
-  test('field case 6: Stop goes next, and the Open that waited is never sent', async () => {
+  test('Stop goes next, and the Open that waited is never sent', async () => {
     const rig = await createRig({ air: { roundTripMs: 400 } }).connect();
     rig.operations.length = 0;
-    void rig.controls.reports.refresh();
+    void rig.actions.refresh();
     await rig.clock.advance(100);
-    void rig.controls.motion.move('open');
+    void rig.actions.move('open');
     await rig.clock.advance(100);
-    void rig.controls.motion.stop();
+    void rig.actions.stop();
     await rig.clock.advance(15_000);
-    expect(rig.operations.slice(0, 2)).toEqual(['read counters', 'write command']);
-    expect([rig.commands, rig.notices]).toEqual([['stop'], []]);
+    expect(rig.operations.slice(0, 3)).toEqual(['unsubscribe command', 'subscribe command', 'write command']);
+    expect(rig.commands).toEqual(['stop']);
+    expect(rig.notices).toEqual([]);
   });
 
   test('Stop goes between the packets of a Config save, but after the rest of a Command message', async () => {
@@ -217,15 +229,15 @@ function commanding(createRig) {
     const packets = [];
     rig.interfere = (name, { packet }) => void (packet && packets.push(textOf(packet)));
 
-    const config = rig.controls.settings.saveConfig({ travelTimeS: 40, overcurrentMa: 5000 });
+    const config = rig.actions.saveConfig({ travelTimeS: 40, overcurrentMa: 5000 });
     await rig.clock.advance(1);
-    void rig.controls.motion.stop();
+    void rig.actions.stop();
     expect((await rig.clock.result(config)).fields.map(({ fate }) => fate)).toEqual(['saved', 'saved']);
     expect(packets.splice(0)).toEqual(['{"travelTimeS":40,"o', '{"cmd":"stop"}\n', 'vercurrentMa":5000}\n']);
 
-    void rig.controls.settings.saveThermostat({ setpointC: 25 });
+    void rig.actions.saveThermostat({ setpointC: 25 });
     await rig.clock.advance(1);
-    void rig.controls.motion.stop();
+    void rig.actions.stop();
     await rig.clock.advance(1000);
     expect(packets).toEqual(['{"cmd":"write","setp', 'ointC":25}\n', '{"cmd":"stop"}\n']);
   });
@@ -234,19 +246,20 @@ function commanding(createRig) {
     const rig = await createRig().connect();
     rig.tamper('command', lateBy(2000), 9);
     for (const tap of ['stop', 'stop', 'open', 'stop']) {
-      void (tap === 'stop' ? rig.controls.motion.stop() : rig.controls.motion.move(tap));
+      void (tap === 'stop' ? rig.actions.stop() : rig.actions.move(tap));
       await rig.clock.advance(50);
     }
     expect(rig.commands).toEqual(['stop', 'stop']);
     await rig.clock.advance(10_000);
-    expect([rig.commands, rig.state.stopDoubt]).toEqual([['stop', 'stop'], null]);
+    expect(rig.commands).toEqual(['stop', 'stop']);
+    expect(stopDoubtOf(rig.state)).toBeNull();
   });
 
   test('an Open that has waited 3 s is not sent, but a Stop still is', async () => {
     const rig = await createRig().connect();
-    for (const tap of [() => rig.controls.motion.move('open'), () => rig.controls.motion.stop()]) {
-      rig.interfere = once('read counters', { delayMs: 4000 });
-      void rig.controls.reports.read('counters');
+    for (const tap of [() => rig.actions.move('open'), () => rig.actions.stop()]) {
+      rig.interfere = once('read config', { delayMs: 4000 });
+      void rig.actions.readClock();
       await rig.clock.advance(10);
       void tap();
       await rig.clock.advance(12_000);
@@ -254,22 +267,24 @@ function commanding(createRig) {
     expect(rig.commands).toEqual(['stop']);
     expect(rig.notices).toEqual([
       'Open timed out: The link was too slow, so it was not sent.',
-      'Stop timed out: The link is slow. Stop is still waiting to go.',
+      'Stop timed out: It has not reached the motor yet, and is still waiting to go.',
     ]);
   });
 
   test('an operation unsettled for 5 s ends the connection, and the Stop behind it is not carried over', async () => {
     const rig = await createRig().connect();
     rig.motor.controller.command('open');
-    rig.interfere = once('read counters', 'hang');
-    void rig.controls.reports.read('counters');
+    rig.interfere = once('read config', 'hang');
+    void rig.actions.readClock();
     await rig.clock.advance(10);
-    void rig.controls.motion.stop();
+    void rig.actions.stop();
     await rig.clock.advance(4990);
-    expect(rig.state).toMatchObject({ phase: 'down', problem: 'stuck', stopDoubt: 'undelivered' });
+    expect(rig.state).toMatchObject({ phase: 'down', problem: 'stuck' });
+    expect(stopDoubtOf(rig.state)).toBe('undelivered');
     void rig.live.reconnect();
     await rig.clock.advance(3000);
-    expect([rig.state.phase, rig.commands]).toEqual(['ready', []]);
+    expect(rig.state.phase).toBe('ready');
+    expect(rig.commands).toEqual([]);
   });
 
   test.each([
@@ -280,34 +295,36 @@ function commanding(createRig) {
     rig.motor.controller.command('open');
     await rig.clock.advance(500);
     misbehave(rig.motor.quirks);
-    expect(await rig.clock.result(rig.controls.motion.stop())).toBe(false);
+    expect(await rig.clock.result(rig.actions.stop())).toBe(false);
     await rig.clock.advance(5000);
-    expect(rig.state).toMatchObject({ stopDoubt: 'unconfirmed', unsupported: [] });
+    expect(stopDoubtOf(rig.state)).toBe('unconfirmed');
+    expect(rig.state.unsupported).toEqual([]);
     rig.motor.quirks.silent = false;
     rig.motor.controller.command('stop');
-    await rig.clock.until(() => rig.state.stopDoubt === null, 5000);
+    await rig.clock.until(() => stopDoubtOf(rig.state) === null, 5000);
   });
 
   test('a late ok does not make a refused save look saved', async () => {
     const rig = await createRig().connect();
     rig.tamper('command', lateBy(3500));
-    await rig.clock.result(rig.controls.motion.move('autoOn'));
+    await rig.clock.result(rig.actions.move('autoOn'));
     rig.motor.quirks.refuseWith = 'UNSUPPORTED';
-    const { fields } = await rig.clock.result(rig.controls.settings.saveThermostat({ setpointC: 30 }));
-    expect([fields, rig.state.unsupported]).toEqual([[{ key: 'setpointC', fate: 'kept', held: 24 }], []]);
+    const { fields } = await rig.clock.result(rig.actions.saveThermostat({ setpointC: 30 }));
+    expect(fields).toEqual([{ key: 'setpointC', fate: 'unsupported', held: 24 }]);
   });
 
   test('after a lost reply, commands are judged by reports until the link is back in step', async () => {
     const rig = await createRig().connect();
     rig.tamper('command', LOSE);
-    await rig.clock.result(rig.controls.motion.move('autoOn'));
-    await rig.clock.result(rig.controls.motion.move('open'));
-    expect([rig.state.status.state, rig.notices.length]).toEqual(['opening', 1]);
+    await rig.clock.result(rig.actions.move('autoOn'));
+    await rig.clock.result(rig.actions.move('open'));
+    expect(rig.state.status.state).toBe('opening');
+    expect(rig.notices).toEqual([]);
 
     await rig.clock.advance(6000);
     rig.motor.quirks.refuseWith = 'E_<b>77</b>';
-    await rig.clock.result(rig.controls.motion.move('close'));
-    expect(rig.notices[1]).toBe('Close refused: The motor said: E_<b>77</b>');
+    await rig.clock.result(rig.actions.move('close'));
+    expect(rig.notices[0]).toBe('Close refused: The motor said: E_<b>77</b>');
   });
 
   test('after a failed write, the next message starts with a newline and the fragment is dropped', async () => {
@@ -315,9 +332,10 @@ function commanding(createRig) {
     const packets = [];
     rig.interfere = (name, { packet }) =>
       packet && packets.push(textOf(packet)) === 2 ? new LinkError('failed') : undefined;
-    await rig.clock.result(rig.controls.settings.saveThermostat({ setpointC: 25 }));
-    await rig.clock.result(rig.controls.motion.stop());
-    expect([packets[2], rig.heard]).toEqual(['\n{"cmd":"stop"}\n', [{ cmd: 'stop' }]]);
+    await rig.clock.result(rig.actions.saveThermostat({ setpointC: 25 }));
+    await rig.clock.result(rig.actions.stop());
+    expect(packets[2]).toBe('\n{"cmd":"stop"}\n');
+    expect(rig.heard).toEqual([{ cmd: 'stop' }]);
   });
 
   test('a torn report changes nothing, is counted, and is asked for again', async () => {
@@ -326,8 +344,9 @@ function commanding(createRig) {
     rig.motor.controller.changeWorld({ ambientC: 30 });
     await rig.clock.advance(900);
     expect(rig.state.environment.ambientTempC).toBe(23.4);
-    await rig.clock.advance(600);
-    expect([rig.state.environment.ambientTempC, rig.services.linkLog.snapshot().dropped]).toEqual([30, 1]);
+    await rig.clock.advance(900);
+    expect(rig.state.environment.ambientTempC).toBe(30);
+    expect(rig.services.linkLog.snapshot().dropped).toBe(1);
   });
 }
 

@@ -1,5 +1,6 @@
 import { CHARACTERISTICS } from '../../src/motor/profile';
 import { createServices } from '../../src/services';
+import { isCurrent } from '../../src/services/live/state';
 import { channelOf, SimulatedMotor } from '../../src/simulator/SimulatedMotor';
 import { SimulatedRadio } from '../../src/simulator/SimulatedRadio';
 import { appClock, VirtualClock } from './VirtualClock';
@@ -48,6 +49,7 @@ export function createRig({
     storage,
     services,
     live: services.motor,
+    actions: services.motor.actions,
     /** The messages that reached the motor. */
     heard: [],
     /** Every operation handed to the radio, as "kind channel". */
@@ -57,9 +59,6 @@ export function createRig({
     get state() {
       return services.motor.store.getState();
     },
-    get controls() {
-      return services.motor.controls;
-    },
     get commands() {
       return rig.heard.map((message) => message.cmd).filter(Boolean);
     },
@@ -68,9 +67,16 @@ export function createRig({
     },
     async connect() {
       void services.motor.open(MOTOR_ID);
-      await clock.until(() => rig.state.phase === 'ready' && rig.state.counters, 60_000);
+      await clock.until(() => rig.state.phase === 'ready' && isCurrent(rig.state, 'counters'), 120_000);
       return rig;
     },
+    /** The kind of each channel's freshness. */
+    get freshness() {
+      return Object.fromEntries(Object.entries(rig.state.freshness).map(([channel, { kind }]) => [channel, kind]));
+    },
+    count: (operation) => rig.operations.filter((name) => name === operation).length,
+    /** Taps a button and waits for the app's verdict. */
+    tap: (command) => clock.result(command === 'stop' ? rig.actions.stop() : rig.actions.move(command)),
     /** Tampers with the next messages that the motor notifies on a channel. */
     tamper(channel, change, times = 1) {
       radio.air.tamper = (uuid, packets) => (uuid === uuidOf(channel) && times-- > 0 ? change(packets) : undefined);
@@ -90,6 +96,18 @@ export function createRig({
     return rig.interfere(name, operation);
   };
   return rig;
+}
+
+/** Interferes with the next operation of this name only. */
+export function once(name, interference) {
+  let spent = false;
+  return (operation) => (operation === name && !spent && (spent = true) ? interference : undefined);
+}
+
+export function raiseFaults(motor, count) {
+  const codes = Array.from({ length: count }, (_, index) => 100 + index);
+  codes.forEach((code) => motor.controller.raiseFault(code));
+  return codes;
 }
 
 export const LOSE = () => ({ packets: [] });

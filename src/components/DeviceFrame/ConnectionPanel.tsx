@@ -2,88 +2,127 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { colors, sizes } from '../../constants/theme';
-import { timeOfDay } from '../../hooks/timeOfDay';
+import { timeWithDay } from '../../hooks/timeOfDay';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
+import { useWallMinute } from '../../hooks/useWallMinute';
+import { useLayout } from '../../hooks/useWidth';
 import { isMoving } from '../../motor/messages';
-import { isLinkUp, isReady, type LiveState } from '../../services/live/state';
+import {
+  isCurrent,
+  isDown,
+  isLinkUp,
+  isReady,
+  mayBeMoving,
+  presentStatus,
+  stopDoubtOf,
+  type LiveState,
+} from '../../services/live/state';
 import { Button, ButtonRow } from '../common/Button';
+import { page } from '../common/page';
 import { PROBLEMS } from '../common/problems';
 import { AppText } from '../common/AppText';
 
 const FAILURES_BEFORE_LEAVING = 3;
 
-function motionWarning({ stopDoubt, status }: LiveState): string | null {
-  if (stopDoubt === 'undelivered') return 'Stop was not delivered. The motor may still be moving.';
-  if (stopDoubt) return 'Stop not confirmed. The motor may still be moving.';
-  return isMoving(status?.state) ? `The motor was ${status.state}, and may still be moving.` : null;
+const STOP_WARNINGS = {
+  waiting: 'Stop is not yet delivered.',
+  undelivered: 'Stop was not delivered.',
+  unconfirmed: 'Stop not confirmed.',
+};
+
+/** What was last known of the motor's motion, for as long as nothing newer is. */
+function motionWarning(state: LiveState): string | null {
+  const doubt = stopDoubtOf(state);
+  if (doubt)
+    return `${STOP_WARNINGS[state.stop.kind === 'sending' ? 'waiting' : doubt]} The motor may still be moving.`;
+  if (isLinkUp(state) && presentStatus(state)) return null;
+  const motion = state.status?.state;
+  if (isMoving(motion)) return `The motor was ${motion}, and may still be moving.`;
+  return mayBeMoving(state) ? 'The motor may still be moving.' : null;
+}
+
+function wordsOf({ phase, problem, lacks, waitingForPairing, hadLink }: LiveState) {
+  if (waitingForPairing) return { title: 'Waiting for pairing', detail: 'If the phone asks to pair, accept.' };
+  if (phase !== 'down') {
+    const detail = phase === 'connecting' ? 'Looking for the motor.' : 'Reading the motor.';
+    return { title: hadLink ? 'Reconnecting' : 'Connecting', detail };
+  }
+  const { title: cause = 'Not connected', remedy = '' } = problem ? PROBLEMS[problem] : {};
+  const title = hadLink ? 'Connection lost' : cause;
+  const detail = [problem && cause !== title && `${cause}.`, lacks && `It lacks ${lacks}.`, remedy];
+  return { title, detail: detail.filter(Boolean).join(' ') };
 }
 
 function Panel({ onLeave }: { onLeave(): void }) {
   const actions = useMotorActions();
   const openSettings = useOpenSettings();
-  const { phase, problem, failures, hadLink, updatedAtWallMs, warning } = useLive(
+  const isShort = useLayout() === 'sideTabs';
+  const minute = useWallMinute();
+  const { title, detail, warning, isTrying, problem, failures, hadLink, updatedAtWallMs } = useLive(
     useShallow((state) => ({
-      phase: state.phase,
+      ...wordsOf(state),
+      warning: motionWarning(state),
+      isTrying: !isDown(state),
       problem: state.problem,
       failures: state.failures,
       hadLink: state.hadLink,
-      updatedAtWallMs: isLinkUp(state) ? null : state.updatedAtWallMs,
-      warning: isLinkUp(state) ? null : motionWarning(state),
+      updatedAtWallMs: isCurrent(state, 'status') || isReady(state) ? null : state.updatedAtWallMs,
     })),
   );
-  const trying = phase !== 'down';
-  const explanation = problem && !trying ? PROBLEMS[problem] : null;
-  const progress = phase === 'up' ? 'Reading the motor. Accept if the phone asks to pair.' : 'Looking for the motor.';
-  const title = hadLink ? (trying ? 'Reconnecting' : 'Connection lost') : (explanation?.title ?? 'Connecting');
-  const cause = explanation && explanation.title !== title ? `${explanation.title}. ` : '';
-  const settings = explanation?.settings;
+  const settings = problem && PROBLEMS[problem].settings;
   const giveUp = failures >= FAILURES_BEFORE_LEAVING;
   const hopeless = problem === 'notAMotor' || problem === 'unsupported';
 
   return (
-    <View style={styles.panel} testID={hadLink ? 'connection-lost' : 'connection-attempt'}>
-      <ScrollView contentContainerStyle={styles.content}>
+    <View style={[styles.panel, isShort && styles.beside]} testID={hadLink ? 'connection-lost' : 'connection-attempt'}>
+      <ScrollView style={isShort && page.fill} contentContainerStyle={styles.content}>
         <View style={styles.head}>
-          {trying && <ActivityIndicator color={colors.white} aria-hidden />}
+          {isTrying && <ActivityIndicator color={colors.white} aria-hidden />}
           <AppText variant="title" color={colors.white} role="heading" aria-level={2} style={styles.title}>
             {title}
           </AppText>
         </View>
         {warning && (
-          <AppText variant="strong" color={colors.amberTint}>
+          <AppText variant="strong" color={colors.amberTint} role="alert">
             {warning}
           </AppText>
         )}
-        <AppText variant="note" color={colors.white}>
-          {trying ? progress : `${cause}${explanation?.remedy ?? ''}`}
-          {updatedAtWallMs !== null && `\nValues last updated ${timeOfDay(updatedAtWallMs)}.`}
-          {giveUp && !trying && `\n${failures} attempts have failed.`}
-        </AppText>
+        {detail !== '' && (
+          <AppText variant="note" color={colors.white} role={isTrying ? undefined : 'alert'}>
+            {giveUp && !isTrying ? `${detail} ${failures} attempts have failed.` : detail}
+          </AppText>
+        )}
+        {hadLink && updatedAtWallMs !== null && (
+          <AppText variant="note" color={colors.white}>
+            {`Values last updated ${timeWithDay(updatedAtWallMs, minute)}.`}
+          </AppText>
+        )}
       </ScrollView>
       <ButtonRow>
-        {trying && (
-          <Button title="Cancel" look="textOnDark" onPress={hadLink ? () => actions.cancelConnecting() : onLeave} />
-        )}
+        {isTrying && <Button title="Cancel" look="textOnDark" onPress={hadLink ? actions.cancelConnecting : onLeave} />}
         {settings && <Button title="Open settings" look="textOnDark" onPress={() => openSettings(settings)} />}
-        {!trying && (giveUp || hopeless) && <Button title="Device list" look="light" onPress={onLeave} />}
-        {!trying && !hopeless && (
-          <Button title="Reconnect" look={giveUp ? 'textOnDark' : 'light'} onPress={() => actions.reconnect()} />
+        {!isTrying && (giveUp || hopeless) && <Button title="Device list" look="light" onPress={onLeave} />}
+        {!isTrying && !hopeless && (
+          <Button title="Reconnect" look={giveUp ? 'textOnDark' : 'light'} onPress={actions.reconnect} />
         )}
       </ButtonRow>
     </View>
   );
 }
 
+const isHidden = (state: LiveState) =>
+  state.deviceId === null || (!state.waitingForPairing && (isReady(state) || state.isPaused));
+
 /** Shown on every device screen until the motor can be controlled. It sits at the foot, so that Stop never shifts. */
 export function ConnectionPanel(props: { onLeave(): void }) {
-  return useLive((state) => isReady(state) || state.deviceId === null) ? null : <Panel {...props} />;
+  return useLive(isHidden) ? null : <Panel {...props} />;
 }
 
 const styles = StyleSheet.create({
   panel: {
-    maxHeight: '60%',
+    flexShrink: 1,
     gap: 6,
     paddingHorizontal: 16,
     paddingVertical: 12,
@@ -91,6 +130,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: sizes.corner,
     backgroundColor: colors.slate,
   },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   content: { gap: 6 },
   head: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   title: { flexShrink: 1 },

@@ -1,19 +1,51 @@
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
-import type { Channel } from '../../motor/profile';
-import { hasReadProblem } from '../../services/live/state';
+import type { ReadingChannel } from '../../motor/profile';
+import { hasReadProblem, type LiveState } from '../../services/live/state';
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { Callout } from './Callout';
 
-/** Says so when a reading failed to load, with a way to ask again. */
-export function ReadProblemNotice({ channel, subject }: { channel: Channel; subject: string }) {
+interface Props {
+  channel: ReadingChannel;
+  /** What the channel holds, in words that follow "the". */
+  subject: string;
+}
+
+/** One line does for both reports that only the motor can send. */
+const repeatsStatus = ({ freshness }: LiveState, channel: ReadingChannel) =>
+  channel === 'environment' &&
+  freshness.status.kind === freshness.environment.kind &&
+  (freshness.status.kind === 'waiting' || freshness.status.kind === 'overdue');
+
+function Notice({ channel, subject }: Props) {
   const actions = useMotorActions();
-  const failed = useLive((state) => hasReadProblem(state, channel));
+  const freshness = useLive((state) => state.freshness[channel]);
+  const unread = useLive((state) => state.unreadValues[channel]);
   const busy = useLive((state) => state.refreshing);
-  if (!failed) return null;
+
+  if (freshness.kind === 'waiting') {
+    const ofWhat = channel === 'status' ? '' : ` of the ${subject}`;
+    return <AppText variant="note">{`Waiting for the motor's first report${ofWhat}`}</AppText>;
+  }
+  if (freshness.kind !== 'overdue' && freshness.kind !== 'unreadable') {
+    return <Callout tone="plain" title="A value has no reading" detail={unread} />;
+  }
+  const words =
+    freshness.kind === 'unreadable'
+      ? { title: `Reports of the ${subject} cannot be read`, detail: `The latest is damaged: ${freshness.cause}.` }
+      : { title: `Could not read the ${subject}` };
   return (
-    <Callout tone="warning" title={`Could not read the ${subject}`}>
+    <Callout tone="warning" {...words}>
       <Button title="Read again" label={`Read the ${subject} again`} busy={busy} onPress={() => actions.refresh()} />
     </Callout>
   );
+}
+
+/** Says why a channel's values are missing or grey, with a way to ask again. */
+export function ReadProblemNotice(props: Props) {
+  const { channel } = props;
+  return useLive((state) => hasReadProblem(state, channel) && !repeatsStatus(state, channel)) ? (
+    <Notice {...props} />
+  ) : null;
 }

@@ -16,12 +16,13 @@ export const PROBLEMS: Record<Problem, Explanation> = {
   },
   denied: {
     title: 'Permission is needed',
-    remedy: 'The app cannot find or reach a motor without it. Try again, and allow it when asked.',
+    remedy:
+      'The app cannot find or reach a motor without it. Try again and allow it. If the phone does not ask, allow it in settings.',
     settings: 'app',
   },
   deniedForGood: {
     title: 'Permission is turned off',
-    remedy: 'The phone will not ask again. In its settings, allow this app Bluetooth (Nearby devices, or Location).',
+    remedy: "In the phone's settings, allow this app Bluetooth.",
     settings: 'app',
   },
   locationOff: {
@@ -36,7 +37,13 @@ export const PROBLEMS: Record<Problem, Explanation> = {
   },
   notAMotor: {
     title: 'Not a supported motor',
-    remedy: "This device lacks the motor's controls. Nothing was saved, and nothing was sent to it.",
+    remedy: 'Nothing was saved, and nothing was sent to it.',
+  },
+  staleServices: {
+    title: 'The motor has changed',
+    remedy:
+      "After a firmware update the phone may remember the old one. Forget the motor in the phone's Bluetooth settings, or turn Bluetooth off and on there, then connect again.",
+    settings: 'bluetooth',
   },
   pairingRefused: { title: 'Pairing was refused', remedy: "Try again, and accept the phone's pairing request." },
   pairingStale: {
@@ -46,7 +53,11 @@ export const PROBLEMS: Record<Problem, Explanation> = {
   },
   pairingTimedOut: {
     title: 'The motor did not answer',
-    remedy: 'If the phone asks to pair, accept within a minute. Move closer and try again.',
+    remedy: 'Try again. If the phone asks to pair, accept within half a minute.',
+  },
+  pairingUnfinished: {
+    title: 'Pairing did not finish',
+    remedy: 'If the phone asked to pair, reconnect and accept. If it did not, the link dropped while being set up.',
   },
   dropped: { title: 'Connection lost', remedy: 'Move closer to the motor and reconnect.' },
   stuck: { title: 'Connection lost', remedy: 'The link stopped answering. Move closer and reconnect.' },

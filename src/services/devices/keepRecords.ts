@@ -1,14 +1,22 @@
 import type { Clock } from '../clock';
 import type { LiveMotor } from '../live/LiveMotor';
-import { isLinkUp } from '../live/state';
+import { isCurrent, isLinkUp, type LiveState } from '../live/state';
 import type { Scanner } from '../scan/Scanner';
 import type { SavedDevices } from './SavedDevices';
 
+const presentName = (state: LiveState) => (state.freshness.config.kind === 'waiting' ? null : state.config?.name);
+
 /**
  * Carries what scans and connections learn into the saved records. It writes at a few moments only: the end of a
- * scan, and a connection's start, first battery reading, rename and end.
+ * scan, and a connection's start, first battery reading, name and end.
+ * @returns saves what is known of the open motor now, for when the app may not get another chance
  */
-export function keepRecords(devices: SavedDevices, scanner: Scanner, motor: LiveMotor, clock: Clock): void {
+export function keepRecords(devices: SavedDevices, scanner: Scanner, motor: LiveMotor, clock: Clock): () => void {
+  function save(state: LiveState, configName?: string | null): void {
+    const { deviceId: id, knownBatteryPct: batteryPct } = state;
+    if (id !== null) void devices.note([{ id, seenAtWallMs: clock.wallMs(), batteryPct, configName }]);
+  }
+
   scanner.finished.on((sightings) => {
     void devices.note(sightings.map(({ id, localName, ...rest }) => ({ id, name: localName, ...rest })));
   });
@@ -16,19 +24,19 @@ export function keepRecords(devices: SavedDevices, scanner: Scanner, motor: Live
   motor.store.subscribe((now, before) => {
     const id = now.deviceId;
     if (id === null || !(isLinkUp(now) || isLinkUp(before))) return;
-    const news = { id, seenAtWallMs: clock.wallMs() };
 
     // The link is up only once the device has proved to be one of the maker's motors.
     if (!isLinkUp(before)) {
       const sighting = scanner.take(id);
-      void devices.add({ ...news, name: sighting?.localName, firmware: sighting?.firmware }, sighting?.cachedName);
+      const news = { id, seenAtWallMs: clock.wallMs(), name: sighting?.localName, firmware: sighting?.firmware };
+      void devices.add(news, sighting?.cachedName);
       return;
     }
-    const name = now.config?.name;
-    const renamed = name != null && before.config?.name != null && name !== before.config.name;
-    const firstBattery = before.knownBatteryPct === null && now.knownBatteryPct !== null;
-    if (renamed || firstBattery || !isLinkUp(now)) {
-      void devices.note([{ ...news, batteryPct: now.knownBatteryPct, name: renamed ? name : null }]);
-    }
+    const name = presentName(now);
+    const isNewName = name != null && name !== presentName(before);
+    const isFirstBattery = isCurrent(now, 'environment') && before.freshness.environment.kind === 'waiting';
+    if (isNewName || isFirstBattery || !isLinkUp(now)) save(now, isNewName ? name : null);
   });
+
+  return () => isLinkUp(motor.store.getState()) && save(motor.store.getState());
 }

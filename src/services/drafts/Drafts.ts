@@ -80,11 +80,13 @@ export class Drafts {
     });
   }
 
-  /** Changes nothing, and returns false, while the subject is being saved. */
+  /** Returns false if it has to wait for a save under way. */
   edit<S extends Subject>(subject: S, edits: Edits[S]): boolean {
     const draft = this.draftOf(subject);
     if (draft.isSaving) return false;
-    SUBJECTS.forEach((each) => this.dismissSettledResult(each));
+    for (const other of SUBJECTS) {
+      if (this.draftOf(other).result?.fields.every(isSettled)) this.dismissResult(other);
+    }
     this.update(subject, { edits: this.stillToSave(subject, { ...draft.edits, ...edits }), result: null });
     return true;
   }
@@ -123,15 +125,7 @@ export class Drafts {
   /** Marks the subject's results as being on screen, until the returned function is called. */
   showResults(subject: Subject): () => void {
     this.onScreen.add(subject);
-    return () => {
-      this.onScreen.delete(subject);
-      this.dismissSettledResult(subject);
-    };
-  }
-
-  /** A result that leaves nothing to do has served once the person has moved on. */
-  private dismissSettledResult(subject: Subject): void {
-    if (this.draftOf(subject).result?.fields.every(isSettled)) this.dismissResult(subject);
+    return () => void this.onScreen.delete(subject);
   }
 
   /** Ends the edits that the motor now holds, and the parts of a result that its reports have made untrue. */

@@ -1,29 +1,18 @@
 import { advertisesService } from '../../motor/identity';
-import type { Incoming } from '../../motor/messages';
-import type { ChannelThatCan } from '../../motor/profile';
-import type { Outgoing } from '../../motor/requests';
+import type { Reports } from '../../motor/messages';
+import type { Ability, ReadingChannel } from '../../motor/profile';
+import type { Request } from '../../motor/requests';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import { Emitter } from '../Emitter';
 import { Lifetime } from '../Lifetime';
-import type { Advertisement, Gatt, Problem, RadioPort, RadioState } from '../radio/port';
-import { Connection } from './Connection';
-import { dial } from './dial';
-import { Feed, type Subscription } from './Feed';
+import type { Advertisement, Problem, RadioPort, RadioState } from '../radio/port';
+import type { ReadKind } from './ChannelReader';
+import type { ConnectionState } from './connectionState';
+import { Connector, type ConnectOptions } from './Connector';
+import type { ChannelHandler } from './Inbox';
 import { LinkLog } from './LinkLog';
-import type { Message } from './Outbox';
-import type { Outcome } from './outcome';
-import { readMessage, type Read } from './readMessage';
-
-export type ConnectionState =
-  | { phase: 'connecting' }
-  /** The device is one of the maker's motors, and Stop can reach it. */
-  | { phase: 'up' }
-  /** The first read has settled, so pairing is done and every request may go. */
-  | { phase: 'ready' }
-  /** With no problem when we asked for it. */
-  | { phase: 'down'; problem: Problem | null; stopUndelivered: boolean };
-
-export type ReportChannel = Exclude<ChannelThatCan<'notify'>, 'command'>;
+import type { WriteOptions } from './Outbox';
+import type { Renewal } from './Subscription';
 
 export interface ScanHandlers {
   found(advertisement: Advertisement): void;
@@ -37,24 +26,18 @@ export interface Scan {
   stop: Cancel;
 }
 
-interface Attempt {
-  life: Lifetime;
-  gatt: Gatt | null;
-  connection: Connection | null;
-}
-
 /** The app's one way to a motor, the same over the real radio and the simulated one. One motor at a time. */
 export class MotorLink {
   readonly connectionState = new Emitter<ConnectionState>();
   readonly log: LinkLog;
-  private attempt: Attempt | null = null;
-  private released: Promise<unknown> = Promise.resolve();
+  private readonly connector: Connector;
 
   constructor(
     private readonly port: RadioPort,
     private readonly clock: Clock,
   ) {
     this.log = new LinkLog(clock);
+    this.connector = new Connector(port, clock, this.log, (state) => this.connectionState.emit(state));
   }
 
   get permissions() {
@@ -89,50 +72,73 @@ export class MotorLink {
   }
 
   /** Replaces any connection or attempt. Progress and failure come through connectionState. */
-  async connect(id: string): Promise<void> {
-    this.disconnect();
-    const attempt: Attempt = { life: new Lifetime(this.clock), gatt: null, connection: null };
-    const { life } = attempt;
-    const end = (problem: Problem) => this.attempt === attempt && this.end(problem);
-    this.attempt = attempt;
-    this.connectionState.emit({ phase: 'connecting' });
+  connect(id: string, options: ConnectOptions): Promise<void> {
+    return this.connector.connect(id, options);
+  }
 
-    const opened = (gatt: Gatt) => (attempt.gatt = gatt);
-    const gatt = await dial({ port: this.port, id, life, released: this.released, opened, end });
-    if (!gatt || life.ended) return;
-    const ready = () => this.connectionState.emit({ phase: 'ready' });
-    attempt.connection = new Connection(gatt, life, this.log, { ready, end });
-    this.connectionState.emit({ phase: 'up' });
+  /** Ends the phase in which only Stop may be sent. */
+  finishSetUp(): void {
+    this.connector.finishSetUp();
   }
 
   disconnect(): void {
-    this.end(null);
+    this.connector.end(null);
   }
 
-  /** Nothing is queued while the link is down. All but Stop wait for the first read to settle. */
-  async write<C extends keyof Outgoing>(channel: C, message: Message<C>): Promise<Outcome> {
-    return this.attempt?.connection?.outbox.send(channel, message) ?? { result: 'disconnected' };
+  setForeground(isForeground: boolean): void {
+    this.connector.setForeground(isForeground);
   }
 
-  /** Null if the read fails. Faults must not be read once subscribed, because iOS mixes the two. */
-  async read<C extends ChannelThatCan<'read'>>(channel: C): Promise<Read<Incoming[C]> | null> {
-    const connection = this.attempt?.connection;
-    return connection ? readMessage(connection, channel) : null;
+  /** While the motor moves, long reads that nobody asked for wait, so that they cannot hold up a Stop. */
+  setMoving(isMoving: boolean): void {
+    const { connection } = this.connector;
+    if (!connection || connection.isMoving === isMoving) return;
+    connection.isMoving = isMoving;
+    connection.queue.wake();
   }
 
-  /** Lasts as long as the connection. Null while the link is down. */
-  subscribe<C extends ReportChannel>(channel: C, handler: (message: Incoming[C]) => void): Subscription | null {
-    const connection = this.attempt?.connection;
-    return connection ? new Feed(connection, channel, handler) : null;
+  /** What this connection has shown of the motor and the link. */
+  get traits() {
+    const { connection } = this.connector;
+    return {
+      can: (channel: ReadingChannel, ability: Ability) => connection?.can(channel, ability) ?? false,
+      isMidMessage: (channel: ReadingChannel) => connection?.subscriptionTo(channel)?.isMidMessage ?? false,
+      motorReplies: connection?.outbox.motorReplies ?? false,
+      roundTripMs: connection?.watchdog.roundTripMs ?? 0,
+      mayBePairing: connection?.watchdog.mayBePairing ?? false,
+    };
   }
 
-  private end(problem: Problem | null): void {
-    const { attempt } = this;
-    if (!attempt) return;
-    this.attempt = null;
-    attempt.life.end();
-    if (attempt.gatt) this.released = attempt.gatt.close();
-    const stopUndelivered = attempt.connection?.outbox.owesStop ?? false;
-    this.connectionState.emit({ phase: 'down', problem, stopUndelivered });
+  /**
+   * Nothing is queued while the link is down.
+   * @param request or a function that makes it at the moment of sending
+   * @returns withdraws the request, unless it has been sent
+   */
+  write(request: Request | (() => Request), options: WriteOptions): Cancel {
+    const { connection } = this.connector;
+    if (connection) return connection.outbox.send(request, options);
+    options.onProgress({ stage: 'queued', replyDue: false, outcome: { result: 'disconnected' } });
+    return () => {};
+  }
+
+  /** The handler takes all that the channel yields, notified or read, for as long as the connection lasts. */
+  listen<C extends ReadingChannel>(channel: C, handler: ChannelHandler<Reports[C]>): void {
+    this.connector.connection?.inbox.listen(channel, handler);
+  }
+
+  /** Resolves true once the channel's handler has had the report. */
+  async read(channel: ReadingChannel, kind: ReadKind): Promise<boolean> {
+    return this.connector.connection?.requestRead(channel, kind) ?? false;
+  }
+
+  /** Subscribes, again if it has before, which makes most motors send a report. */
+  async subscribe(channel: ReadingChannel): Promise<Renewal> {
+    return this.connector.connection?.renewSubscription(channel) ?? 'failed';
+  }
+
+  /** Replies are taken from every subscribed channel. This adds the one that carries nothing else, if it can notify. */
+  subscribeToReplies(): void {
+    const { connection } = this.connector;
+    if (connection?.can('command', 'notify')) void connection.renewSubscription('command');
   }
 }

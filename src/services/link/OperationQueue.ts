@@ -1,13 +1,17 @@
-import { Alarm, type Cancel } from '../clock';
+import type { Cancel } from '../clock';
 import type { Lifetime } from '../Lifetime';
 
-/** Lower goes first; equals go in the order they came. */
+/** Lower goes first; equals take turns. */
 export const RANK = {
-  /** No packet may come between two packets of a message on the same characteristic, not even Stop. */
+  /** No packet may come between two packets of a message on Stop's characteristic, not even Stop. */
   restOfCommand: 0,
   stop: 1,
-  request: 2,
-  reading: 3,
+  /** The read that shows a new subscription to have got through. */
+  barrier: 2,
+  /** Subscribing again after a read, so that no request's reply or report is missed. */
+  resubscribe: 3,
+  request: 4,
+  reading: 5,
 } as const;
 
 export interface Job {
@@ -15,8 +19,6 @@ export interface Job {
   rank(): number | null;
   /** Does one radio operation, and resolves true if that was the job's last. Never rejects. */
   step(): Promise<boolean>;
-  /** For an operation whose time limit is not the usual one. */
-  limitMs?: number;
 }
 
 /**
@@ -24,60 +26,49 @@ export interface Job {
  * where Stop can pass it and cancel it.
  */
 export class OperationQueue {
-  private jobs: Job[] = [];
-  private inFlight: Job | null = null;
-  private held = false;
-  private readonly watchdog: Alarm;
+  private readonly jobs = new Set<Job>();
+  private isBusy = false;
+  private holds = 0;
 
-  constructor(
-    private readonly life: Lifetime,
-    private readonly usualLimitMs: () => number,
-    onStuck: (job: Job) => void,
-  ) {
-    this.watchdog = new Alarm(life, () => this.inFlight && onStuck(this.inFlight));
-  }
+  constructor(private readonly life: Lifetime) {}
 
+  /** Adding a job that is there already only wakes the queue. */
   add(job: Job): void {
-    this.jobs.push(job);
+    this.jobs.add(job);
     this.wake();
   }
 
   remove(job: Job): void {
-    this.jobs = this.jobs.filter((each) => each !== job);
+    this.jobs.delete(job);
   }
 
-  /**
-   * Keeps all but Stop waiting behind an operation whose end the system does not signal.
-   * @returns ends the hold early
-   */
-  hold(atMostMs: number): Cancel {
-    this.held = true;
-    const release = this.life.own(() => {
-      cancelTimer();
-      this.held = false;
+  /** Keeps all but Stop and a barrier waiting behind an operation whose end the system does not signal. */
+  hold(): Cancel {
+    this.holds++;
+    return this.life.own(() => {
+      this.holds--;
       this.wake();
     });
-    const cancelTimer = this.life.after(atMostMs, release);
-    return release;
   }
 
   /** Call when a waiting job may have become able to run. */
   wake(): void {
-    const job = this.inFlight || this.life.ended ? null : this.next();
+    const job = this.isBusy || this.life.ended ? null : this.next();
     if (!job) return;
-    this.inFlight = job;
-    this.watchdog.set(job.limitMs ?? this.usualLimitMs());
+    this.isBusy = true;
+    const isReading = job.rank() === RANK.reading;
     void job.step().then((finished) => {
-      this.watchdog.clear();
-      this.inFlight = null;
-      if (finished) this.remove(job);
+      this.isBusy = false;
+      // A long read goes to the back after each piece. Requests keep their order.
+      const isQueued = finished || isReading ? this.jobs.delete(job) : false;
+      if (isQueued && !finished) this.jobs.add(job);
       this.wake();
     });
   }
 
   private next(): Job | null {
     let best: Job | null = null;
-    let bestRank: number = this.held ? RANK.request : Infinity;
+    let bestRank: number = this.holds > 0 ? RANK.barrier + 1 : Infinity;
     for (const job of this.jobs) {
       const rank = job.rank();
       if (rank !== null && rank < bestRank) [best, bestRank] = [job, rank];

@@ -1,163 +1,163 @@
+import { encode } from '../../motor/codec';
 import { toPackets } from '../../motor/framing';
 import type { Reply } from '../../motor/messages';
-import { CHARACTERISTICS } from '../../motor/profile';
-import { startsMotion, type Outgoing } from '../../motor/requests';
-import { Alarm } from '../clock';
+import type { Channel } from '../../motor/profile';
+import type { Request } from '../../motor/requests';
+import { Alarm, type Cancel } from '../clock';
 import { TIME_LIMITS } from '../timeLimits';
+import type { Connection } from './Connection';
 import { RANK, type Job } from './OperationQueue';
-import type { Outcome } from './outcome';
-import { ReplyLedger, type Claimant } from './ReplyLedger';
-import type { Wire } from './wire';
+import type { Outcome, Progress } from './outcome';
+import { ReplyLedger } from './ReplyLedger';
 
-/** A message, or a function that makes it at the moment of sending. */
-export type Message<C extends keyof Outgoing> = Outgoing[C] | (() => Outgoing[C]);
-
-interface Request extends Job {
-  channel: keyof Outgoing;
-  cmd: string | null;
-  make: () => object;
-  /** For a tap on a motion button, whose time runs from the tap. Others get theirs from their last packet. */
-  expiresAtMs: number | null;
-  /** The packets still to write; null until the first goes. */
-  packets: Uint8Array[] | null;
-  timeout: Alarm;
-  claimant: Claimant;
-  resolve: ((outcome: Outcome) => void) | null;
+export interface WriteOptions {
+  /** For a tap that moves the motor: it is not sent once it has waited 3 s. */
+  expires?: boolean;
+  onProgress(progress: Progress): void;
 }
 
-const toOutcome = (reply: Reply | null): Outcome => {
-  if (!reply) return { result: 'unproven' };
-  return reply.ok ? { result: 'ok' } : { result: 'rejected', err: reply.err };
-};
+interface Outgoing extends Job, WriteOptions {
+  make: () => Request;
+  channel: Channel;
+  isStop: boolean;
+  queuedAtMs: number;
+  /** The packets still to write; null until the first goes. */
+  packets: Uint8Array[] | null;
+  progress: Progress;
+  timer: Alarm;
+}
 
-/** Sends one connection's requests, each at most once, and says how each ended. */
+/** Sends one connection's requests, each at most once, and says how far each has got. */
 export class Outbox {
   private readonly ledger: ReplyLedger;
-  private readonly unsettled = new Set<Request>();
-  /** Channels on which the motor may hold the fragment of a failed write. */
-  private readonly torn = new Set<keyof Outgoing>();
-  private undeliveredStop: Request | null = null;
+  private readonly unfinished = new Set<Outgoing>();
+  /** Channels on which the motor may hold the start of a message that was never finished. */
+  private readonly torn = new Set<Channel>();
+  private readonly stopChannel = encode({ kind: 'stop' }).channel;
+  /** Where replies have come; 'none' once one that was due has not; null until either. */
+  private replyChannel: Channel | 'none' | null = null;
   private lastSentAtMs = 0;
 
-  constructor(private readonly wire: Wire) {
-    this.ledger = new ReplyLedger(wire.life);
-    wire.life.own(() => this.unsettled.forEach((request) => this.settle(request, { result: 'disconnected' })));
+  constructor(private readonly connection: Connection) {
+    this.ledger = new ReplyLedger(connection.life, () => connection.watchdog.roundTripMs);
+    connection.life.own(() => this.unfinished.forEach((each) => this.finish(each, { result: 'disconnected' })));
   }
 
-  /** Whether the latest Stop has yet to be acknowledged by the radio. */
-  get owesStop(): boolean {
-    return this.undeliveredStop !== null;
+  /** Until it shows otherwise, a motor is taken to reply if the characteristic that takes Stop can notify. */
+  get motorReplies(): boolean {
+    return this.replyChannel === null ? this.connection.can(this.stopChannel, 'notify') : this.replyChannel !== 'none';
   }
 
-  send<C extends keyof Outgoing>(channel: C, message: Message<C>): Promise<Outcome> {
-    const make: () => Outgoing[keyof Outgoing] = typeof message === 'function' ? message : () => message;
+  /** While true, only Stop may be sent. */
+  get isAwaitingReply(): boolean {
+    return [...this.unfinished].some(({ progress }) => progress.replyDue);
+  }
+
+  /**
+   * @param request or a function that makes it at the moment of sending
+   * @returns withdraws the request, unless its last packet has gone
+   */
+  send(request: Request | (() => Request), options: WriteOptions): Cancel {
+    const { life, queue } = this.connection;
+    const make = typeof request === 'function' ? request : () => request;
     const draft = make();
-    const cmd = 'cmd' in draft ? draft.cmd : null;
-    const isTap = cmd === 'stop' || cmd === 'autoOff' || startsMotion(cmd);
-
-    return new Promise((resolve) => {
-      const request: Request = {
-        channel,
-        cmd,
-        make,
-        resolve,
-        expiresAtMs: isTap ? this.wire.life.now() + TIME_LIMITS.reply : null,
-        packets: null,
-        timeout: new Alarm(this.wire.life, () => this.expire(request)),
-        claimant: (reply) => this.settle(request, toOutcome(reply)),
-        rank: () => this.rank(request),
-        step: () => this.writeNext(request),
-      };
-      if (cmd === 'stop') {
-        this.cancelWaitingMotion();
-        this.undeliveredStop = request;
-      }
-      if (isTap) request.timeout.set(TIME_LIMITS.reply);
-      this.unsettled.add(request);
-      this.wire.queue.add(request);
-    });
+    const outgoing: Outgoing = {
+      ...options,
+      make,
+      channel: encode(draft).channel,
+      isStop: draft.kind === 'stop',
+      queuedAtMs: life.now(),
+      packets: null,
+      progress: { stage: 'queued', replyDue: false, outcome: null },
+      timer: new Alarm(life, () => this.timeUp(outgoing)),
+      rank: () => this.rank(outgoing),
+      step: () => this.writeNext(outgoing),
+    };
+    if (options.expires) outgoing.timer.set(TIME_LIMITS.reply);
+    this.unfinished.add(outgoing);
+    queue.add(outgoing);
+    return () => this.withdraw(outgoing, 'withdrawn');
   }
 
-  receive(reply: Reply): void {
-    this.wire.log.replied(this.wire.life.now() - this.lastSentAtMs);
+  receive(channel: Channel, reply: Reply): void {
+    this.replyChannel = channel;
+    this.connection.log.replied(this.connection.life.now() - this.lastSentAtMs);
     this.ledger.receive(reply);
-    this.wire.queue.wake();
   }
 
-  receiveDamage(): void {
-    this.ledger.loseStep();
-    this.wire.queue.wake();
+  /** Something was lost on this channel, which may have been a reply. */
+  receiveDamage(channel: Channel): void {
+    if (channel === (this.replyChannel ?? this.stopChannel)) this.ledger.loseStep();
   }
 
-  private cancelWaitingMotion(): void {
-    for (const request of this.unsettled) {
-      if (!startsMotion(request.cmd) || request.packets) continue;
-      this.wire.queue.remove(request);
-      this.settle(request, { result: 'cancelled' });
-    }
+  private rank({ packets, channel, isStop }: Outgoing): number | null {
+    if (packets && channel === this.stopChannel) return RANK.restOfCommand;
+    if (isStop) return RANK.stop;
+    return this.connection.isReady && !this.isAwaitingReply ? RANK.request : null;
   }
 
-  private rank(request: Request): number | null {
-    if (request.packets && request.channel === 'command') return RANK.restOfCommand;
-    if (request.cmd === 'stop') return RANK.stop;
-    return this.wire.ready && !this.ledger.isAwaiting ? RANK.request : null;
-  }
-
-  private async writeNext(request: Request): Promise<boolean> {
-    const { wire, ledger } = this;
+  private async writeNext(outgoing: Outgoing): Promise<boolean> {
+    const { connection } = this;
     // Timers run late or not at all in the background, so the time limit is also checked at the last moment.
-    if (request.cmd !== 'stop' && wire.life.now() >= (request.expiresAtMs ?? Infinity)) {
-      this.expire(request);
+    if (outgoing.expires && connection.life.now() - outgoing.queuedAtMs >= TIME_LIMITS.reply) {
+      this.withdraw(outgoing, 'expired');
       return true;
     }
-    request.packets ??= this.begin(request);
-    const packet = request.packets.shift();
-    if (!packet) return true;
+    outgoing.packets ??= this.begin(outgoing);
+    const packet = outgoing.packets.shift() ?? new Uint8Array();
+    const isLast = outgoing.packets.length === 0;
+    if (isLast) this.expectReply(outgoing);
 
-    const isLast = request.packets.length === 0;
-    if (isLast) {
-      // Before the first read, replies may not be subscribed yet.
-      ledger.expect(wire.ready && request.resolve ? request.claimant : null);
-      this.lastSentAtMs = wire.life.now();
-      if (request.expiresAtMs === null) request.timeout.set(TIME_LIMITS.reply);
-    }
-    try {
-      await wire.gatt.write(CHARACTERISTICS[request.channel].uuid, packet);
-      if (this.undeliveredStop === request) this.undeliveredStop = null;
-      if (isLast && !ledger.awaits(request.claimant)) this.settle(request, { result: 'unproven' });
-      return isLast;
-    } catch (error) {
-      this.torn.add(request.channel);
-      wire.failed(error);
-      this.giveUp(request, { result: 'failed' });
-      return true;
-    } finally {
-      if (isLast) ledger.written();
-    }
+    const isWritten = await connection.write(outgoing.channel, packet);
+    if (isLast) this.ledger.written();
+    if (!isWritten) {
+      this.torn.add(outgoing.channel);
+      this.finish(outgoing, { result: 'failed' });
+    } else if (isLast) this.update(outgoing, { stage: 'delivered' });
+    return isLast || !isWritten;
   }
 
-  private begin({ channel, make }: Request): Uint8Array[] {
-    const json = JSON.stringify(make());
-    this.wire.log.sent(channel, json);
-    return toPackets(json, this.wire.mtu, this.torn.delete(channel));
+  private begin({ channel, make }: Outgoing): Uint8Array[] {
+    const { text } = encode(make());
+    this.connection.log.sent(channel, text);
+    return toPackets(text, this.connection.mtu, this.torn.delete(channel));
   }
 
-  private expire(request: Request): void {
-    const sent = request.packets !== null;
-    if (!sent && request.cmd !== 'stop') this.wire.queue.remove(request);
-    this.giveUp(request, { result: 'timeout', sent });
-    this.wire.queue.wake();
+  private expectReply(outgoing: Outgoing): void {
+    const isInStep = this.ledger.expect({
+      replied: ({ refusal }) => this.finish(outgoing, refusal ? { result: 'rejected', refusal } : { result: 'ok' }),
+      lostStep: () => outgoing.progress.replyDue && this.update(outgoing, { replyDue: false }),
+    });
+    this.lastSentAtMs = this.connection.life.now();
+    outgoing.timer.set(TIME_LIMITS.reply);
+    // Until the link is ready, replies may not be subscribed yet.
+    this.update(outgoing, { stage: 'sending', replyDue: isInStep && this.motorReplies && this.connection.isReady });
   }
 
-  private giveUp(request: Request, outcome: Outcome): void {
-    this.settle(request, outcome);
-    if (this.ledger.awaits(request.claimant)) this.ledger.loseStep();
+  private timeUp(outgoing: Outgoing): void {
+    const { stage, replyDue } = outgoing.progress;
+    if (stage === 'queued') return this.withdraw(outgoing, 'expired');
+    if (replyDue && stage === 'delivered') this.replyChannel ??= 'none';
+    this.finish(outgoing, { result: replyDue || stage === 'sending' ? 'timeout' : 'unanswered' });
   }
 
-  private settle(request: Request, outcome: Outcome): void {
-    request.timeout.clear();
-    request.resolve?.(outcome);
-    request.resolve = null;
-    this.unsettled.delete(request);
+  private withdraw(outgoing: Outgoing, result: 'expired' | 'withdrawn'): void {
+    if (outgoing.progress.stage !== 'queued' || outgoing.progress.outcome) return;
+    if (outgoing.packets) this.torn.add(outgoing.channel);
+    this.connection.queue.remove(outgoing);
+    this.finish(outgoing, { result });
+  }
+
+  private finish(outgoing: Outgoing, outcome: Outcome): void {
+    if (!this.unfinished.delete(outgoing)) return;
+    outgoing.timer.clear();
+    this.update(outgoing, { outcome, replyDue: false });
+  }
+
+  private update(outgoing: Outgoing, changes: Partial<Progress>): void {
+    outgoing.progress = { ...outgoing.progress, ...changes };
+    outgoing.onProgress(outgoing.progress);
+    // Later, so that a Stop which withdraws several requests is queued before any other can take their place.
+    void Promise.resolve().then(() => this.connection.queue.wake());
   }
 }

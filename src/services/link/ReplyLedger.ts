@@ -2,79 +2,86 @@ import type { Reply } from '../../motor/messages';
 import { Alarm, type Clock } from '../clock';
 import { TIME_LIMITS } from '../timeLimits';
 
-/** Gets the request's reply, or null once no reply can be told to be its own. */
-export type Claimant = (reply: Reply | null) => void;
+export interface ReplyOwner {
+  replied(reply: Reply): void;
+  /** No reply can be counted on any more, though one may still be handed over. */
+  lostStep(): void;
+}
 
 /**
- * Replies carry no id, so one belongs to a request only while that request is the only one owed a reply. After an
- * overlap, a timeout or damage, the ledger is out of step until every reply has come or Command has gone quiet.
+ * Replies carry no id and come in order, so the only one whose owner is certain is the one that leaves none owed:
+ * it answers the latest message. After a lost reply none does, until the motor has been quiet for a while.
  */
 export class ReplyLedger {
   private owed = 0;
-  private inStep = true;
-  private writing = false;
-  private claimant: Claimant | null = null;
+  private latest: ReplyOwner | null = null;
+  private isWriting = false;
   private quietAtMs = 0;
+  private lastRefusal: { said: string | null; atMs: number } | null = null;
+  private suspectedRepeat: Reply | null = null;
   private readonly quiet: Alarm;
+  private readonly repeatCheck: Alarm;
 
-  constructor(private readonly clock: Clock) {
-    this.quiet = new Alarm(clock, () => this.writing || this.regainStep());
-  }
-
-  /** While true, only Stop may be sent. */
-  get isAwaiting(): boolean {
-    return this.claimant !== null;
-  }
-
-  awaits(claimant: Claimant): boolean {
-    return this.claimant === claimant;
+  constructor(
+    private readonly clock: Clock,
+    private readonly roundTripMs: () => number,
+  ) {
+    this.quiet = new Alarm(clock, () => this.isWriting || this.regainStep());
+    this.repeatCheck = new Alarm(clock, () => this.suspectedRepeat && this.count(this.suspectedRepeat));
   }
 
   /**
    * Call just before a message's last packet is written, because the reply can outrun the write's own result.
-   * @param claimant null if nobody can use the reply
+   * @returns whether the next reply will be this message's
    */
-  expect(claimant: Claimant | null): void {
-    this.writing = true;
-    if (++this.owed === 1 && this.inStep && claimant) this.claimant = claimant;
-    else this.loseStep();
+  expect(owner: ReplyOwner): boolean {
+    this.loseStep();
+    this.repeatCheck.clear();
+    this.latest = owner;
+    this.isWriting = true;
+    return ++this.owed === 1;
   }
 
   /** Call when that write has settled, either way. */
   written(): void {
-    this.writing = false;
+    this.isWriting = false;
     // Quiet counts only from when this message's own reply is overdue.
     this.awaitQuiet(TIME_LIMITS.reply + TIME_LIMITS.quiet);
   }
 
   receive(reply: Reply): void {
-    this.owed = Math.max(0, this.owed - 1);
-    if (this.owed === 0) this.regainStep();
-    else this.awaitQuiet(TIME_LIMITS.quiet);
-    this.release(reply);
+    const { refusal } = reply;
+    const [last, nowMs] = [this.lastRefusal, this.clock.now()];
+    const repeatsLast =
+      refusal && last?.said === refusal.said && nowMs - last.atMs < TIME_LIMITS.reply + TIME_LIMITS.quiet;
+    if (refusal) this.lastRefusal = { said: refusal.said, atMs: nowMs };
+    if (!repeatsLast || this.owed !== 1) return this.count(reply);
+
+    // If this is the last refusal sent twice, the true reply is just behind it.
+    this.suspectedRepeat = reply;
+    this.repeatCheck.set(TIME_LIMITS.repeatedReply + 2 * this.roundTripMs());
   }
 
   loseStep(): void {
-    if (this.owed === 0) return;
-    this.inStep = false;
-    this.awaitQuiet(TIME_LIMITS.quiet);
-    this.release(null);
+    this.latest?.lostStep();
   }
 
-  private release(reply: Reply | null): void {
-    const { claimant } = this;
-    this.claimant = null;
-    claimant?.(reply);
+  private count(reply: Reply): void {
+    const { latest } = this;
+    this.repeatCheck.clear();
+    if (--this.owed > 0) return this.awaitQuiet(TIME_LIMITS.quiet);
+    this.regainStep();
+    latest?.replied(reply);
   }
 
   private awaitQuiet(ms: number): void {
     this.quietAtMs = Math.max(this.quietAtMs, this.clock.now() + ms);
-    if (!this.inStep) this.quiet.set(this.quietAtMs - this.clock.now());
+    if (this.owed > 0) this.quiet.set(this.quietAtMs - this.clock.now());
   }
 
   private regainStep(): void {
     this.owed = 0;
-    this.inStep = true;
+    this.latest = null;
     this.quiet.clear();
   }
 }

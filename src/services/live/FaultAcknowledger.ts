@@ -1,5 +1,7 @@
-import type { Reports } from './Reports';
-import { troubleWith, type Session } from './Session';
+import { TIME_LIMITS } from '../timeLimits';
+import { readBack } from './readBack';
+import type { Readings } from './Readings';
+import { isUnsupported, troubleWith, type Session } from './Session';
 import { including, type LiveState } from './state';
 
 /** Acknowledges faults. One leaves the list only when the motor sends a list without it. */
@@ -9,7 +11,7 @@ export class FaultAcknowledger {
 
   constructor(
     private readonly session: Session,
-    private readonly reports: Reports,
+    private readonly readings: Readings,
   ) {}
 
   acknowledge(code: number): Promise<void> {
@@ -21,19 +23,25 @@ export class FaultAcknowledger {
 
   private async send(code: number): Promise<void> {
     const { session } = this;
-    const cleared = ({ faults }: LiveState) => !faults?.some((fault) => fault.code === code && !fault.acknowledged);
-    const outcome = await session.write('command', { cmd: 'ackFault', code });
-    session.conclude('ackFault', outcome);
+    const { outcome, hasEffect, isKnown } = await readBack(session, {
+      sent: session.send({ kind: 'acknowledge', code }),
+      watch: this.readings.faults,
+      hasEffect: ({ faults }: LiveState) => !faults?.some((fault) => fault.code === code && !fault.acknowledged),
+      patienceMs: TIME_LIMITS.effect,
+    });
 
-    const listed = outcome.result !== 'rejected' && (await this.reports.awaitReport('faults', cleared));
-    const taken = cleared(session.state) || (listed && outcome.result === 'ok');
-    if (!taken && !troubleWith(outcome)) {
+    // A motor that gives no replies can show that it has the acknowledgement only by its radio having taken it.
+    const wasHeard = outcome?.result === 'ok' || (!troubleWith(outcome) && !session.traits.motorReplies);
+    const isTaken = hasEffect || (isKnown && wasHeard);
+    if (!isTaken && isUnsupported(outcome)) session.hide('ackFault');
+    else if (!isTaken && troubleWith(outcome)) session.explain('Acknowledge', outcome);
+    else if (!isTaken) {
       session.notify({ title: 'Acknowledge not confirmed', detail: `Fault ${code} is still listed. Try again.` });
     }
     const { acknowledging, acknowledged } = session.state;
     session.set({
       acknowledging: including(acknowledging, code, false),
-      acknowledged: taken ? including(acknowledged, code) : acknowledged,
+      acknowledged: isTaken ? including(acknowledged, code) : acknowledged,
     });
   }
 }

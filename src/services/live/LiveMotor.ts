@@ -1,151 +1,222 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '../clock';
+import { Alarm, type Cancel, type Clock } from '../clock';
 import type { Emitter } from '../Emitter';
 import { Lifetime } from '../Lifetime';
-import type { ConnectionState, MotorLink } from '../link/MotorLink';
+import type { ConnectionState } from '../link/connectionState';
+import type { MotorLink } from '../link/MotorLink';
 import type { Notice } from '../notices';
 import type { Problem } from '../radio/port';
 import { TIME_LIMITS } from '../timeLimits';
-import type { ScheduleSettings } from '../../motor/requests';
 import type { MotorActions } from './actions';
 import { FaultAcknowledger } from './FaultAcknowledger';
 import { History } from './History';
 import { Motion } from './Motion';
-import { Reports } from './Reports';
+import { Readings } from './Readings';
 import { Session } from './Session';
 import { SettingsWriter } from './SettingsWriter';
-import { IDLE, isLinkUp, NO_ACTIVITY, NO_READINGS, type LiveState } from './state';
+import { ALL_WAITING, IDLE, isDown, isKnownMoving, isReady, isStopOwed, NO_ACTIVITY, type LiveState } from './state';
 
-/** What can be asked of the motor while the link is up. */
-export interface Controls {
+/** The parts of one connection. */
+interface Controls {
+  session: Session;
+  readings: Readings;
   motion: Motion;
   settings: SettingsWriter;
   faults: FaultAcknowledger;
-  reports: Reports;
+  requestsUnderWay: number;
 }
 
 /** Trying these again unasked would only bring back the prompt or the refusal that the person just saw. */
-const NEEDS_A_PERSON: readonly (Problem | null)[] = ['notAMotor', 'pairingRefused', 'pairingStale', 'pairingTimedOut'];
+const NEEDS_A_PERSON: readonly (Problem | null)[] = [
+  'notAMotor',
+  'staleServices',
+  'pairingRefused',
+  'pairingStale',
+  'pairingTimedOut',
+  'pairingUnfinished',
+];
+/** These may turn out to be Bluetooth going off. */
+const LINK_LOSSES: readonly (Problem | null)[] = ['radioOff', 'dropped', 'stuck', 'unreachable'];
 
 /** The visit to one motor: connecting, losing and regaining the link, and the state that the device screens show. */
 export class LiveMotor {
   readonly store = createStore<LiveState>(() => IDLE);
   readonly history: History;
-  /** Null while the link is down, so nothing can be queued for later. */
-  controls: Controls | null = null;
   readonly actions: MotorActions = {
-    move: async (command) => this.controls?.motion.move(command) ?? false,
-    stop: async () => this.controls?.motion.stop() ?? false,
-    acknowledge: async (code) => this.controls?.faults.acknowledge(code),
-    refresh: async () => this.controls?.reports.refresh(),
-    readClock: async () => void (await this.controls?.reports.readConfig()),
-    syncClock: async () => this.controls?.settings.syncClock() ?? false,
-    saveThermostat: async (changes) => this.controls?.settings.saveThermostat(changes) ?? null,
-    saveConfig: async (changes) => this.controls?.settings.saveConfig(changes) ?? null,
-    saveSchedule: async (changes) => {
-      const { schedule } = this.store.getState();
-      const whole = { ...schedule, enabled: schedule?.enabled ?? false, ...changes } as ScheduleSettings;
-      return this.controls?.settings.saveSchedule(whole, changes) ?? null;
-    },
+    move: (command) => this.ask(({ motion }) => motion.move(command), false),
+    stop: () => this.ask(({ motion }) => motion.stop(), false),
+    acknowledge: (code) => this.ask(({ faults }) => faults.acknowledge(code), undefined),
+    refresh: () => this.ask(({ readings }) => readings.refresh(), undefined),
+    readClock: async () => void (isReady(this.state) && (await this.controls?.readings.config.ask())),
+    syncClock: () => this.ask(({ settings }) => settings.syncClock(), false),
+    saveThermostat: (changes) => this.ask(({ settings }) => settings.saveThermostat(changes), null),
+    saveConfig: (changes) => this.ask(({ settings }) => settings.saveConfig(changes), null),
+    saveSchedule: (changes) => this.ask(({ settings }) => settings.saveSchedule(changes), null),
     reconnect: () => this.reconnect(),
-    cancelConnecting: () => this.cancel(),
+    cancelConnecting: () => this.link.disconnect(),
   };
-  private sessionLife: Lifetime | null = null;
-  private attempts = 0;
+  /** Null while the link is down, so nothing can be queued for later. */
+  private controls: Controls | null = null;
+  private isForeground = true;
   private retryDropUntilMs = -Infinity;
+  private stopWatchingRadio: Cancel | null = null;
+  private readonly quietLimit: Alarm;
 
+  /** @param isSaved whether a device has been a motor of this phone's before */
   constructor(
     private readonly link: MotorLink,
     private readonly clock: Clock,
     private readonly notices: Emitter<Notice>,
+    private readonly isSaved: (deviceId: string) => boolean,
   ) {
     this.history = new History(clock);
+    this.quietLimit = new Alarm(clock, () => this.store.setState({ isPaused: false }));
     link.connectionState.on((state) => this.follow(state));
+    this.store.subscribe((state) => link.setMoving(isKnownMoving(state) || (isReady(state) && state.isRunAwaited)));
   }
 
   async open(deviceId: string): Promise<void> {
-    if (deviceId === this.store.getState().deviceId) return;
+    if (deviceId === this.state.deviceId) return;
     this.close();
     this.store.setState({ deviceId });
     await this.reconnect();
   }
 
   close(): void {
-    this.attempts++;
+    const { stop } = this.state;
     this.link.disconnect();
+    this.stopWatchingRadio?.();
+    this.quietLimit.clear();
     this.store.setState(IDLE);
     this.history.clear();
     this.link.log.clear();
+    if (stop.kind === 'sending' || stop.kind === 'delivered') {
+      const title = stop.kind === 'sending' ? 'Stop was not delivered' : 'Stop not confirmed';
+      this.notices.emit({ title, detail: 'The motor may still be moving.' });
+    }
   }
 
   async reconnect({ mayPrompt = true } = {}): Promise<void> {
-    const { deviceId, phase } = this.store.getState();
-    if (deviceId === null || phase !== 'down') return;
-    const { permissions } = this.link;
-    const attempt = ++this.attempts;
-    if (!mayPrompt && !(await permissions.isGranted('connect'))) return;
-    if (attempt !== this.attempts) return;
-
-    this.store.setState({ phase: 'connecting' });
-    const answer = await permissions.request('connect');
-    if (attempt !== this.attempts) return;
-    if (answer === 'granted') await this.link.connect(deviceId);
-    else this.follow({ phase: 'down', problem: answer, stopUndelivered: false });
+    const { deviceId, hadLink } = this.state;
+    if (deviceId === null || !isDown(this.state)) return;
+    await this.link.connect(deviceId, { mayPrompt, isKnownMotor: hadLink || this.isSaved(deviceId) });
   }
 
-  /** Gives up an attempt to connect, keeping what is on show. */
-  cancel(): void {
-    this.attempts++;
-    this.link.disconnect();
-    this.store.setState({ phase: 'down' });
-  }
+  /** Android runs no timers in the background, so whether to let go of the motor is decided at this moment. */
+  setForeground(isForeground: boolean): void {
+    const { state, controls } = this;
+    this.isForeground = isForeground;
+    if (!isForeground && this.isIdle) {
+      this.store.setState({ isPaused: true });
+      this.link.disconnect();
+    }
+    this.link.setForeground(isForeground);
+    if (!isForeground) return;
 
-  returnedFromBackground(): void {
-    const { phase, problem } = this.store.getState();
-    if (phase === 'ready') {
+    if (isReady(state)) {
       this.retryDropUntilMs = this.clock.now() + TIME_LIMITS.afterBackground;
       // A suspended app misses reports, and a motor at rest does not repeat them.
-      void this.controls?.reports.refresh();
-    } else if (!NEEDS_A_PERSON.includes(problem)) void this.reconnect({ mayPrompt: false });
+      controls?.readings.verifyAll();
+    } else if (state.problem === 'denied') void this.reconnectIfGranted();
+    else if (!NEEDS_A_PERSON.includes(state.problem)) {
+      if (state.isPaused) this.quietLimit.set(TIME_LIMITS.quietReconnect);
+      void this.reconnect({ mayPrompt: false });
+    }
   }
 
-  private follow(state: ConnectionState): void {
-    if (state.phase === 'up') this.beginSession();
-    else if (state.phase === 'ready') this.store.setState({ phase: 'ready', failures: 0, hadLink: true });
-    else if (state.phase === 'down') this.endSession(state.problem, state.stopUndelivered);
+  private get state(): LiveState {
+    return this.store.getState();
   }
 
-  private beginSession(): void {
-    this.sessionLife = new Lifetime(this.clock);
-    const session = new Session(this.sessionLife, this.link, this.store, this.notices);
-    const reports = new Reports(session, this.history);
+  /** An operation that may be waiting for pairing counts as under way, since Android's prompt is such a background. */
+  private get isIdle(): boolean {
+    const { state } = this;
+    const isBusy = isKnownMoving(state) || state.isRunAwaited || isStopOwed(state) || this.link.traits.mayBePairing;
+    return isReady(state) && !isBusy && this.controls?.requestsUnderWay === 0;
+  }
+
+  private async reconnectIfGranted(): Promise<void> {
+    if (await this.link.permissions.isGranted('connect')) await this.reconnect({ mayPrompt: false });
+  }
+
+  private async ask<T>(request: (controls: Controls) => Promise<T>, withoutLink: T): Promise<T> {
+    const { controls } = this;
+    if (!controls) return withoutLink;
+    controls.requestsUnderWay++;
+    return request(controls).finally(() => controls.requestsUnderWay--);
+  }
+
+  private follow(connection: ConnectionState): void {
+    const before = this.state;
+    this.stopWatchingRadio?.();
+    if (connection.phase === 'down' || connection.phase === 'connecting') this.endSession();
+    if (connection.phase === 'down') return this.wentDown(connection, before);
+
+    const { phase, waitingForPairing } = connection;
+    const changes: Partial<LiveState> = { phase, waitingForPairing, problem: null, lacks: null };
+    if (phase === 'ready') Object.assign(changes, { failures: 0, hadLink: true, isPaused: false });
+    if (phase === 'up' && !this.controls) this.beginSession(changes);
+    else this.store.setState(changes);
+  }
+
+  private beginSession(changes: Partial<LiveState>): void {
+    const session = new Session(new Lifetime(this.clock), this.link, this.store, this.notices);
+    const readings = new Readings(session, this.history);
     this.controls = {
-      reports,
-      motion: new Motion(session, reports),
-      settings: new SettingsWriter(session, reports),
-      faults: new FaultAcknowledger(session, reports),
+      session,
+      readings,
+      motion: new Motion(session, readings),
+      settings: new SettingsWriter(session, readings),
+      faults: new FaultAcknowledger(session, readings),
+      requestsUnderWay: 0,
     };
-    void reports.load();
-    this.store.setState({ ...NO_READINGS, phase: 'up', problem: null });
+    // The firmware may have been updated, but hardly while the app was in a pocket.
+    const unsupported = this.state.isPaused ? this.state.unsupported : [];
+    this.store.setState({ ...changes, unsupported, freshness: ALL_WAITING, unreadValues: {} });
+    void readings.loadForControl().then(() => {
+      session.openLink?.finishSetUp();
+      readings.loadTheRest();
+    });
   }
 
-  private endSession(problem: Problem | null, stopUndelivered: boolean): void {
-    const before = this.store.getState();
-    const stopDoubt = this.controls?.motion.isStopOpen ? 'unconfirmed' : before.stopDoubt;
-    this.sessionLife?.end();
+  private endSession(): void {
+    const { controls } = this;
+    if (!controls) return;
     this.controls = null;
-    if (isLinkUp(before)) this.history.recordLinkLost();
+    controls.motion.stops.dispatch('linkLost');
+    controls.session.life.end();
+    this.history.recordLinkLost();
+    this.store.setState(NO_ACTIVITY);
+  }
 
-    const failedToConnect = problem !== null && before.phase !== 'ready';
+  private wentDown({ phase, problem, lacks }: ConnectionState & { phase: 'down' }, before: LiveState): void {
     this.store.setState({
-      ...NO_ACTIVITY,
-      phase: 'down',
-      problem: problem ?? before.problem,
-      failures: before.failures + Number(failedToConnect),
-      stopDoubt: stopUndelivered ? 'undelivered' : stopDoubt,
+      phase,
+      problem,
+      lacks,
+      waitingForPairing: false,
+      failures: before.failures + Number(problem !== null && !isReady(before)),
+      isPaused: before.isPaused && problem === null && !this.isForeground,
     });
-    if (problem !== null && this.clock.now() <= this.retryDropUntilMs) void this.reconnect({ mayPrompt: false });
+    const wasLostWhileAway = this.clock.now() <= this.retryDropUntilMs;
     this.retryDropUntilMs = -Infinity;
+    if (!LINK_LOSSES.includes(problem)) return;
+    if (wasLostWhileAway) void this.reconnect({ mayPrompt: false });
+    else this.reconnectWhenRadioReturns();
+  }
+
+  private reconnectWhenRadioReturns(): void {
+    let wasOff = false;
+    const stop = this.link.watchRadio((radio) => {
+      if (radio === 'off') this.store.setState({ problem: 'radioOff' });
+      if (radio !== 'on') wasOff = true;
+      else if (wasOff && this.isForeground) void this.reconnect({ mayPrompt: false });
+      else if (this.state.problem === 'radioOff') this.store.setState({ problem: 'dropped' });
+    });
+    this.stopWatchingRadio = () => {
+      this.stopWatchingRadio = null;
+      stop();
+    };
   }
 }

@@ -1,129 +1,152 @@
-import { isAtRest, isMoving, type Status } from '../../motor/messages';
-import type { MotionCommand } from '../../motor/requests';
-import type { Outcome } from '../link/outcome';
+import { CONTROL_LABELS } from '../../motor/controls';
+import type { MotionCommand, MoveCommand } from '../../motor/requests';
 import { TIME_LIMITS } from '../timeLimits';
-import type { Reports } from './Reports';
-import { troubleWith, type Session } from './Session';
-import { blockOf, isReady, type LiveState, type MotionButton } from './state';
+import type { Readings } from './Readings';
+import { isUnsupported, type Sent, type Session } from './Session';
+import { blockOf, buttonOf, isCurrent, isReady, presentStatus, type LiveState } from './state';
+import { StopTracker } from './StopTracker';
 
-type Move = Exclude<MotionCommand, 'stop'>;
+const isRun = (command: MoveCommand) => command === 'open' || command === 'close';
 
-const SHOWS: Record<MotionCommand, (status: Status) => boolean> = {
-  open: ({ state }) => state === 'opening' || state === 'open',
-  close: ({ state }) => state === 'closing' || state === 'closed',
-  stop: ({ state }) => isAtRest(state),
-  autoOn: ({ autoMode }) => autoMode === true,
-  autoOff: ({ autoMode }) => autoMode === false,
-};
-
-interface Tap {
-  cmd: MotionCommand;
-  deadlineMs: number;
+/** Whether the motor is doing, or has done, what the command asks. */
+function shows(command: MoveCommand, live: LiveState): boolean {
+  const { state, positionPct = null, autoMode } = presentStatus(live) ?? {};
+  if (!isRun(command)) return autoMode === (command === 'autoOn');
+  if (live.isMovingInUnknownState) return true;
+  if (command === 'close')
+    return state === 'closing' || state === 'closed' || (state === 'stopped' && positionPct === 0);
+  // Above a lowered limit, Open closes to it.
+  const pastLimitPct = (positionPct ?? -1) - (live.config?.maxOpenPct ?? 100);
+  return (
+    state === 'opening' ||
+    state === 'open' ||
+    (state === 'closing' ? pastLimitPct > 0 : state === 'stopped' && pastLimitPct === 0)
+  );
 }
 
-/** The four motion buttons: the second-tap rule, and what to say when a command cannot be counted on. */
+interface Tap {
+  command: MoveCommand;
+  sent: Sent;
+}
+
+/** The four motion buttons: which tap wins, and whether the motor did what it asked. */
 export class Motion {
-  private latest: Tap | null = null;
-  private latestStop: Tap | null = null;
-  private stopResult: Promise<boolean> = Promise.resolve(false);
-  private openStops = 0;
+  readonly stops: StopTracker;
+  /** Oldest first: the taps whose effect has not been seen and may still come. */
+  private taps: Tap[] = [];
+  private latest: Tap | 'stop' | null = null;
 
   constructor(
     private readonly session: Session,
-    private readonly reports: Reports,
-  ) {}
-
-  /** Whether a Stop has been tapped and its outcome is not in yet. */
-  get isStopOpen(): boolean {
-    return this.openStops > 0;
-  }
-
-  async move(cmd: Move): Promise<boolean> {
-    const { session } = this;
-    const button = cmd === 'open' || cmd === 'close' ? cmd : 'auto';
-    if (!isReady(session.state) || session.state.pending[button]) return false;
-    if (button !== 'auto' && blockOf(session.state)) return false;
-
-    const tap = this.begin(cmd, button);
-    let outcome = await session.write('command', { cmd });
-    if (outcome.result === 'unproven' && !(await this.shownByReport(tap)) && this.latest === tap) {
-      outcome = { result: 'timeout', sent: true };
+    private readonly readings: Readings,
+  ) {
+    this.stops = new StopTracker(session, readings, () => this.keepTaps(({ sent }) => !sent.isOlderThanStop));
+    // A run that the last connection asked for would have started by then.
+    if (session.state.isRunAwaited) {
+      void session.until(isReady).then(() => session.life.after(TIME_LIMITS.reply, () => this.keepTaps(() => true)));
     }
-    this.setPending(button, false);
-    session.conclude(button, outcome);
-    return !troubleWith(outcome) && outcome.result !== 'cancelled';
   }
 
-  /** Resolves true once the motor is reported at rest. */
   stop(): Promise<boolean> {
-    const isSecondTap = this.session.state.pending.stop && this.latest?.cmd === 'stop';
-    if (!isSecondTap) this.stopResult = this.sendStop();
-    return this.stopResult;
+    const isRepeat = this.latest === 'stop';
+    this.latest = 'stop';
+    const result = this.stops.stop(isRepeat);
+    this.session.set({ tapped: null, autoWasOn: this.willTurnAutoOff('stop') });
+    return result;
   }
 
-  private async sendStop(): Promise<boolean> {
+  async move(command: MoveCommand): Promise<boolean> {
     const { session } = this;
-    const before = session.state.status;
-    const tap = (this.latestStop = this.begin('stop', 'stop'));
-    this.openStops++;
-    const outcome = await session.write('command', { cmd: 'stop' });
-    if (this.latestStop === tap) this.setPending('stop', false);
+    const { state } = session;
+    if (!isReady(state) || state.tapped === command || (isRun(command) && blockOf(state))) return false;
 
-    const unsent = outcome.result === 'timeout' && !outcome.sent;
-    if (unsent) session.notify({ title: 'Stop timed out', detail: 'The link is slow. Stop is still waiting to go.' });
-    else session.conclude('stop', outcome);
+    // The last tap wins over any that it would undo and that has not gone yet.
+    this.taps.filter((tap) => isRun(command) || !isRun(tap.command)).forEach(({ sent }) => sent.withdraw());
+    const sent = session.send({ kind: command }, { expires: true, mayStartMotor: command !== 'autoOff' });
+    const tap = (this.latest = { command, sent });
+    this.taps.push(tap);
+    session.set({ tapped: command, isRunAwaited: this.isRunAwaited, autoWasOn: this.willTurnAutoOff(command) });
 
-    const stopped = !unsent && (await this.cameToRest(tap, outcome, before));
-    this.openStops--;
-    if (stopped) this.recheckAtDeadline(tap);
-    else if (this.latest === tap || troubleWith(outcome)) this.doubtStop();
-    return stopped;
+    const isTaken = await this.follow(tap);
+    // Once it has taken this run, an earlier one will not start.
+    const overtaken = isTaken && isRun(command) ? this.taps.slice(0, this.taps.indexOf(tap)) : [];
+    if (isTaken && command !== 'autoOff' && !sent.isOlderThanStop) this.stops.dispatch('overtaken');
+    if (this.latest === tap) session.set({ tapped: null });
+    this.keepTaps((each) => each !== tap && !(isRun(each.command) && overtaken.includes(each)));
+    return isTaken;
   }
 
-  private async cameToRest(tap: Tap, { result }: Outcome, before: Status | null): Promise<boolean> {
-    const rests = ({ status }: LiveState) => isAtRest(status?.state);
-    if (result === 'unproven') return this.shownByReport(tap);
-    if (result === 'ok') return this.session.until(rests, tap.deadlineMs - this.session.life.now());
-    return !this.session.life.ended && this.session.state.status !== before && rests(this.session.state);
+  private willTurnAutoOff(command: MotionCommand): boolean {
+    const { autoWasOn, status } = this.session.state;
+    return autoWasOn || (command !== 'autoOn' && status?.autoMode === true);
   }
 
-  /** A report from before the Stop can arrive after it, so a rest that does not last is not believed. */
-  private recheckAtDeadline(tap: Tap): void {
-    const { life } = this.session;
-    life.after(Math.max(0, tap.deadlineMs - life.now()), () => {
-      if (this.latest === tap && isMoving(this.session.state.status?.state)) this.doubtStop();
-    });
+  private get isRunAwaited(): boolean {
+    return this.taps.some(({ command }) => isRun(command));
   }
 
-  private doubtStop(): void {
-    this.session.set({ stopDoubt: 'unconfirmed' });
-    void this.reports.renew('status');
+  private keepTaps(isKept: (tap: Tap) => boolean): void {
+    this.taps = this.taps.filter(isKept);
+    this.session.set({ isRunAwaited: this.isRunAwaited });
   }
 
-  /** Whether a new report shows the command's effect in time. Gives up when a newer tap takes over. */
-  private async shownByReport(tap: Tap): Promise<boolean> {
-    const { session } = this;
-    const before = session.state.status;
-    const shown = ({ status }: LiveState) => status !== null && status !== before && SHOWS[tap.cmd](status);
-    const decided = (state: LiveState) => this.latest !== tap || shown(state);
-    const leftMs = () => tap.deadlineMs - session.life.now();
+  /** Only a report makes a command done. Resolves false, having said why, if none shows it within 3 s of sending. */
+  private async follow(tap: Tap): Promise<boolean> {
+    const { session, readings } = this;
+    const { command, sent } = tap;
+    const label = CONTROL_LABELS[buttonOf(command)];
+    await session.until(() => sent.progress.stage !== 'queued' || sent.progress.outcome !== null);
+    if (sent.sentAtMs === null) return session.explain(label, sent.progress.outcome);
 
-    // A motor that is already as asked has no change to report.
-    if (!(await session.until(decided, Math.min(leftMs(), TIME_LIMITS.report / 2)))) {
-      void this.reports.renew('status');
-      await session.until(decided, leftMs());
+    const reportsBefore = readings.status.reports;
+    const hasNewReport = () => readings.status.reports > reportsBefore;
+    const result = () => sent.progress.outcome?.result;
+    let isShown = false;
+    const isOver = (state: LiveState) => {
+      // Until the radio has delivered it, a report may be from before an earlier tap.
+      const hasArrived = sent.progress.stage === 'delivered' || sent.progress.outcome !== null;
+      const oldReportStands = isCurrent(state, 'status') && (result() === 'ok' || readings.silenceMeansNoChange(false));
+      isShown ||= hasArrived && shows(command, state) && (hasNewReport() || oldReportStands);
+      return (isShown && !sent.progress.replyDue) || result() === 'rejected' || !this.taps.includes(tap);
+    };
+
+    const deadlineMs = sent.sentAtMs + TIME_LIMITS.reply;
+    const leftMs = () => (session.life.ended ? 0 : deadlineMs - session.life.now());
+    while (!(await session.until(isOver, Math.min(leftMs(), TIME_LIMITS.effect))) && leftMs() > 0) {
+      if (!isShown && this.latest === tap) void readings.status.ask();
     }
-    return !session.life.ended && shown(session.state);
+
+    const { outcome } = sent.progress;
+    if (outcome?.result === 'rejected') {
+      if (!isUnsupported(outcome)) return session.explain(label, outcome);
+      const workedAnyway = !isShown && (await session.until((state) => shows(command, state), TIME_LIMITS.effect));
+      if (!workedAnyway) session.hide(buttonOf(command));
+      return workedAnyway;
+    }
+    if (isShown) this.checkAutoWentOff(command, hasNewReport);
+    else if (this.latest === tap) this.sayNothingHappened(label, tap, hasNewReport());
+    return isShown;
   }
 
-  private begin(cmd: MotionCommand, button: MotionButton): Tap {
-    const tap = (this.latest = { cmd, deadlineMs: this.session.life.now() + TIME_LIMITS.reply });
-    if (cmd !== 'autoOn' && this.session.state.status?.autoMode) this.session.set({ autoWasOn: true });
-    this.setPending(button, true);
-    return tap;
+  /** Close on a closed motor changes only Auto, and that one report can be lost. */
+  private checkAutoWentOff(command: MoveCommand, hasNewReport: () => boolean): void {
+    if (!isRun(command) || hasNewReport() || this.session.state.status?.autoMode !== true) return;
+    this.session.life.after(TIME_LIMITS.effect, () => hasNewReport() || this.readings.status.verify());
   }
 
-  private setPending(button: MotionButton, isPending: boolean): void {
-    this.session.set({ pending: { ...this.session.state.pending, [button]: isPending } });
+  private sayNothingHappened(label: string, { command, sent }: Tap, hasNewReport: boolean): void {
+    const { session } = this;
+    const { outcome } = sent.progress;
+    const status = presentStatus(session.state);
+    if (!hasNewReport) this.readings.verifyAll();
+
+    if (outcome?.result === 'failed') session.explain(label, outcome);
+    else if (hasNewReport && outcome?.result !== 'timeout') {
+      const found = isRun(command) ? status?.state : `Auto ${status?.autoMode ? 'on' : 'off'}`;
+      const accepted = outcome?.result === 'ok' ? 'accepted it, but ' : '';
+      session.notify({ title: `${label} had no effect`, detail: `The motor ${accepted}still reports ${found}.` });
+    } else if (outcome?.result === 'ok' || (!status && !session.traits.motorReplies)) {
+      session.notify({ title: `${label} not confirmed`, detail: 'The motor has reported nothing since. Look at it.' });
+    } else session.explain(label, { result: 'timeout' });
   }
 }

@@ -1,35 +1,46 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { CONTROL_LABELS, type Control } from '../../motor/controls';
-import { describeRefusal, REFUSALS } from '../../motor/profile';
-import type { Outgoing } from '../../motor/requests';
-import type { Emitter } from '../Emitter';
+import { describeRefusal } from '../../motor/refusals';
+import type { Request } from '../../motor/requests';
+import type { Cancel } from '../clock';
+import { Emitter } from '../Emitter';
 import type { Lifetime } from '../Lifetime';
 import type { MotorLink } from '../link/MotorLink';
-import type { Message } from '../link/Outbox';
-import type { Outcome } from '../link/outcome';
+import type { Outcome, Progress } from '../link/outcome';
 import type { Notice } from '../notices';
 import { including, type LiveState } from './state';
 
-export const isUnsupported = (outcome: Outcome) =>
-  outcome.result === 'rejected' && outcome.err === REFUSALS.unsupported;
+export const isUnsupported = (outcome: Outcome | null) =>
+  outcome?.result === 'rejected' && outcome.refusal.reason === 'unsupported';
 
-/** Why a request cannot be counted on; null if nothing is known to have gone wrong. */
-export function troubleWith(outcome: Outcome): string | null {
-  switch (outcome.result) {
-    case 'rejected':
-      return describeRefusal(outcome.err);
-    case 'timeout':
-      return outcome.sent
-        ? 'No reply within 3 s. The motor may still have acted.'
-        : 'The link was too slow, so it was not sent.';
-    case 'failed':
-      return 'Sending failed. The motor may still have acted.';
-    case 'disconnected':
-      return 'The connection was lost.';
-    default:
-      return null;
-  }
+const TROUBLES: Partial<Record<Outcome['result'], { verb: string; detail: string }>> = {
+  timeout: { verb: 'timed out', detail: 'No reply within 3 s. The motor may still have acted.' },
+  expired: { verb: 'timed out', detail: 'The link was too slow, so it was not sent.' },
+  failed: { verb: 'failed', detail: 'Sending failed. The motor may still have acted.' },
+  disconnected: { verb: 'failed', detail: 'The connection was lost.' },
+};
+
+/** Why a request cannot be counted on; undefined if nothing is known to have gone wrong. */
+export function troubleWith(outcome: Outcome | null) {
+  if (outcome?.result === 'rejected') return { verb: 'refused', detail: describeRefusal(outcome.refusal) };
+  return outcome ? TROUBLES[outcome.result] : undefined;
+}
+
+/** A request on its way. */
+export interface Sent {
+  progress: Progress;
+  /** When its last packet was handed to the radio. */
+  sentAtMs: number | null;
+  readonly isOlderThanStop: boolean;
+  withdraw: Cancel;
+}
+
+interface SendOptions {
+  expires?: boolean;
+  /** Stop withdraws such a request if it has not gone yet. */
+  mayStartMotor?: boolean;
+  onProgress?(progress: Progress): void;
 }
 
 /**
@@ -37,66 +48,105 @@ export function troubleWith(outcome: Outcome): string | null {
  * for one connection never reaches the next.
  */
 export class Session {
+  /** The state has changed, or a request has got further. */
+  readonly changed = new Emitter<void>();
+  readonly outcomes = new Emitter<Outcome>();
+  stopsTapped = 0;
+  private readonly withdrawnByStop = new Set<Sent>();
+
   constructor(
     readonly life: Lifetime,
     private readonly link: MotorLink,
     private readonly store: StoreApi<LiveState>,
     private readonly notices: Emitter<Notice>,
-  ) {}
+  ) {
+    life.own(store.subscribe(() => this.changed.emit()));
+  }
 
   get state(): LiveState {
     return this.store.getState();
+  }
+
+  get traits() {
+    return this.link.traits;
+  }
+
+  /** The link, or null once it may belong to a later connection. */
+  get openLink(): MotorLink | null {
+    return this.life.ended ? null : this.link;
   }
 
   set(changes: Partial<LiveState>): void {
     if (!this.life.ended) this.store.setState(changes);
   }
 
-  async write<C extends keyof Outgoing>(channel: C, message: Message<C>): Promise<Outcome> {
-    return this.life.ended ? { result: 'disconnected' } : this.link.write(channel, message);
+  send(request: Request | (() => Request), { expires, mayStartMotor, onProgress }: SendOptions = {}): Sent {
+    const stopsBefore = this.stopsTapped;
+    const isOlderThanStop = () => this.stopsTapped > stopsBefore;
+    const sent: Sent = {
+      progress: { stage: 'queued', replyDue: false, outcome: this.life.ended ? { result: 'disconnected' } : null },
+      sentAtMs: null,
+      get isOlderThanStop() {
+        return isOlderThanStop();
+      },
+      withdraw() {},
+    };
+    const follow = (progress: Progress) => {
+      const hasEnded = progress.outcome !== sent.progress.outcome;
+      sent.progress = progress;
+      if (progress.stage !== 'queued') sent.sentAtMs ??= this.life.now();
+      if (progress.outcome) this.withdrawnByStop.delete(sent);
+      if (progress.outcome?.result === 'disconnected') return;
+      onProgress?.(progress);
+      if (hasEnded && progress.outcome) this.outcomes.emit(progress.outcome);
+      this.changed.emit();
+    };
+    if (mayStartMotor) this.withdrawnByStop.add(sent);
+    sent.withdraw = this.openLink?.write(request, { expires, onProgress: follow }) ?? sent.withdraw;
+    return sent;
   }
 
-  read: MotorLink['read'] = async (channel) => (this.life.ended ? null : this.link.read(channel));
-
-  subscribe: MotorLink['subscribe'] = (channel, handler) =>
-    this.life.ended ? null : this.link.subscribe(channel, handler);
+  sendStop(onProgress: (progress: Progress) => void): Sent {
+    this.stopsTapped++;
+    [...this.withdrawnByStop].forEach((sent) => sent.withdraw());
+    return this.send({ kind: 'stop' }, { onProgress });
+  }
 
   notify(notice: Notice): void {
     if (!this.life.ended) this.notices.emit(notice);
   }
 
-  /** Says what went wrong with a request, if anything did. */
-  report(label: string, outcome: Outcome): void {
-    const detail = troubleWith(outcome);
-    const verb = { rejected: 'refused', timeout: 'timed out' }[outcome.result as string] ?? 'failed';
-    if (detail) this.notify({ title: `${label} ${verb}`, detail });
+  /** Says what went wrong with a request, if anything did. @returns false, for a caller that is giving up */
+  explain(label: string, outcome: Outcome | null): false {
+    const trouble = troubleWith(outcome);
+    if (trouble) this.notify({ title: `${label} ${trouble.verb}`, detail: trouble.detail });
+    return false;
   }
 
-  /** As report, and hides a control that the firmware does not know. Stop is never hidden. */
-  conclude(control: Control, outcome: Outcome): void {
-    const label = CONTROL_LABELS[control];
-    if (control === 'stop' || !isUnsupported(outcome)) return this.report(label, outcome);
+  /** For a control that the motor refused as unsupported, and then did not act on. */
+  hide(control: Control, { quietly = false } = {}): void {
     if (this.state.unsupported.includes(control)) return;
     this.set({ unsupported: including(this.state.unsupported, control) });
-    this.notify({ title: `${label} is not supported`, detail: "This motor's firmware lacks it, so it is hidden." });
+    const title = `${CONTROL_LABELS[control]} is not supported`;
+    if (!quietly) this.notify({ title, detail: "This motor's firmware lacks it, so it is hidden." });
   }
 
-  /** Resolves true as soon as the state passes the test; false after the time, or at the end of the session. */
-  until(test: (state: LiveState) => boolean, atMostMs: number): Promise<boolean> {
+  /** Resolves true as soon as the test passes; false after the time, or at the end of the session. */
+  until(test: (state: LiveState) => boolean, atMostMs = Infinity): Promise<boolean> {
     if (this.life.ended) return Promise.resolve(false);
     if (test(this.state)) return Promise.resolve(true);
     return new Promise((resolve) => {
-      const unsubscribe = this.store.subscribe((state) => {
-        if (!test(state)) return;
+      const unsubscribe = this.changed.on(() => {
+        if (!test(this.state)) return;
         resolve(true);
         finish();
       });
       const finish = this.life.own(() => {
         unsubscribe();
-        cancelTimer();
+        cancelTimer?.();
         resolve(false);
       });
-      const cancelTimer = this.life.after(Math.max(0, atMostMs), finish);
+      const cancelTimer = atMostMs === Infinity ? null : this.life.after(Math.max(0, atMostMs), finish);
     });
   }
 }

@@ -1,131 +1,138 @@
+import { clockTrouble, countedOn } from '../../motor/clockDrift';
 import { singly } from '../../motor/configRules';
-import type { Control, SettingValue } from '../../motor/controls';
-import { runTimeFits } from '../../motor/limits';
-import type { ConfigSettings, ScheduleSettings, Settings, ThermostatSettings } from '../../motor/requests';
-import { phoneTime, toWireTime } from '../../motor/zonedTime';
-import type { Outcome } from '../link/outcome';
-import type { Reports } from './Reports';
+import type { SettingValue } from '../../motor/controls';
+import { runTimeFits, scheduleError } from '../../motor/limits';
+import type { ConfigSettings, Request, ScheduleSettings, Settings, ThermostatSettings } from '../../motor/requests';
+import { isScheduleDue } from '../../motor/scheduleTiming';
+import { phoneTime } from '../../motor/zonedTime';
+import { readBack, type ReadBack } from './readBack';
+import type { Readings } from './Readings';
 import type { SavedField, SaveResult } from './saveResult';
 import { isUnsupported, troubleWith, type Session } from './Session';
 import type { LiveState } from './state';
 
 type Key = keyof Settings;
-type Held = Partial<Record<Key, SettingValue>> | null;
-
-interface Save {
-  changes: Partial<Settings>;
-  held(state: LiveState): Held;
-  /** Sends the changes, and says how that went. */
-  send(): Promise<Outcome[]>;
-  /** Resolves true once the state holds what the motor has after the save. */
-  readBack(): Promise<boolean>;
-  /** The control that hides if the firmware lacks these settings, when it is not each one's own. */
-  control?: Control;
-}
+type Source = 'environment' | 'config' | 'schedule';
 
 const keysOf = (changes: Partial<Settings>) => Object.keys(changes) as Key[];
+const valueOf = (state: LiveState, source: Source, key: Key) =>
+  (state[source] as Partial<Record<Key, SettingValue>> | null)?.[key];
 
-/** Saves settings. A reply never makes a value saved: only the motor reporting it does. */
+const STOP_CAME_FIRST = 'It would have moved the motor after your Stop, so it was not sent.';
+
+/** Saves settings, and says of each what the motor made of it. */
 export class SettingsWriter {
   constructor(
     private readonly session: Session,
-    private readonly reports: Reports,
+    private readonly readings: Readings,
   ) {}
 
   saveThermostat(changes: Partial<ThermostatSettings>): Promise<SaveResult> {
-    const held = (state: LiveState): Held => state.environment;
-    const wanted: Partial<Settings> = changes;
-    return this.save({
-      changes,
-      held,
-      send: () => this.sendFields(changes, (some) => this.session.write('command', { cmd: 'write', ...some })),
-      readBack: () =>
-        this.reports.awaitReport('environment', (state) =>
-          keysOf(changes).every((key) => held(state)?.[key] === wanted[key] || state.unsupported.includes(key)),
-        ),
-    });
+    return this.saveFields('environment', changes, (some) => ({ kind: 'thermostat', changes: some }));
   }
 
   saveConfig(changes: Partial<ConfigSettings>): Promise<SaveResult> {
-    return this.save({
-      changes,
-      held: (state) => state.config,
-      send: () => this.sendFields(changes, (some) => this.session.write('config', some)),
-      readBack: () => this.reports.readConfig(),
-    });
+    return this.saveFields('config', changes, (some) => ({ kind: 'config', changes: some }));
   }
 
-  /** The motor takes only the whole schedule. */
-  saveSchedule(whole: ScheduleSettings, changes: Partial<ScheduleSettings>): Promise<SaveResult> {
-    return this.save({
-      changes,
-      control: 'schedule',
-      held: (state) => state.schedule,
-      send: async () => {
-        const outcome = await this.session.write('schedule', whole);
-        this.session.conclude('schedule', outcome);
-        return [outcome];
-      },
-      readBack: () => this.reports.read('schedule'),
-    });
+  /** The motor takes only a whole schedule, so the fields that were not edited are read afresh first. */
+  async saveSchedule(changes: Partial<ScheduleSettings>): Promise<SaveResult> {
+    const { session } = this;
+    const stopsBefore = session.stopsTapped;
+    const isFresh = await this.readings.schedule.ask({ byPerson: true });
+    const notSent = (trouble: string) => ({ fields: this.fieldsOf('schedule', changes, () => 'kept'), trouble });
+    if (!isFresh) return notSent("The motor's schedule could not be read, so nothing was sent.");
+
+    const { enabled = null, openTime = null, closeTime = null } = { ...session.state.schedule, ...changes };
+    if (enabled === null) return notSent('The motor does not say whether its schedule is on. Set the switch too.');
+    const error = scheduleError(openTime, closeTime);
+    if (error || openTime === null || closeTime === null) return notSent(error ?? '');
+
+    const schedule = { enabled, openTime, closeTime };
+    const mayStartMotor = isScheduleDue(schedule, this.motorTime);
+    if (mayStartMotor && session.stopsTapped > stopsBefore) return notSent(STOP_CAME_FIRST);
+    return this.write('schedule', changes, { kind: 'schedule', schedule }, mayStartMotor);
   }
 
   async syncClock(): Promise<boolean> {
     const { session } = this;
-    const stamp = () => ({ cmd: 'setClock' as const, deviceClock: toWireTime(phoneTime(session.life.wallMs())) });
-    session.conclude('deviceClock', await session.write('command', stamp));
-    if (await this.reports.readConfig()) return true;
-    session.notify({ title: 'Clock not confirmed', detail: "The motor's clock could not be read back. Try again." });
-    return false;
+    const now = () => phoneTime(session.life.wallMs());
+    const { outcome, hasEffect, isKnown } = await readBack(session, {
+      sent: session.send(() => ({ kind: 'setClock', time: now() }), {
+        mayStartMotor: isScheduleDue(session.state.schedule, now()),
+      }),
+      watch: this.readings.config,
+      hasEffect: () => !!this.motorTime && !clockTrouble(this.motorTime, now()),
+    });
+    if (isUnsupported(outcome) && isKnown) session.hide('deviceClock');
+    else if (outcome?.result === 'withdrawn') session.notify({ title: 'Clock not set', detail: STOP_CAME_FIRST });
+    else if (troubleWith(outcome) && !hasEffect) session.explain('Clock sync', outcome);
+    else if (!isKnown) {
+      session.notify({ title: 'Clock not confirmed', detail: "The motor's clock could not be read back. Try again." });
+    }
+    return isKnown;
   }
 
-  private async save({ changes, held, send, readBack, control }: Save): Promise<SaveResult> {
-    const { session } = this;
-    const before = held(session.state);
-    const outcomes = await send();
-    const confirmed = await readBack();
-    const { ended } = session.life;
-    const after = ended ? before : held(session.state);
-
-    const fateOf = (key: Key): SavedField['fate'] => {
-      if (ended) return 'unconfirmed';
-      if (session.state.unsupported.includes(control ?? key)) return 'unsupported';
-      if (after?.[key] === changes[key]) return 'saved';
-      if (!confirmed || after?.[key] == null) return 'unconfirmed';
-      return after[key] === before?.[key] ? 'kept' : 'adjusted';
-    };
-    if (ended) outcomes.unshift({ result: 'disconnected' });
-    return {
-      fields: keysOf(changes).map((key) => ({ key, fate: fateOf(key), held: after?.[key] })),
-      trouble: outcomes.map((it) => (isUnsupported(it) ? null : troubleWith(it))).find(Boolean) ?? null,
-    };
+  private get motorTime() {
+    const { config, configAtMs } = this.session.state;
+    return config?.deviceClock ? countedOn(config.deviceClock, this.session.life.now() - configAtMs) : null;
   }
 
   /** A refusal as unsupported does not name the field, so several are then sent one by one to find it. */
-  private async sendFields<T extends Partial<Settings>>(
+  private async saveFields<T extends Partial<Settings>>(
+    source: Source,
     changes: T,
-    write: (some: T) => Promise<Outcome>,
-  ): Promise<Outcome[]> {
-    const { session } = this;
-    const keys = keysOf(changes);
-    if (keys.length > 1) {
-      const outcome = await write(changes);
-      if (!isUnsupported(outcome)) {
-        session.report('Save', outcome);
-        return [outcome];
-      }
-    }
+    toRequest: (some: T) => Request,
+  ): Promise<SaveResult> {
+    const together = await this.write(source, changes, toRequest(changes));
+    if (!together.hasUnknownField) return together;
 
-    const outcomes: Outcome[] = [];
-    let expected = { ...session.state.config };
-    for (const key of singly(keys, (changes.travelTimeS ?? 0) > (expected.travelTimeS ?? 0))) {
+    const results = new Map<Key, SaveResult>();
+    const raisesTravelTime = (changes.travelTimeS ?? 0) > (this.session.state.config?.travelTimeS ?? 0);
+    for (const key of singly(keysOf(changes), raisesTravelTime)) {
       const one = { [key]: changes[key] } as T;
-      if ((key === 'travelTimeS' || key === 'maxRunS') && !runTimeFits({ ...expected, ...one })) continue;
-      const outcome = await write(one);
-      session.conclude(key, outcome);
-      outcomes.push(outcome);
-      if (outcome.result === 'ok' || outcome.result === 'unproven') expected = { ...expected, ...one };
+      const fits =
+        (key !== 'travelTimeS' && key !== 'maxRunS') || runTimeFits({ ...this.session.state.config, ...one });
+      if (fits) results.set(key, await this.write(source, one, toRequest(one)));
     }
-    return outcomes;
+    return {
+      fields: together.fields.map((field) => results.get(field.key)?.fields[0] ?? field),
+      trouble: [...results.values()].find(({ trouble }) => trouble)?.trouble ?? null,
+    };
+  }
+
+  private async write(source: Source, changes: Partial<Settings>, request: Request, mayStartMotor = false) {
+    const { session } = this;
+    const before = session.state;
+    const keys = keysOf(changes);
+    const isWanted = (state: LiveState, key: Key) => valueOf(state, source, key) === changes[key];
+    const hasChanged = (state: LiveState, key: Key) => valueOf(state, source, key) !== valueOf(before, source, key);
+    const result: ReadBack = await readBack(session, {
+      sent: session.send(request, { mayStartMotor }),
+      watch: this.readings[source],
+      hasEffect: (state) => keys.every((key) => isWanted(state, key) || hasChanged(state, key)),
+    });
+
+    const { outcome, hasEffect, isKnown } = result;
+    const isRefusedAsUnknown = isUnsupported(outcome) && isKnown && !hasEffect;
+    const control = source === 'schedule' ? source : keys.length === 1 ? keys[0] : undefined;
+    if (isRefusedAsUnknown && control) session.hide(control, { quietly: true });
+
+    const fateOf = (key: Key): SavedField['fate'] => {
+      if (isRefusedAsUnknown && control) return 'unsupported';
+      if (!isKnown || valueOf(session.state, source, key) == null) return 'unconfirmed';
+      if (isWanted(session.state, key)) return 'saved';
+      return hasChanged(session.state, key) ? 'adjusted' : 'kept';
+    };
+    const trouble = outcome?.result === 'withdrawn' ? STOP_CAME_FIRST : troubleWith(outcome)?.detail;
+    return {
+      fields: this.fieldsOf(source, changes, fateOf),
+      trouble: hasEffect || isRefusedAsUnknown ? null : (trouble ?? null),
+      hasUnknownField: isRefusedAsUnknown && !control,
+    };
+  }
+
+  private fieldsOf(source: Source, changes: Partial<Settings>, fateOf: (key: Key) => SavedField['fate']): SavedField[] {
+    return keysOf(changes).map((key) => ({ key, fate: fateOf(key), held: valueOf(this.session.state, source, key) }));
   }
 }

@@ -9,14 +9,21 @@ import {
   type Schedule,
   type Status,
 } from '../../motor/messages';
-import { RUN_FAULTS, type Channel, type ReadingChannel } from '../../motor/profile';
-import type { ConnectionState } from '../link/MotorLink';
+import { RUN_FAULTS, type ReadingChannel } from '../../motor/profile';
+import type { MoveCommand } from '../../motor/requests';
+import type { ConnectionState } from '../link/connectionState';
 import type { Problem } from '../radio/port';
+import { NO_STOP, type StopState } from './stopMachine';
 
 export type MotionButton = 'open' | 'close' | 'stop' | 'auto';
 
-/** What one connection has learnt. It stays on show after the link drops, and is cleared when the next is up. */
-export interface Readings {
+/** How far one channel's values can be believed. All but current ones are grey. */
+export type Freshness =
+  /** waiting: this connection has had no report yet. checking: one may have been missed. overdue: one is missing. */
+  { kind: 'waiting' | 'current' | 'checking' | 'overdue' } | { kind: 'unreadable'; cause: string };
+
+/** What the visit has learnt. It stays on show across a reconnect, until newer values come. */
+interface Values {
   status: Status | null;
   environment: Environment | null;
   faults: readonly Fault[] | null;
@@ -25,42 +32,64 @@ export interface Readings {
   /** When the motor's clock showed config.deviceClock. */
   configAtMs: number;
   schedule: Schedule | null;
+  freshness: Readonly<Record<ReadingChannel, Freshness>>;
+  /** Why values in a channel's latest report are "no reading", a line each. */
+  unreadValues: Readonly<Partial<Record<ReadingChannel, string>>>;
+  updatedAtWallMs: number | null;
   /** The last good readings, which a later "no reading" does not lift a block from. */
   knownBatteryPct: number | null;
   knownLowBatteryPct: number | null;
-  /** Readings whose latest load failed. */
-  unloaded: readonly Channel[];
-  /** The motor is said to be moving, but has gone quiet. */
-  stale: boolean;
+  /** Its state is a word that the app does not know, and its position is changing. */
+  isMovingInUnknownState: boolean;
   /** Controls that the firmware refused as unsupported. */
   unsupported: readonly Control[];
-  /** Fault codes that the motor has taken an acknowledgement for. */
+  /** Fault codes that the motor has taken an acknowledgement for since its last healthy run. */
   acknowledged: readonly number[];
 }
 
 /** What is under way, none of which survives the link. */
-export interface Activity {
-  pending: Readonly<Record<MotionButton, boolean>>;
+interface Activity {
+  /** The latest tap, while its effect is awaited. */
+  tapped: MoveCommand | null;
   acknowledging: readonly number[];
   refreshing: boolean;
 }
 
-export interface LiveState extends Readings, Activity {
+export interface LiveState extends Values, Activity {
   deviceId: string | null;
+  /** These four mirror the link's ConnectionState. */
   phase: ConnectionState['phase'];
   problem: Problem | null;
+  lacks: string | null;
+  waitingForPairing: boolean;
   /** Attempts to connect that have failed in a row. */
   failures: number;
   /** Whether this visit to the motor has had a working link. */
   hadLink: boolean;
-  updatedAtWallMs: number | null;
-  /** Stands, also across a reconnect, until the motor reports rest. */
-  stopDoubt: 'unconfirmed' | 'undelivered' | null;
+  /** The link was let go in the background, and is being made again with no overlay. */
+  isPaused: boolean;
+  stop: StopState;
+  /** An Open or Close has gone out, and its run has not been seen to start. */
+  isRunAwaited: boolean;
   /** Auto was on when this visit sent a command that turns it off. */
   autoWasOn: boolean;
 }
 
-export const NO_READINGS: Readings = {
+const WAITING: Freshness = { kind: 'waiting' };
+
+export const ALL_WAITING: LiveState['freshness'] = {
+  status: WAITING,
+  environment: WAITING,
+  faults: WAITING,
+  counters: WAITING,
+  config: WAITING,
+  schedule: WAITING,
+};
+
+export const NO_ACTIVITY: Activity = { tapped: null, acknowledging: [], refreshing: false };
+
+export const IDLE: LiveState = {
+  ...NO_ACTIVITY,
   status: null,
   environment: null,
   faults: null,
@@ -68,30 +97,24 @@ export const NO_READINGS: Readings = {
   config: null,
   configAtMs: 0,
   schedule: null,
+  freshness: ALL_WAITING,
+  unreadValues: {},
+  updatedAtWallMs: null,
   knownBatteryPct: null,
   knownLowBatteryPct: null,
-  unloaded: [],
-  stale: false,
+  isMovingInUnknownState: false,
   unsupported: [],
   acknowledged: [],
-};
-
-export const NO_ACTIVITY: Activity = {
-  pending: { open: false, close: false, stop: false, auto: false },
-  acknowledging: [],
-  refreshing: false,
-};
-
-export const IDLE: LiveState = {
-  ...NO_READINGS,
-  ...NO_ACTIVITY,
   deviceId: null,
   phase: 'down',
   problem: null,
+  lacks: null,
+  waitingForPairing: false,
   failures: 0,
   hadLink: false,
-  updatedAtWallMs: null,
-  stopDoubt: null,
+  isPaused: false,
+  stop: NO_STOP,
+  isRunAwaited: false,
   autoWasOn: false,
 };
 
@@ -102,21 +125,38 @@ export const isDown = ({ phase }: LiveState) => phase === 'down';
 
 export const isReady = ({ phase }: LiveState) => phase === 'ready';
 
-/** Moving, or perhaps about to or still: whenever Stop has to be within reach. */
-export const mayBeMoving = ({ status, pending, stopDoubt }: LiveState) =>
-  isMoving(status?.state) || pending.open || pending.close || stopDoubt !== null;
-
 /** Whether the values from this channel can be shown as the motor's present ones. Otherwise they go grey. */
 export const isCurrent = (state: LiveState, channel: ReadingChannel) =>
-  isLinkUp(state) && !(channel === 'status' && state.stale);
+  isLinkUp(state) && state.freshness[channel].kind === 'current';
 
-export const isPending = ({ pending }: LiveState, button: MotionButton) => pending[button];
+/** The latest Status, unless it is from an earlier connection. */
+export const presentStatus = (state: LiveState) => (state.freshness.status.kind === 'waiting' ? null : state.status);
+
+/** By the latest Status, however old. */
+export const wasLastSeenMoving = (state: LiveState) => isMoving(state.status?.state) || state.isMovingInUnknownState;
+
+export const isKnownMoving = (state: LiveState) => presentStatus(state) !== null && wasLastSeenMoving(state);
+
+/** Moving, or perhaps about to or still: whenever Stop has to be within reach. */
+export const mayBeMoving = (state: LiveState) =>
+  wasLastSeenMoving(state) || state.isRunAwaited || stopDoubtOf(state) !== null;
+
+export const buttonOf = (command: MoveCommand) => (command === 'open' || command === 'close' ? command : 'auto');
+
+export function isPending({ tapped, stop }: LiveState, button: MotionButton): boolean {
+  if (button === 'stop') return stop.kind === 'sending' || (stop.kind === 'delivered' && stop.reply !== 'ok');
+  return tapped !== null && buttonOf(tapped) === button;
+}
 
 /** A Stop has been tapped, and the motor has not yet shown that it took it. This outlasts the link. */
-export const isStopOwed = ({ pending, stopDoubt }: LiveState) => pending.stop || stopDoubt !== null;
+export const isStopOwed = ({ stop }: LiveState) => stop.kind !== 'none' && stop.kind !== 'watching';
 
 /** What to say of an owed Stop once it is overdue, refused or cut off. */
-export const stopDoubtOf = ({ stopDoubt }: LiveState) => stopDoubt;
+export function stopDoubtOf({ stop }: LiveState): 'undelivered' | 'unconfirmed' | null {
+  if (stop.kind === 'doubted') return stop.why;
+  if (stop.kind === 'none' || stop.kind === 'watching' || !stop.isLate) return null;
+  return stop.kind === 'sending' ? 'undelivered' : 'unconfirmed';
+}
 
 /** Auto is off because of something that was tapped during this visit. */
 export const turnedAutoOff = ({ autoWasOn, status }: LiveState) => autoWasOn && status?.autoMode === false;
@@ -131,9 +171,15 @@ export const isStillPresent = ({ acknowledged, faults }: LiveState, code: number
 export const faultsToRecheck = (state: LiveState) =>
   state.acknowledged.filter((code) => RUN_FAULTS.includes(code) && !isStillPresent(state, code));
 
-/** Whether the channel's latest value could not be had, which ReadProblemNotice explains. */
-export const hasReadProblem = (state: LiveState, channel: Channel) =>
-  isReady(state) && state.unloaded.includes(channel);
+/** Whether ReadProblemNotice has something to say of this channel. */
+export function hasReadProblem(state: LiveState, channel: ReadingChannel): boolean {
+  const { kind } = state.freshness[channel];
+  const awaitsFirstReport = kind === 'waiting' && (channel === 'status' || channel === 'environment');
+  return (
+    isReady(state) &&
+    (kind === 'overdue' || kind === 'unreadable' || awaitsFirstReport || !!state.unreadValues[channel])
+  );
+}
 
 export const blockOf = (state: LiveState) =>
   motionBlock({ faults: state.faults, batteryPct: state.knownBatteryPct, lowBatteryPct: state.knownLowBatteryPct });

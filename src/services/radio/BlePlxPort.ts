@@ -57,9 +57,10 @@ class BlePlxGatt implements Gatt {
     private readonly isSuperseded: () => boolean,
   ) {}
 
-  async connect(timeoutMs: number): Promise<void> {
+  async connect(timeoutMs: number, { refreshServices = false } = {}): Promise<void> {
     // The MTU is asked for separately: as a connect option, its failure fails the whole connect on Android.
-    await this.manager.connectToDevice(this.id, { timeout: timeoutMs }).catch(rethrow);
+    const options = { timeout: timeoutMs, ...(refreshServices && { refreshGatt: 'OnConnected' as const }) };
+    await this.manager.connectToDevice(this.id, options).catch(rethrow);
     if (this.closed) return this.close();
 
     // The event names no attempt, and may be the late echo of an earlier one, so it is checked before it is believed.
@@ -67,8 +68,12 @@ class BlePlxGatt implements Gatt {
       const stillUp = await this.manager.isDeviceConnected(this.id).catch(() => false);
       if (!stillUp && !this.closed) this.onDrop();
     });
-    // Shortens Android's connection interval, and with it every round trip. iOS ignores it.
-    this.manager.requestConnectionPriorityForDevice(this.id, ConnectionPriority.High).catch(ignore);
+  }
+
+  /** Sets Android's connection interval. iOS ignores it. */
+  setFastRate(isFast: boolean): void {
+    const priority = isFast ? ConnectionPriority.High : ConnectionPriority.Balanced;
+    if (this.dropWatch) this.manager.requestConnectionPriorityForDevice(this.id, priority).catch(ignore);
   }
 
   async discover(): Promise<DiscoveredCharacteristic[]> {
@@ -117,6 +122,7 @@ class BlePlxGatt implements Gatt {
 export class BlePlxPort implements RadioPort {
   readonly permissions = phonePermissions;
   readonly limitsScanRate = Platform.OS === 'android';
+  readonly canRefreshServices = Platform.OS === 'android';
   private madeManager: BleManager | null = null;
   private newest: BlePlxGatt | null = null;
 

@@ -9,6 +9,8 @@ interface NativeFailure {
 }
 
 const BY_ERROR_CODE: Partial<Record<number, Problem>> = {
+  // The system's own time limit.
+  3: 'stuck',
   100: 'unsupported',
   101: 'denied',
   102: 'radioOff',
@@ -16,7 +18,6 @@ const BY_ERROR_CODE: Partial<Record<number, Problem>> = {
   104: 'radioOff',
   201: 'dropped',
   205: 'dropped',
-  302: 'notAMotor',
   600: 'throttled',
   601: 'locationOff',
 };

@@ -27,8 +27,7 @@ export const phonePermissions: Permissions = {
   async request(purpose) {
     if (await this.isGranted(purpose)) return 'granted';
     const answers = await PermissionsAndroid.requestMultiple(needed(purpose));
-    const each = needed(purpose).map((permission) => answers[permission]);
-    if (each.every((answer) => answer === 'granted')) return 'granted';
-    return each.includes('never_ask_again') ? 'deniedForGood' : 'denied';
+    // Android also answers never_ask_again to a first dialog that was only dismissed, so that proves nothing.
+    return needed(purpose).every((permission) => answers[permission] === 'granted') ? 'granted' : 'denied';
   },
 };

@@ -13,9 +13,13 @@ export type Problem =
   | 'throttled'
   | 'unreachable'
   | 'notAMotor'
+  /** A saved motor lacks a characteristic, on a phone that cannot be made to look again. */
+  | 'staleServices'
   | 'pairingRefused'
   | 'pairingStale'
   | 'pairingTimedOut'
+  /** The link or an operation failed while the pairing prompt was probably up. */
+  | 'pairingUnfinished'
   | 'dropped'
   | 'stuck'
   /** One operation failed; the link may be fine. */
@@ -31,7 +35,7 @@ export class LinkError extends Error {
   constructor(
     readonly problem: Problem,
     /** Whether the same call often works a moment later. */
-    readonly passing = false,
+    readonly isTransient = false,
   ) {
     super(problem);
     this.name = 'LinkError';
@@ -58,12 +62,15 @@ export interface Permissions {
   readonly scanNeedsLocation: boolean;
   /** Never prompts. */
   isGranted(purpose: Purpose): Promise<boolean>;
-  request(purpose: Purpose): Promise<'granted' | 'denied' | 'deniedForGood'>;
+  request(purpose: Purpose): Promise<'granted' | 'denied'>;
 }
 
 /** One attempt to connect to one device, and the connection that it becomes. It is never used again once closed. */
 export interface Gatt {
-  connect(timeoutMs: number): Promise<void>;
+  /** @param options.refreshServices makes the system forget what it remembers of the device's services */
+  connect(timeoutMs: number, options?: { refreshServices: boolean }): Promise<void>;
+  /** Shorter round trips at the cost of the motor's battery, where the system offers the choice. */
+  setFastRate?(isFast: boolean): void;
   /** The characteristics of the service; none if the device lacks it. */
   discover(): Promise<DiscoveredCharacteristic[]>;
   negotiateMtu(): Promise<number>;
@@ -79,6 +86,7 @@ export interface RadioPort {
   readonly permissions: Permissions;
   /** Android refuses a sixth scan within 30 s. */
   readonly limitsScanRate: boolean;
+  readonly canRefreshServices?: boolean;
   /** Gives the present state soon after the call, then each change. On iOS the first call raises the prompt. */
   watchState(listener: (state: RadioState) => void): Cancel;
   scan(serviceUuid: string, onFound: (found: Advertisement) => void, onError: (error: LinkError) => void): Cancel;

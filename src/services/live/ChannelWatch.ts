@@ -1,0 +1,177 @@
+import type { Reports } from '../../motor/messages';
+import type { ReadingChannel } from '../../motor/profile';
+import { Alarm } from '../clock';
+import { TIME_LIMITS } from '../timeLimits';
+import type { Session } from './Session';
+import { isKnownMoving, type Freshness, type LiveState } from './state';
+
+interface Owner<Report> {
+  /** What a report changes in the state. */
+  apply(report: Report, takenAtMs: number): Partial<LiveState>;
+  /** Whether there is reason to think that a channel which has not answered a subscription yet will. */
+  expectsAnswers(): boolean;
+  /** The channel has stopped answering, or started again. */
+  onBreak?(): void;
+}
+
+const TRIES_WITH_NO_ANSWER_YET = 3;
+const QUICK_RETRIES = 20;
+const NOTIFIED: readonly ReadingChannel[] = ['status', 'environment', 'faults'];
+
+/** The only writer of one channel's freshness. It asks for the value whenever that is in doubt, until it comes. */
+export class ChannelWatch<C extends ReadingChannel> {
+  reports = 0;
+  /** Whether subscribing makes the motor send a report. The spec does not promise that. */
+  answersSubscription: 'unknown' | 'yes' | 'no' = 'unknown';
+  renewalsUnderWay = 0;
+  private losses = 0;
+  private failedAsks = 0;
+  /** Set from a noticed loss until the next report. */
+  private doubt: { cause: string | null } | null = null;
+  private readonly retry: Alarm;
+  private readonly greyOut: Alarm;
+
+  constructor(
+    private readonly session: Session,
+    private readonly channel: C,
+    private readonly owner: Owner<Reports[C]>,
+  ) {
+    this.retry = new Alarm(session.life, () => void this.ask());
+    this.greyOut = new Alarm(session.life, () => this.markDoubt('checking'));
+    session.openLink?.listen(channel, {
+      report: (report, unread, takenAtMs) => this.take(report, unread.join('\n'), takenAtMs),
+      preview: (report) => session.set(owner.apply(report, session.life.now())),
+      lost: (cause) => this.lose(cause),
+    });
+  }
+
+  get notifies(): boolean {
+    return NOTIFIED.includes(this.channel);
+  }
+
+  get canAsk(): boolean {
+    return this.isReadable || this.answersSubscription === 'yes';
+  }
+
+  /**
+   * Asks for the value once. If none comes, it is marked and asked for again by itself.
+   * @param resubscribe also on a motor that answers no subscription, in case it has forgotten this one
+   */
+  async ask({ byPerson = false, resubscribe = false } = {}): Promise<boolean> {
+    const before = this.reports;
+    const worthSubscribing = this.answersSubscription !== 'no' || (resubscribe && !this.isReadable);
+    let isAnswered = this.notifies && worthSubscribing && (await this.askBySubscribing());
+    if (!isAnswered && this.isReadable) {
+      isAnswered = (await this.session.openLink?.read(this.channel, byPerson ? 'asked' : 'background')) ?? false;
+    }
+    if (!isAnswered && this.reports === before) this.unanswered();
+    return isAnswered;
+  }
+
+  /** For a value that may have changed unseen: it goes grey unless the motor confirms it soon. */
+  verify(): void {
+    this.beginDoubt(null);
+    void this.ask({ resubscribe: true });
+  }
+
+  /** For a report that the motor should have sent by now. */
+  markOverdue(): void {
+    this.beginDoubt(null);
+    this.markDoubt('overdue');
+  }
+
+  /** Resolves once the subscription has got through, which is before any report on a motor that answers none. */
+  async subscribe() {
+    const { session } = this;
+    this.renewalsUnderWay++;
+    const renewal = (await session.openLink?.subscribe(this.channel)) ?? 'failed';
+    this.renewalsUnderWay--;
+    // A moving motor would have sent a Status anyway.
+    const wasDue = this.channel === 'status' && isKnownMoving(session.state);
+    if (renewal === 'answered' && !wasDue) this.answersSubscription = 'yes';
+    if (renewal === 'silent' && this.isReadable && this.answersSubscription === 'unknown')
+      this.answersSubscription = 'no';
+    return renewal;
+  }
+
+  /** After `subscribe`: waits for the first report, and asks for it if none comes. */
+  async awaitFirst(): Promise<void> {
+    if (this.reports > 0) return;
+    if (this.answersSubscription === 'no') await this.ask();
+    else if (!(await this.nextReport(0, this.losses))) this.unanswered();
+  }
+
+  private get isReadable(): boolean {
+    return this.session.traits.can(this.channel, 'read');
+  }
+
+  private async askBySubscribing(): Promise<boolean> {
+    const { reports, losses } = this;
+    const renewal = await this.subscribe();
+    const wontCome =
+      renewal === 'failed' || (renewal === 'silent' && this.isReadable && this.answersSubscription === 'no');
+    return wontCome ? this.reports > reports : this.nextReport(reports, losses);
+  }
+
+  private async nextReport(reportsBefore: number, lossesBefore: number): Promise<boolean> {
+    const { session } = this;
+    const hasHeard = () => this.reports > reportsBefore || this.losses > lossesBefore;
+    do await session.until(hasHeard, TIME_LIMITS.report + session.traits.roundTripMs);
+    while (!hasHeard() && session.openLink?.traits.isMidMessage(this.channel));
+    return this.reports > reportsBefore;
+  }
+
+  private take(report: Reports[C], unread: string, takenAtMs: number): void {
+    const { session, channel } = this;
+    const wasNotAnswering = this.failedAsks > 0 && this.reports > 0 && this.canAsk;
+    const changes = this.owner.apply(report, takenAtMs);
+    this.reports++;
+    this.failedAsks = 0;
+    this.doubt = null;
+    this.retry.clear();
+    this.greyOut.clear();
+
+    const { freshness, unreadValues } = session.state;
+    if (freshness[channel].kind !== 'current') changes.freshness = { ...freshness, [channel]: { kind: 'current' } };
+    if ((unreadValues[channel] ?? '') !== unread) changes.unreadValues = { ...unreadValues, [channel]: unread };
+    session.set(changes);
+    if (wasNotAnswering) this.owner.onBreak?.();
+  }
+
+  private lose(cause: string | null): void {
+    this.losses++;
+    this.beginDoubt(cause);
+    // A stream makes good its own loss.
+    if (!this.retry.isSet) this.retry.set(TIME_LIMITS.effect);
+    this.session.changed.emit();
+  }
+
+  private beginDoubt(cause: string | null): void {
+    if (!this.doubt) this.greyOut.set(TIME_LIMITS.doubtedValue);
+    this.doubt = { cause: cause ?? this.doubt?.cause ?? null };
+  }
+
+  private unanswered(): void {
+    if (this.doubt || this.canAsk) this.markDoubt('overdue');
+    const tries = ++this.failedAsks;
+    if (tries === 1 && this.reports > 0 && this.canAsk) this.owner.onBreak?.();
+
+    const mayAnswer = this.answersSubscription === 'unknown' && this.owner.expectsAnswers();
+    if (this.canAsk || (mayAnswer && tries < TRIES_WITH_NO_ANSWER_YET)) {
+      const longestMs = tries < QUICK_RETRIES ? TIME_LIMITS.retryPause : TIME_LIMITS.longRetryPause;
+      if (!this.retry.isSet) this.retry.set(Math.min(TIME_LIMITS.report * 2 ** (tries - 1), longestMs));
+    } else this.answersSubscription = 'no';
+  }
+
+  private markDoubt(kind: 'checking' | 'overdue'): void {
+    const { freshness } = this.session.state;
+    const now = freshness[this.channel];
+    const cause = this.doubt?.cause;
+    const next: Freshness = cause ? { kind: 'unreadable', cause } : { kind };
+    // Waiting for a first report that cannot be read for is no failure, and overdue says more than checking.
+    const isNews = cause
+      ? now.kind !== 'unreadable' || now.cause !== cause
+      : now.kind === 'current' || (kind === 'overdue' && now.kind !== kind && (this.reports > 0 || this.isReadable));
+    if (isNews) this.session.set({ freshness: { ...freshness, [this.channel]: next } });
+  }
+}

@@ -1,0 +1,137 @@
+import { Alarm } from '../clock';
+import type { Progress } from '../link/outcome';
+import { TIME_LIMITS } from '../timeLimits';
+import type { Readings } from './Readings';
+import type { Sent, Session } from './Session';
+import { isKnownMoving, isPending, isReady, presentStatus } from './state';
+import { nextStopState, type MotorView, type StopEvent, type StopState } from './stopMachine';
+
+/** What has been seen since the latest tap on Stop. */
+interface SinceTap {
+  sent: Sent | null;
+  reportsBefore: number;
+  sawMotion: boolean;
+  sawAuto: boolean;
+  resolve(isTaken: boolean): void;
+}
+
+const isInFlight = ({ kind }: StopState) => kind === 'sending' || kind === 'delivered';
+
+/** Sends Stop, and is the only writer of its state. That state outlasts the connection, and the next tracker takes it on. */
+export class StopTracker {
+  private since: SinceTap = { sent: null, reportsBefore: 0, sawMotion: false, sawAuto: false, resolve() {} };
+  private result = Promise.resolve(false);
+  private readonly deadline: Alarm;
+  private readonly asker: Alarm;
+  private readonly restCheck: Alarm;
+
+  /** @param onTaken told when the motor has shown that it took a Stop */
+  constructor(
+    private readonly session: Session,
+    private readonly readings: Readings,
+    private readonly onTaken: () => void,
+  ) {
+    this.deadline = new Alarm(session.life, () => this.timeUp());
+    this.asker = new Alarm(session.life, () => this.askForStatus());
+    this.restCheck = new Alarm(session.life, () => this.dispatch('motorChanged'));
+    session.changed.on(() => session.state.stop.kind !== 'none' && this.dispatch('motorChanged'));
+  }
+
+  /**
+   * @param isRepeat no other button has been tapped since the last Stop
+   * @returns whether the motor showed within 3 s that it took it
+   */
+  stop(isRepeat: boolean): Promise<boolean> {
+    const { session } = this;
+    if (isRepeat && isPending(session.state, 'stop')) return this.result;
+
+    const earlier = this.since;
+    const since: SinceTap = {
+      ...earlier,
+      sawMotion: false,
+      sawAuto: false,
+      reportsBefore: this.readings.status.reports,
+    };
+    this.result = new Promise((resolve) => (since.resolve = resolve));
+    void this.result.then(earlier.resolve);
+    this.since = since;
+    since.sent = session.sendStop((progress) => this.since === since && this.follow(progress));
+    this.deadline.set(TIME_LIMITS.reply);
+    this.dispatch('tapped');
+    return this.result;
+  }
+
+  dispatch(event: StopEvent): void {
+    const before = this.session.state.stop;
+    const after = nextStopState(before, event, this.view());
+    if (after === before) return;
+    this.session.set({ stop: after });
+
+    if (!isInFlight(before) || isInFlight(after)) return;
+    const isTaken = after.kind !== 'doubted' && event !== 'overtaken';
+    this.since.resolve(isTaken);
+    if (isTaken) this.onTaken();
+  }
+
+  private follow({ stage, replyDue, outcome }: Progress): void {
+    const { stop } = this.session.state;
+    if (stop.kind === 'sending' && stage !== 'queued') this.asker.set(TIME_LIMITS.effect);
+    if (stop.kind === 'sending' && stop.isLate && stage === 'delivered') this.deadline.set(TIME_LIMITS.reply);
+
+    if (outcome?.result === 'ok') this.dispatch('accepted');
+    else if (outcome?.result === 'rejected' || outcome?.result === 'failed') {
+      if (isInFlight(stop)) this.session.explain('Stop', outcome);
+      this.dispatch('refused');
+    } else if (stage === 'delivered') this.dispatch(replyDue ? 'deliveredWithReplyDue' : 'delivered');
+  }
+
+  private timeUp(): void {
+    const { session } = this;
+    const { stop } = session.state;
+    this.dispatch('deadline');
+    if (stop.kind === 'sending') {
+      this.since.resolve(false);
+      session.notify({
+        title: 'Stop timed out',
+        detail: 'It has not reached the motor yet, and is still waiting to go.',
+      });
+    } else if (stop.kind === 'delivered') {
+      if (stop.reply !== 'ok') session.explain('Stop', { result: 'timeout' });
+      if (!this.hasNewReport) this.readings.verifyAll();
+    }
+  }
+
+  /** The one report that follows a Stop can be lost, and a motor already at rest may send none. */
+  private askForStatus(): void {
+    const { stop } = this.session.state;
+    if (stop.kind === 'delivered' || !this.hasNewReport) void this.readings.status.ask();
+    if (stop.kind === 'delivered') this.asker.set(TIME_LIMITS.report);
+  }
+
+  private get hasNewReport(): boolean {
+    return this.readings.status.reports > this.since.reportsBefore;
+  }
+
+  private view(): MotorView {
+    const { session, readings, since } = this;
+    const { state } = session;
+    const status = presentStatus(state);
+    const isMoving = isKnownMoving(state);
+    const isAutoOn = status?.autoMode === true;
+    since.sawMotion ||= isMoving;
+    since.sawAuto ||= isAutoOn;
+
+    const restLeftMs = readings.stillSinceMs + TIME_LIMITS.lastingRest - session.life.now();
+    if (!isMoving && restLeftMs > 0 && !this.restCheck.isSet) this.restCheck.set(restLeftMs);
+    const hasReplied = since.sent?.progress.outcome?.result === 'rejected';
+    const isRestKnown = this.hasNewReport || (isReady(state) && readings.silenceMeansNoChange(hasReplied));
+    return {
+      isMoving,
+      isAutoOn,
+      isInputActive: status?.inputOpen === true || status?.inputClose === true,
+      isRunAwaited: state.isRunAwaited,
+      hasReacted: (since.sawMotion && status?.state === 'stopped') || (since.sawAuto && status?.autoMode === false),
+      hasSettled: !isMoving && restLeftMs <= 0 && isRestKnown,
+    };
+  }
+}
