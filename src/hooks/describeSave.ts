@@ -1,4 +1,3 @@
-import type { Tone } from '../constants/theme';
 import { CONTROL_LABELS, formatSetting, type SettingValue } from '../motor/controls';
 import type { Settings } from '../motor/requests';
 import { isSettled, type SavedField, type SaveResult } from '../services/live/saveResult';
@@ -22,7 +21,7 @@ function describeField({ key, fate, held }: SavedField): string {
   return `${CONTROL_LABELS[key]}: ${words[fate]}.`;
 }
 
-function verdict(fields: SavedField[]): { tone: Tone; title: string } {
+function verdict(fields: SavedField[]): { tone: 'good' | 'warning'; title: string } {
   const fates = new Set(fields.map(({ fate }) => fate));
   const all = (...allowed: SavedField['fate'][]) => [...fates].every((fate) => allowed.includes(fate));
   if (all('saved')) return { tone: 'good', title: 'Saved' };
