@@ -5,18 +5,17 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/services';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 import type { ScanKind } from '../../services/scan/Scanner';
+import { TIME_LIMITS } from '../../services/timeLimits';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { page } from '../common/page';
 import { PROBLEMS } from '../common/problems';
 
 /** Starting usually takes a moment, which needs no words. */
-const SLOW_START_MS = 2_000;
-
 function StillStarting() {
   const { clock } = useServices();
   const [slow, setSlow] = useState(false);
-  useEffect(() => clock.after(SLOW_START_MS, () => setSlow(true)), [clock]);
+  useEffect(() => clock.after(TIME_LIMITS.slowRadioStart, () => setSlow(true)), [clock]);
   if (!slow) return null;
   return (
     <Callout

@@ -1,9 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 
-import { createSystemClock, type Clock } from '../clock';
+import type { Clock } from '../clock';
 import type { Emitter } from '../Emitter';
 import type { Notice } from '../notices';
+import { TIME_LIMITS } from '../timeLimits';
 import { changesFrom, newRecord, toRecord, type DeviceNews, type DeviceRecord } from './records';
 
 /** The one stored value: a JSON list of Device records. */
@@ -20,7 +21,6 @@ interface SavedState {
   skipped: number;
 }
 
-const STORAGE_MS = 5_000;
 const UNREAD = 'The saved list could not be read, so it was left as it is.';
 const UNWRITTEN = "The phone's storage refused the change. It may be full.";
 const NOT_UPDATED = 'The Device list was not updated';
@@ -55,7 +55,7 @@ export class SavedDevices {
   constructor(
     private readonly storage: DeviceStorage,
     private readonly notices: Emitter<Notice>,
-    private readonly clock: Clock = createSystemClock(),
+    private readonly clock: Clock,
   ) {}
 
   async load(): Promise<void> {
@@ -132,7 +132,7 @@ export class SavedDevices {
   /** Storage that never answers must not hold up every later change. */
   private inTime<T>(operation: Promise<T>): Promise<T> {
     return new Promise((resolve, reject) => {
-      const cancel = this.clock.after(STORAGE_MS, () => reject(new Error('Storage did not answer')));
+      const cancel = this.clock.after(TIME_LIMITS.storage, () => reject(new Error('Storage did not answer')));
       operation.then(resolve, reject).finally(cancel);
     });
   }

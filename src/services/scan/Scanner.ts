@@ -24,10 +24,6 @@ export type ScanKind = 'search' | 'presence';
 
 /** Presence scans leave some of Android's starts for scans that a person asks for. */
 const PRESENCE_STARTS_ALLOWED = 3;
-/** Nothing announces that location is on again or that the system will scan again, so these are tried anew. */
-const RETRY_MS = 8_000;
-const PROOF_MS = 500;
-const FRESH_SIGNAL_MS = 2_000;
 
 /** Runs the one system scan on behalf of whichever screen wants it, and starts it again when an obstacle clears. */
 export class Scanner {
@@ -115,7 +111,7 @@ export class Scanner {
   refreshSignals(): number {
     const isResting = this.phase.kind === 'done' || this.phase.kind === 'delayed';
     if (isResting) this.start({ startsAllowed: STARTS_ALLOWED });
-    return this.scan ? Math.max(0, this.listeningSinceMs + FRESH_SIGNAL_MS - this.clock.now()) : 0;
+    return this.scan ? Math.max(0, this.listeningSinceMs + TIME_LIMITS.freshSignal - this.clock.now()) : 0;
   }
 
   /** Gives what was heard of a motor and drops its row: once connected, it no longer advertises. */
@@ -165,7 +161,7 @@ export class Scanner {
     const scanning = { kind: 'scanning', untilMs: this.clock.now() + durationMs } as const;
     // A retry may fail at once. Its obstacle stays up meanwhile, or it would blink and be spoken again each time.
     const keepsObstacle = isRetry && this.phase.kind === 'blocked';
-    if (keepsObstacle) this.cancelProof = this.clock.after(PROOF_MS, () => this.show(scanning));
+    if (keepsObstacle) this.cancelProof = this.clock.after(TIME_LIMITS.scanProof, () => this.show(scanning));
     else this.show(scanning);
 
     if (this.scan) return this.scan.runFor(durationMs);
@@ -184,12 +180,14 @@ export class Scanner {
 
   private ended(problem: Problem | null): void {
     this.stopScan();
-    if (problem === 'throttled') return this.delay(Math.max(RETRY_MS, this.rateLimiter.waitMs(STARTS_ALLOWED)));
+    if (problem === 'throttled')
+      return this.delay(Math.max(TIME_LIMITS.scanRetry, this.rateLimiter.waitMs(STARTS_ALLOWED)));
     if (problem) this.block(problem);
     else this.show({ kind: 'done' });
 
+    // Nothing announces that location is on again, so the scan is tried anew.
     if (this.wanted?.kind === 'presence') this.retry.set(TIME_LIMITS.betweenPresenceScans);
-    else if (problem === 'locationOff' || problem === 'radioOff') this.retry.set(RETRY_MS);
+    else if (problem === 'locationOff' || problem === 'radioOff') this.retry.set(TIME_LIMITS.scanRetry);
   }
 
   private delay(ms: number): void {
