@@ -57,3 +57,16 @@ test('a tablet shows twelve motors and Add device at once', async ({ app, page }
   await expect(app.button(/^Vent 12, /)).toBeInViewport({ ratio: 1 });
   await expect(app.button('Add device')).toBeInViewport({ ratio: 1 });
 });
+
+test('Scan reaches the last of 120 motors', async ({ app, page }) => {
+  await app.open('?motors=120');
+  await page.evaluate(() => (demo.motors[60].inRange = false));
+  await app.tap('Add device');
+  await expect(app.text('Motors nearby: 119')).toBeVisible();
+  await page.evaluate(() => (demo.motors[60].inRange = true));
+  await page.mouse.move(100, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(app.button(/^Vent 61, ID/)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});

@@ -1,11 +1,13 @@
-import { useCallback, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { useRamp } from '../../hooks/useRamp';
 import { useWallMinute } from '../../hooks/useWallMinute';
 import { useIsCramped } from '../../hooks/useWidth';
 import { distinctNames } from '../../services/devices/names';
 import type { DeviceRecord } from '../../services/devices/records';
-import { MotorList } from '../MotorList';
+import { columnsIn } from '../common/listRow';
+import { SortableList } from '../MotorList/SortableList';
 import { RecordDialogs, type RecordTask } from './RecordDialogs';
 import { SavedRow } from './SavedRow';
 
@@ -30,6 +32,8 @@ export function SavedRows({ records, width, onChoose }: Props) {
   const count = mounted < SCREENFUL ? Math.min(mounted, records.length) : records.length;
   const ids = useMemo(() => records.slice(0, count).map(({ id }) => id), [records, count]);
 
+  const list = useRef<FlashListRef<string>>(null);
+  const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
   const unswipe = useCallback(() => setSwipedId(null), []);
   const renderItem = useCallback(
     ({ item: id }: { item: string }) => {
@@ -53,14 +57,20 @@ export function SavedRows({ records, width, onChoose }: Props) {
 
   return (
     <>
-      <MotorList
-        title={`Saved motors: ${records.length}`}
-        kind="presence"
-        ids={ids}
-        width={width}
-        renderItem={renderItem}
-        onScroll={unswipe}
-      />
+      <SortableList title={`Saved motors: ${records.length}`} kind="presence" ids={ids} onSorted={toTop}>
+        {(orderedIds) => (
+          <FlashList
+            ref={list}
+            data={orderedIds}
+            keyExtractor={(id) => id}
+            renderItem={renderItem}
+            numColumns={columnsIn(width)}
+            onScroll={unswipe}
+            // The list would otherwise scroll after the top row when a sort moves it.
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        )}
+      </SortableList>
       {task && <RecordDialogs task={task} onTask={setTask} />}
     </>
   );

@@ -17,6 +17,8 @@ import { SignalBars } from '../MotorList/SignalBars';
 interface Props {
   id: string;
   record: DeviceRecord | undefined;
+  /** How many rows stand side by side. */
+  columns: number;
   isCramped: boolean;
   onChoose(id: string, name: string): void;
 }
@@ -25,7 +27,7 @@ interface Props {
 const shownId = (id: string) => (id.length > 17 ? `…${id.slice(-12)}` : id);
 
 /** The name and tag often arrive after the row does. Each has its line from the start, so that no row below moves. */
-export const NearbyRow = memo(function NearbyRow({ id, record, isCramped, onChoose }: Props) {
+export const NearbyRow = memo(function NearbyRow({ id, record, columns, isCramped, onChoose }: Props) {
   const motor = useStore(useServices().scanner.store, (state) => state.nearby.get(id));
   if (!motor) return null;
 
@@ -42,7 +44,7 @@ export const NearbyRow = memo(function NearbyRow({ id, record, isCramped, onChoo
       accessibilityHint={motor.silent ? undefined : `Signal ${withUnit(motor.rssi, 'dBm')}`}
       testID={`nearby-${id}`}
       onPress={() => onChoose(id, name)}
-      style={[listRow.row, listRow.ruled, styles.row]}
+      style={[listRow.row, listRow.ruled, styles.row, { width: `${100 / columns}%` }]}
     >
       {!isCramped && <AppIcon name={MOTOR_ICON} color={ink} size={28} />}
       <View style={listRow.words}>
@@ -66,7 +68,7 @@ export const NearbyRow = memo(function NearbyRow({ id, record, isCramped, onChoo
 });
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexWrap: 'wrap', alignContent: 'center', rowGap: 2, columnGap: 10, paddingRight: 8 },
+  row: { flexWrap: 'wrap', alignContent: 'center', rowGap: 2, columnGap: 10, paddingRight: 8 },
   tags: { width: '100%' },
   pastIcon: { paddingLeft: 38 },
 });

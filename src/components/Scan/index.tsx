@@ -1,12 +1,13 @@
-import { useCallback, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useCallback, useMemo, useRef } from 'react';
+import { FlatList, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '../../context/services';
 import { useScan } from '../../hooks/useScan';
 import { useIsCramped } from '../../hooks/useWidth';
-import { MotorList } from '../MotorList';
+import { columnsIn, LEAST_ROW_HEIGHT } from '../common/listRow';
+import { SortableList } from '../MotorList/SortableList';
 import { NearbyRow } from './NearbyRow';
 import { Outcome } from './Outcome';
 import { ScanPill } from './ScanPill';
@@ -24,30 +25,39 @@ function NearbyMotors({ onChoose }: Props) {
   const heardCount = useStore(scanner.store, (state) => state.heardCount);
   const records = useStore(devices.store, (state) => state.records);
   const recordsById = useMemo(() => new Map(records.map((record) => [record.id, record])), [records]);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const columns = columnsIn(width / fontScale);
   const isCramped = useIsCramped();
 
   const renderItem = useCallback(
     ({ item: id }: { item: string }) => (
-      <NearbyRow id={id} record={recordsById.get(id)} isCramped={isCramped} onChoose={onChoose} />
+      <NearbyRow id={id} record={recordsById.get(id)} columns={columns} isCramped={isCramped} onChoose={onChoose} />
     ),
-    [recordsById, isCramped, onChoose],
+    [recordsById, columns, isCramped, onChoose],
   );
+  const list = useRef<FlatList<string>>(null);
+  const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
   const rescan = useCallback(() => void scanner.rescan(), [scanner]);
 
   return (
-    <MotorList
-      title={`Motors nearby: ${heardCount}`}
-      kind="search"
-      ids={ids}
-      width={width / fontScale}
-      renderItem={renderItem}
-      ListFooterComponent={Outcome}
-      // Rows off the screen would only hold up those on it.
-      drawDistance={0}
-      refreshing={false}
-      onRefresh={rescan}
-    />
+    <SortableList title={`Motors nearby: ${heardCount}`} kind="search" ids={ids} onSorted={toTop}>
+      {(orderedIds) => (
+        // FlashList measures and renders several times over for each new row. This draws the first screenful in one pass.
+        <FlatList
+          key={columns}
+          ref={list}
+          data={orderedIds}
+          keyExtractor={(id) => id}
+          renderItem={renderItem}
+          numColumns={columns}
+          initialNumToRender={Math.ceil(height / LEAST_ROW_HEIGHT)}
+          windowSize={3}
+          ListFooterComponent={Outcome}
+          refreshing={false}
+          onRefresh={rescan}
+        />
+      )}
+    </SortableList>
   );
 }
 

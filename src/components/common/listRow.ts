@@ -2,9 +2,18 @@ import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/theme';
 
+export const LEAST_ROW_HEIGHT = 72;
+
 /** The shape that a motor's row has in both lists. */
 export const listRow = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 72, paddingVertical: 10, paddingLeft: 16 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: LEAST_ROW_HEIGHT,
+    paddingVertical: 10,
+    paddingLeft: 16,
+  },
   words: { flex: 1, gap: 2 },
   /** The rule on the right shows where rows stand side by side. */
   ruled: {
@@ -14,3 +23,8 @@ export const listRow = StyleSheet.create({
     backgroundColor: colors.white,
   },
 });
+
+const NARROWEST_COLUMN = 400;
+
+/** How many rows fit side by side in a width, given in points at the usual text size. */
+export const columnsIn = (width: number) => Math.max(1, Math.floor(width / NARROWEST_COLUMN));
