@@ -1,5 +1,6 @@
 import { createServices } from '../../src/services';
-import { isDown, isReady, isStopOwed } from '../../src/services/live/state';
+import { isCurrent, isDown, isReady, isStopOwed } from '../../src/services/live/state';
+import { DIALECTS } from '../../src/simulator/dialect';
 import { memoryStorage } from '../support/rig';
 import { createBluetoothRig } from './support/bluetoothRig';
 import { withFaults } from './support/departures';
@@ -27,7 +28,7 @@ async function openApp(options) {
 
   const row = await find(rig.motor.name);
   void motor.open(row.id);
-  await until((now) => isReady(now) && now.counters && now.config && now.faults);
+  await until((now) => isReady(now) && now.counters && now.config && isCurrent(now, 'faults'));
   return { ...rig, row, find, state, until, shown, actions: motor.actions, close: () => motor.close() };
 }
 
@@ -86,6 +87,17 @@ describe.each([23, 517])('the app over bleno and noble, asking for MTU %i', (mtu
     await until(({ status }) => status.state === 'stopped');
     expect(isStopOwed(state())).toBe(false);
   });
+});
+
+test.each(['repliesOnStatus', 'minimal', 'minimalReadable'])('the app drives a %s firmware', async (dialect) => {
+  const { actions, settled, until, motor, shown } = await openApp({ mtu: 23, motor: { dialect: DIALECTS[dialect] } });
+  expect(await settled(actions.move('open'))).toBe(true);
+  await until(({ status }) => status?.positionPct >= 10);
+  expect(await settled(actions.stop())).toBe(true);
+  await until(({ status }) => status.state === 'stopped');
+  await settled(actions.saveConfig({ maxOpenPct: 60 }));
+  expect(motor.controller.settings.maxOpenPct).toBe(60);
+  expect(shown.filter((title) => !/saved/i.test(title))).toEqual([]);
 });
 
 test('a renamed motor advertises its new name, of the longest length, once the phone has left', async () => {
