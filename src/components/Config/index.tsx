@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -16,17 +17,25 @@ import { useConfigForm } from './useConfigForm';
 /** Keeps the message under the focused field in view too. */
 const ROOM_UNDER_FIELD = 44;
 
-/** The Save bar rides on the keyboard, and the focused field scrolls clear of both. */
-export function Config() {
-  const { form, onTyped } = useConfigForm();
+/** The Save bar rides on the keyboard, so the focused field scrolls clear of both. */
+function FormScroll({ children }: { children: ReactNode }) {
   const barHeight = useStore(toastSpace, ({ pane }) => pane ?? 0);
   return (
+    <KeyboardAwareScrollView
+      contentContainerStyle={[page.column, page.scrollEnd]}
+      keyboardShouldPersistTaps="handled"
+      bottomOffset={barHeight + ROOM_UNDER_FIELD}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+export function Config() {
+  const { form, onTyped } = useConfigForm();
+  return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={page.grey}>
-      <KeyboardAwareScrollView
-        contentContainerStyle={[page.column, page.scrollEnd]}
-        keyboardShouldPersistTaps="handled"
-        bottomOffset={barHeight + ROOM_UNDER_FIELD}
-      >
+      <FormScroll>
         <Section title="Settings">
           <ReadProblemNotice channel="config" subject="settings" />
           {CONFIG_FIELDS.map((field) => (
@@ -36,7 +45,7 @@ export function Config() {
         <ErrorBoundary>
           <ClockTile />
         </ErrorBoundary>
-      </KeyboardAwareScrollView>
+      </FormScroll>
       <ToastClearance place="pane">
         <ErrorBoundary>
           <ConfigSaveBar form={form} />

@@ -18,7 +18,11 @@ import { DisabledReason } from './OpenCloseButtons';
 function Remedy({ note, isCaution, children }: { note: string | null; isCaution?: boolean; children?: ReactNode }) {
   return (
     <View style={styles.remedy}>
-      <AppText variant="note" color={isCaution ? colors.amberText : colors.text} style={styles.note}>
+      <AppText
+        variant="note"
+        color={isCaution ? colors.amberText : colors.text}
+        style={[styles.note, isCaution && styles.caution]}
+      >
         {note}
       </AppText>
       {children}
@@ -129,7 +133,7 @@ export function Summary() {
           <AutoRemedy
             command="autoOn"
             note={block ? null : resumeEffect(situation, scheduleTime)}
-            isCaution={mayUndoSchedule({ ...situation, autoMode: true })}
+            isCaution={!block && mayUndoSchedule({ ...situation, autoMode: true })}
           />
         )}
       </View>
@@ -150,5 +154,6 @@ const styles = StyleSheet.create({
     gap: 8,
     marginTop: 2,
   },
+  caution: { flexBasis: 260 },
   note: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

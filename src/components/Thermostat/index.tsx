@@ -75,6 +75,14 @@ export function Thermostat() {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: sizes.target },
-  summary: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 8,
+    minHeight: sizes.target,
+  },
+  summary: { flexGrow: 1, flexShrink: 1 },
 });

@@ -38,6 +38,18 @@ const MAX_HEIGHT_SHARE = 0.2;
 /** The Dashboard can show two bars, so its buttons say which they belong to. */
 const labelFor = (verb: string, subject: Subject) => (subject === 'config' ? verb : `${verb} ${subject}`);
 
+function SpokenWhileShown({ text }: { text: string }) {
+  return useIsFocused() ? <AlertSpeech text={text} /> : null;
+}
+
+/** A save that ends while its bar is not on screen is told by a toast instead. */
+function ResultsOnScreen({ subject }: { subject: Subject }) {
+  const drafts = useDrafts();
+  const isShown = useIsFocused();
+  useEffect(() => (isShown ? drafts.showResults(subject) : undefined), [drafts, isShown, subject]);
+  return null;
+}
+
 function Words({ tone, title, detail, testID, isSpoken }: Message) {
   return (
     <View testID={testID} role={isSpoken ? 'alert' : undefined}>
@@ -49,7 +61,7 @@ function Words({ tone, title, detail, testID, isSpoken }: Message) {
       <AppText variant="note" color={title || tone !== 'plain' ? colors.text : colors.muted}>
         {detail}
       </AppText>
-      {isSpoken && <AlertSpeech text={title ? `${title}. ${detail}` : detail} />}
+      {isSpoken && <SpokenWhileShown text={title ? `${title}. ${detail}` : detail} />}
     </View>
   );
 }
@@ -65,8 +77,6 @@ export function SaveBar({ subject, title, effect, problem, onSave }: Props) {
   const result = useDraftState((all) => all[subject].result);
   const ready = useLive(isReady);
   const { height } = useWindowDimensions();
-  const isShown = useIsFocused();
-  useEffect(() => (isShown ? drafts.showResults(subject) : undefined), [drafts, isShown, subject]);
 
   const offersSave = edited || saving || subject === 'config';
   if (!offersSave && !result) return null;
@@ -74,7 +84,7 @@ export function SaveBar({ subject, title, effect, problem, onSave }: Props) {
   const whyNot = !ready ? 'Saving needs a connection to the motor.' : problem;
   const testID = `${subject}-note`;
   const messages: Message[] = [];
-  if (result) messages.push({ ...describeSave(result), testID: `${subject}-result`, isSpoken: isShown });
+  if (result) messages.push({ ...describeSave(result), testID: `${subject}-result`, isSpoken: true });
   if (saving) {
     messages.push({ tone: 'plain', title: 'Still saving', detail: 'Waiting for the motor to confirm.', testID });
   } else if (edited && whyNot) {
@@ -89,6 +99,7 @@ export function SaveBar({ subject, title, effect, problem, onSave }: Props) {
 
   return (
     <View style={[styles.bar, tone !== 'plain' && { backgroundColor: tones[tone].tint }]} testID={`${subject}-bar`}>
+      <ResultsOnScreen subject={subject} />
       <View style={[page.column, styles.row]}>
         <ScrollView style={[styles.words, { maxHeight: height * MAX_HEIGHT_SHARE }]}>
           {messages.map((message) => (
