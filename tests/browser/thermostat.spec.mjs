@@ -83,7 +83,7 @@ test('reports and a lost link leave a draft alone, and leaving with it asks', as
 
 for (const [name, misbehave, says, shown, keepsDraft] of [
   ['refused', ({ quirks }) => (quirks.refuseWith = 'BUSY'), /Not saved.*busy.*motor holds 24.0 °C/s, '24.5 °C', true],
-  ['silent', ({ quirks }) => (quirks.silent = true), /Not confirmed.*last reported 24.0 °C/s, '24.5 °C', true],
+  ['unanswered', ({ quirks }) => (quirks.silent = true), /Not confirmed.*last reported 24.0 °C/s, '24.5 °C', true],
   [
     'adjusted',
     ({ quirks }) => void (quirks.adjust = (it) => ({ ...it, setpointC: 26 })),
@@ -99,7 +99,7 @@ for (const [name, misbehave, says, shown, keepsDraft] of [
     false,
   ],
 ]) {
-  test(`a ${name} save says what the motor holds`, async ({ app }) => {
+  test(`a save that is ${name} says what the motor holds`, async ({ app }) => {
     await app.connect();
     await app.motor(misbehave);
     await app.tap('Increase setpoint');

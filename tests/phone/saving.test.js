@@ -83,6 +83,15 @@ describe.each([
   });
 });
 
+test('a result is not spoken again on coming back to its tab', async () => {
+  await launchConnected();
+  await tap('Increase setpoint');
+  await tap('Save thermostat', 1500);
+  await openTab('Config');
+  await openTab('Dashboard');
+  expect(spoken().filter((text) => text.startsWith('Saved'))).toHaveLength(1);
+});
+
 test('a field error is spoken with its field, and the bar says why Save is disabled', async () => {
   await launchConnected();
   await openTab('Config');

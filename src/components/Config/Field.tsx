@@ -24,14 +24,14 @@ const PURPOSES: Record<ConfigField, string> = {
   name: 'Its name in a scan.',
   travelTimeS: 'How long a full run takes.',
   maxOpenPct: 'It opens no further than this.',
-  overcurrentMa: 'It stops if it draws more than this.',
-  maxRunS: 'It stops a longer run.',
+  overcurrentMa: 'It stops above this current.',
+  maxRunS: 'It stops a run that takes longer.',
   lowBatteryPct: 'It will not start below this charge.',
 };
 
 function allowed(field: ConfigField): string {
   if (field === 'name') return `Up to ${NAME_LENGTH.max} plain characters`;
-  return field === 'maxRunS' ? `Travel time to ${LIMITS.maxRunS.max} s` : describeRange(field);
+  return field === 'maxRunS' ? `From the travel time to ${LIMITS.maxRunS.max} s` : describeRange(field);
 }
 
 export function Field({ field, control, onTyped }: Props) {
@@ -53,7 +53,7 @@ export function Field({ field, control, onTyped }: Props) {
     onTyped(field, text);
   };
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, !isName && styles.ruled]}>
       <View style={styles.line}>
         <AppText style={styles.label}>{label}</AppText>
         <View style={[styles.entry, isName && styles.nameEntry]}>
@@ -98,7 +98,8 @@ export function Field({ field, control, onTyped }: Props) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 4, paddingBottom: 10, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.line },
+  field: { gap: 4 },
+  ruled: { paddingTop: 10, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   // The label takes the spare width; an entry pushed to its own line fills that line.
   label: { flexGrow: 1000, flexShrink: 1 },

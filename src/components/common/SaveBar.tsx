@@ -35,6 +35,9 @@ interface Message {
 /** A long result scrolls, so that the bar never takes more of the window's height than this. */
 const MAX_HEIGHT_SHARE = 0.2;
 
+/** In characters. On an upright phone, a longer message takes a line of its own above the buttons. */
+const LONGEST_BESIDE_BUTTONS = 70;
+
 /** The Dashboard can show two bars, so its buttons say which they belong to. */
 const labelFor = (verb: string, subject: Subject) => (subject === 'config' ? verb : `${verb} ${subject}`);
 
@@ -96,12 +99,13 @@ export function SaveBar({ subject, title, effect, problem, onSave }: Props) {
     messages.push({ tone: 'plain', detail: edited ? 'Only changed fields are sent.' : 'Nothing to save.', testID });
   }
   const tone = messages[0]?.tone ?? 'plain';
+  const isLong = messages.some(({ detail }) => detail.length > LONGEST_BESIDE_BUTTONS);
 
   return (
     <View style={[styles.bar, tone !== 'plain' && { backgroundColor: tones[tone].tint }]} testID={`${subject}-bar`}>
       <ResultsOnScreen subject={subject} />
       <View style={[page.column, styles.row]}>
-        <ScrollView style={[styles.words, { maxHeight: height * MAX_HEIGHT_SHARE }]}>
+        <ScrollView style={[styles.words, isLong && styles.longWords, { maxHeight: height * MAX_HEIGHT_SHARE }]}>
           {messages.map((message) => (
             <Words key={message.testID} {...message} />
           ))}
@@ -157,6 +161,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   words: { flexBasis: 150, flexGrow: 1 },
+  longWords: { flexBasis: 300 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, flexShrink: 1 },
   idle: { alignSelf: 'flex-end' },
 });

@@ -80,13 +80,11 @@ export class Drafts {
     });
   }
 
-  /** Returns false if it has to wait for a save under way. */
+  /** Changes nothing, and returns false, while the subject is being saved. */
   edit<S extends Subject>(subject: S, edits: Edits[S]): boolean {
     const draft = this.draftOf(subject);
     if (draft.isSaving) return false;
-    for (const other of SUBJECTS) {
-      if (this.draftOf(other).result?.fields.every(isSettled)) this.dismissResult(other);
-    }
+    SUBJECTS.forEach((each) => this.dismissSettledResult(each));
     this.update(subject, { edits: this.stillToSave(subject, { ...draft.edits, ...edits }), result: null });
     return true;
   }
@@ -125,7 +123,15 @@ export class Drafts {
   /** Marks the subject's results as being on screen, until the returned function is called. */
   showResults(subject: Subject): () => void {
     this.onScreen.add(subject);
-    return () => void this.onScreen.delete(subject);
+    return () => {
+      this.onScreen.delete(subject);
+      this.dismissSettledResult(subject);
+    };
+  }
+
+  /** A result that leaves nothing to do has served once the person has moved on. */
+  private dismissSettledResult(subject: Subject): void {
+    if (this.draftOf(subject).result?.fields.every(isSettled)) this.dismissResult(subject);
   }
 
   /** Ends the edits that the motor now holds, and the parts of a result that its reports have made untrue. */
