@@ -43,7 +43,8 @@ describe.each([
   test('is spoken once, and its message goes when the motor holds something else', async () => {
     const world = await launchConnected();
     await edit();
-    await tap(save, 1500);
+    // Long enough for the clock to be read again, which must not end a message that is still true.
+    await tap(save, 13_000);
     says(result(), 'the motor now holds');
     expect(spoken().filter((text) => text.startsWith('Saved'))).toHaveLength(1);
     await reconnectWith(world, original);
