@@ -40,6 +40,7 @@ test('3. Add a device', async ({ app, page }) => {
 test('4. Open with live status', async ({ app, page }) => {
   await app.connect();
   await page.clock.pauseAt((await page.evaluate('Date.now()')) + 60_000);
+  await app.pass(1000);
   await app.run('Open', 1000);
   await expect(app.id('status-chip')).toHaveText('opening');
   for (let second = 1; second < 11; second++) {
@@ -61,14 +62,16 @@ test('5. Stop', async ({ app }) => {
   await app.run('Open', 2000);
   await app.tap('Stop');
   await expect(app.id('status-chip')).toHaveText('stopped');
-  const held = await position(app);
+  const stoppedAt = await position(app);
+  expect(stoppedAt).toBeGreaterThan(0);
+  expect(stoppedAt).toBeLessThan(100);
   await app.pass(5000);
-  expect([await position(app), held > 0 && held < 100]).toEqual([held, true]);
+  expect(await position(app)).toBe(stoppedAt);
 });
 
 test('6. Auto mode', async ({ app }) => {
   await app.connect();
-  await app.toggle('Auto').click();
+  await app.press(app.toggle('Auto'));
   await app.pass(4000);
   await expect(app.toggle('Auto')).toBeChecked();
   await expect(app.toggle('Auto')).toHaveCSS('background-color', 'rgb(0, 124, 140)');
@@ -88,7 +91,7 @@ test('8. Acknowledge a fault', async ({ app }) => {
   await app.connect();
   await app.panel('Raise fault 12');
   await expect(app.button('Open')).toBeDisabled();
-  await app.id('fault-banner').click();
+  await app.press(app.id('fault-banner'));
   await expect(app.id('fault-12')).toContainText('Fault 12: Overcurrent');
 
   await app.quirks({ silent: true });
@@ -142,7 +145,8 @@ test('12. Tablet layout', async ({ app, page }) => {
   const [side, dashboard, diagnostics] = await Promise.all(
     ['side-navigation', 'dashboard', 'diagnostics'].map((testID) => app.id(testID).boundingBox()),
   );
-  expect([side.x + side.width <= dashboard.x, dashboard.x + dashboard.width <= diagnostics.x]).toEqual([true, true]);
+  expect(side.x + side.width).toBeLessThanOrEqual(dashboard.x);
+  expect(dashboard.x + dashboard.width).toBeLessThanOrEqual(diagnostics.x);
   await expect(app.id('status-chip')).toBeInViewport();
   await expect(app.id('current-value')).toBeInViewport();
 });

@@ -9,7 +9,7 @@ async function tour(app, check, { wide = false } = {}) {
   await app.tap('Add device');
   await expect(app.text('Motors nearby: 3')).toBeVisible();
   await check('scan');
-  await app.button(/^Coop door/).click();
+  await app.tap(/^Coop door/);
   await app.loaded();
   await app.run('Open', 14_000);
   await app.motor(({ controller }) => controller.raiseFault(21));

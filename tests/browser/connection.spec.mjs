@@ -11,7 +11,7 @@ async function expectStopInReach(stop) {
       ];
       return corners.every(([x, y]) => button.contains(document.elementFromPoint(x, y)));
     }).length;
-  await expect.poll(() => stop.evaluateAll(topmost)).toBeGreaterThanOrEqual(1);
+  await expect.poll(() => stop.evaluateAll(topmost)).toBe(1);
 }
 
 /** Sets going a motor that takes five minutes to open, so that it outlasts any test. */
@@ -32,7 +32,7 @@ test('Stop is in reach on every tab, at any scroll, beside a toast and in a dial
   await expectStopInReach(app.button('Stop'));
   await app.quirks({ refuseWith: null });
 
-  await app.id('battery-value').scrollIntoViewIfNeeded();
+  await app.toggle('Run on a schedule').scrollIntoViewIfNeeded();
   await expectStopInReach(app.button('Stop'));
   for (const tab of ['Diagnostics', 'Config']) {
     await app.tab(tab);
@@ -48,7 +48,7 @@ test('before the motor reports, values are dashes and only Stop can be tapped', 
   await app.open();
   await page.evaluate("demo.radio.air.interfere = ({ kind }) => kind === 'subscribe' ? 'hang' : undefined");
   await app.tap('Add device');
-  await app.button(/^Roof vent/).click();
+  await app.tap(/^Roof vent/);
   await expect(app.id('connection-attempt')).toContainText('Accept if the phone asks to pair');
   for (const testID of ['status-chip', 'position-value', 'ambient-value', 'battery-value']) {
     await expect(app.id(testID)).toHaveText('–');
@@ -70,7 +70,7 @@ test('a silent motor: the toast says it may have acted, and the chip does not fo
   expect(await app.heard()).toEqual([{ cmd: 'open' }]);
 });
 
-test('field case 9: stale reports are marked, and an unanswered Stop is not confirmed', async ({ app }) => {
+test('stale reports are marked, and an unanswered Stop is not confirmed', async ({ app }) => {
   await startLongRun(app);
   await app.quirks({ silent: true });
   await app.pass(3000);
@@ -106,16 +106,14 @@ test('leaving while it moves offers to stop it, and waits until it has', async (
   await app.quirks({ refuseWith: null });
   await app.tap('Stop and leave');
   await expect(app.text('Saved motors: 1')).toBeVisible();
-  expect(await page.evaluate('[demo.motors[0].controller.state, demo.radio.connectedDevices.length]')).toEqual([
-    'stopped',
-    0,
-  ]);
+  expect(await page.evaluate('demo.motors[0].controller.state')).toBe('stopped');
+  expect(await page.evaluate('demo.radio.connectedDevices.length')).toBe(0);
 });
 
 test('an unsupported command hides its own button only', async ({ app }) => {
   await app.connect();
   await app.quirks({ refusesToWrite: ['autoOn'] });
-  await app.toggle('Auto').click();
+  await app.press(app.toggle('Auto'));
   await expect(app.id('toast')).toContainText('Auto is not supported');
   await expect(app.toggle('Auto')).toBeHidden();
   await expect(app.button('Open')).toBeEnabled();
@@ -125,7 +123,7 @@ test('a device that only poses as a motor is turned away, unsaved', async ({ app
   await app.open();
   await app.motor((motor) => motor.characteristics.pop());
   await app.tap('Add device');
-  await app.button(/^Roof vent/).click();
+  await app.tap(/^Roof vent/);
   await expect(app.id('connection-attempt')).toContainText('Not a supported motor');
   await app.tap('Device list');
   await expect(app.text('No devices yet')).toBeVisible();

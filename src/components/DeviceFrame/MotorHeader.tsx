@@ -87,7 +87,7 @@ export const MotorHeader = memo(function MotorHeader({ fallbackName, showsStop, 
 });
 
 const styles = StyleSheet.create({
-  words: { flex: 1, justifyContent: 'center', gap: 2, minHeight: sizes.motionTarget + 8, paddingVertical: 4 },
+  words: { flex: 1, justifyContent: 'center', gap: 2, minHeight: sizes.motionTarget + 12, paddingVertical: 4 },
   name: { flexDirection: 'row' },
   shrinks: { flexShrink: 1 },
   tag: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 6, borderRadius: 4, fontSize: 14 },
@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
     minWidth: 104,
     maxWidth: '36%',
     marginVertical: 4,
-    marginHorizontal: 6,
+    marginLeft: 6,
+    marginRight: sizes.gutter,
   },
 });
