@@ -3,9 +3,6 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { sizes } from '../constants/theme';
 
-/** Whether a list has room for a tablet's margins and columns. */
-export const useIsWide = () => useWindowDimensions().width >= sizes.wide;
-
 /** An upright phone, a phone on its side, and a tablet. */
 export type Layout = 'bottomTabs' | 'sideTabs' | 'twoPanes';
 

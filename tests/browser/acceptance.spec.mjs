@@ -2,6 +2,7 @@ import { expect, SMALL_PHONE, TABLET, test } from './app.mjs';
 
 const GREYED = 'rgb(108, 108, 108)';
 const AMBER = 'rgb(255, 241, 209)';
+const HIGHLIGHTED = 'rgb(213, 237, 240)';
 const position = async (app) => Number.parseInt(await app.id('position-value').textContent(), 10);
 
 test.use({ viewport: SMALL_PHONE });
@@ -74,7 +75,7 @@ test('6. Auto mode', async ({ app }) => {
   await app.press(app.toggle('Auto'));
   await app.pass(4000);
   await expect(app.toggle('Auto')).toBeChecked();
-  await expect(app.toggle('Auto')).toHaveCSS('background-color', 'rgb(0, 124, 140)');
+  await expect(app.toggle('Auto')).toHaveCSS('background-color', HIGHLIGHTED);
   await app.tap('Close');
   await expect(app.toggle('Auto')).not.toBeChecked();
 });

@@ -32,7 +32,7 @@ export function driver(page, url) {
     toggle: (name) => page.getByRole('switch', { name, exact: true }),
     field: (name) => page.getByRole('textbox', { name, exact: true }),
     id: (testID) => page.getByTestId(testID),
-    text: (text) => page.getByText(text).locator('visible=true'),
+    text: (text) => page.getByText(text).and(page.locator(':visible:not([aria-live])')),
     dialog: () => page.getByRole('dialog'),
     /** A click that is meant, which the app never takes for the second half of a double tap. */
     async press(control) {
