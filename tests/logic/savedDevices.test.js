@@ -86,7 +86,7 @@ test('a failed write is reported, and the list shows what is stored', async () =
 test('adding a saved motor again keeps its record, and a long visit writes only a few times', async () => {
   const { rig, stored } = await opened([{ ...FIRST, id: MOTOR_ID }]);
   await rig.connect();
-  void rig.controls.motion.move('open');
+  void rig.actions.move('open');
   for (let batteryPct = 80; batteryPct >= 50; batteryPct--) {
     rig.motor.controller.changeWorld({ batteryPct });
     await rig.clock.advance(1000);
@@ -103,7 +103,7 @@ test.each([
 ])('after the motor is renamed in Config, the nickname %s becomes %s', async (nickname, expected) => {
   const { rig, stored } = await opened([{ ...FIRST, id: MOTOR_ID, nickname }]);
   await rig.connect();
-  await rig.clock.result(rig.controls.settings.saveConfig({ name: 'Ridge' }));
+  await rig.clock.result(rig.actions.saveConfig({ name: 'Ridge' }));
   expect(stored()).toMatchObject([{ advertisedName: 'Ridge', nickname: expected }]);
 });
 

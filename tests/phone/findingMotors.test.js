@@ -8,7 +8,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { timeWithDay } from '../../src/hooks/timeOfDay';
 import { isAndroid, native } from '../support/phone';
-import { button, happen, launch, pass, tap } from '../support/phoneApp';
+import { button, happen, launch, openTab, pass, tap, type } from '../support/phoneApp';
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -145,7 +145,7 @@ describe('obstacles', () => {
 if (isAndroid) {
   describe('Android permissions', () => {
     test('a dismissed dialog offers to try again, and settings too', async () => {
-      const { permissions } = await launch({ phone: { granted: false, answer: 'denied' } });
+      const { permissions } = await launch({ phone: { granted: false, answer: 'never_ask_again' } });
       await tap('Add device');
       await tap('Open settings');
       expect(Linking.openSettings).toHaveBeenCalled();
@@ -201,4 +201,17 @@ test.each([
   ['2028-01-06T09:40', '6 Jan 2027 at 09:40'],
 ])('at %s, 09:40 on 6 January 2027 reads "%s"', (now, words) => {
   expect(timeWithDay(Date.parse('2027-01-06T09:40'), Date.parse(now))).toBe(words);
+});
+
+test('a motor that advertises no name takes the one in its Config, and a rename shows once it is read back', async () => {
+  const { motor } = await launch({ before: (world) => Object.defineProperty(world.motor, 'name', { value: null }) });
+  await tap('Add device', 1000);
+  await tap(/^Motor 2A11/, 3000);
+  expect(screen.getByTestId('device-name')).toHaveTextContent('Roof vent');
+  await openTab('Config');
+  await type('Device name', 'Ridge');
+  await tap(/^Save/, 2000);
+  expect(screen.getByTestId('device-name')).toHaveTextContent('Ridge');
+  await tap('Back', 6000);
+  expect(screen.getByTestId(`saved-${motor.id}`)).toHaveTextContent(/^RidgeIn range/);
 });

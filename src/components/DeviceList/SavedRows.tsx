@@ -20,6 +20,7 @@ interface Props {
 /** The first screenful comes in over a few frames, so that no one task is long. */
 const ROWS_PER_FRAME = 2;
 const SCREENFUL = 24;
+const FEWEST_FOR_COLUMNS = 6;
 
 export function SavedRows({ records, width, onChoose }: Props) {
   const [task, setTask] = useState<RecordTask | null>(null);
@@ -64,7 +65,7 @@ export function SavedRows({ records, width, onChoose }: Props) {
             data={orderedIds}
             keyExtractor={(id) => id}
             renderItem={renderItem}
-            numColumns={columnsIn(width)}
+            numColumns={records.length < FEWEST_FOR_COLUMNS ? 1 : columnsIn(width)}
             onScroll={unswipe}
             // The list would otherwise scroll after the top row when a sort moves it.
             maintainVisibleContentPosition={{ disabled: true }}

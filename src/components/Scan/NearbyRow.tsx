@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
+import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { withUnit } from '../../motor/format';
 import { fullerName, nameOrId, shortId } from '../../services/devices/names';
 import type { DeviceRecord } from '../../services/devices/records';
@@ -28,7 +28,7 @@ const shownId = (id: string) => (id.length > 17 ? `…${id.slice(-12)}` : id);
 
 /** The name and tag often arrive after the row does. Each has its line from the start, so that no row below moves. */
 export const NearbyRow = memo(function NearbyRow({ id, record, columns, isCramped, onChoose }: Props) {
-  const motor = useStore(useServices().scanner.store, (state) => state.nearby.get(id));
+  const motor = useStoreWhileShown(useServices().scanner.store, (state) => state.nearby.get(id));
   if (!motor) return null;
 
   const name = nameOrId(id, fullerName(record?.advertisedName ?? null, motor.name));

@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useRef } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '../../context/services';
+import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { useScan } from '../../hooks/useScan';
 import { useIsCramped } from '../../hooks/useWidth';
 import { columnsIn, LEAST_ROW_HEIGHT } from '../common/listRow';
@@ -18,12 +18,12 @@ interface Props {
 
 function NearbyMotors({ onChoose }: Props) {
   const { scanner, devices } = useServices();
-  const ids = useStore(
+  const ids = useStoreWhileShown(
     scanner.store,
     useShallow((state) => [...state.nearby.keys()]),
   );
-  const heardCount = useStore(scanner.store, (state) => state.heardCount);
-  const records = useStore(devices.store, (state) => state.records);
+  const heardCount = useStoreWhileShown(scanner.store, (state) => state.heardCount);
+  const records = useStoreWhileShown(devices.store, (state) => state.records);
   const recordsById = useMemo(() => new Map(records.map((record) => [record.id, record])), [records]);
   const { width, height, fontScale } = useWindowDimensions();
   const columns = columnsIn(width / fontScale);
