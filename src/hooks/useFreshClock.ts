@@ -4,10 +4,9 @@ import { useEffect } from 'react';
 import { useServices } from '../context/services';
 import { Alarm } from '../services/clock';
 import { isReady, mayBeMoving } from '../services/live/state';
+import { TIME_LIMITS } from '../services/timeLimits';
 import { useLive } from './useLive';
 import { useMotorActions } from './useMotorActions';
-
-const BETWEEN_READS_MS = 10_000;
 
 /** Reads the motor's clock when the screen is shown, and again while it stays shown. A motor never reports it unasked. */
 export function useFreshClock(): void {
@@ -22,7 +21,7 @@ export function useFreshClock(): void {
     let ended = false;
     const alarm = new Alarm(clock, async () => {
       await actions.readClock();
-      if (!ended) alarm.set(BETWEEN_READS_MS);
+      if (!ended) alarm.set(TIME_LIMITS.betweenClockReads);
     });
     alarm.set(0);
     return () => {

@@ -12,7 +12,7 @@ import { AppText } from '../common/AppText';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
 import { Reading } from '../common/Reading';
-import { Section } from '../common/Section';
+import { Row, Section } from '../common/Section';
 import { DisabledReason, OpenCloseButtons } from '../Dashboard/OpenCloseButtons';
 import { ShareButton } from './ShareButton';
 
@@ -56,19 +56,27 @@ function VerdictCard() {
   );
 }
 
-interface FigureProps {
-  label: string;
-  room: number;
-  testID: string;
-  select(state: LiveState): string;
-}
+const CURRENT = { room: 8, testID: 'current-value', select: ({ status }: LiveState) => milliamps(status?.currentMa) };
+const POSITION = {
+  room: 5,
+  testID: 'diagnostics-position',
+  select: ({ status }: LiveState) => percent(status?.positionPct),
+};
 
-function LiveFigure({ label, ...reading }: FigureProps) {
+function RunControls() {
   return (
-    <View style={styles.figure}>
-      <AppText variant="note">{label}</AppText>
-      <Reading variant="bigNumber" channel="status" {...reading} />
-    </View>
+    <>
+      <OpenCloseButtons />
+      <DisabledReason testID="diagnostics-disabled-reason" />
+      <View style={styles.figures}>
+        {Object.entries({ 'Motor current': CURRENT, Position: POSITION }).map(([label, reading]) => (
+          <View key={label} style={styles.figure}>
+            <AppText variant="note">{label}</AppText>
+            <Reading variant="bigNumber" channel="status" {...reading} />
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -79,28 +87,13 @@ export function VerdictSection({ besideDashboard }: { besideDashboard: boolean }
       <ErrorBoundary>
         <VerdictCard />
       </ErrorBoundary>
-      {!besideDashboard && (
-        <>
-          <OpenCloseButtons />
-          <DisabledReason testID="diagnostics-disabled-reason" />
-        </>
+      {besideDashboard ? (
+        <Row label="Motor current">
+          <Reading variant="bigNumber" channel="status" {...CURRENT} />
+        </Row>
+      ) : (
+        <RunControls />
       )}
-      <View style={styles.figures}>
-        <LiveFigure
-          label="Motor current"
-          room={8}
-          testID="current-value"
-          select={({ status }) => milliamps(status?.currentMa)}
-        />
-        {!besideDashboard && (
-          <LiveFigure
-            label="Position"
-            room={5}
-            testID="diagnostics-position"
-            select={({ status }) => percent(status?.positionPct)}
-          />
-        )}
-      </View>
     </Section>
   );
 }
@@ -110,5 +103,5 @@ const styles = StyleSheet.create({
   card: { minHeight: 104, justifyContent: 'center', gap: 4, padding: 10, borderRadius: sizes.corner },
   headline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, marginBottom: -4 },
-  figure: { flexGrow: 1, flexBasis: 0, minWidth: 130, alignItems: 'flex-end' },
+  figure: { flexGrow: 1, minWidth: '47%', alignItems: 'flex-end' },
 });

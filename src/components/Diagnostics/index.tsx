@@ -84,12 +84,7 @@ const keyOf = ({ key }: PageRow) => key;
 const kindOf = ({ kind }: PageRow) => kind;
 
 /** @param besideDashboard leaves out the position and the motion buttons, which the Dashboard is showing */
-export const Diagnostics = memo(function Diagnostics({
-  besideDashboard = false,
-}: {
-  besideDashboard?: boolean;
-  showFaults?: number;
-}) {
+export const Diagnostics = memo(function Diagnostics({ besideDashboard = false }: { besideDashboard?: boolean }) {
   const rows = usePageRows();
   const { isLaidOut, listProps } = usePlace(rows);
   const renderRow = useCallback(

@@ -47,6 +47,11 @@ export function usePlace(rows: readonly PageRow[]) {
     if (!isInReach(wantedRowKey)) void scrollTo(wantedRowKey, 0);
   }, [isLaidOut, isShown, view, wantedRowKey]);
 
+  // The list tracks what is in view by index, so it misses other rows taking the same places.
+  useEffect(() => {
+    if (isLaidOut) list.current?.recomputeViewableItems();
+  }, [isLaidOut, rows]);
+
   useEffect(() => () => view.setState({ rowKeysInView: null }), [view]);
 
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
