@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Share } from 'react-native';
+
+import { button, happen, launchConnected, openTab, pass, reading, tap } from '../support/phoneApp';
+
+const HOUR_MS = 3_600_000;
+
+const drift = (controller, byMs) =>
+  happen(() => (controller.time = { ...controller.time, epochMs: controller.time.epochMs + byMs }));
+
+describe('Share report', () => {
+  let sheet;
+  beforeEach(async () => {
+    sheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+    await launchConnected({ mtu: 185 });
+    await openTab('Diagnostics');
+  });
+  afterEach(() => sheet.mockRestore());
+
+  test("hands plain text to the system's sheet, with the Link log only when asked", async () => {
+    await tap('Share report');
+    await tap('Show link details');
+    await tap('Share with Link log');
+
+    const [[plain, options], [withLog]] = sheet.mock.calls;
+    expect(plain).toEqual({ title: 'Motor report: Roof vent', message: expect.stringContaining('Travel time: 12 s') });
+    expect(options.subject).toBe('Motor report: Roof vent');
+    expect(plain.message).not.toContain('LINK LOG');
+    expect(withLog.message).toMatch(/LINK LOG.*received config/s);
+  });
+
+  test('waits for the motor to rest, because the sheet would cover Stop', async () => {
+    await tap('Open', 1000);
+    expect(button('Share report')).toBeDisabled();
+    await tap('Stop', 500);
+    expect(button('Share report')).toBeEnabled();
+  });
+
+  test('says so when the sheet fails, and can be tried again', async () => {
+    sheet.mockRejectedValueOnce(new Error('No activity'));
+    await tap('Share report');
+    expect(screen.getByText('Report not shared')).toBeOnTheScreen();
+    await tap('Share report');
+    expect(sheet).toHaveBeenCalledTimes(2);
+  });
+});
+
+test("Open and Close follow the Dashboard's rules, and Stop stays enabled", async () => {
+  const { controller } = await launchConnected({ mtu: 185 });
+  await openTab('Diagnostics');
+  await happen(() => controller.changeWorld({ batteryPct: 8 }), 500);
+  expect(button('Open')).toBeDisabled();
+  expect(button('Close')).toBeDisabled();
+  expect(button('Stop')).toBeEnabled();
+  expect(reading('diagnostics-disabled-reason')).toHaveTextContent(/Battery 8 %/);
+});
+
+test('a fault that only a run can show says to run it again, aloud too', async () => {
+  const { controller } = await launchConnected({ mtu: 185 });
+  await openTab('Diagnostics');
+  await happen(() => controller.raiseFault(12), 500);
+  await tap('Acknowledge', 1500);
+  expect(reading('recheck-12')).toHaveTextContent(/run it again to check/);
+  const spoken = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
+  expect(spoken).toContainEqual(expect.stringContaining('run it again to check'));
+});
+
+describe("the motor's clock", () => {
+  test('is read when Config is shown and while it stays shown, and Sync gives a word that goes once untrue', async () => {
+    const { controller } = await launchConnected({ mtu: 185 });
+    await drift(controller, -5.5 * HOUR_MS);
+    await openTab('Config');
+    await pass(500);
+    expect(reading('clock-trouble')).toHaveTextContent(/5 h 30 min behind/);
+
+    await tap('Sync clock to phone', 1000);
+    expect(screen.queryByTestId('clock-trouble')).toBeNull();
+    expect(reading('clock-result')).toHaveTextContent(/Synced/);
+
+    await drift(controller, HOUR_MS);
+    await pass(11_000);
+    expect(reading('clock-trouble')).toHaveTextContent(/1 h ahead/);
+    expect(screen.queryByTestId('clock-result')).toBeNull();
+  });
+
+  test('still shows when the motor will not have it set', async () => {
+    const { controller, motor } = await launchConnected({ mtu: 185 });
+    await drift(controller, HOUR_MS);
+    await openTab('Config');
+    motor.quirks.refuseWith = 'UNSUPPORTED';
+    await tap('Sync clock to phone', 4000);
+    expect(screen.queryByRole('button', { name: 'Sync clock to phone' })).toBeNull();
+    expect(screen.getByText(/cannot be set from the app/)).toBeOnTheScreen();
+    expect(reading('clock-trouble')).toHaveTextContent(/1 h ahead/);
+  });
+});
