@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 import { useServices } from '../context/services';
 import { Alarm } from '../services/clock';
@@ -12,21 +12,22 @@ import { useMotorActions } from './useMotorActions';
 export function useFreshClock(): void {
   const { clock } = useServices();
   const actions = useMotorActions();
-  const isShown = useIsFocused();
   // A long read would make a Stop wait, so none starts while the motor may be moving.
   const canRead = useLive((state) => isReady(state) && !mayBeMoving(state));
 
-  useEffect(() => {
-    if (!isShown || !canRead) return;
-    let ended = false;
-    const alarm = new Alarm(clock, async () => {
-      await actions.readClock();
-      if (!ended) alarm.set(TIME_LIMITS.betweenClockReads);
-    });
-    alarm.set(0);
-    return () => {
-      ended = true;
-      alarm.clear();
-    };
-  }, [actions, canRead, clock, isShown]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!canRead) return;
+      let ended = false;
+      const alarm = new Alarm(clock, async () => {
+        await actions.readClock();
+        if (!ended) alarm.set(TIME_LIMITS.betweenClockReads);
+      });
+      alarm.set(0);
+      return () => {
+        ended = true;
+        alarm.clear();
+      };
+    }, [actions, canRead, clock]),
+  );
 }

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '../context/services';
@@ -10,22 +10,28 @@ import { Alarm } from '../services/clock';
  */
 export function useSampled<T>(take: (nowMs: number) => T, everyMs: number, running = true): T {
   const { clock } = useServices();
+  const navigation = useNavigation();
   const takeNow = () => ({ atMs: clock.now(), value: take(clock.now()) });
   const [sample, setSample] = useState(takeNow);
   // React calls the updater while rendering, so an error in it reaches the nearest boundary instead of ending the app.
   const renew = useEffectEvent(() => setSample(takeNow));
   const ageMs = useEffectEvent(() => clock.now() - sample.atMs);
-  const isShown = useIsFocused();
 
   useEffect(() => {
-    if (!isShown || !running) return;
+    if (!running) return;
     const alarm = new Alarm(clock, () => {
       renew();
       alarm.set(everyMs);
     });
-    alarm.set(Math.max(0, everyMs - ageMs()));
-    return () => alarm.clear();
-  }, [clock, everyMs, isShown, running]);
+    const start = () => alarm.set(Math.max(0, everyMs - ageMs()));
+    if (navigation.isFocused()) start();
+    // Listeners, so that a tab switch renders nothing here.
+    const ends = [navigation.addListener('focus', start), navigation.addListener('blur', () => alarm.clear())];
+    return () => {
+      alarm.clear();
+      ends.forEach((end) => end());
+    };
+  }, [clock, everyMs, navigation, running]);
 
   return sample.value;
 }

@@ -13,7 +13,7 @@ function reportOf({ services, state, timers }, { name = 'Coop door', withLinkLog
 }
 
 async function run(rig, command, ms = 14_000) {
-  void rig.live.actions.move(command);
+  void rig.actions.move(command);
   await rig.clock.advance(ms);
 }
 

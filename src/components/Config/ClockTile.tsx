@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
@@ -42,7 +42,7 @@ function Face({ name, time, amber, outdated }: FaceProps) {
 
 type SyncStep = 'idle' | 'syncing' | 'readBack' | 'synced' | 'notTaken';
 
-function SyncButton({ step, onStep }: { step: SyncStep; onStep(step: SyncStep): void }) {
+const SyncButton = memo(function SyncButton({ step, onStep }: { step: SyncStep; onStep(step: SyncStep): void }) {
   const actions = useMotorActions();
   const ready = useLive(isReady);
   const sync = async () => {
@@ -63,7 +63,7 @@ function SyncButton({ step, onStep }: { step: SyncStep; onStep(step: SyncStep): 
       )}
     </>
   );
-}
+});
 
 export function ClockTile() {
   const { clock } = useServices();

@@ -17,6 +17,7 @@ export interface ProfileLine {
   name: string;
   color: string;
   points: readonly ProfilePoint[];
+  isBold?: boolean;
   testID?: string;
 }
 
@@ -109,19 +110,19 @@ const Marks = memo(function Marks({ width, findings }: { width: number; findings
 });
 
 /** The line is lifted over any stretch that has no readings. */
-const Line = memo(function Line({ width, topMa, points, color, testID }: Size & Omit<ProfileLine, 'name'>) {
+const Line = memo(function Line({ width, topMa, points, color, isBold, testID }: Size & Omit<ProfileLine, 'name'>) {
   const [x, y] = [positionScale(width), currentScale(topMa)];
   const path = points.flatMap(({ positionPct, currentMa }, index): ([number, number] | null)[] => {
     const point: [number, number] = [x(positionPct), y(currentMa)];
     return positionPct - (points[index - 1]?.positionPct ?? 0) > LONGEST_STEP_PCT ? [null, point] : [point];
   });
-  return <Path {...LINE} d={pathThrough(path)} stroke={color} testID={testID} />;
+  return <Path {...LINE} d={pathThrough(path)} stroke={color} strokeWidth={isBold ? 4 : 2} testID={testID} />;
 });
 
-const LegendEntry = memo(function LegendEntry({ name, color }: Pick<ProfileLine, 'name' | 'color'>) {
+const LegendEntry = memo(function LegendEntry({ name, color, isBold }: Pick<ProfileLine, 'name' | 'color' | 'isBold'>) {
   return (
     <View style={styles.entry}>
-      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <View style={[styles.swatch, { backgroundColor: color, height: isBold ? 6 : 3 }]} />
       <AppText variant="note">{name}</AppText>
     </View>
   );
@@ -166,8 +167,8 @@ export function ProfileChart({ lines, findings, thresholdMa, label, testID }: Pr
         {draw}
       </Plot>
       <View style={styles.legend}>
-        {lines.map(({ name, color }) => (
-          <LegendEntry key={name} name={name} color={color} />
+        {lines.map(({ name, color, isBold }) => (
+          <LegendEntry key={name} name={name} color={color} isBold={isBold} />
         ))}
       </View>
     </View>
@@ -178,5 +179,5 @@ const styles = StyleSheet.create({
   chart: { gap: 4, marginHorizontal: -6, marginVertical: -4 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 18, height: 4, borderRadius: 2 },
+  swatch: { width: 18, borderRadius: 2 },
 });

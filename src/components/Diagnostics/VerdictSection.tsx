@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, sizes, tones, type Tone } from '../../constants/theme';
 import { useHistory } from '../../hooks/useHistory';
 import { useLive } from '../../hooks/useLive';
+import { useLayout } from '../../hooks/useWidth';
 import type { Verdict } from '../../motor/analysis/verdict';
 import { capitalised, milliamps, percent } from '../../motor/format';
 import { isMoving } from '../../motor/messages';
@@ -29,13 +30,13 @@ function runUnderWay(state: LiveState): string | null {
   return isCurrent(state, 'status') && isMoving(motion) ? `${capitalised(motion)}: judged when it stops.` : null;
 }
 
-function VerdictCard() {
+function VerdictCard({ style }: Pick<ViewProps, 'style'>) {
   const { level, headline, detail, next } = useHistory((history) => history.verdict);
   const step = useLive(runUnderWay) ?? next?.text;
   const { tone, icon } = LOOKS[level];
   const { ink, tint } = tones[tone];
   return (
-    <View style={[styles.card, { backgroundColor: tint }]} testID="verdict">
+    <View style={[styles.card, { backgroundColor: tint }, style]} testID="verdict">
       <View style={styles.headline}>
         <AppIcon name={icon} color={ink} size={26} />
         <AppText
@@ -71,7 +72,9 @@ function RunControls() {
       <View style={styles.figures}>
         {Object.entries({ 'Motor current': CURRENT, Position: POSITION }).map(([label, reading]) => (
           <View key={label} style={styles.figure}>
-            <AppText variant="note">{label}</AppText>
+            <AppText variant="note" style={styles.label}>
+              {label}
+            </AppText>
             <Reading variant="bigNumber" channel="status" {...reading} />
           </View>
         ))}
@@ -82,18 +85,23 @@ function RunControls() {
 
 /** The answer, and what it takes to get or check one. */
 export function VerdictSection({ besideDashboard }: { besideDashboard: boolean }) {
+  const isSideways = useLayout() === 'sideTabs';
   return (
-    <Section title="Verdict" action={<ShareButton />}>
-      <ErrorBoundary>
-        <VerdictCard />
-      </ErrorBoundary>
-      {besideDashboard ? (
-        <Row label="Motor current">
-          <Reading variant="bigNumber" channel="status" {...CURRENT} />
-        </Row>
-      ) : (
-        <RunControls />
-      )}
+    <Section title={besideDashboard ? 'Diagnostics' : 'Verdict'} action={<ShareButton />}>
+      <View style={[styles.stack, isSideways && styles.sideways]}>
+        <ErrorBoundary>
+          <VerdictCard style={isSideways && page.fill} />
+        </ErrorBoundary>
+        {besideDashboard ? (
+          <Row label="Motor current">
+            <Reading variant="bigNumber" channel="status" {...CURRENT} />
+          </Row>
+        ) : (
+          <View style={[styles.stack, isSideways && page.fill]}>
+            <RunControls />
+          </View>
+        )}
+      </View>
     </Section>
   );
 }
@@ -102,6 +110,17 @@ const styles = StyleSheet.create({
   // Tall enough for most verdicts, so that a new one seldom moves the buttons below it.
   card: { minHeight: 104, justifyContent: 'center', gap: 4, padding: 10, borderRadius: sizes.corner },
   headline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, marginBottom: -4 },
-  figure: { flexGrow: 1, minWidth: '47%', alignItems: 'flex-end' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  figure: {
+    flexGrow: 1,
+    minWidth: '47%',
+    alignItems: 'flex-end',
+    paddingHorizontal: 10,
+    paddingTop: 4,
+    borderRadius: sizes.corner,
+    backgroundColor: colors.band,
+  },
+  label: { alignSelf: 'flex-start' },
+  stack: { gap: 10 },
+  sideways: { flexDirection: 'row' },
 });

@@ -34,7 +34,9 @@ function Chart({ rowKey }: { rowKey: string }) {
   }));
   // A sample from before the last run ended belongs to that run.
   const underWay = moving && sampled.runCount === runCount ? sampled.run : null;
-  const now = underWay ? [{ name: 'Now', color: colors.blue, points: underWay.profile, testID: 'profile-now' }] : [];
+  const now = underWay
+    ? [{ name: 'Now', color: colors.blue, isBold: true, points: underWay.profile, testID: 'profile-now' }]
+    : [];
 
   return (
     <ProfileChart

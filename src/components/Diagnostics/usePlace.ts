@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef, ViewToken } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
@@ -18,7 +18,7 @@ export function usePlace(rows: readonly PageRow[]) {
   const list = useRef<FlashListRef<PageRow>>(null);
   const [isLaidOut, setLaidOut] = useState(false);
   const wantedRowKey = useStore(view, (state) => state.wantedRowKey);
-  const isShown = useIsFocused();
+  const navigation = useNavigation();
 
   const scrollTo = useEffectEvent(async (rowKey: string, offset: number) => {
     const index = rows.findIndex(({ key }) => key === rowKey);
@@ -42,10 +42,13 @@ export function usePlace(rows: readonly PageRow[]) {
   }, [isLaidOut, view]);
 
   useEffect(() => {
-    if (!isLaidOut || !isShown || !wantedRowKey) return;
-    view.setState({ wantedRowKey: null });
-    if (!isInReach(wantedRowKey)) void scrollTo(wantedRowKey, 0);
-  }, [isLaidOut, isShown, view, wantedRowKey]);
+    if (!isLaidOut || !wantedRowKey) return;
+    const show = () => {
+      view.setState({ wantedRowKey: null });
+      if (!isInReach(wantedRowKey)) void scrollTo(wantedRowKey, 0);
+    };
+    return navigation.isFocused() ? show() : navigation.addListener('focus', show);
+  }, [isLaidOut, navigation, view, wantedRowKey]);
 
   // The list tracks what is in view by index, so it misses other rows taking the same places.
   useEffect(() => {
