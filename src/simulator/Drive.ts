@@ -2,8 +2,6 @@ import type { Direction } from '../motor/messages';
 import { loadAt, SMOOTH_MECHANICS, type Mechanics } from './mechanics';
 import type { Random } from './random';
 
-export type { Mechanics };
-
 /** Firmware overlooks the current for at least this long after a start. */
 const INRUSH = { factor: 0.9, decayMs: 120, overlookedMs: 500 };
 const SOFT_START_HUMP = 1.2;

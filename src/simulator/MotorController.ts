@@ -1,11 +1,11 @@
-import { SURGE_MS } from '../motor/analysis/run';
 import type { Direction } from '../motor/messages';
 import { FAULT_CODES, REFUSALS } from '../motor/profile';
 import type { Settings } from '../motor/requests';
 import { bandOf, demandAt } from '../motor/thermostat';
 import { formatZoned, phoneTime, toWireTime, type ZonedTime } from '../motor/zonedTime';
 import { Alarm, type Clock } from '../services/clock';
-import { Drive, type Mechanics } from './Drive';
+import { Drive } from './Drive';
+import type { Mechanics } from './mechanics';
 import { seededRandom } from './random';
 
 export interface World {
@@ -69,12 +69,8 @@ export class MotorController {
       ...options.settings,
     };
     this.world = { ambientC: 23.4, batteryPct: 87, sunny: true, inputOpen: false, inputClose: false, ...options.world };
-    const mechanics = { runningMa: 1800, noise: 0.025, slowness: 1, tightPlace: null, jammed: false };
-    this.drive = new Drive(
-      options.positionPct ?? 0,
-      { ...mechanics, ...options.mechanics },
-      seededRandom(options.seed ?? 1),
-    );
+
+    this.drive = new Drive(options.positionPct ?? 0, options.mechanics ?? {}, seededRandom(options.seed ?? 1));
     this.statusHz = options.statusHz ?? 10;
     this.lastAmbientC = this.world.ambientC ?? 20;
     this.clockSkew = { ms: 0, offsetMin: phoneTime(clock.wallMs()).offsetMin };
@@ -205,7 +201,7 @@ export class MotorController {
 
     const limitPct = Math.max(settings.maxOpenPct, drive.positionPct);
     const arrived = drive.advance(ms, settings.travelTimeS, Math.min(this.targetPct, limitPct));
-    const over = drive.runMs > SURGE_MS && drive.currentMa > settings.overcurrentMa;
+    const over = drive.watchesCurrent && drive.currentMa > settings.overcurrentMa;
     const tripped = over && this.overcurrentMs >= OVERCURRENT_GRACE_MS;
     this.overcurrentMs = over ? this.overcurrentMs + ms : 0;
 

@@ -25,7 +25,7 @@ export function reportOf(motor: MotorController, channel: Exclude<Channel, 'comm
     case 'status':
       return {
         st: motor.state,
-        pos: Math.round(drive.positionPct),
+        pos: drive.reportedPct,
         auto: motor.autoMode,
         mA: drive.currentMa,
         in: [Number(world.inputOpen), Number(world.inputClose)],

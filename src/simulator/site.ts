@@ -1,4 +1,5 @@
 import type { Clock } from '../services/clock';
+import type { Dialect } from './dialect';
 import { otherDevice } from './peripheral';
 import { SimulatedMotor, type MotorOptions } from './SimulatedMotor';
 import { SimulatedRadio } from './SimulatedRadio';
@@ -10,6 +11,7 @@ export interface SiteOptions {
   roundTripMs?: number;
   statusHz?: number;
   seed?: number;
+  dialect?: Dialect;
 }
 
 const FIRST_MOTORS: Omit<MotorOptions, 'id'>[] = [
@@ -34,10 +36,19 @@ const address = (prefix: string, index: number) =>
     .replace(/..(?!$)/g, '$&:')}`;
 
 /** A place with some of the maker's motors and some other makers' devices in range. */
-export function createSite(clock: Clock, { motors = 3, others = 4, statusHz, seed = 1, ...air }: SiteOptions = {}) {
+export function createSite(
+  clock: Clock,
+  { motors = 3, others = 4, statusHz, seed = 1, dialect, ...air }: SiteOptions = {},
+) {
   const ours = Array.from({ length: motors }, (_, index) => {
     const options = FIRST_MOTORS[index] ?? { rssi: -55 - (index % 40), settings: { name: `Vent ${index + 1}` } };
-    return new SimulatedMotor(clock, { ...options, id: address('C4:7C:3E', index), statusHz, seed: seed + index });
+    return new SimulatedMotor(clock, {
+      ...options,
+      id: address('C4:7C:3E', index),
+      statusHz,
+      dialect,
+      seed: seed + index,
+    });
   });
   // The first goes by one of our motors' names, which must not get it listed.
   const theirs = Array.from({ length: others }, (_, index) =>
