@@ -20,6 +20,16 @@ export function scatter(series: readonly number[]): number {
   return steps.length > 0 ? quantile(steps, 2 / 3) / 1.37 : 0;
 }
 
+/** The usual slope of a series: the median over short spans, which a bump or a step barely moves. */
+export function trendOf<T>(series: readonly T[], x: (item: T) => number, y: (item: T) => number, spans = 5): number {
+  const lag = Math.ceil(series.length / spans);
+  const slopes = series.slice(lag).map((later, index) => {
+    const earlier = series[index] ?? later;
+    return (y(later) - y(earlier)) / (x(later) - x(earlier));
+  });
+  return median(slopes.filter(Number.isFinite)) || 0;
+}
+
 /** The first item with the highest score. */
 export function highest<T>(items: readonly T[], score: (item: T) => number): T | undefined {
   let best: T | undefined;

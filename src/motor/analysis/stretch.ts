@@ -33,5 +33,7 @@ export function joined(stretches: readonly Stretch[], gapPct = 0): Stretch[] {
 }
 
 /** For example "from 0 to 40 % and from 55 to 100 %". */
-export const describeStretches = (stretches: readonly Stretch[]) =>
-  stretches.map(({ fromPct, toPct }) => `from ${Math.round(fromPct)} to ${Math.round(toPct)} %`).join(' and ');
+export function describeStretches(stretches: readonly Stretch[]): string {
+  if (stretches.length > 2) return `${describeStretches(joined(stretches, 100))} with gaps`;
+  return stretches.map(({ fromPct, toPct }) => `from ${Math.round(fromPct)} to ${Math.round(toPct)} %`).join(' and ');
+}

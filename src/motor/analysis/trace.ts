@@ -1,12 +1,12 @@
 /** The last minute of current and position, and how it is thinned for drawing. */
 
 export const TRACE_WINDOW_MS = 60_000;
-/** A moving motor reports at least twice a second; this long without a report is a hole in the data. */
+/** Most motors report at least twice a second while moving, so the trace shows a longer silence as a gap. */
 export const GAP_MS = 1_250;
 
-const BUCKET_MS = 500;
+const BUCKET_MS = 1_000;
 /** Twice what a minute at the fastest promised rate holds. */
-const MAX_SAMPLES = 6_000;
+const ENTRIES_KEPT = 6_000;
 
 export type Sample = {
   atMs: number;
@@ -28,7 +28,7 @@ export class Trace {
     this.entries.push({ ...sample, holds });
     // The newest entry before the window stays, because its values may stand into it.
     const startMs = sample.atMs - TRACE_WINDOW_MS;
-    while ((this.entries[1]?.atMs ?? Infinity) <= startMs || this.entries.length > MAX_SAMPLES) this.entries.shift();
+    while ((this.entries[1]?.atMs ?? Infinity) <= startMs || this.entries.length > ENTRIES_KEPT) this.entries.shift();
   }
 
   /** Nothing is known from here until the next report. */
@@ -58,7 +58,7 @@ const isWhole = (point: Sample) => point.currentMa !== null && point.positionPct
 const shape = (point?: Sample) => point && `${point.currentMa === null}${point.positionPct === null}`;
 
 /**
- * Keeps the highest and lowest current of each half second, both ends, and both sides of every gap. Buckets are
+ * Keeps the highest and lowest current of each second, both ends, and both sides of every gap. Buckets are
  * fixed in time, so a point that was drawn once stays as the window slides.
  */
 export function thin(points: readonly Sample[]): Sample[] {

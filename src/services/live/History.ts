@@ -1,7 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import { findingsOf, type RecordedRun, type Thresholds } from '../../motor/analysis/findings';
-import { LONGEST_STEP_PCT, RunTally, type Run, type RunEnding } from '../../motor/analysis/run';
+import { findingsOf, type RecordedRun } from '../../motor/analysis/findings';
+import { runsToKeep } from '../../motor/analysis/keptRuns';
+import { LONGEST_STEP_PCT, measureRun, type Run, type RunEnd, type Thresholds } from '../../motor/analysis/run';
+import { RunRecording } from '../../motor/analysis/RunRecording';
 import { suggestionsFrom, type Suggestion } from '../../motor/analysis/suggestions';
 import { logTemperature, type TemperaturePoint } from '../../motor/analysis/temperatureLog';
 import { Trace, type Sample } from '../../motor/analysis/trace';
@@ -10,12 +12,10 @@ import { profilesOf, type Profiles } from '../../motor/analysis/visitProfiles';
 import { isAtRest, isMoving, type Status } from '../../motor/messages';
 import type { Clock } from '../clock';
 
-const RUNS_KEPT = 20;
-
 export type { RecordedRun };
 
 export interface HistoryState {
-  /** Newest first. */
+  /** Newest first: the latest, and older ones that are still evidence. */
   runs: readonly RecordedRun[];
   /** Every run of the visit, including those no longer kept. */
   runCount: number;
@@ -25,22 +25,38 @@ export interface HistoryState {
   temperatures: readonly TemperaturePoint[];
 }
 
-const conclusionsFrom = (runs: readonly RecordedRun[]) => ({
-  runs,
-  runCount: runs[0]?.number ?? 0,
-  verdict: verdictOf(runs),
-  profiles: profilesOf(runs),
-  suggestions: suggestionsFrom(runs),
-});
+function conclusionsFrom(all: readonly RecordedRun[], positionPct: number | null) {
+  const verdict = verdictOf(all, positionPct);
+  const runs = runsToKeep(all, verdict.findings);
+  return {
+    runs,
+    runCount: all[0]?.number ?? 0,
+    verdict,
+    profiles: profilesOf(runs),
+    suggestions: suggestionsFrom(runs),
+  };
+}
+
+/** A setting that changed during a run says nothing about that run. */
+function unchanged(atStart: Thresholds, atEnd: Thresholds): Required<Thresholds> {
+  const value = (key: keyof Thresholds) => ((atStart[key] ?? atEnd[key]) === atEnd[key] ? (atEnd[key] ?? null) : null);
+  return {
+    travelTimeS: value('travelTimeS'),
+    overcurrentMa: value('overcurrentMa'),
+    maxRunS: value('maxRunS'),
+    maxOpenPct: atEnd.maxOpenPct ?? null,
+  };
+}
 
 /** What a visit to one motor has seen, across reconnects. Bounded, and in memory only. */
 export class History {
-  readonly store = createStore<HistoryState>(() => ({ ...conclusionsFrom([]), temperatures: [] }));
+  readonly store = createStore<HistoryState>(() => ({ ...conclusionsFrom([], null), temperatures: [] }));
   /** The trace and the run under way change with every report, so they notify nobody: charts sample them. */
   private trace = new Trace();
-  private tally: RunTally | null = null;
+  private recording: RunRecording | null = null;
   private last: Status | null = null;
   private thresholds: Thresholds = {};
+  private thresholdsAtStart: Thresholds | null = null;
 
   constructor(private readonly clock: Clock) {}
 
@@ -49,25 +65,31 @@ export class History {
   }
 
   runUnderWay(): Run | null {
-    return this.tally?.soFar() ?? null;
+    return this.recording && this.measure(this.recording, null);
   }
 
   recordStatus(status: Status, thresholds: Thresholds | null): void {
     const { state, currentMa, positionPct } = status;
+    const { last } = this;
     const sample = { atMs: this.clock.now(), currentMa, positionPct };
-    this.thresholds = thresholds ?? {};
+    this.last = status;
+    this.thresholds = thresholds ?? this.thresholds;
     this.trace.add(sample, isAtRest(state));
 
-    if (this.tally?.direction !== state) this.endRun(isMoving(state) ? 'reversed' : state, sample);
-    if (isMoving(state)) {
-      const { last } = this;
+    if (this.recording && this.recording.direction !== state) {
+      this.endRun({ ending: isMoving(state) ? 'reversed' : state, report: sample });
+    } else if (isAtRest(state) && positionPct !== last?.positionPct) this.reconsiderNextRun();
+    if (!isMoving(state)) return;
+
+    if (!this.recording) {
       const jumpPct = Math.abs((positionPct ?? 0) - (last?.positionPct ?? positionPct ?? 0));
       const sawStart = last !== null && last.state !== 'unknown' && jumpPct <= LONGEST_STEP_PCT;
       // A motor that reverses without a pause starts from where it turned.
       const origin = isMoving(last?.state) ? status : last;
-      (this.tally ??= new RunTally(state, sample.atMs, sawStart ? origin : null)).add(sample);
+      this.recording = new RunRecording(state, sawStart ? origin : null);
     }
-    this.last = status;
+    this.thresholdsAtStart ??= thresholds;
+    this.recording.add(sample);
   }
 
   recordAmbient(ambientC: number | null): void {
@@ -76,7 +98,7 @@ export class History {
   }
 
   recordLinkLost(): void {
-    this.endRun('linkLost', null);
+    this.endRun({ ending: 'linkLost', report: null });
     this.last = null;
     this.trace.interrupt(this.clock.now());
     this.recordAmbient(null);
@@ -86,23 +108,36 @@ export class History {
 
   clear(): void {
     this.trace = new Trace();
-    this.tally = this.last = null;
+    this.recording = this.last = this.thresholdsAtStart = null;
+    this.thresholds = {};
     this.store.setState(this.store.getInitialState());
   }
 
-  private endRun(ending: RunEnding, last: Sample | null): void {
-    const run = this.tally?.finish(ending, last);
-    this.tally = null;
-    if (!run) return;
-    const { runs } = this.store.getState();
+  private measure(recording: RunRecording, end: RunEnd | null): Run {
+    return measureRun(recording, end, this.thresholds, this.store.getState().runs);
+  }
+
+  /** What to run next depends on where the motor stands, and it may have moved unseen. */
+  private reconsiderNextRun(): void {
+    const { runs, verdict } = this.store.getState();
+    const { next } = verdictOf(runs, this.last?.positionPct ?? null);
+    if (next?.text !== verdict.next?.text) this.store.setState({ verdict: { ...verdict, next } });
+  }
+
+  private endRun(end: RunEnd): void {
+    if (!this.recording) return;
+    const run = this.measure(this.recording, end);
+    const thresholds = unchanged(this.thresholdsAtStart ?? {}, this.thresholds);
+    this.recording = this.thresholdsAtStart = null;
+    const { runs, runCount } = this.store.getState();
     const recorded: RecordedRun = {
       ...run,
-      number: (runs[0]?.number ?? 0) + 1,
+      ...thresholds,
+      number: runCount + 1,
       endedAtWallMs: this.clock.wallMs(),
-      overcurrentMa: this.thresholds.overcurrentMa ?? null,
-      findings: findingsOf(run, this.thresholds),
+      findings: findingsOf(run, thresholds, runs),
       gapAfter: false,
     };
-    this.store.setState(conclusionsFrom([recorded, ...runs].slice(0, RUNS_KEPT)));
+    this.store.setState(conclusionsFrom([recorded, ...runs], run.toPct));
   }
 }
