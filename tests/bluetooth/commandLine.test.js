@@ -95,6 +95,13 @@ test('a fault raised from the keyboard reaches the check, which passes and exits
   expect(exitCode).toBe(0);
 });
 
+test('a firmware that departs only from our assumptions exits with 2', async () => {
+  await start('motor', ['--firmware', 'repliesOnStatus']).prints(/Advertising as/);
+  const { exitCode, output } = await start('check', []).ended;
+  expect(output).toContain('Differs only from an assumption of ours: command-notifies, faults-wrapped.');
+  expect(exitCode).toBe(2);
+});
+
 test.each(['motor', 'check'])('the %s tool explains an adapter that cannot be opened', async (tool) => {
   const { exitCode, output } = await start(tool, [], { env: { ADAPTER_ERROR: 'No such device' } }).ended;
   expect(output).toContain('No Bluetooth controller answers on virtual.');

@@ -5,6 +5,7 @@ import moment from 'moment';
 
 import { demoControlsFor } from '../../src/demo/demoControls';
 import { createSystemClock } from '../../src/services/clock';
+import { DIALECTS } from '../../src/simulator/dialect';
 import type { SimulatedMotor } from '../../src/simulator/SimulatedMotor';
 import { createSite } from '../../src/simulator/site';
 import { openAdapter, usesRawHci } from '../bluetooth/adapter';
@@ -15,7 +16,8 @@ import { keyMenu, pressKey } from './keyboard';
 const USAGE = `Turns this computer into a simulated motor that a phone can find and drive.
 
 Usage: npm run motor -- [options]
-  --motor <name>    Roof vent (the default), Coop door (has a tight spot) or Skylight (older firmware)
+  --motor <name>     Roof vent (the default), Coop door (has a tight spot) or Skylight (lacks two settings)
+  --firmware <kind>  ${Object.keys(DIALECTS).join(', ')}. The first is the default
   --help`;
 
 const CTRL_C = '\u0003';
@@ -52,12 +54,18 @@ function takeKeys(motor: SimulatedMotor, radio: BlenoMotor): void {
 
 async function main(): Promise<void> {
   const { values } = parseArgs({
-    options: { motor: { type: 'string', default: 'Roof vent' }, help: { type: 'boolean' } },
+    options: {
+      motor: { type: 'string', default: 'Roof vent' },
+      firmware: { type: 'string', default: 'recommended' },
+      help: { type: 'boolean' },
+    },
   });
   if (values.help) return console.log(USAGE);
 
+  const dialect = new Map(Object.entries(DIALECTS)).get(values.firmware);
+  if (!dialect) throw new Error(`There is no firmware called "${values.firmware}".\n\n${USAGE}`);
   const clock = createSystemClock();
-  const { motors } = createSite(clock);
+  const { motors } = createSite(clock, { dialect });
   const motor = motors.find(({ name }) => name.toLowerCase() === values.motor.toLowerCase());
   if (!motor) throw new Error(`There is no motor called "${values.motor}".\n\n${USAGE}`);
 
