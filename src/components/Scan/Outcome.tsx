@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/services';
 import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
-import { Announcement } from '../common/Announcement';
+import { AlertSpeech } from '../common/Announcement';
 import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
 import { Obstacle } from '../MotorList/Obstacle';
@@ -33,10 +33,10 @@ export function Outcome() {
     );
   }
   return (
-    <>
+    <View role="alert">
       <EmptyState icon="bluetooth-off" text={NONE_FOUND} />
-      <Announcement text={NONE_FOUND} />
-    </>
+      <AlertSpeech text={NONE_FOUND} />
+    </View>
   );
 }
 
