@@ -91,7 +91,7 @@ describe('an owed Stop', () => {
     await tap(/^Roof vent/, 1500);
     await tap('Stop', 100);
     await tap('Cancel', 4000);
-    expect(dialog()).toHaveTextContent(/Stop (not confirmed|was not delivered)/);
+    expect(dialog()).toHaveTextContent(/Stop not yet delivered/);
     await tap('Leave anyway');
     expect(hasLeft()).toBe(true);
   });

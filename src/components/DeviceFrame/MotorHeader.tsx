@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes, tones } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { useMotorName } from '../../hooks/useMotorName';
-import { useLayout } from '../../hooks/useWidth';
+import { useIsCramped, useLayout } from '../../hooks/useWidth';
 import { AppDialog } from '../common/AppDialog';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
@@ -14,12 +14,16 @@ import { StopButton } from '../common/StopButton';
 import { Touchable } from '../common/Touchable';
 import { conditionOf } from './connectionWords';
 
-/** One line, so that the bar keeps its height. A long name is cut before the short id that tells it from a namesake. */
+/**
+ * One line, so that the bar keeps its height, unless large text needs more. A long name is cut before the short id
+ * that tells it from a namesake.
+ */
 function Name({ name, shortId }: { name: string; shortId: string }) {
+  const isCramped = useIsCramped();
   const suffix = name.endsWith(` (${shortId})`) ? `\u00a0(${shortId})` : '';
   return (
-    <View accessible role="heading" aria-level={1} testID="device-name" style={styles.name}>
-      <AppText variant="title" color={colors.white} numberOfLines={1} style={styles.shrinks}>
+    <View accessible role="heading" aria-level={1} testID="device-name" style={!isCramped && styles.name}>
+      <AppText variant="title" color={colors.white} numberOfLines={isCramped ? 2 : 1} style={styles.shrinks}>
         {name.slice(0, name.length - suffix.length)}
       </AppText>
       {suffix ? (

@@ -46,8 +46,9 @@ function motion({ owedStop, mayBeMoving, isLinkUp, isAutoOn }: LeaveFacts): Conc
     return { title: 'Sending Stop', words, leave: 'Leave anyway', remedy };
   }
   if (owedStop) {
+    const undelivered = isLinkUp ? 'Stop not yet delivered' : 'Stop was not delivered';
     return {
-      title: owedStop === 'undelivered' ? 'Stop was not delivered' : 'Stop not confirmed',
+      title: owedStop === 'undelivered' ? undelivered : 'Stop not confirmed',
       words: `The motor may still be moving.${isLinkUp ? autoWarning : ' Stay and reconnect to stop it.'}`,
       leave: 'Leave anyway',
       remedy,
