@@ -49,7 +49,7 @@ test('before the motor reports, values are dashes and only Stop can be tapped', 
   await page.evaluate("demo.radio.air.interfere = ({ kind }) => kind === 'subscribe' ? 'hang' : undefined");
   await app.tap('Add device');
   await app.tap(/^Roof vent/);
-  await expect(app.id('connection-attempt')).toContainText('Accept if the phone asks to pair');
+  await expect(app.id('connection-attempt')).toContainText('Waiting for pairing');
   for (const testID of ['status-chip', 'position-value', 'ambient-value', 'battery-value']) {
     await expect(app.id(testID)).toHaveText('–');
   }

@@ -9,18 +9,7 @@ import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import * as thermostat from '../../src/motor/thermostat';
 import { History } from '../../src/services/live/History';
 import { isAndroid } from '../support/phone';
-import {
-  button,
-  happen,
-  launch,
-  launchConnected,
-  openTab,
-  pass,
-  reading,
-  TABLET,
-  tap,
-  type,
-} from '../support/phoneApp';
+import { button, happen, launch, launchConnected, openTab, pass, reading, TABLET, tap } from '../support/phoneApp';
 
 beforeEach(() => jest.clearAllMocks());
 
