@@ -6,7 +6,9 @@ import { MOVE_RULES, namesOf } from './rules';
 import { faultsOf, fieldsOf, isObject } from './traffic';
 
 const REPORTED_WITHIN_MS = 1_000;
-const RUN = { shortestMs: 1_500, longestMs: 10_000, pct: 3 };
+const RUN = { shortestMs: 1_500, pct: 3 };
+/** The spec sets no limit on the pause before a reversal. */
+const REVERSE_MS = 10_000;
 const HOLD_MS = 1_000;
 const STATUS_HZ = { min: 2, max: 50 };
 /** Reports arrive in step with the connection interval, so a measured rate is a little off the motor's own. */
@@ -39,6 +41,12 @@ export class MoveChecks {
     return Number(fieldsOf(this.probe.latest('config')).maxOpenPct ?? 100);
   }
 
+  /** Ample time for a tenth of full travel, which even a coarse position shows. */
+  private get shortWayMs(): number {
+    const travelTimeS = Number(fieldsOf(this.probe.latest('config')).travelTimeS) || 60;
+    return WAIT_MS.report + travelTimeS * 1000 * 0.3;
+  }
+
   private obstacle(): string | null {
     const { probe } = this;
     const { batteryPct } = fieldsOf(probe.latest('environment'));
@@ -49,9 +57,9 @@ export class MoveChecks {
   }
 
   /** @returns whether the motor came to report the state */
-  private async command(cmd: string, state: string): Promise<boolean> {
+  private async command(cmd: string, state: string, limitMs = WAIT_MS.report): Promise<boolean> {
     await this.probe.send('command', { cmd });
-    return this.probe.until(() => this.probe.status.st === state);
+    return this.probe.until(() => this.probe.status.st === state, limitMs);
   }
 
   /** A motor that does not stop is not moved again. */
@@ -95,7 +103,7 @@ export class MoveChecks {
     const runFromMs = probe.clock.now();
     const progressPct = () => (this.positionPct - fromPct) * (cmd === 'open' ? 1 : -1);
     await probe.until(() => !probe.isMoving, RUN.shortestMs);
-    await probe.until(() => !probe.isMoving || Math.abs(progressPct()) >= RUN.pct, RUN.longestMs);
+    await probe.until(() => !probe.isMoving || Math.abs(progressPct()) >= RUN.pct, this.shortWayMs);
     const hz = (run.reports('status').length * 1000) / (probe.clock.now() - runFromMs);
     const isRateOff = hz < STATUS_HZ.min * (1 - RATE_TOLERANCE) || hz > STATUS_HZ.max * (1 + RATE_TOLERANCE);
     if (probe.isMoving) findings.judge('status-rate', isRateOff && `it came at ${hz.toFixed(1)} Hz`, run.traffic());
@@ -113,7 +121,7 @@ export class MoveChecks {
     if (this.positionPct >= this.maxOpenPct) return this.findings.skip(['reverses'], 'the motor is above maxOpenPct');
     const seen = this.probe.watch();
     if (await this.command('close', 'closing')) {
-      const reversed = await this.command('open', 'opening');
+      const reversed = await this.command('open', 'opening', REVERSE_MS);
       this.findings.judge('reverses', !reversed && 'the motor never reported opening', seen.traffic());
     } else this.findings.skip(['reverses'], 'the motor did not start closing');
     await this.stop();
@@ -122,7 +130,7 @@ export class MoveChecks {
   /** Sets a limit close to where the motor is, and never above the installer's own. */
   private async checkPositionLimit(): Promise<void> {
     const { probe, findings } = this;
-    const { maxOpenPct, travelTimeS } = fieldsOf(probe.latest('config'));
+    const { maxOpenPct } = fieldsOf(probe.latest('config'));
     if (typeof maxOpenPct !== 'number' || !this.restorer.remembers('Config')) {
       return findings.skip(['position-limit'], 'Config has no maxOpenPct to change and put back');
     }
@@ -139,11 +147,7 @@ export class MoveChecks {
     const run = probe.watch();
     const hasEnded = () => run.reports('status').some((each) => fieldsOf(each).st !== 'stopped') && !probe.isMoving;
     await probe.send('command', { cmd: 'open' });
-    // The way is a tenth of full travel at most, and gets three times as long as that should take.
-    await probe.until(
-      () => this.positionPct > ceilingPct || hasEnded(),
-      WAIT_MS.report + Number(travelTimeS ?? 60) * 300,
-    );
+    await probe.until(() => this.positionPct > ceilingPct || hasEnded(), this.shortWayMs);
     const endPct = this.positionPct;
     const isCutShort = probe.status.st === 'fault' || (probe.isMoving && endPct <= ceilingPct) || endPct < limitPct - 1;
     if (isCutShort) findings.skip(['position-limit'], 'the run did not reach the limit');

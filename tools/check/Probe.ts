@@ -155,9 +155,8 @@ export class Probe {
     }
   }
 
-  hasFragmentOn(channel: Channel): boolean {
-    const last = this.traffic.findLast((each) => each.direction === 'sent' && each.channel === channel);
-    return last !== undefined && !last.bytes.toString().endsWith('\n');
+  lastSent(channel: Channel): Traffic | undefined {
+    return this.traffic.findLast((each) => each.direction === 'sent' && each.channel === channel);
   }
 
   /** Starts a stretch of the traffic, which grows until it is looked at. */

@@ -31,6 +31,8 @@ export const storedFields = (channel: 'config' | 'schedule', fields: Json): Sett
 export const wholeConfig = (fields: Json): Setting => ({
   ...storedFields('config', fields),
   async changes(probe) {
+    // A firmware may store a write a while after taking it, and until then looks unchanged.
+    await probe.pause((probe.lastSent('config')?.atMs ?? -Infinity) + WAIT_MS.report - probe.clock.now());
     const now = await probe.readFields('config');
     const differing = Object.entries(fields).filter(([key, value]) => now[key] !== value);
     return differing.length > 0 ? Object.fromEntries(differing) : null;
@@ -153,11 +155,9 @@ export class Restorer {
     const message = setting.changes ? await setting.changes(probe) : setting.message();
     if (!message) return true;
     const seen = probe.watch();
+    const hasFragment = probe.lastSent(setting.channel)?.bytes.toString().endsWith('\n') === false;
     // The newline first clears any fragment that an interrupted check left behind.
-    await probe.sendText(
-      setting.channel,
-      `${probe.hasFragmentOn(setting.channel) ? '\n' : ''}${JSON.stringify(message)}\n`,
-    );
+    await probe.sendText(setting.channel, `${hasFragment ? '\n' : ''}${JSON.stringify(message)}\n`);
     await probe.pause(WAIT_MS.settle);
     // A late reply would be taken for the next message's.
     if (probe.received.some(isReply)) await probe.until(() => seen.replies().length > 0, WAIT_MS.latestReply);
