@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { findingsOf } from '../../src/motor/analysis/findings';
 import { headroomPct } from '../../src/motor/analysis/run';
 import { thin, Trace, valueAt } from '../../src/motor/analysis/trace';
@@ -182,10 +184,64 @@ describe('findings', () => {
     expect(kinds({})).toEqual([]);
   });
 
+  test.each([
+    ['where it is', 40],
+    ['and sets its position to the end', 100],
+  ])('a motor that takes an obstacle for its end, and calls itself open %s, is jammed', (_, endPct) => {
+    const moving = Array.from({ length: 44 }, (_, n) => [n * 200, 'opening', Math.min(n, 40), n > 40 ? 3300 : 1200]);
+    const [run] = runsOf([[0, 'closed', 0, 0], ...moving, [8_800, 'open', endPct, 0]]);
+    expect(run.findings).toMatchObject([{ title: 'Jammed at 40 %' }]);
+  });
+
   test('a slow motor that shows each position for 3 s is not stalled', () => {
     const reports = Array.from({ length: 120 }, (_, n) => [n * 500, 'opening', Math.floor(n / 7), 1500]);
     expect(runsOf([...reports, [60_000, 'stopped', 17, 0]], { travelTimeS: 300 })[0].findings).toEqual([]);
   });
+});
+
+test('no stream of reports breaks the analysis or its words', () => {
+  const maybe = (values) => fc.option(values, { freq: 12 });
+  const stretchOfReports = fc.record({
+    state: fc.constantFrom(
+      'opening',
+      'opening',
+      'closing',
+      'closing',
+      'stopped',
+      'open',
+      'closed',
+      'fault',
+      'unknown',
+      'lost',
+    ),
+    count: fc.integer({ min: 1, max: 60 }),
+    everyMs: fc.constantFrom(0, 1, 50, 500, 20_000),
+    stepPct: maybe(fc.constantFrom(0, 0.3, 1, 5, -1, -7, 40)),
+    currentMa: maybe(fc.constantFrom(0, 20, 900, 1500, 100_000)),
+  });
+  fc.assert(
+    fc.property(
+      fc.array(stretchOfReports, { minLength: 5, maxLength: 30 }),
+      maybe(fc.constant(THRESHOLDS)),
+      (stretches, thresholds) => {
+        const clock = new VirtualClock();
+        const history = new History(clock);
+        let positionPct = 50;
+        for (const { state, count, everyMs, stepPct, currentMa } of stretches) {
+          if (state === 'lost') history.recordLinkLost();
+          for (let index = 0; index < count && state !== 'lost'; index++) {
+            clock.ms += everyMs;
+            positionPct = Math.min(100, Math.max(0, positionPct + (stepPct ?? 0)));
+            history.recordStatus({ state, positionPct: stepPct === null ? null : positionPct, currentMa }, thresholds);
+          }
+          const shown = { ...history.store.getState(), underWay: history.runUnderWay() };
+          const text = JSON.stringify(shown, (_, value) => (typeof value === 'number' ? String(value) : value));
+          expect(text.match(/.{0,60}(NaN|Infinity|undefined|–)/)?.[0]).toBeUndefined();
+        }
+      },
+    ),
+    { numRuns: process.env.SEED ? 2000 : 60, seed: Number(process.env.SEED ?? 1) },
+  );
 });
 
 describe('the trace', () => {

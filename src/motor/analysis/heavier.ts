@@ -12,7 +12,7 @@ export interface HeavierStretch extends Rise {
 
 /** Temperature and battery voltage move the current of a healthy motor by less than this. */
 const MIN_RISE = { wholeRun: 0.25, stretch: 0.3, eachPoint: 0.18, ma: 50 };
-const MIN = { lengthPct: 15, shortRunPct: 6, points: 3 };
+const MIN = { lengthPct: 15, shortRunPct: 6, shareOfRun: 0.4, points: 3 };
 const WHOLE_SHARE = 0.85;
 const LONGEST_GAP_PCT = 26;
 const RUNS_COMPARED = 3;
@@ -62,9 +62,11 @@ export function findHeavierStretch(run: Run, earlier: readonly Run[]): HeavierSt
   const stretch = { fromPct: points[0]?.positionPct ?? 0, toPct: points.at(-1)?.positionPct ?? 0 };
   const share = median(points.map((point) => point.share));
   const extraMa = median(points.map((point) => point.extraMa));
+  const runPct = (run.profile.at(-1)?.positionPct ?? 0) - (run.profile[0]?.positionPct ?? 0);
   const isAllCompared = points.length >= WHOLE_SHARE * compared.length;
   const isWholeRun = isAllCompared && points.length >= 0.6 * run.profile.length && lengthPct(stretch) >= MIN.lengthPct;
-  const isLong = lengthPct(stretch) >= (points.length === run.profile.length ? MIN.shortRunPct : MIN.lengthPct);
+  const neededPct = Math.min(MIN.lengthPct, Math.max(MIN.shortRunPct, MIN.shareOfRun * runPct));
+  const isLong = lengthPct(stretch) >= neededPct;
   const stands = share >= (isWholeRun ? MIN_RISE.wholeRun : MIN_RISE.stretch);
   if (!isLong || !stands || extraMa < Math.max(MIN_RISE.ma, 1.05 * run.currentStepMa)) return null;
   return { positionPct: Math.round((stretch.fromPct + stretch.toPct) / 2), stretch, share, extraMa, isWholeRun };

@@ -1,22 +1,18 @@
 /** Measures one run from its recording. What the figures mean is for findings.ts to say. */
 import { LIMITS } from '../limits';
-import type { Config, Direction, MotorState } from '../messages';
+import type { Config, Direction } from '../messages';
 import { judgedStretches, profileOf, type ProfilePoint } from './loadProfile';
 import { motionOf, type Moment, type Motion } from './motion';
 import { phasesOf, type Phases } from './phases';
+import { LONGEST_STEP_PCT, outcomeOf, type RunEnd, type RunEnding } from './runEnd';
 import { SURGE_MS, type RunRecording } from './RunRecording';
 import { findStandstill, type Standstill } from './standstill';
 import { highest, median, sum } from './statistics';
 import { contains, type Stretch } from './stretch';
 import { findTightSpots, type Rise } from './tightSpots';
-import { GAP_MS, type Sample } from './trace';
+import { GAP_MS } from './trace';
 
-export type { ProfilePoint };
-
-/** More than the fastest motor covers between two reports: a longer step means that reports were missed. */
-export const LONGEST_STEP_PCT = 12;
-
-export type RunEnding = Exclude<MotorState, Direction> | 'reversed' | 'linkLost';
+export { LONGEST_STEP_PCT, type ProfilePoint, type RunEnding };
 
 export type Thresholds = Pick<Config, 'travelTimeS' | 'maxOpenPct' | 'overcurrentMa' | 'maxRunS'>;
 
@@ -72,12 +68,6 @@ export interface Run {
   partial: boolean;
 }
 
-export interface RunEnd {
-  ending: RunEnding;
-  /** The report that ended the run, if one did. */
-  report: Sample | null;
-}
-
 /**
  * A bump that begins this soon is the drive finding its speed. A ramp lasts twice the delay that it causes, and
  * after a start at several times the running current, the speed swings for a while longer.
@@ -86,7 +76,6 @@ const START_BUMP = { withinS: 0.9, timesDelay: 2.4, hardRise: 3, timesHardStart:
 /** A soft start may last nearly this long, so a shorter run that did not get far may be nothing but start. */
 const SETTLED_S = 4;
 const START_VARIES_S = 0.4;
-const OUT_OF_TIME_WITHIN_S = 1.5;
 const TIMED_SHARE = 0.5;
 
 const peakOf = (moments: readonly Moment[]) => highest(moments, (moment) => moment.peakMa);
@@ -175,29 +164,17 @@ export function measureRun(
   const { direction, origin, slices, currentStepMa } = recording;
   const ending = end?.ending ?? null;
   const motion = motionOf(slices, direction, end?.report?.atMs ?? null);
-  const { positionAt, periodS } = motion;
+  const { positionAt } = motion;
   const knownStepPct = earlier[0]?.positionStepPct ?? null;
   const limitPct = thresholds.maxOpenPct ?? 100;
 
   const lastPct = slices.at(-1)?.positionPct ?? null;
-  const toPct = end?.report?.positionPct ?? lastPct;
-  const lastJumpPct = Math.abs((toPct ?? 0) - (lastPct ?? toPct ?? 0));
-  const isAtEnd = toPct !== null && (direction === 'opening' ? toPct >= limitPct : toPct <= 0);
-  const reachedEnd = ending === 'open' || ending === 'closed' || (isAtEnd && ending !== 'fault');
   const stepPct = motion.stepPct ?? knownStepPct ?? coarsestStepPct(lastPct ?? 0);
   const secondsPerPct = motion.secondsPerPct ?? (thresholds.travelTimeS ?? LIMITS.travelTimeS.max) / 100;
+  const outcome = outcomeOf(end, motion, { direction, lastPct, stepPct, secondsPerPct }, thresholds);
+  const { toPct, durationS, lastJumpPct, reachedEnd, missedEnd, ranOutOfTime, faulted } = outcome;
 
-  // When the last reports were lost, the one that ends the run may come long after the motor arrived.
-  const arrivalS = (motion.moments.at(-1)?.untilS ?? 0) + lastJumpPct * secondsPerPct;
-  const missedEnd =
-    reachedEnd && (lastJumpPct > LONGEST_STEP_PCT || motion.endS - arrivalS > Math.max(GAP_MS / 1000, 2.5 * periodS));
-  const durationS = missedEnd ? Math.min(motion.endS, arrivalS) : motion.endS;
-  const ranOutOfTime =
-    ending === 'fault' && durationS >= (thresholds.maxRunS ?? Infinity) - Math.max(OUT_OF_TIME_WITHIN_S, periodS);
-  const faulted = ending === 'fault' && !ranOutOfTime;
-
-  const leftPct = reachedEnd ? 0 : direction === 'opening' ? limitPct - (toPct ?? 0) : (toPct ?? 0);
-  const standstill = findStandstill(motion, { reachedEnd, faulted, lastJumpPct, leftPct, stepPct, secondsPerPct });
+  const standstill = findStandstill(motion, outcome, stepPct, secondsPerPct);
   const blocked = faulted || standstill?.isFinal === true;
   const phases = phasesOf(motion, { reachedEnd, blocked }, longestStartS(earlier, direction));
   // A run under way is measured again for each redraw, and is judged only when it has ended.

@@ -1,5 +1,6 @@
 import type { Dwell, Motion } from './motion';
 import { levelBefore } from './phases';
+import type { Outcome } from './runEnd';
 import { SURGE_MS } from './RunRecording';
 import { sum } from './statistics';
 
@@ -13,18 +14,6 @@ export interface Standstill {
   isFinal: boolean;
   /** The time or the current shows it. Otherwise it is only the likeliest cause of a fault. */
   isEvident: boolean;
-}
-
-interface Circumstances {
-  reachedEnd: boolean;
-  /** It ended in a fault that the maximum run duration does not explain. */
-  faulted: boolean;
-  /** How far the report that ended the run was beyond the one before. */
-  lastJumpPct: number;
-  /** How far it still was from its end. */
-  leftPct: number;
-  stepPct: number;
-  secondsPerPct: number;
 }
 
 const MIN_S = 3;
@@ -42,9 +31,14 @@ const peakMaOf = ({ moments }: Dwell) => {
 };
 
 /** The standstill that ended the run, or else the longest on the way, judged by the motor's own step and pace. */
-export function findStandstill(motion: Motion, circumstances: Circumstances): Standstill | null {
+export function findStandstill(
+  motion: Motion,
+  outcome: Outcome,
+  stepPct: number,
+  secondsPerPct: number,
+): Standstill | null {
   const { dwells, moments, endS, periodS, repeatsPosition, positionAt } = motion;
-  const { reachedEnd, faulted, lastJumpPct, leftPct, stepPct, secondsPerPct } = circumstances;
+  const { reachedEnd, faulted, lastJumpPct, leftPct, stoppedShort } = outcome;
   if (!positionAt) return null;
   const endPct = (dwells.at(-1)?.progressPct ?? 0) + lastJumpPct;
   const usualS = stepPct * secondsPerPct;
@@ -75,7 +69,7 @@ export function findStandstill(motion: Motion, circumstances: Circumstances): St
     if (isFinal) {
       const stood = durationS > ALLOWED.beforeFault * usualS + periodS;
       const tripped = faulted && (stood || rise >= BLOCKED.likely);
-      const gaveUp = stood && rise >= BLOCKED.certain && arrivedS > MIN_S;
+      const gaveUp = stoppedShort ? rise >= BLOCKED.likely : stood && rise >= BLOCKED.certain && arrivedS > MIN_S;
       if (stoodLong || tripped || gaveUp) return standstill;
       // A motor that never got going, or that was silent for a moment, can jam and trip without another trace.
       const unseenS = endS - (dwell.moments.at(-1)?.untilS ?? 0);

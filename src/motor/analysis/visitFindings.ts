@@ -134,25 +134,27 @@ function follow(runs: readonly RecordedRun[]): Trail[] {
   return trails;
 }
 
-function isConfirmed({ latest, sightings }: Trail, trails: readonly Trail[]): boolean {
-  const { finding, run } = latest;
+/** Rises that were seen once, at a place that another run judged too. They show that the load varies by itself. */
+function countStrays(trails: readonly Trail[], runs: readonly RecordedRun[]): number {
+  return trails.filter(({ sightings, latest: { finding, run } }) => {
+    const judgedThere = (other: RecordedRun) =>
+      other !== run && other.judged.some((part) => contains(part, finding.positionPct ?? NaN));
+    return sightings.length === 1 && finding.rise !== undefined && runs.some(judgedThere);
+  }).length;
+}
+
+function isConfirmed({ latest: { finding, run }, sightings }: Trail, strays: number): boolean {
   // What stopped the motor is a fact at once. Wind or a low battery can cause the rest for one run.
-  if (finding.kind === 'stall') return sightings.length > 1 || run.standstill?.isEvident === true;
+  if (finding.kind === 'stall' && run.standstill?.isEvident) return true;
   if (finding.kind === 'noCurrent' || (finding.kind === 'maxRun' && run.ranOutOfTime)) return true;
   const [first, second, third] = sightings;
   if (!first || !second) return false;
-  if (third || finding.kind !== 'tightSpot') return true;
-
-  const isStray = ({ sightings: [only, again] }: Trail) => {
-    const other = only?.run === first.run ? second.run : only?.run === second.run ? first.run : null;
-    const { kind, positionPct = NaN } = only?.finding ?? {};
-    return !again && kind === 'tightSpot' && other?.judged.some((part) => contains(part, positionPct));
-  };
-  const strays = trails.filter(isStray).length;
-  return strays <= MAX_STRAY_RISES && areAlike(first, second, strays > 0 ? ALIKE_IN_WIND : ALIKE);
+  if (third || !finding.rise) return true;
+  if (strays > MAX_STRAY_RISES) return false;
+  return finding.kind === 'heavier' || areAlike(first, second, strays > 0 ? ALIKE_IN_WIND : ALIKE);
 }
 
-function summarise(trail: Trail, trails: readonly Trail[]): VisitFinding {
+function summarise(trail: Trail, strays: number): VisitFinding {
   const { id, sightings, withdrawnByRun } = trail;
   const finding = { ...trail.latest.finding };
   if (finding.kind === 'tightSpot') {
@@ -165,7 +167,7 @@ function summarise(trail: Trail, trails: readonly Trail[]): VisitFinding {
   const directions = (['opening', 'closing'] as const).filter((way) =>
     sightings.some(({ run }) => run.direction === way),
   );
-  const status = withdrawnByRun !== null ? 'withdrawn' : isConfirmed(trail, trails) ? 'confirmed' : 'possible';
+  const status = withdrawnByRun !== null ? 'withdrawn' : isConfirmed(trail, strays) ? 'confirmed' : 'possible';
   const seen = `${finding.title}, ${directions.length > 1 ? 'both directions' : directions[0]}`;
   const prefix = { confirmed: '', possible: 'Possible: ', withdrawn: 'Withdrawn: ' }[status];
   const isFact = status === 'possible' && (finding.kind === 'stall' || finding.kind === 'fault');
@@ -184,8 +186,9 @@ function summarise(trail: Trail, trails: readonly Trail[]): VisitFinding {
 /** Confirmed findings first, then possible, then withdrawn, each the gravest first. @param runs newest first */
 export function visitFindingsOf(runs: readonly RecordedRun[]): VisitFinding[] {
   const trails = follow(runs);
+  const strays = countStrays(trails, runs);
   return trails
-    .map((trail) => summarise(trail, trails))
+    .map((trail) => summarise(trail, strays))
     .sort(
       (a, b) =>
         STATUSES.indexOf(a.status) - STATUSES.indexOf(b.status) ||

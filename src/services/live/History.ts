@@ -2,7 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { findingsOf, type RecordedRun } from '../../motor/analysis/findings';
 import { runsToKeep } from '../../motor/analysis/keptRuns';
-import { LONGEST_STEP_PCT, measureRun, type Run, type RunEnd, type Thresholds } from '../../motor/analysis/run';
+import { measureRun, type Run, type Thresholds } from '../../motor/analysis/run';
+import { LONGEST_STEP_PCT, type RunEnd } from '../../motor/analysis/runEnd';
 import { RunRecording } from '../../motor/analysis/RunRecording';
 import { suggestionsFrom, type Suggestion } from '../../motor/analysis/suggestions';
 import { logTemperature, type TemperaturePoint } from '../../motor/analysis/temperatureLog';
@@ -11,8 +12,6 @@ import { verdictOf, type Verdict } from '../../motor/analysis/verdict';
 import { profilesOf, type Profiles } from '../../motor/analysis/visitProfiles';
 import { isAtRest, isMoving, type Status } from '../../motor/messages';
 import type { Clock } from '../clock';
-
-export type { RecordedRun };
 
 export interface HistoryState {
   /** Newest first: the latest, and older ones that are still evidence. */
