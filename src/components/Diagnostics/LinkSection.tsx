@@ -111,6 +111,6 @@ export function LinkSection() {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexShrink: 1 },
+  fact: { maxWidth: '100%' },
   line: { paddingVertical: 4, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
 });

@@ -155,7 +155,7 @@ export function ProfileChart({ lines, findings, thresholdMa, label, testID }: Pr
       ))}
       {isEmpty && (
         <PlotLabel x={positionScale(width)(50)} y={AREA.bottom - 52} fontSize={14} textAnchor="middle">
-          Nothing to draw yet
+          No readings to draw
         </PlotLabel>
       )}
     </>

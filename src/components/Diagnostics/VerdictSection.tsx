@@ -59,7 +59,7 @@ function VerdictCard({ style }: Pick<ViewProps, 'style'>) {
 
 const CURRENT = { room: 8, testID: 'current-value', select: ({ status }: LiveState) => milliamps(status?.currentMa) };
 const POSITION = {
-  room: 5,
+  room: 8,
   testID: 'diagnostics-position',
   select: ({ status }: LiveState) => percent(status?.positionPct),
 };
