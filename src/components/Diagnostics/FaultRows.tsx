@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { timePattern } from '../../hooks/timeOfDay';
-import { FAULTS_ROW_KEY, useDiagnosticsView } from '../../hooks/useDiagnosticsView';
+import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
 import { DASH } from '../../motor/format';
@@ -99,7 +99,7 @@ export function MoreFaultsButton({ count, showsAll }: { count: number; showsAll:
     <Button
       title={showsAll ? 'Show fewer faults' : `Show all ${count} faults`}
       icon={showsAll ? 'chevron-up' : 'chevron-down'}
-      onPress={() => view.setState({ showsAllFaults: !showsAll, wantedRowKey: showsAll ? FAULTS_ROW_KEY : null })}
+      onPress={() => view.setState({ showsAllFaults: !showsAll })}
     />
   );
 }

@@ -43,8 +43,8 @@ function faultRows({ faults, showsAllFaults: showsAll, recheckCodes }: PageConte
   return [
     { kind: 'faultsHeader', key: FAULTS_ROW_KEY, isBare: rows.length + recheckCodes.length === 0 },
     ...recheckCodes.map((code): PageRow => ({ kind: 'recheck', key: `recheck-${code}`, code })),
-    ...(showsAll ? rows : rows.slice(0, FAULTS_WHEN_FOLDED)),
-    ...more,
+    // The way to fold a long list is at its head, where it can be reached.
+    ...(showsAll ? [...more, ...rows] : [...rows.slice(0, FAULTS_WHEN_FOLDED), ...more]),
   ];
 }
 
