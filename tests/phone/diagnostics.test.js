@@ -83,6 +83,24 @@ describe("the motor's clock", () => {
     expect(screen.queryByTestId('clock-result')).toBeNull();
   });
 
+  test("is compared with the phone's local time when it gives no offset, and says so", async () => {
+    const withoutOffset = (json) => json.replace(/(T\d\d:\d\d:\d\d)[+-]\d\d:\d\d/, '$1');
+    await launchConnected({ mtu: 185, before: ({ motor }) => (motor.quirks.rewrite = withoutOffset) });
+    await openTab('Config');
+    await pass(500);
+    expect(screen.getByText(/gives no UTC offset/)).toBeOnTheScreen();
+    expect(reading('motor-time')).toHaveTextContent(/^\d\d:\d\d:\d\d$/);
+    expect(screen.queryByTestId('clock-trouble')).toBeNull();
+  });
+
+  test('is not called synced when the motor says ok and keeps another time', async () => {
+    const { motor } = await launchConnected({ mtu: 185 });
+    await openTab('Config');
+    motor.quirks.adjust = (message) => ({ ...message, deviceClock: '2027-01-06T09:00:00+00:00' });
+    await tap('Sync clock to phone', 5000);
+    expect(reading('clock-result')).toHaveTextContent(/did not take/);
+  });
+
   test('still shows when the motor will not have it set', async () => {
     const { controller, motor } = await launchConnected({ mtu: 185 });
     await drift(controller, HOUR_MS);

@@ -52,15 +52,15 @@ const SyncButton = memo(function SyncButton({ step, onStep }: { step: SyncStep; 
   };
   return (
     <>
-      <ButtonRow>
-        <Button title="Sync clock to phone" look="filled" disabled={!ready} busy={step === 'syncing'} onPress={sync} />
-      </ButtonRow>
       {step === 'synced' && (
         <Callout role="alert" tone="good" title="Synced: the motor's clock matches the phone's" testID="clock-result" />
       )}
       {step === 'notTaken' && (
         <Callout role="alert" tone="warning" title="The motor did not take the phone's time" testID="clock-result" />
       )}
+      <ButtonRow>
+        <Button title="Sync clock to phone" look="filled" disabled={!ready} busy={step === 'syncing'} onPress={sync} />
+      </ButtonRow>
     </>
   );
 });
