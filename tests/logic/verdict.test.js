@@ -123,6 +123,18 @@ describe('a rise', () => {
     expect(visit.verdict.findings.map(({ status }) => status)).toEqual(['possible', 'possible']);
   });
 
+  test('needs a third sighting where other rises come and go', () => {
+    const visit = tightVisit();
+    [25, 40].forEach((atPct, index) => {
+      visit.mechanics.secondTightPlace = { atPct, widthPct: 5, rise: 0.4 };
+      visit.run(index === 0 ? 'opening' : 'closing');
+    });
+    expect(visit.verdict.level).toBe('possible');
+    visit.mechanics.secondTightPlace = null;
+    visit.open();
+    expect(visit.verdict.headline).toBe('Tight at 62 %, both directions');
+  });
+
   test('over a wide stretch is named by its ends', () => {
     const visit = bothWays(createVisit({ mechanics: { tightPlace: { atPct: 50, widthPct: 30, rise: 0.4 } } }));
     expect(visit.verdict.headline).toMatch(/^Tight from 3[56] to 6[45] %, both directions$/);

@@ -145,7 +145,7 @@ function travelTime({ fullTravel }: Run, { travelTimeS }: Thresholds): Finding |
   const toleranceS = Math.max(minS, share * travelTimeS) + 0.001;
   const isSlow =
     Math.min(cruisingS, overallS) - travelTimeS > toleranceS ||
-    overallS - startDelayS - travelTimeS > Math.max(2 * minS, shareWithCreep * travelTimeS);
+    overallS - startDelayS - travelTimeS > shareWithCreep * travelTimeS;
   const canBeShorter = travelTimeS > LIMITS.travelTimeS.min;
   const isFast =
     canBeShorter && travelTimeS - Math.max(cruisingS, overallS + pressingS) > Math.max(2 * minS, toleranceS);

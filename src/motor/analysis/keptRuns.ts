@@ -47,8 +47,8 @@ export function runsToKeep(runs: readonly RecordedRun[], findings: readonly Visi
   const older = [...new Set(needed)].filter((run) => run && !latest.includes(run)).slice(0, OLDER_KEPT);
   const kept = new Set([...latest, ...older]);
   // Without the run that withdrew it, a finding would come back.
-  for (const { runNumbers, withdrawnByRun } of findings) {
-    if (runNumbers.some((number) => kept.has(numbered(number)))) kept.add(numbered(withdrawnByRun));
-  }
-  return runs.filter((run) => kept.has(run));
+  const withdrawing = findings
+    .filter(({ runNumbers }) => runNumbers.some((number) => kept.has(numbered(number))))
+    .map(({ withdrawnByRun }) => withdrawnByRun);
+  return runs.filter((run) => kept.has(run) || withdrawing.includes(run.number));
 }

@@ -31,8 +31,8 @@ const START = {
   plainSpike: 1.5,
   plainWithin: 0.2,
 };
-const BRAKING = { lastShare: 0.4, dip: 0.5, taper: 0.9 };
-const PRESS = { rise: 1.2, maxPct: 8, maxS: 1.2, maxGrowth: 0.3 };
+const BRAKING = { lastShare: 0.4, dip: 0.5, taper: 0.9, dragging: 1.5 };
+const PRESS = { rise: 1.2, minPct: 4, maxPct: 8, maxShare: 0.15, maxS: 1.2, maxGrowth: 0.3 };
 /** The current is compared with its level over this much travel before. */
 const LEVEL_OVER_PCT = 20;
 
@@ -104,10 +104,17 @@ function settledS(moments: readonly Moment[], earliestS: number): number {
 
 /** When the motor began to slow down for its end: by its speed, or by the fall in current as it brakes. */
 function brakingFromS({ dwells, secondsPerPct }: Motion, moments: readonly Moment[]): number {
-  const fromPct = (1 - BRAKING.lastShare) * (dwells.at(-1)?.progressPct ?? 0);
+  const endPct = dwells.at(-1)?.progressPct ?? 0;
+  const fromPct = (1 - BRAKING.lastShare) * endPct;
   const late = dwells.filter((dwell) => dwell.progressPct >= fromPct);
   const knee = secondsPerPct ? highest(late, (dwell) => leadPct(dwell, secondsPerPct)) : undefined;
-  const slowS = knee && knee !== dwells.at(-1) ? knee.arrivedS : Infinity;
+  const kneePct = knee?.progressPct ?? endPct;
+  const slowMa = median(
+    late.filter((dwell) => dwell.progressPct >= kneePct).map((dwell) => mean(currents(dwell.moments))),
+  );
+  // A motor that slows while it draws far more is dragging, not creeping.
+  const isDragging = slowMa > BRAKING.dragging * levelBefore(moments, kneePct) && endPct - kneePct > PRESS.maxPct;
+  const slowS = knee && knee !== dwells.at(-1) && !isDragging ? knee.arrivedS : Infinity;
 
   // The level is the lower of two, so that neither a falling load nor the end of a tight spot looks like braking.
   const usualMa = median(currents(moments));
@@ -129,7 +136,7 @@ function brakingFromS({ dwells, secondsPerPct }: Motion, moments: readonly Momen
 /** When the last rise in current began, as the motor met its end stop or whatever else stopped it. */
 function lastRiseFromS(moments: readonly Moment[], stepPct: number): number | null {
   const { progressPct: endPct = 0, atS: endS = 0 } = moments.at(-1) ?? {};
-  const zonePct = endPct - Math.max(PRESS.maxPct, stepPct);
+  const zonePct = endPct - Math.max(Math.min(PRESS.maxPct, PRESS.maxShare * endPct), PRESS.minPct, stepPct);
   const before = leadingUpTo(moments, zonePct);
   const usualMa = median(currents(before)) || levelBefore(moments, endPct);
   // A load that grows along the travel is higher at the end without any pressing.

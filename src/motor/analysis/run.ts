@@ -4,7 +4,7 @@ import type { Config, Direction } from '../messages';
 import { judgedStretches, profileOf, type ProfilePoint } from './loadProfile';
 import { motionOf, type Moment, type Motion } from './motion';
 import { phasesOf, type Phases } from './phases';
-import { LONGEST_STEP_PCT, outcomeOf, type RunEnd, type RunEnding } from './runEnd';
+import { LONGEST_STEP_PCT, outcomeOf, type Outcome, type RunEnd, type RunEnding } from './runEnd';
 import { SURGE_MS, type RunRecording } from './RunRecording';
 import { findStandstill, type Standstill } from './standstill';
 import { highest, median, sum } from './statistics';
@@ -99,20 +99,19 @@ function hasHole({ moments, periodS, stepPct }: Motion): boolean {
   });
 }
 
-/** @param stoppedAtEndS when it stopped at its end, if that was seen */
-function fullTravelOf(
-  motion: Motion,
-  { startDelayS }: Phases,
-  neededPct: number,
-  stoppedAtEndS: number,
-): FullTravel | null {
+function fullTravelOf(motion: Motion, { startDelayS }: Phases, neededPct: number, outcome: Outcome): FullTravel | null {
   const { dwells, secondsPerPct, stepPct } = motion;
   const [before, last] = dwells.slice(-2);
   if (!before || !last || !secondsPerPct || last.progressPct < neededPct) return null;
-  const lastDwellS = Math.max(0, stoppedAtEndS - last.arrivedS);
-  // A coarse position shows the end up to a step before the motor gets there.
-  const lastStepS = Math.min(lastDwellS, (last.arrivedS - before.arrivedS) * (1 - 1 / (stepPct ?? 1)));
-  const overallS = last.arrivedS + lastStepS + (100 - last.progressPct) * secondsPerPct;
+  const sawEnd = outcome.reachedEnd && outcome.lastJumpPct <= (stepPct ?? 1);
+  const lastDwellS = sawEnd ? Math.max(0, outcome.durationS - last.arrivedS) : 0;
+  // With a coarse position, up to a step of the travel falls in the last dwell.
+  const lastStepS = Math.min(
+    lastDwellS,
+    (last.arrivedS - before.arrivedS) * (outcome.lastJumpPct > 0 ? 1 : 1 - 1 / (stepPct ?? 1)),
+  );
+  const seenPct = last.progressPct + (sawEnd ? outcome.lastJumpPct : 0);
+  const overallS = last.arrivedS + lastStepS + (100 - seenPct) * secondsPerPct;
   return { cruisingS: 100 * secondsPerPct, overallS, startDelayS, pressingS: lastDwellS - lastStepS };
 }
 
@@ -210,9 +209,7 @@ export function measureRun(
     isSettled,
     tightSpots: isSettled ? travel.tightSpots : [],
     standstill,
-    fullTravel: standstill
-      ? null
-      : fullTravelOf(motion, phases, timedPct, reachedEnd && lastJumpPct === 0 ? durationS : 0),
+    fullTravel: standstill ? null : fullTravelOf(motion, phases, timedPct, outcome),
     positionStepPct: motion.stepPct ?? knownStepPct,
     currentStepMa,
     reachedEnd,

@@ -157,14 +157,20 @@ function crestsOf(
     });
 }
 
-/** Whether a crest stands further above the level around it than the current elsewhere dips below its own. */
+/**
+ * Whether a crest stands further above the level around it than the current elsewhere dips below its own.
+ * @param leftOut the crest and any partner, since the valley between a pair of tight spots is no dip
+ */
 function standsOutOfRipple(
   profile: readonly ProfilePoint[],
   { stretch, share }: Rise,
+  leftOut: readonly Rise[],
   background: Background,
 ): boolean {
   const { fromPct, toPct } = stretch;
-  const outside = profile.filter(({ positionPct }) => positionPct < fromPct - 1 || positionPct > toPct + 1);
+  const outside = profile.filter(({ positionPct }) =>
+    leftOut.every((it) => positionPct < it.stretch.fromPct - 1 || positionPct > it.stretch.toPct + 1),
+  );
   const average = averager(profile);
   const averageOutside = averager(outside);
   const heightOf = (here: Average, aroundPct: number) => {
@@ -211,7 +217,7 @@ export function findTightSpots(measured: readonly ProfilePoint[], currentStepMa:
     .filter(({ stretch }) => lengthPct(stretch) > 0 || background.spacingPct >= SPARSE_PCT)
     .sort((a, b) => weight(b) - weight(a))
     .slice(0, MAX_SPOTS)
-    .filter((crest) => standsOutOfRipple(profile, crest, background));
+    .filter((crest) => standsOutOfRipple(profile, crest, crests.length === 2 ? crests : [crest], background));
   const isApart = raisedEnd && spots.every(({ stretch }) => overlapPct(stretch, raisedEnd.stretch) < 0);
   return isApart ? [...spots, raisedEnd] : spots;
 }

@@ -47,6 +47,7 @@ const ALIKE = { apartPct: 4, shareOfWidth: 0.2, timesWidth: 2, timesRise: 1.7 };
 const ALIKE_IN_WIND = { apartPct: 1, shareOfWidth: 0.1, timesWidth: 1.3, timesRise: 1.25 };
 /** With more rises than this that did not come back, only a third sighting confirms. */
 const MAX_STRAY_RISES = 1;
+const SIGHTINGS_COMPARED = 4;
 /** A rise has gone when less than this share of it is left. */
 const GONE_SHARE = 0.45;
 const COVERED_SHARE = 0.7;
@@ -147,11 +148,14 @@ function isConfirmed({ latest: { finding, run }, sightings }: Trail, strays: num
   // What stopped the motor is a fact at once. Wind or a low battery can cause the rest for one run.
   if (finding.kind === 'stall' && run.standstill?.isEvident) return true;
   if (finding.kind === 'noCurrent' || (finding.kind === 'maxRun' && run.ranOutOfTime)) return true;
-  const [first, second, third] = sightings;
-  if (!first || !second) return false;
-  if (third || !finding.rise) return true;
-  if (strays > MAX_STRAY_RISES) return false;
-  return finding.kind === 'heavier' || areAlike(first, second, strays > 0 ? ALIKE_IN_WIND : ALIKE);
+  if (!finding.rise || sightings.length < 2) return sightings.length > 1;
+
+  const latest = sightings.slice(-SIGHTINGS_COMPARED);
+  const pairs = latest.flatMap((one, index) => latest.slice(index + 1).map((other) => [one, other] as const));
+  const alike = (limits: typeof ALIKE) => pairs.filter(([one, other]) => areAlike(one, other, limits)).length;
+  if (strays === 0) return sightings.length > 2 || finding.kind === 'heavier' || alike(ALIKE) > 0;
+  if (sightings.length === 2) return strays <= MAX_STRAY_RISES && alike(ALIKE_IN_WIND) > 0;
+  return alike(ALIKE) >= latest.length - 1;
 }
 
 function summarise(trail: Trail, strays: number): VisitFinding {
