@@ -22,12 +22,14 @@ function inspect(folder, platform) {
   };
 }
 
-/** Writes build/phones and build/demo, and fails if a phone's bundle holds what it must not. */
-export function packageAll() {
-  const folder = exportApp('phones', PHONES, ['--source-maps']);
+/** Writes build/phones, and fails if a phone's bundle holds what it must not. */
+export function packagePhones(options) {
+  const folder = exportApp('phones', PHONES, ['--source-maps'], options);
   const phones = PHONES.map((platform) => inspect(folder, platform));
   const wrong = phones.find(({ hasRadio, hasSimulator, iconFonts }) => !hasRadio || hasSimulator || iconFonts !== 1);
   if (wrong)
     throw new Error(`A phone bundle needs the real radio, no simulator and one icon font: ${JSON.stringify(wrong)}`);
-  return { phones, demo: exportDemo() };
+  return phones;
 }
+
+export const packageAll = () => ({ phones: packagePhones(), demo: exportDemo() });

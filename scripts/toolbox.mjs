@@ -10,20 +10,21 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = path.resolve(path.dirname(fileURLToPath(import.meta.url)), '..');
 export const BUILD = path.join(ROOT, 'build');
 
-/** Runs a command in the project's folder, and ends the script if it fails. */
-export function run(command, args, env = {}) {
-  const { status, error } = spawnSync(command, args, {
+/** Runs a command in the project's folder, and ends the script if it fails. A quiet one shows its output only then. */
+export function run(command, args, env = {}, { quiet = false } = {}) {
+  const { status, error, stdout, stderr } = spawnSync(command, args, {
     cwd: ROOT,
-    stdio: 'inherit',
+    stdio: quiet ? 'pipe' : 'inherit',
     shell: process.platform === 'win32',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
   if (status === 0) return;
+  if (quiet) console.error(`${stdout}${stderr}`);
   console.error(`Failed: ${command} ${args.join(' ')}${error ? ` (${error.message})` : ''}`);
   process.exit(status ?? 1);
 }
 
-export const tool = (name, args, env) => run('npx', ['--no', '--', name, ...args], env);
+export const tool = (name, args, env, options) => run('npx', ['--no', '--', name, ...args], env, options);
 
 /** Installs the locked packages unless exactly those are installed. */
 export function installPackages() {
@@ -37,15 +38,14 @@ export function installPackages() {
 }
 
 /** Exports production bundles into a folder under build/, and gives that folder. */
-export function exportApp(name, platforms, args = []) {
+export function exportApp(name, platforms, args = [], options) {
   const folder = path.join(BUILD, name);
   rmSync(folder, { recursive: true, force: true });
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
   // The Hermes compiler is not published for Linux on Arm.
   const noCompiler = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  tool('expo', ['export', ...targets, '--output-dir', path.relative(ROOT, folder), ...noCompiler, ...args], {
-    MOTOR_DEMO: '',
-  });
+  const command = ['export', ...targets, '--output-dir', path.relative(ROOT, folder), ...noCompiler, ...args];
+  tool('expo', command, { MOTOR_DEMO: '' }, options);
   return folder;
 }
 
