@@ -77,6 +77,12 @@ export function createRig({
     count: (operation) => rig.operations.filter((name) => name === operation).length,
     /** Taps a button and waits for the app's verdict. */
     tap: (command) => clock.result(command === 'stop' ? rig.actions.stop() : rig.actions.move(command)),
+    /** The app goes to the background, where its timers stand still as on Android, or comes back. */
+    setAway(isAway) {
+      if (isAway) timers.suspend();
+      services.setForeground(!isAway);
+      if (!isAway) timers.resume();
+    },
     /** Tampers with the next messages that the motor notifies on a channel. */
     tamper(channel, change, times = 1) {
       radio.air.tamper = (uuid, packets) => (uuid === uuidOf(channel) && times-- > 0 ? change(packets) : undefined);

@@ -58,9 +58,12 @@ export class ChannelReader implements Job {
     const kinds = [...this.served, ...this.waiting].map(({ kind }) => kind);
     if (kinds.length === 0) return null;
     if (kinds.includes('barrier')) return RANK.barrier;
-    // Status is what shows that the motor has stopped, so it cannot wait for that.
+    // Status is what shows whether the motor moves, so it cannot wait for that.
+    const unsubscribing = !this.isUnderWay && this.connection.subscriptionTo(this.channel) ? 1 : 0;
     const holdsUpStop =
-      this.connection.isMoving && this.channel !== 'status' && this.roundTrips > ROUND_TRIPS_WHILE_MOVING;
+      this.connection.isMoving &&
+      this.channel !== 'status' &&
+      this.roundTrips + unsubscribing > ROUND_TRIPS_WHILE_MOVING;
     return holdsUpStop && kinds.every((kind) => kind === 'background') ? null : RANK.reading;
   }
 
@@ -102,7 +105,11 @@ export class ChannelReader implements Job {
   private take(piece: Uint8Array): boolean | null {
     const { assembler, read } = this;
     // A firmware that does not go on where the last read ended gives its first 512 bytes again and again.
-    if (assembler.isMidMessage && isSame(piece, this.lastPiece)) return this.giveUp('it is too long to be read whole');
+    if (assembler.isMidMessage && isSame(piece, this.lastPiece)) {
+      return this.giveUp(
+        piece.length < MAX_PACKET_BYTES ? 'it is cut short or not JSON' : 'it is too long to be read whole',
+      );
+    }
     this.lastPiece = piece;
     this.longestPieceBytes = Math.max(this.longestPieceBytes ?? 0, piece.length);
     read.bytes += piece.length;

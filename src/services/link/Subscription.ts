@@ -18,8 +18,8 @@ type SubscriptionState =
   | { kind: 'settling'; stop: Cancel; settle(renewal: Renewal): void }
   | { kind: 'on'; stop: Cancel };
 
-/** Turning it off and on again, and the first packet's way back. */
-const ROUND_TRIPS_TO_SETTLE = 3;
+/** Round trips vary, and the first packet may come just after the last of them. */
+const SETTLING_MARGIN = 1.25;
 
 /** Keeps one characteristic notifying, and turns its packets into messages. */
 export class Subscription implements Job {
@@ -85,9 +85,11 @@ export class Subscription implements Job {
   private subscribe(resolve: (renewal: Renewal) => void): void {
     const { connection, channel } = this;
     const { life, queue, watchdog } = connection;
+    // Turning it off first is one more, and so is the replies' subscription just ahead of it while setting up.
+    const roundTrips = 'stop' in this.state || !connection.isReady ? 2 : 1;
     this.stop('off', 'silent');
     const key = `subscribe ${channel}`;
-    watchdog.begin(key, ROUND_TRIPS_TO_SETTLE);
+    watchdog.begin(key, roundTrips);
     const stop = connection.monitor(
       channel,
       (packet) => this.receive(packet),
@@ -113,10 +115,13 @@ export class Subscription implements Job {
       },
     };
     this.state = settling;
-    const cancelWait = life.after(ROUND_TRIPS_TO_SETTLE * watchdog.roundTripMs + TIME_LIMITS.subscription, async () => {
-      if (this.packets === packetsBefore && watchdog.isWaitingOnlyFor(key)) await connection.barrier();
-      if (this.state === settling) settling.settle(this.packets > packetsBefore ? 'answered' : 'silent');
-    });
+    const cancelWait = life.after(
+      SETTLING_MARGIN * roundTrips * watchdog.roundTripMs + TIME_LIMITS.subscription,
+      async () => {
+        if (this.packets === packetsBefore && watchdog.isWaitingOnlyFor(key)) await connection.barrier();
+        if (this.state === settling) settling.settle(this.packets > packetsBefore ? 'answered' : 'silent');
+      },
+    );
   }
 
   private stop(kind: 'off' | 'suspended', renewal: Renewal): void {
@@ -156,7 +161,7 @@ export class Subscription implements Job {
   private checkFragment(): void {
     const limitMs = TIME_LIMITS.report + this.connection.watchdog.roundTripMs;
     const leftMs = this.packetAtMs + limitMs - this.connection.life.now();
-    if (leftMs > 0) this.fragmentLimit.set(leftMs);
+    if (leftMs > 0) this.fragmentLimit.set(Math.ceil(leftMs));
     else this.dropFragment();
   }
 

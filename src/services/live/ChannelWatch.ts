@@ -3,7 +3,7 @@ import type { ReadingChannel } from '../../motor/profile';
 import { Alarm } from '../clock';
 import { TIME_LIMITS } from '../timeLimits';
 import type { Session } from './Session';
-import { isKnownMoving, type Freshness, type LiveState } from './state';
+import { isCurrent, isKnownMoving, type Freshness, type LiveState } from './state';
 
 interface Owner<Report> {
   /** What a report changes in the state. */
@@ -23,11 +23,13 @@ export class ChannelWatch<C extends ReadingChannel> {
   reports = 0;
   /** Whether subscribing makes the motor send a report. The spec does not promise that. */
   answersSubscription: 'unknown' | 'yes' | 'no' = 'unknown';
-  renewalsUnderWay = 0;
+  /** Subscriptions and reads under way. A report that comes meanwhile was probably asked for. */
+  asksUnderWay = 0;
+  private takenAtMs = -Infinity;
   private losses = 0;
   private failedAsks = 0;
   /** Set from a noticed loss until the next report. */
-  private doubt: { cause: string | null } | null = null;
+  private doubt: { cause: string | null; sinceMs: number } | null = null;
   private readonly retry: Alarm;
   private readonly greyOut: Alarm;
 
@@ -59,38 +61,57 @@ export class ChannelWatch<C extends ReadingChannel> {
    */
   async ask({ byPerson = false, resubscribe = false } = {}): Promise<boolean> {
     const before = this.reports;
+    // A report that is on its way is as fresh as any, and a read would cut it off and hold up Stop.
+    if (this.answersSubscription === 'no' && this.isReportComing) {
+      if (await this.nextReport(before, this.losses)) return true;
+      if (this.isReportComing) return false;
+    }
     const worthSubscribing = this.answersSubscription !== 'no' || (resubscribe && !this.isReadable);
     let isAnswered = this.notifies && worthSubscribing && (await this.askBySubscribing());
     if (!isAnswered && this.isReadable) {
+      this.asksUnderWay++;
       isAnswered = (await this.session.openLink?.read(this.channel, byPerson ? 'asked' : 'background')) ?? false;
+      this.asksUnderWay--;
     }
     if (!isAnswered && this.reports === before) this.unanswered();
     return isAnswered;
   }
 
+  /** Gives a test of whether there is a report yet that the motor took after this moment. */
+  newReportTest(): () => boolean {
+    const [reports, nowMs] = [this.reports, this.session.life.now()];
+    return () => this.reports > reports && this.takenAtMs >= nowMs;
+  }
+
   /** For a value that may have changed unseen: it goes grey unless the motor confirms it soon. */
+  distrust(cause: string | null = null): void {
+    if (!this.doubt) this.greyOut.set(TIME_LIMITS.doubtedValue);
+    this.doubt = { cause: cause ?? this.doubt?.cause ?? null, sinceMs: this.session.life.now() };
+  }
+
   verify(): void {
-    this.beginDoubt(null);
+    this.distrust();
     void this.ask({ resubscribe: true });
   }
 
   /** For a report that the motor should have sent by now. */
   markOverdue(): void {
-    this.beginDoubt(null);
+    this.distrust();
     this.markDoubt('overdue');
   }
 
   /** Resolves once the subscription has got through, which is before any report on a motor that answers none. */
   async subscribe() {
     const { session } = this;
-    this.renewalsUnderWay++;
+    this.asksUnderWay++;
     const renewal = (await session.openLink?.subscribe(this.channel)) ?? 'failed';
-    this.renewalsUnderWay--;
+    this.asksUnderWay--;
     // A moving motor would have sent a Status anyway.
     const wasDue = this.channel === 'status' && isKnownMoving(session.state);
     if (renewal === 'answered' && !wasDue) this.answersSubscription = 'yes';
-    if (renewal === 'silent' && this.isReadable && this.answersSubscription === 'unknown')
-      this.answersSubscription = 'no';
+    // Reading serves as well, except for a long fault list, which is not given up on for one lost answer.
+    const isWorthKeeping = this.channel === 'faults' && this.answersSubscription === 'yes';
+    if (renewal === 'silent' && this.isReadable && !isWorthKeeping) this.answersSubscription = 'no';
     return renewal;
   }
 
@@ -103,6 +124,12 @@ export class ChannelWatch<C extends ReadingChannel> {
 
   private get isReadable(): boolean {
     return this.session.traits.can(this.channel, 'read');
+  }
+
+  private get isReportComing(): boolean {
+    const { session, channel } = this;
+    const isStreaming = channel === 'status' && isKnownMoving(session.state) && isCurrent(session.state, channel);
+    return isStreaming || session.traits.isMidMessage(channel);
   }
 
   private async askBySubscribing(): Promise<boolean> {
@@ -126,13 +153,18 @@ export class ChannelWatch<C extends ReadingChannel> {
     const wasNotAnswering = this.failedAsks > 0 && this.reports > 0 && this.canAsk;
     const changes = this.owner.apply(report, takenAtMs);
     this.reports++;
+    this.takenAtMs = takenAtMs;
     this.failedAsks = 0;
-    this.doubt = null;
-    this.retry.clear();
-    this.greyOut.clear();
+    // A long read can end after a loss that it began before.
+    if (takenAtMs >= (this.doubt?.sinceMs ?? 0)) {
+      this.doubt = null;
+      this.retry.clear();
+      this.greyOut.clear();
+    }
 
     const { freshness, unreadValues } = session.state;
-    if (freshness[channel].kind !== 'current') changes.freshness = { ...freshness, [channel]: { kind: 'current' } };
+    const kind = this.doubt && !this.greyOut.isSet ? 'checking' : 'current';
+    if (freshness[channel].kind !== kind) changes.freshness = { ...freshness, [channel]: { kind } };
     if ((unreadValues[channel] ?? '') !== unread) changes.unreadValues = { ...unreadValues, [channel]: unread };
     session.set(changes);
     if (wasNotAnswering) this.owner.onBreak?.();
@@ -140,15 +172,10 @@ export class ChannelWatch<C extends ReadingChannel> {
 
   private lose(cause: string | null): void {
     this.losses++;
-    this.beginDoubt(cause);
+    this.distrust(cause);
     // A stream makes good its own loss.
     if (!this.retry.isSet) this.retry.set(TIME_LIMITS.effect);
     this.session.changed.emit();
-  }
-
-  private beginDoubt(cause: string | null): void {
-    if (!this.doubt) this.greyOut.set(TIME_LIMITS.doubtedValue);
-    this.doubt = { cause: cause ?? this.doubt?.cause ?? null };
   }
 
   private unanswered(): void {

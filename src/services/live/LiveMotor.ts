@@ -184,7 +184,7 @@ export class LiveMotor {
     const { controls } = this;
     if (!controls) return;
     this.controls = null;
-    controls.motion.stops.dispatch('linkLost');
+    controls.motion.stops.linkLost();
     controls.session.life.end();
     this.history.recordLinkLost();
     this.store.setState(NO_ACTIVITY);

@@ -70,7 +70,7 @@ export class Motion {
     const isTaken = await this.follow(tap);
     // Once it has taken this run, an earlier one will not start.
     const overtaken = isTaken && isRun(command) ? this.taps.slice(0, this.taps.indexOf(tap)) : [];
-    if (isTaken && command !== 'autoOff' && !sent.isOlderThanStop) this.stops.dispatch('overtaken');
+    if (isTaken && command !== 'autoOff' && !sent.isOlderThanStop) this.stops.overtaken();
     if (this.latest === tap) session.set({ tapped: null });
     this.keepTaps((each) => each !== tap && !(isRun(each.command) && overtaken.includes(each)));
     return isTaken;
@@ -98,8 +98,7 @@ export class Motion {
     await session.until(() => sent.progress.stage !== 'queued' || sent.progress.outcome !== null);
     if (sent.sentAtMs === null) return session.explain(label, sent.progress.outcome);
 
-    const reportsBefore = readings.status.reports;
-    const hasNewReport = () => readings.status.reports > reportsBefore;
+    const hasNewReport = readings.status.newReportTest();
     const result = () => sent.progress.outcome?.result;
     let isShown = false;
     const isOver = (state: LiveState) => {

@@ -156,7 +156,8 @@ export class Readings {
     const { status, faults } = this.session.state;
     if ((status?.state === 'fault') === !!faults?.some(({ acknowledged }) => !acknowledged)) return;
     void this.faults.ask();
-    void this.status.ask();
+    if (faults?.length === 0) this.status.verify();
+    else void this.status.ask();
   }
 
   private learnFrom(outcome: Outcome): void {

@@ -50,7 +50,7 @@ export class StatusFollower {
     }
 
     // After the state has changed, so that the link knows whether a long read may go.
-    const wasMissed = readings.status.renewalsUnderWay > 0;
+    const wasMissed = readings.status.asksUnderWay > 0;
     void Promise.resolve().then(() => {
       if (wasMissed) readings.verifyAllButStatus();
       else if (wasMoving && status.state !== before.state) readings.counters.verify();
@@ -81,14 +81,15 @@ export class StatusFollower {
   private checkSilence(): void {
     const { session, readings } = this;
     if (!isKnownMoving(session.state)) return;
-    const silentMs = session.life.now() - this.reportedAtMs;
+    const silentMs = Math.round(session.life.now() - this.reportedAtMs);
     if (silentMs < TIME_LIMITS.silence) return this.silence.set(TIME_LIMITS.silence - silentMs);
     if (silentMs < TIME_LIMITS.stale) {
       void readings.status.ask();
       return this.silence.set(TIME_LIMITS.stale - silentMs);
     }
     readings.status.markOverdue();
-    if (!readings.status.canAsk && !this.hasCheckedThisRun) readings.verifyAll();
+    if (readings.status.canAsk) void readings.status.ask();
+    else if (!this.hasCheckedThisRun) readings.verifyAll();
     this.hasCheckedThisRun = true;
   }
 }

@@ -1,4 +1,4 @@
-import { Alarm } from '../clock';
+import { Alarm, type Cancel } from '../clock';
 import type { Progress } from '../link/outcome';
 import { TIME_LIMITS } from '../timeLimits';
 import type { Readings } from './Readings';
@@ -9,7 +9,7 @@ import { nextStopState, type MotorView, type StopEvent, type StopState } from '.
 /** What has been seen since the latest tap on Stop. */
 interface SinceTap {
   sent: Sent | null;
-  reportsBefore: number;
+  hasNewReport(): boolean;
   sawMotion: boolean;
   sawAuto: boolean;
   resolve(isTaken: boolean): void;
@@ -19,11 +19,12 @@ const isInFlight = ({ kind }: StopState) => kind === 'sending' || kind === 'deli
 
 /** Sends Stop, and is the only writer of its state. That state outlasts the connection, and the next tracker takes it on. */
 export class StopTracker {
-  private since: SinceTap = { sent: null, reportsBefore: 0, sawMotion: false, sawAuto: false, resolve() {} };
+  private since: SinceTap;
   private result = Promise.resolve(false);
   private readonly deadline: Alarm;
   private readonly asker: Alarm;
   private readonly restCheck: Alarm;
+  private readonly stopWatching: Cancel;
 
   /** @param onTaken told when the motor has shown that it took a Stop */
   constructor(
@@ -31,10 +32,11 @@ export class StopTracker {
     private readonly readings: Readings,
     private readonly onTaken: () => void,
   ) {
+    this.since = { ...this.beginWatching(), resolve() {} };
     this.deadline = new Alarm(session.life, () => this.timeUp());
     this.asker = new Alarm(session.life, () => this.askForStatus());
     this.restCheck = new Alarm(session.life, () => this.dispatch('motorChanged'));
-    session.changed.on(() => session.state.stop.kind !== 'none' && this.dispatch('motorChanged'));
+    this.stopWatching = session.changed.on(() => session.state.stop.kind !== 'none' && this.dispatch('motorChanged'));
   }
 
   /**
@@ -46,12 +48,7 @@ export class StopTracker {
     if (isRepeat && isPending(session.state, 'stop')) return this.result;
 
     const earlier = this.since;
-    const since: SinceTap = {
-      ...earlier,
-      sawMotion: false,
-      sawAuto: false,
-      reportsBefore: this.readings.status.reports,
-    };
+    const since: SinceTap = { ...earlier, ...this.beginWatching() };
     this.result = new Promise((resolve) => (since.resolve = resolve));
     void this.result.then(earlier.resolve);
     this.since = since;
@@ -61,7 +58,17 @@ export class StopTracker {
     return this.result;
   }
 
-  dispatch(event: StopEvent): void {
+  /** The motor has taken a later command. */
+  overtaken(): void {
+    this.dispatch('overtaken');
+  }
+
+  linkLost(): void {
+    this.stopWatching();
+    this.dispatch('linkLost');
+  }
+
+  private dispatch(event: StopEvent): void {
     const before = this.session.state.stop;
     const after = nextStopState(before, event, this.view());
     if (after === before) return;
@@ -75,6 +82,7 @@ export class StopTracker {
 
   private follow({ stage, replyDue, outcome }: Progress): void {
     const { stop } = this.session.state;
+    if (stage === 'sending' && !outcome) this.since.hasNewReport = this.readings.status.newReportTest();
     if (stop.kind === 'sending' && stage !== 'queued') this.asker.set(TIME_LIMITS.effect);
     if (stop.kind === 'sending' && stop.isLate && stage === 'delivered') this.deadline.set(TIME_LIMITS.reply);
 
@@ -97,19 +105,19 @@ export class StopTracker {
       });
     } else if (stop.kind === 'delivered') {
       if (stop.reply !== 'ok') session.explain('Stop', { result: 'timeout' });
-      if (!this.hasNewReport) this.readings.verifyAll();
+      if (!this.since.hasNewReport()) this.readings.verifyAll();
     }
   }
 
   /** The one report that follows a Stop can be lost, and a motor already at rest may send none. */
   private askForStatus(): void {
     const { stop } = this.session.state;
-    if (stop.kind === 'delivered' || !this.hasNewReport) void this.readings.status.ask();
+    if (stop.kind === 'delivered' || !this.since.hasNewReport()) void this.readings.status.ask();
     if (stop.kind === 'delivered') this.asker.set(TIME_LIMITS.report);
   }
 
-  private get hasNewReport(): boolean {
-    return this.readings.status.reports > this.since.reportsBefore;
+  private beginWatching() {
+    return { sent: null, sawMotion: false, sawAuto: false, hasNewReport: this.readings.status.newReportTest() };
   }
 
   private view(): MotorView {
@@ -122,9 +130,9 @@ export class StopTracker {
     since.sawAuto ||= isAutoOn;
 
     const restLeftMs = readings.stillSinceMs + TIME_LIMITS.lastingRest - session.life.now();
-    if (!isMoving && restLeftMs > 0 && !this.restCheck.isSet) this.restCheck.set(restLeftMs);
+    if (!isMoving && restLeftMs > 0 && restLeftMs < Infinity) this.restCheck.set(Math.ceil(restLeftMs));
     const hasReplied = since.sent?.progress.outcome?.result === 'rejected';
-    const isRestKnown = this.hasNewReport || (isReady(state) && readings.silenceMeansNoChange(hasReplied));
+    const isRestKnown = this.since.hasNewReport() || (isReady(state) && readings.silenceMeansNoChange(hasReplied));
     return {
       isMoving,
       isAutoOn,

@@ -7,7 +7,7 @@ import type { LiveState } from './state';
 
 interface Check {
   sent: Sent;
-  watch: Pick<ChannelWatch<ReadingChannel>, 'ask' | 'reports' | 'notifies' | 'canAsk' | 'verify'>;
+  watch: Pick<ChannelWatch<ReadingChannel>, 'ask' | 'newReportTest' | 'notifies' | 'canAsk' | 'distrust' | 'verify'>;
   /** Whether the state shows the request's effect. */
   hasEffect(state: LiveState): boolean;
   /** How long the motor may take to apply it. */
@@ -27,7 +27,7 @@ export async function readBack(session: Session, check: Check): Promise<ReadBack
   const { sent, watch, hasEffect, patienceMs = TIME_LIMITS.reply } = check;
   const { life } = session;
   await session.until(() => sent.progress.stage !== 'queued' || sent.progress.outcome !== null);
-  const reportsBefore = watch.reports;
+  const hasNewReport = watch.newReportTest();
   await session.until(
     () => sent.progress.outcome !== null || (sent.progress.stage === 'delivered' && !sent.progress.replyDue),
   );
@@ -36,8 +36,9 @@ export async function readBack(session: Session, check: Check): Promise<ReadBack
   const deadlineMs = (sent.progress.outcome?.result === 'timeout' ? 0 : patienceMs) + life.now();
   let isKnown = sent.sentAtMs === null;
   let isLast = isKnown;
+  if (!isLast && !isRefused() && !hasNewReport()) watch.distrust();
   while (!isLast && !life.ended) {
-    const isReported = (state: LiveState) => watch.reports > reportsBefore && hasEffect(state);
+    const isReported = (state: LiveState) => hasNewReport() && hasEffect(state);
     isKnown = watch.notifies && (await session.until(isReported, TIME_LIMITS.effect));
     isLast = isRefused() || life.now() >= deadlineMs;
     isKnown ||= await watch.ask({ byPerson: true });

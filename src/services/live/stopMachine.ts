@@ -87,5 +87,8 @@ function inLightOf(state: StopState, motor: MotorView): StopState {
   }
 }
 
-export const nextStopState = (state: StopState, event: StopEvent, motor: MotorView): StopState =>
-  inLightOf(afterEvent(state, event, motor), motor);
+export function nextStopState(state: StopState, event: StopEvent, motor: MotorView): StopState {
+  const after = afterEvent(state, event, motor);
+  // Only a later connection can say what became of a Stop that was cut off.
+  return event === 'linkLost' ? after : inLightOf(after, motor);
+}
