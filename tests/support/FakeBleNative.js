@@ -7,6 +7,7 @@ import { Buffer } from 'node:buffer';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { MOTOR_SERVICE_UUID } from '../../src/motor/profile';
+import { channelOf } from '../../src/simulator/SimulatedMotor';
 
 const STATES = {
   starting: 'Unknown',
@@ -16,10 +17,13 @@ const STATES = {
   unsupported: 'Unsupported',
 };
 const STATE_ERRORS = { starting: 103, off: 102, unauthorized: 101, unsupported: 100 };
-const FAILURE_CODES = { write: 401, read: 402, monitor: 403, mtu: 206, discover: 300, connect: 200 };
+const FAILURE_CODES = { write: 401, read: 402, subscribe: 403, mtu: 206, discover: 300, connect: 200 };
 const CANCELLED = 2;
+const TIMED_OUT = 3;
 const DISCONNECTED = 201;
 const NOT_CONNECTED = 205;
+const ANDROID_OPERATION_LIMIT_MS = 30_000;
+const DROP_AFTER_REFUSAL_MS = 3_000;
 
 const errorJson = (fields) =>
   JSON.stringify({ attErrorCode: null, iosErrorCode: null, androidErrorCode: null, reason: null, ...fields });
@@ -56,6 +60,11 @@ export class FakeBleNative {
       connectHangs: false,
       cancelIsIgnored: false,
       cachedNames: {},
+      /** The characteristics that the phone remembers of a device, which it gives in place of the true ones. */
+      cachedServices: {},
+      /** A PairingPrompt, for a motor that needs pairing. */
+      pairing: null,
+      priorities: [],
       /** Disconnect events come this long after the link has gone; never, if null. */
       disconnectEventMs: 5,
     });
@@ -123,6 +132,8 @@ export class FakeBleNative {
     if (STATE_ERRORS[this.radio.state]) throw failure({ errorCode: STATE_ERRORS[this.radio.state] });
     if (this.link && !this.cancelIsIgnored) this.misuses.push('a second connection was begun');
     const link = (this.link = { id, gatt: this.radio.device(id, MOTOR_SERVICE_UUID, () => this.lose(link)) });
+    link.turn = Promise.resolve();
+    if (this.android && options?.refreshGatt === 'OnConnected') delete this.cachedServices[id];
     if (this.connectHangs) await new Promise(() => {});
     try {
       this.throwPlanned('connect');
@@ -149,6 +160,7 @@ export class FakeBleNative {
     if (this.link !== link) return;
     this.link = null;
     void link.gatt.close();
+    link.onLost?.();
     for (const [transaction, monitor] of this.monitors) {
       const errorCode = !this.android && this.radio.state === 'off' ? 102 : DISCONNECTED;
       DeviceEventEmitter.emit('ReadEvent', [errorJson({ errorCode, ...error }), null, transaction]);
@@ -162,13 +174,14 @@ export class FakeBleNative {
     );
   }
 
-  async requestConnectionPriorityForDevice(id) {
+  async requestConnectionPriorityForDevice(id, priority) {
+    if (this.android) this.priorities.push(['balanced', 'high', 'lowPower'][priority]);
     return { id };
   }
 
   async discoverAllServicesAndCharacteristicsForDevice(id) {
-    const found = await this.operate('discover', (gatt) => gatt.discover());
-    if (this.link) this.link.found = found;
+    const found = await this.operate('discover', null, (gatt) => gatt.discover());
+    if (this.link) this.link.found = this.cachedServices[id] ?? found;
     return { id };
   }
 
@@ -188,7 +201,7 @@ export class FakeBleNative {
   }
 
   async requestMTUForDevice(id) {
-    return { id, mtu: await this.operate('mtu', (gatt) => gatt.negotiateMtu()) };
+    return { id, mtu: await this.operate('mtu', null, (gatt) => gatt.negotiateMtu()) };
   }
 
   readCharacteristicForDevice(id, service, uuid) {
@@ -197,7 +210,7 @@ export class FakeBleNative {
     return new Promise((resolve, reject) => {
       // On iOS a notification that comes first is taken for the read's result, and the result for a notification.
       if (!this.android) this.pendingReads.set(uuid, resolve);
-      this.operate('read', (gatt) => gatt.read(uuid))
+      this.operate('read', uuid, (gatt) => gatt.read(uuid))
         .then((value) => {
           if (this.android || this.pendingReads.delete(uuid)) resolve({ uuid, value: base64(value) });
           else monitor?.deliver(value);
@@ -212,7 +225,7 @@ export class FakeBleNative {
     return new Promise((resolve, reject) => {
       const write = { uuid, resolve: () => resolve({ uuid, value }) };
       this.writesInFlight.push(write);
-      this.operate('write', (gatt) => gatt.write(uuid, packet))
+      this.operate('write', uuid, (gatt) => gatt.write(uuid, packet))
         // On iOS, overlapping writes to one characteristic all resolve on the first acknowledgement.
         .then(
           () =>
@@ -228,7 +241,6 @@ export class FakeBleNative {
   monitorCharacteristicForDevice(id, service, uuid, transaction) {
     return new Promise((resolve, reject) => {
       if (!this.link) throw failure({ errorCode: NOT_CONNECTED });
-      this.throwPlanned('monitor');
       const deliver = (packet) => {
         const update = { uuid, value: base64(packet) };
         const read = this.pendingReads.get(uuid);
@@ -238,30 +250,69 @@ export class FakeBleNative {
         else if (this.android) this.clock.after(0, emit);
         else emit();
       };
-      const stop = this.link.gatt.monitor(uuid, deliver, (error) => {
-        this.monitors.delete(transaction);
-        reject(this.translate('monitor', error));
-      });
-      this.monitors.set(transaction, { uuid, deliver, stop, resolve, reject });
+      const fail = (error) => this.monitors.delete(transaction) && reject(error);
+      const monitor = { uuid, deliver, resolve, reject };
+      this.monitors.set(transaction, monitor);
+      this.operate('subscribe', uuid, async (gatt) => {
+        if (this.monitors.has(transaction)) {
+          monitor.stop = gatt.monitor(uuid, deliver, (error) => fail(this.translate('subscribe', error)));
+        }
+      }).catch(fail);
     });
   }
 
+  /** Turning notifications off is a descriptor write too, and waits its turn like any other operation. */
   async cancelTransaction(transaction) {
     const monitor = this.monitors.get(transaction);
     this.monitors.delete(transaction);
-    monitor?.stop();
     monitor?.reject(failure({ errorCode: CANCELLED }));
+    if (monitor && this.link)
+      await this.operate('unsubscribe', monitor.uuid, async () => monitor.stop?.()).catch(() => {});
   }
 
-  async operate(kind, work) {
-    if (!this.link) throw failure({ errorCode: NOT_CONNECTED });
+  /** First in, first out, with no way to overtake. */
+  async operate(kind, uuid, work) {
+    const { link } = this;
+    if (!link) throw failure({ errorCode: NOT_CONNECTED });
     this.throwPlanned(kind);
-    return work(this.link.gatt).catch((error) => Promise.reject(this.translate(kind, error)));
+    const name = [kind, uuid && channelOf(uuid)].filter(Boolean).join(' ');
+    const run = async () => {
+      const answer = (await this.pairing?.pass(name)) ?? 'accept';
+      if (answer !== 'accept') await this.refusePairing(link, kind, answer);
+      return work(link.gatt).catch((error) => Promise.reject(this.translate(kind, error)));
+    };
+    const result = link.turn.then(() => this.withinLimit(link, run));
+    link.turn = result.catch(() => {});
+    return result;
+  }
+
+  /** Android ends any operation after 30 s, and both systems end it with the link. */
+  withinLimit(link, run) {
+    let cancelLimit;
+    return new Promise((resolve, reject) => {
+      link.onLost = () => reject(failure({ errorCode: DISCONNECTED }));
+      if (this.android) {
+        cancelLimit = this.clock.after(ANDROID_OPERATION_LIMIT_MS, () => reject(failure({ errorCode: TIMED_OUT })));
+      }
+      run().then(resolve, reject);
+    }).finally(() => cancelLimit?.());
+  }
+
+  /** Only a read or a write says why on Android. A subscription gets no code, or no answer before the link drops. */
+  async refusePairing(link, kind, answer) {
+    const errorCode = FAILURE_CODES[kind];
+    if (kind === 'discover' || kind === 'mtu' || (this.android && answer === 'refuseSilently')) {
+      this.clock.after(DROP_AFTER_REFUSAL_MS, () => this.lose(link));
+      await new Promise(() => {});
+    }
+    if (!this.android) throw failure({ errorCode, attErrorCode: 15 });
+    throw failure({ errorCode, androidErrorCode: kind === 'subscribe' ? null : 137 });
   }
 
   translate(kind, { problem }) {
     if (problem === 'dropped') return failure({ errorCode: DISCONNECTED });
-    return failure({ errorCode: FAILURE_CODES[kind], attErrorCode: problem === 'pairingRefused' ? 5 : null });
+    const hasCode = problem === 'pairingRefused' && !(this.android && kind === 'subscribe');
+    return failure({ errorCode: FAILURE_CODES[kind], attErrorCode: hasCode ? 5 : null });
   }
 
   throwPlanned(kind) {

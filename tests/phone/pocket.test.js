@@ -1,0 +1,137 @@
+/** The app in the background, and Bluetooth going off and on. */
+import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { isReady } from '../../src/services/live/state';
+import { createPhoneRig, isAndroid, native } from '../support/phone';
+import { happen, launchConnected, pass, reading, tap } from '../support/phoneApp';
+import { LOSE, MOTOR_ID } from '../support/rig';
+
+afterEach(() => expect(native.misuses).toEqual([]));
+
+describe('going to the background', () => {
+  test('lets go of a motor at rest with no timer running, and takes it again on return', async () => {
+    const rig = await createPhoneRig().connect();
+    await rig.tap('open');
+    await rig.clock.advance(31_000);
+    rig.setAway(true);
+    await rig.clock.advance(100);
+    expect(rig.radio.connectedDevices).toEqual([]);
+
+    rig.motor.controller.changeWorld({ ambientC: 31 });
+    await rig.clock.advance(3_600_000);
+    rig.setAway(false);
+    expect(rig.state).toMatchObject({ isPaused: true, status: { state: 'open' }, environment: { ambientTempC: 23.4 } });
+    await rig.clock.advance(1000);
+    expect(rig.state).toMatchObject({ phase: 'ready', isPaused: false, environment: { ambientTempC: 31 } });
+    expect(rig.live.history.store.getState().runs).toHaveLength(1);
+  });
+
+  test.each([
+    ['the motor moves', (rig) => rig.tap('open')],
+    ['an Open is on its way', (rig) => void rig.actions.move('open')],
+    ['a Stop is on its way', (rig) => void rig.actions.stop()],
+    ['a save is on its way', (rig) => void rig.actions.saveConfig({ maxOpenPct: 60 })],
+  ])('keeps the link while %s, and reads afresh on return', async (_, begin) => {
+    const rig = await createPhoneRig().connect();
+    await begin(rig);
+    rig.setAway(true);
+    await rig.clock.advance(1000);
+    rig.tamper('environment', LOSE);
+    rig.motor.controller.changeWorld({ ambientC: 31 });
+    await rig.clock.advance(1000);
+    rig.setAway(false);
+    await rig.clock.advance(1500);
+    expect(rig.count('connect')).toBe(1);
+    expect(rig.state.environment.ambientTempC).toBe(31);
+    expect(native.priorities).toEqual(isAndroid ? ['high', 'balanced', 'high'] : []);
+  });
+
+  test('keeps an attempt to connect', async () => {
+    const rig = createPhoneRig({ air: { roundTripMs: 500 } });
+    void rig.live.open(MOTOR_ID);
+    await rig.clock.advance(100);
+    [true, false].forEach(rig.setAway);
+    await rig.clock.until(() => isReady(rig.state));
+    expect(rig.count('connect')).toBe(1);
+  });
+
+  test.each([
+    ['at rest', () => {}],
+    ['moving', (rig) => rig.tap('open')],
+  ])('saves the last battery level of a motor that is %s', async (_, begin) => {
+    const rig = await createPhoneRig().connect();
+    await begin(rig);
+    rig.motor.controller.changeWorld({ batteryPct: 8 });
+    await rig.clock.advance(100);
+    rig.setAway(true);
+    await rig.clock.advance(0);
+    expect(JSON.parse(rig.storage.json)).toMatchObject([{ lastBatteryPct: 8 }]);
+  });
+
+  test.each(['while away', 'just after returning'])('makes a kept link again that is found lost %s', async (when) => {
+    const rig = await createPhoneRig().connect();
+    await rig.tap('open');
+    rig.setAway(true);
+    if (when === 'while away') rig.radio.dropLinks();
+    await rig.clock.advance(100);
+    rig.setAway(false);
+    await rig.clock.advance(300);
+    if (when !== 'while away') rig.radio.dropLinks();
+    await rig.clock.advance(2000);
+    expect(rig.count('connect')).toBe(2);
+    expect(rig.state.phase).toBe('ready');
+  });
+});
+
+describe('on the screen', () => {
+  const setAppState = (state) =>
+    AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state));
+  beforeEach(() => AppState.addEventListener.mockClear());
+
+  test('returning shows no overlay, and keeps a draft', async () => {
+    const { radio } = await launchConnected();
+    await tap('Increase setpoint');
+    await happen(() => setAppState('background'));
+    expect(radio.connectedDevices).toEqual([]);
+
+    await happen(() => setAppState('active'), 0);
+    for (let frame = 0; frame < 20; frame++) {
+      expect(screen.queryByTestId('connection-lost')).toBeNull();
+      await pass(50);
+    }
+    expect(reading('connection-state')).toHaveTextContent('Connected');
+    expect(reading('setpoint-value')).toHaveTextContent('24.5 °C');
+  });
+
+  test('returning out of range shows the overlay', async () => {
+    const { motor } = await launchConnected();
+    await happen(() => setAppState('background'));
+    motor.inRange = false;
+    await happen(() => setAppState('active'), 5500);
+    expect(reading('connection-lost')).toHaveTextContent(/Reconnecting/);
+  });
+
+  test('when Bluetooth comes back on, the overlay stops saying that it is off and the link returns', async () => {
+    const { radio } = await launchConnected();
+    await happen(() => radio.dropLinks());
+    await happen(() => radio.setState('off'));
+    expect(reading('connection-lost')).toHaveTextContent(/Bluetooth is off/);
+    await happen(() => radio.setState('on'), 50);
+    expect(screen.queryByText(/Bluetooth is off/)).toBeNull();
+    await pass(1000);
+    expect(screen.queryByTestId('connection-lost')).toBeNull();
+  });
+
+  test('a reconnect that is cut short keeps the old values and the warning', async () => {
+    const { radio } = await launchConnected({ before: ({ controller }) => (controller.drive.positionPct = 80) });
+    await tap('Close', 500);
+    await happen(() => radio.dropLinks());
+    radio.air.roundTripMs = 400;
+    await tap('Reconnect', 900);
+    expect(reading('connection-lost')).toHaveTextContent(/Reading the motor/);
+    await tap('Cancel');
+    expect(reading('connection-lost')).toHaveTextContent(/was closing, and may still be moving/);
+    expect(reading('ambient-value')).toHaveTextContent('23.4 °C');
+  });
+});
