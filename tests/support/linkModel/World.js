@@ -1,0 +1,93 @@
+/** Two motors, the radio between them and the app, and the mishaps that are waiting to happen. */
+import { LinkError } from '../../../src/services/radio/port';
+import { DIALECTS } from '../../../src/simulator/dialect';
+import { channelOf, SimulatedMotor } from '../../../src/simulator/SimulatedMotor';
+import { createRig, MOTOR_ID, textOf } from '../rig';
+import { PortWatch } from './PortWatch';
+
+export const OTHER_ID = 'C4:7C:3E:00:00:02';
+export const NAMES = { [MOTOR_ID]: 'Roof vent', [OTHER_ID]: 'Other door' };
+
+export const OPERATION_MISHAPS = {
+  slow: { delayMs: 1500 },
+  verySlow: { delayMs: 3500 },
+  fails: new LinkError('failed'),
+  hangs: 'hang',
+};
+// The protocol promises nothing of a reply more than 6 s late.
+export const PACKET_MISHAPS = {
+  lost: () => ({ packets: [] }),
+  late: (packets) => ({ packets, delayMs: 1500 }),
+  veryLate: (packets) => ({ packets, delayMs: 4000 }),
+  torn: ([first]) => ({ packets: [first.subarray(0, Math.min(7, first.length - 1))] }),
+};
+
+export class World {
+  violations = [];
+  echoes = [];
+  mishaps = { operations: [], replies: [], reports: [], refusals: [] };
+  /** The watch on the latest connection. */
+  port = null;
+  isSuspended = false;
+  /** Channels whose latest report vanished without a trace, which no app could notice. */
+  unnoticeable = new Set();
+  /** Channels that the motor has forgotten to notify, until the app subscribes to them again. */
+  forgotten = new Set();
+
+  violate = (rule, what) => this.violations.push(`rule ${rule} at ${Math.round(this.rig.clock.now())} ms: ${what}`);
+
+  constructor({ dialect, mtu, roundTripMs, startMs }) {
+    this.dialect = DIALECTS[dialect];
+    const options = (name) => ({
+      dialect: this.dialect,
+      statusHz: 2,
+      positionPct: 50,
+      settings: { name, travelTimeS: 60, maxRunS: 120 },
+    });
+    this.rig = createRig({
+      air: { mtu, roundTripMs },
+      motor: options(NAMES[MOTOR_ID]),
+      others: (clock) => [new SimulatedMotor(clock, { id: OTHER_ID, ...options(NAMES[OTHER_ID]) })],
+      portFor: (radio, clock) => ({
+        permissions: radio.permissions,
+        watchState: (listener) => radio.watchState(listener),
+        device: (id, service, onDrop) => {
+          [this.unnoticeable, this.forgotten].forEach((set) => set.clear());
+          const { echoes, violate } = this;
+          return (this.port = new PortWatch(radio.device(id, service, onDrop), onDrop, { clock, echoes, violate }))
+            .port;
+        },
+      }),
+    });
+    this.rig.radio.devices.forEach(({ controller }) => (controller.delays.startMs = startMs));
+    this.rig.interfere = (name) => this.interfere(name);
+    this.rig.radio.air.tamper = (uuid, packets) => this.tamper(channelOf(uuid), packets);
+  }
+
+  get motor() {
+    return this.rig.radio.devices.find(({ id }) => id === this.rig.state.deviceId);
+  }
+
+  canBeAsked(channel) {
+    return this.dialect.reportsOnSubscription || this.dialect.readableReports || channel === 'faults';
+  }
+
+  calm() {
+    Object.values(this.mishaps).forEach((list) => list.splice(0));
+  }
+
+  interfere(name) {
+    const [kind, channel] = name.split(' ');
+    // What changed meanwhile is lost for good on a motor that sends nothing on subscription.
+    if (kind === 'subscribe' && this.forgotten.delete(channel) && !this.canBeAsked(channel))
+      this.unnoticeable.add(channel);
+    return kind === 'read' || kind === 'write' ? this.mishaps.operations.shift() : undefined;
+  }
+
+  tamper(channel, packets) {
+    const isReply = textOf(packets[0]).startsWith('{"ok"');
+    const mishap = this.mishaps[isReply ? 'replies' : 'reports'].shift();
+    if (!isReply) this.unnoticeable[mishap === PACKET_MISHAPS.lost ? 'add' : 'delete'](channel);
+    return mishap?.(packets);
+  }
+}
