@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findingsOf } from '../../src/motor/analysis/findings';
 import { headroomPct } from '../../src/motor/analysis/run';
