@@ -1,4 +1,4 @@
-/** Every time limit of scanning, storage, the link and the live connection, in milliseconds. */
+/** Every time limit of the app, in milliseconds. */
 export const TIME_LIMITS = {
   scan: 15_000,
   /** The Device list's look for saved motors, and how often it looks again. */
@@ -66,4 +66,8 @@ export const TIME_LIMITS = {
   afterBackground: 3_000,
   /** For a link that was let go in the background to be made again before the overlay shows. */
   quietReconnect: 5_000,
+
+  /** A second tap this soon, on whatever the first put under the finger, is ignored. */
+  doubleTap: 500,
+  toast: 5_000,
 } as const;

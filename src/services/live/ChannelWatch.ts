@@ -117,9 +117,9 @@ export class ChannelWatch<C extends ReadingChannel> {
 
   /** After `subscribe`: waits for the first report, and asks for it if none comes. */
   async awaitFirst(): Promise<void> {
-    if (this.reports > 0) return;
+    // Also if it was read before, since it may have changed between that read and the subscription.
     if (this.answersSubscription === 'no') await this.ask();
-    else if (!(await this.nextReport(0, this.losses))) this.unanswered();
+    else if (this.reports === 0 && !(await this.nextReport(0, this.losses))) this.unanswered();
   }
 
   private get isReadable(): boolean {

@@ -40,7 +40,9 @@ export class Motion {
     private readonly session: Session,
     private readonly readings: Readings,
   ) {
-    this.stops = new StopTracker(session, readings, () => this.keepTaps(({ sent }) => !sent.isOlderThanStop));
+    this.stops = new StopTracker(session, readings, () =>
+      this.keepTaps(({ command, sent }) => !(isRun(command) && sent.isOlderThanStop)),
+    );
     // A run that the last connection asked for would have started by then.
     if (session.state.isRunAwaited) {
       void session.until(isReady).then(() => session.life.after(TIME_LIMITS.reply, () => this.keepTaps(() => true)));

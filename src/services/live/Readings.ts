@@ -6,7 +6,7 @@ import { TIME_LIMITS } from '../timeLimits';
 import { ChannelWatch } from './ChannelWatch';
 import type { History } from './History';
 import type { Session } from './Session';
-import { ambientOf, isReady, type LiveState } from './state';
+import { ambientOf, isReady, presentStatus, type LiveState } from './state';
 import { StatusFollower } from './StatusFollower';
 
 /** A setting that an earlier message offered is still there when a later one leaves it out: it has no reading. */
@@ -24,6 +24,8 @@ export class Readings {
   readonly counters: ChannelWatch<'counters'>;
   private readonly follower: StatusFollower;
   private readonly faultCheck: Alarm;
+  /** Some motors do differ for good, so each difference is asked about once. */
+  private lastDifference: string | null = null;
 
   constructor(
     private readonly session: Session,
@@ -148,14 +150,20 @@ export class Readings {
     const listed = new Set(entries.map(({ code }) => code));
     const faults = [...entries, ...(complete ? [] : (state.faults ?? []).filter(({ code }) => !listed.has(code)))];
     if (this.environment.reports > 0) this.history.recordAmbient(ambientOf({ ...state, faults }));
-    if (this.faults.reports > 0 && faults.length !== state.faults?.length) this.checkFaultsSoon();
+    this.checkFaultsSoon();
     return { faults };
   }
 
   private compareFaultsWithStatus(): void {
-    const { status, faults } = this.session.state;
-    if ((status?.state === 'fault') === !!faults?.some(({ acknowledged }) => !acknowledged)) return;
-    void this.faults.ask();
+    const { state } = this.session;
+    const [status, faults] = [presentStatus(state), state.faults];
+    const isInFault = status?.state === 'fault';
+    const differ = status !== null && isInFault !== !!faults?.some(({ acknowledged }) => !acknowledged);
+    const difference = differ ? `${isInFault} ${faults?.map(({ code }) => code)}` : null;
+    if (difference === this.lastDifference) return;
+    this.lastDifference = difference;
+    if (!differ) return;
+    this.faults.verify();
     if (faults?.length === 0) this.status.verify();
     else void this.status.ask();
   }

@@ -45,6 +45,7 @@ export class StatusFollower {
       if (wasMoving || !before) this.stillSinceMs = nowMs;
       this.hasCheckedThisRun = false;
     }
+    if (!before || (status.state === 'fault') !== (before.state === 'fault')) readings.checkFaultsSoon();
     if (!before || (status.state === before.state && status.autoMode === before.autoMode)) {
       return { status, isMovingInUnknownState };
     }
@@ -55,7 +56,6 @@ export class StatusFollower {
       if (wasMissed) readings.verifyAllButStatus();
       else if (wasMoving && status.state !== before.state) readings.counters.verify();
     });
-    if (status.state === 'fault' || before.state === 'fault') readings.checkFaultsSoon();
     const endsHealthyRun = wasMoving && (status.state === 'open' || status.state === 'closed');
     const acknowledged = endsHealthyRun
       ? state.acknowledged.filter((code) => isStillPresent(state, code))

@@ -66,7 +66,8 @@ function playerOf(world, everStored) {
     nextReply: (how) => mishaps.replies.push(PACKET_MISHAPS[how]),
     nextReport: (how) => mishaps.reports.push(PACKET_MISHAPS[how]),
     refuseNext: (err) => mishaps.refusals.push(err),
-    warm() {
+    warm(mishap) {
+      if (mishap) player.nextReport(mishap);
       const { controller, subscribed } = world.motor;
       if (!world.dialect.reportsOnSubscription && !subscribed.has('environment')) world.unnoticeable.add('environment');
       controller.changeWorld({ ambientC: controller.lastAmbientC === 23.4 ? 23.6 : 23.4 });
@@ -126,9 +127,12 @@ function playerOf(world, everStored) {
       await player.converge();
       if (hasOutlivedItsClaim(world)) await wait(3000);
       if (hasOutlivedItsClaim(world)) violate(7, 'a doubt about Stop has outlived the motion');
+      // On the slowest link, one piece of a long fault list takes longer than a Stop is given.
+      await clock.until(() => !world.port.inFlight, 120_000);
       player.stop();
       await wait(3000);
-      if (isStopOwed(rig.state) && rig.freshness.status === 'current') violate(4, 'the last Stop was not confirmed');
+      const canTell = rig.freshness.status === 'current' && !world.unnoticeable.has('status');
+      if (isStopOwed(rig.state) && canTell) violate(4, 'the last Stop was not confirmed');
       live.close();
       await clock.advance(100);
       if (rig.timers.pendingTimers > 0) violate(5, 'a timer was left behind');

@@ -22,7 +22,7 @@ export const scenarios = fc.record({
       step(4, 'nextReply', oneOf('lost', 'late', 'veryLate', 'torn')),
       step(4, 'nextReport', oneOf('lost', 'torn')),
       step(4, 'refuseNext', oneOf('BUSY', 'UNSUPPORTED')),
-      step(2, 'warm'),
+      step(3, 'warm', oneOf(null, 'torn', 'lost')),
       step(1, 'restart'),
       step(1, 'faults', oneOf(1, 12, 30)),
       step(2, 'clearFaults'),
