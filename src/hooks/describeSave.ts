@@ -9,8 +9,8 @@ export function describeValue(key: keyof Settings, value: SettingValue): string 
   return isTime ? scheduleTime(value) : formatSetting(key, value);
 }
 
-function describeField({ key, fate, held }: SavedField): string {
-  const value = describeValue(key, held);
+function describeField({ key, fate, reported }: SavedField): string {
+  const value = describeValue(key, reported);
   const words = {
     saved: `the motor now holds ${value}`,
     adjusted: `the motor chose ${value} instead`,

@@ -36,7 +36,7 @@ test('a refusal goes on naming the value that the motor holds now', async () => 
   rig.motor.quirks.refuseWith = 'BUSY';
   await rig.clock.result(startSaving());
   await motorHolds({ setpointC: 20 });
-  expect(thermostat().result.fields).toEqual([{ key: 'setpointC', fate: 'kept', held: 20 }]);
+  expect(thermostat().result.fields).toEqual([{ key: 'setpointC', fate: 'kept', reported: 20 }]);
   expect(thermostat().edits).toEqual({ setpointC: 24.5 });
 });
 

@@ -2,7 +2,7 @@ import { LinkError } from '../../src/services/radio/port';
 import { ambientOf, blockOf, isCurrent, offers, stopDoubtOf } from '../../src/services/live/state';
 import { createRig, LOSE, uuidOf } from '../support/rig';
 
-const fates = ({ fields }) => Object.fromEntries(fields.map(({ key, fate, held }) => [key, `${fate} ${held}`]));
+const fates = ({ fields }) => Object.fromEntries(fields.map(({ key, fate, reported }) => [key, `${fate} ${reported}`]));
 
 describe('readings', () => {
   test('no reading does not lift a block that a good one set', async () => {

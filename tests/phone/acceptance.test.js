@@ -91,11 +91,11 @@ describe.each([
     const { heard } = await connect({ mtu });
     await tap('Open', 3000);
     await tap('Stop');
-    const held = position();
+    const stoppedAt = position();
     await pass(2000);
     expect(reading('status-chip').props.children).toBe('stopped');
-    expect(position()).toEqual(held);
-    expect(held).toEqual(expect.closeTo(25, -1));
+    expect(position()).toEqual(stoppedAt);
+    expect(stoppedAt).toEqual(expect.closeTo(25, -1));
     expect(heard).toEqual([{ cmd: 'open' }, { cmd: 'stop' }]);
   });
 

@@ -83,7 +83,7 @@ test.each([
   expect(native.scanStarts.length).toEqual(scans);
 });
 
-describe('field case 3', () => {
+describe('connecting', () => {
   test.each([
     ['never settles', () => (native.connectHangs = true), 12_000],
     ["ends in the system's timeout, which Android calls cancelled", (rig) => (rig.motor.inRange = false), 10_100],

@@ -65,13 +65,13 @@ export class VirtualClock {
 /** The app's own view of a clock: its timers can be counted, and held back as a phone does in the background. */
 export function appClock(clock) {
   const pending = new Set();
-  let held = null;
+  let overdue = null;
   return {
     now: clock.now,
     wallMs: clock.wallMs,
     after(ms, action) {
       const fire = () => pending.delete(fire) && action();
-      const cancel = clock.after(ms, () => (held ? held.push(fire) : fire()));
+      const cancel = clock.after(ms, () => (overdue ? overdue.push(fire) : fire()));
       pending.add(fire);
       return () => {
         pending.delete(fire);
@@ -82,11 +82,11 @@ export function appClock(clock) {
       return pending.size;
     },
     suspend() {
-      held ??= [];
+      overdue ??= [];
     },
     resume() {
-      const due = held ?? [];
-      held = null;
+      const due = overdue ?? [];
+      overdue = null;
       due.forEach((fire) => fire());
     },
   };

@@ -309,7 +309,7 @@ function commanding(createRig) {
     await rig.clock.result(rig.actions.move('autoOn'));
     rig.motor.quirks.refuseWith = 'UNSUPPORTED';
     const { fields } = await rig.clock.result(rig.actions.saveThermostat({ setpointC: 30 }));
-    expect(fields).toEqual([{ key: 'setpointC', fate: 'unsupported', held: 24 }]);
+    expect(fields).toEqual([{ key: 'setpointC', fate: 'unsupported', reported: 24 }]);
   });
 
   test('after a lost reply, commands are judged by reports until the link is back in step', async () => {

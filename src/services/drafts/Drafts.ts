@@ -56,9 +56,9 @@ function isChange(state: LiveState, subject: Subject, key: Key, value: unknown):
 /** What can still be said of a saved field once the motor has reported this value; null if nothing. */
 function afterReport(field: SavedField, reported: SettingValue, sent: SettingValue): SavedField | null {
   if (field.fate === 'unsupported') return field;
-  if (isSettled(field)) return reported === field.held ? field : null;
+  if (isSettled(field)) return reported === field.reported ? field : null;
   if (reported === sent) return null;
-  return { ...field, fate: reported == null ? 'unconfirmed' : 'kept', held: reported };
+  return { ...field, fate: reported == null ? 'unconfirmed' : 'kept', reported };
 }
 
 /** Unsaved edits, saves under way and their results. They last for one visit to a motor, across reconnects. */

@@ -51,6 +51,11 @@ export class ChannelWatch<C extends ReadingChannel> {
     return NOTIFIED.includes(this.channel);
   }
 
+  /** Something has arrived since the last report, but not whole. */
+  get hasHeardPart(): boolean {
+    return this.doubt?.cause != null || this.session.traits.isMidMessage(this.channel);
+  }
+
   get canAsk(): boolean {
     return this.isReadable || this.answersSubscription === 'yes';
   }
@@ -117,7 +122,8 @@ export class ChannelWatch<C extends ReadingChannel> {
 
   /** After `subscribe`: waits for the first report, and asks for it if none comes. */
   async awaitFirst(): Promise<void> {
-    // Also if it was read before, since it may have changed between that read and the subscription.
+    // What was read before may have changed between that read and the subscription.
+    if (this.answersSubscription === 'no' && this.reports > 0) this.distrust();
     if (this.answersSubscription === 'no') await this.ask();
     else if (this.reports === 0 && !(await this.nextReport(0, this.losses))) this.unanswered();
   }
@@ -160,7 +166,7 @@ export class ChannelWatch<C extends ReadingChannel> {
       this.doubt = null;
       this.retry.clear();
       this.greyOut.clear();
-    }
+    } else this.retry.set(TIME_LIMITS.effect);
 
     const { freshness, unreadValues } = session.state;
     const kind = this.doubt && !this.greyOut.isSet ? 'checking' : 'current';

@@ -60,7 +60,7 @@ export class Readings {
     await session.openLink?.read('faults', 'start');
     session.openLink?.subscribeToReplies();
     await this.status.subscribe();
-    this.follower.beganListening();
+    if (this.status.reports === 0) this.follower.beganListening();
   }
 
   loadTheRest(): void {
@@ -87,7 +87,9 @@ export class Readings {
 
   /** For any sign that the motor has restarted or that its reports have gone unheard. */
   verifyAll(): void {
-    if (isReady(this.session.state)) this.status.verify();
+    if (!isReady(this.session.state)) return;
+    this.follower.beganListening();
+    this.status.verify();
     this.verifyAllButStatus();
   }
 
@@ -99,7 +101,7 @@ export class Readings {
 
   /** Whether hearing nothing new is all that can be had of a request which changes nothing. */
   silenceMeansNoChange(hasReplied: boolean): boolean {
-    return !this.status.canAsk && (hasReplied || !this.session.traits.motorReplies);
+    return !this.status.canAsk && !this.status.hasHeardPart && (hasReplied || !this.session.traits.motorReplies);
   }
 
   /** Status and Faults tell of the same thing, so a lasting difference after either changes means a lost report. */

@@ -133,6 +133,10 @@ export class SettingsWriter {
   }
 
   private fieldsOf(source: Source, changes: Partial<Settings>, fateOf: (key: Key) => SavedField['fate']): SavedField[] {
-    return keysOf(changes).map((key) => ({ key, fate: fateOf(key), held: valueOf(this.session.state, source, key) }));
+    return keysOf(changes).map((key) => ({
+      key,
+      fate: fateOf(key),
+      reported: valueOf(this.session.state, source, key),
+    }));
   }
 }

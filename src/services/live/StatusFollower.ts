@@ -27,7 +27,7 @@ export class StatusFollower {
 
   /** A moving motor reports, so from here on silence means rest. */
   beganListening(): void {
-    this.stillSinceMs = Math.min(this.stillSinceMs, this.session.life.now());
+    this.stillSinceMs = this.session.life.now();
   }
 
   apply(status: Status): Partial<LiveState> {

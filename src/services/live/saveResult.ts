@@ -9,7 +9,7 @@ export interface SavedField {
    */
   fate: 'saved' | 'adjusted' | 'kept' | 'unconfirmed' | 'unsupported';
   /** The last value that the motor reported. */
-  held: SettingValue;
+  reported: SettingValue;
 }
 
 export interface SaveResult {

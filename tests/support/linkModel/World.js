@@ -68,8 +68,9 @@ export class World {
     return this.rig.radio.devices.find(({ id }) => id === this.rig.state.deviceId);
   }
 
-  canBeAsked(channel) {
-    return this.dialect.reportsOnSubscription || this.dialect.readableReports || channel === 'faults';
+  /** Call before changing the motor: one that sends nothing on subscription tells nobody of what happens meanwhile. */
+  aboutToChange(channel) {
+    if (!this.dialect.reportsOnSubscription && !this.motor.subscribed.has(channel)) this.unnoticeable.add(channel);
   }
 
   calm() {
@@ -78,9 +79,9 @@ export class World {
 
   interfere(name) {
     const [kind, channel] = name.split(' ');
-    // What changed meanwhile is lost for good on a motor that sends nothing on subscription.
-    if (kind === 'subscribe' && this.forgotten.delete(channel) && !this.canBeAsked(channel))
-      this.unnoticeable.add(channel);
+    const isFreshRead = kind === 'read' && !this.motor.unread.has(channel);
+    if (isFreshRead) [this.unnoticeable, this.forgotten].forEach((set) => set.delete(channel));
+    if (kind === 'subscribe' && this.forgotten.delete(channel)) this.aboutToChange(channel);
     return kind === 'read' || kind === 'write' ? this.mishaps.operations.shift() : undefined;
   }
 

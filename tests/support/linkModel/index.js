@@ -68,16 +68,20 @@ function playerOf(world, everStored) {
     refuseNext: (err) => mishaps.refusals.push(err),
     warm(mishap) {
       if (mishap) player.nextReport(mishap);
-      const { controller, subscribed } = world.motor;
-      if (!world.dialect.reportsOnSubscription && !subscribed.has('environment')) world.unnoticeable.add('environment');
+      const { controller } = world.motor;
+      world.aboutToChange('environment');
       controller.changeWorld({ ambientC: controller.lastAmbientC === 23.4 ? 23.6 : 23.4 });
     },
     restart() {
       ['status', 'environment', 'faults'].forEach((channel) => world.forgotten.add(channel));
       world.motor.restart();
     },
-    faults: (count) => raiseFaults(world.motor, count),
+    faults(count) {
+      ['status', 'faults'].forEach((channel) => world.aboutToChange(channel));
+      raiseFaults(world.motor, count);
+    },
     clearFaults() {
+      ['status', 'faults'].forEach((channel) => world.aboutToChange(channel));
       world.motor.controller.faults.clear();
       world.motor.controller.review();
     },
