@@ -20,20 +20,18 @@ await page.clock.install({ time: new Date(2027, 4, 12, 10, 30) });
 await app.open();
 await app.tap('Add device');
 await take('scan');
-await app.button(/^Roof vent/).click();
+await app.tap(/^Roof vent/);
 await app.loaded();
-await app.toggle('Auto').click();
+await app.press(app.toggle('Auto'));
 await app.world({ ambientC: 25.3 });
 await app.pass(5000);
 await take('dashboard');
 
-await app.pass(8000);
-await app.mechanics({ tightPlace: { atPct: 42, widthPct: 8, rise: 0.6 } });
-await app.world({ ambientC: 22.6 });
-await app.pass(15_000);
+await app.connect('', 'Coop door');
 await app.tab('Diagnostics');
-await app.id('run-2').waitFor();
-await app.text('Current along the travel').evaluate((heading) => heading.scrollIntoView());
+await app.run('Close', 9000);
+await app.run('Open', 22_000);
+await app.run('Close', 22_000);
 await take('diagnostics');
 
 await page.setViewportSize(TABLET);

@@ -60,7 +60,7 @@ function Panel({ onLeave }: { onLeave(): void }) {
   const openSettings = useOpenSettings();
   const isShort = useLayout() === 'sideTabs';
   const minute = useWallMinute();
-  const { title, detail, warning, isTrying, problem, failures, hadLink, updatedAtWallMs } = useLive(
+  const { title, detail, warning, isTrying, problem, failures, hadLink, isLost, updatedAtWallMs } = useLive(
     useShallow((state) => ({
       ...wordsOf(state),
       warning: motionWarning(state),
@@ -68,7 +68,8 @@ function Panel({ onLeave }: { onLeave(): void }) {
       problem: state.problem,
       failures: state.failures,
       hadLink: state.hadLink,
-      updatedAtWallMs: isCurrent(state, 'status') || isReady(state) ? null : state.updatedAtWallMs,
+      isLost: state.hadLink && !isReady(state),
+      updatedAtWallMs: isCurrent(state, 'status') ? null : state.updatedAtWallMs,
     })),
   );
   const settings = problem && PROBLEMS[problem].settings;
@@ -76,7 +77,7 @@ function Panel({ onLeave }: { onLeave(): void }) {
   const hopeless = problem === 'notAMotor' || problem === 'unsupported';
 
   return (
-    <View style={[styles.panel, isShort && styles.beside]} testID={hadLink ? 'connection-lost' : 'connection-attempt'}>
+    <View style={[styles.panel, isShort && styles.beside]} testID={isLost ? 'connection-lost' : 'connection-attempt'}>
       <ScrollView style={isShort && page.fill} contentContainerStyle={styles.content}>
         <View style={styles.head}>
           {isTrying && <ActivityIndicator color={colors.white} aria-hidden />}
@@ -94,7 +95,7 @@ function Panel({ onLeave }: { onLeave(): void }) {
             {giveUp && !isTrying ? `${detail} ${failures} attempts have failed.` : detail}
           </AppText>
         )}
-        {hadLink && updatedAtWallMs !== null && (
+        {isLost && updatedAtWallMs !== null && (
           <AppText variant="note" color={colors.white}>
             {`Values last updated ${timeWithDay(updatedAtWallMs, minute)}.`}
           </AppText>
