@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Toasts } from './src/components/common/Toasts';
 import { paperTheme } from './src/constants/theme';
@@ -16,23 +16,25 @@ import { AppNavigator } from './src/navigation/AppNavigator';
 export default function App() {
   const [{ services, Wrapper }] = useState(setUpApp);
   const [tapGuard] = useState(() => new TapGuard());
-  if (!useShippedFonts()) return null;
+  const hasFonts = useShippedFonts();
 
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <ServicesProvider services={services}>
-          <TapGuardContext value={tapGuard}>
-            <Wrapper>
-              <SafeAreaProvider>
-                <PaperProvider theme={paperTheme}>
-                  <AppNavigator />
-                  <Toasts />
-                </PaperProvider>
-              </SafeAreaProvider>
-            </Wrapper>
-          </TapGuardContext>
-        </ServicesProvider>
+        {hasFonts && (
+          <ServicesProvider services={services}>
+            <TapGuardContext value={tapGuard}>
+              <Wrapper>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                  <PaperProvider theme={paperTheme}>
+                    <AppNavigator />
+                    <Toasts />
+                  </PaperProvider>
+                </SafeAreaProvider>
+              </Wrapper>
+            </TapGuardContext>
+          </ServicesProvider>
+        )}
       </KeyboardProvider>
       <StatusBar style="light" />
     </GestureHandlerRootView>

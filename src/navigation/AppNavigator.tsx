@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
-import { use, useDeferredValue } from 'react';
+import { use, useDeferredValue, useEffect } from 'react';
 
 import { TitleHeader } from '../components/common/Header';
 import type { StackRoutes } from '../constants/routes';
@@ -9,7 +9,7 @@ import { colors } from '../constants/theme';
 import { TapGuardContext } from '../context/TapGuard';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
 import { NearbyScreen } from '../screens/NearbyScreen';
-import { DeviceNavigator } from './DeviceNavigator';
+import { loadDeviceNavigator, preloadMotorScreens } from './motorScreens';
 
 const Pages = createNativeStackNavigator<StackRoutes>();
 
@@ -24,7 +24,9 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 export function AppNavigator() {
   const tapGuard = use(TapGuardContext);
   // The first screen is built at low priority, in short slices, behind the splash screen.
-  if (!useDeferredValue(true, false)) return null;
+  const isShown = useDeferredValue(true, false);
+  useEffect(() => (isShown ? preloadMotorScreens() : undefined), [isShown]);
+  if (!isShown) return null;
   return (
     <NavigationContainer
       onReady={SplashScreen.hide}
@@ -34,7 +36,7 @@ export function AppNavigator() {
       <Pages.Navigator screenListeners={{ blur: () => tapGuard.coverRemoved() }} screenOptions={SCREEN_OPTIONS}>
         <Pages.Screen name="Devices" component={DeviceListScreen} options={{ title: 'Solar Motors' }} />
         <Pages.Screen name="Scan" component={NearbyScreen} options={{ title: 'Scan' }} />
-        <Pages.Screen name="Device" component={DeviceNavigator} options={{ headerShown: false }} />
+        <Pages.Screen name="Device" getComponent={loadDeviceNavigator} options={{ headerShown: false }} />
       </Pages.Navigator>
     </NavigationContainer>
   );
