@@ -41,6 +41,13 @@ test('a sort brings the nearest of 200 motors into view at the top', async ({ ap
   await expect.poll(async () => (await app.button(/^Vent 151, /).boundingBox())?.y).toBe(top.y);
 });
 
+test('one fling reaches the last of 200 saved motors', async ({ app, page }) => {
+  await openWithSaved(app, page, 200);
+  await page.mouse.move(100, 400);
+  await page.mouse.wheel(0, 50_000);
+  await expect(app.button(/^Vent 200, /)).toBeInViewport();
+});
+
 test('no row moves as motors come and go, or as Bluetooth goes off', async ({ app, page }) => {
   await openWithSaved(app, page, 5);
   const last = app.button(/^Vent 5, /);
@@ -68,5 +75,5 @@ test('Scan reaches the last of 120 motors', async ({ app, page }) => {
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(app.button(/^Vent 61, ID/)).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [100] });
+  }).toPass({ intervals: [100], timeout: 20_000 });
 });

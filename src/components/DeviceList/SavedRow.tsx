@@ -19,6 +19,7 @@ interface Props {
   record: DeviceRecord;
   name: string;
   nowWallMs: number;
+  columns: number;
   isCramped: boolean;
   isSwiped: boolean;
   onSwiped(id: string | null): void;
@@ -34,7 +35,7 @@ function lastSeen(iso: string | null, nowWallMs: number): string {
 }
 
 export const SavedRow = memo(function SavedRow(props: Props) {
-  const { record, name, nowWallMs, isCramped, isSwiped, onSwiped, onChoose, onTask } = props;
+  const { record, name, nowWallMs, columns, isCramped, isSwiped, onSwiped, onChoose, onTask } = props;
   const { id } = record;
   const heard = useStoreWhileShown(useServices().scanner.store, (state) => state.nearby.get(id));
   const isReachable = heard?.silent === false;
@@ -45,7 +46,7 @@ export const SavedRow = memo(function SavedRow(props: Props) {
   const start = (kind: RecordTask['kind']) => onTask({ kind, record, name });
 
   return (
-    <SwipeActions id={id} name={name} isSwiped={isSwiped} onSwiped={onSwiped} onAction={start}>
+    <SwipeActions id={id} name={name} columns={columns} isSwiped={isSwiped} onSwiped={onSwiped} onAction={start}>
       <Touchable
         label={`${name}, ${presence}, ${battery}`}
         accessibilityHint={signal ? `Signal ${signal}` : undefined}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../context/services';
+import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { page } from '../common/page';
@@ -10,7 +10,7 @@ import { AppDialog } from '../common/AppDialog';
 /** Says so when the saved list, or part of it, cannot be read. */
 export function StorageTrouble() {
   const { devices } = useServices();
-  const { condition, skipped } = useStore(devices.store);
+  const { condition, skipped } = useStoreWhileShown(devices.store, (state) => state);
   const [asking, setAsking] = useState(false);
   const cancel = () => setAsking(false);
 

@@ -3,13 +3,14 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '../common/Button';
-import { listRow } from '../common/listRow';
+import { listRow, widthAmong } from '../common/listRow';
 import { Touchable } from '../common/Touchable';
 
 interface Props {
   id: string;
   name: string;
-  /** The list owns this, because it reuses a row for another motor as it scrolls. */
+  columns: number;
+  /** The list owns this, so that only one row is open, and a sort cannot hand it to another motor. */
   isSwiped: boolean;
   onSwiped(id: string | null): void;
   onAction(kind: 'rename' | 'forget'): void;
@@ -24,7 +25,7 @@ const FLICK_S = 0.1;
 const SLIDE_MS = 150;
 
 /** Rename and Forget behind a row. Until it is swiped it is one gesture, where the library's Swipeable is costly to mount. */
-export function SwipeActions({ id, name, isSwiped, onSwiped, onAction, children }: Props) {
+export function SwipeActions({ id, name, columns, isSwiped, onSwiped, onAction, children }: Props) {
   const [offset] = useState(() => new Animated.Value(0));
   const [isOpen, setIsOpen] = useState(false);
   if (isOpen && !isSwiped) setIsOpen(false);
@@ -54,7 +55,7 @@ export function SwipeActions({ id, name, isSwiped, onSwiped, onAction, children 
   };
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View style={styles.clip}>
+      <View style={[styles.clip, widthAmong(columns)]}>
         {isSwiped && (
           <View style={styles.actions}>
             <Button
@@ -89,7 +90,7 @@ export function SwipeActions({ id, name, isSwiped, onSwiped, onAction, children 
 }
 
 const styles = StyleSheet.create({
-  clip: { flexGrow: 1, overflow: 'hidden' },
+  clip: { overflow: 'hidden' },
   row: { flexGrow: 1, flexDirection: 'row' },
   actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row', width: ACTIONS_WIDTH },
   action: { flexGrow: 1, borderRadius: 0, paddingHorizontal: 0 },

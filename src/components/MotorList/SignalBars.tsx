@@ -22,12 +22,14 @@ const Bars = memo(function Bars({ lit }: { lit: number }) {
   );
 });
 
-export function SignalBars({ rssi, silent = false }: { rssi: number | null; silent?: boolean }) {
+/** @param rssi undefined in a skeleton, which has bars and no words */
+export function SignalBars({ rssi, silent = false }: { rssi: number | null | undefined; silent?: boolean }) {
+  const words = silent ? 'Silent' : withUnit(rssi, 'dBm');
   return (
     <View style={styles.signal} testID="signal">
-      <Bars lit={STEPS.filter((step) => !silent && rssi !== null && rssi >= step).length} />
+      <Bars lit={STEPS.filter((step) => !silent && (rssi ?? -Infinity) >= step).length} />
       <AppText variant="code" allowFontScaling={false}>
-        {silent ? 'Silent' : withUnit(rssi, 'dBm')}
+        {rssi === undefined ? '\u00a0' : words}
       </AppText>
     </View>
   );

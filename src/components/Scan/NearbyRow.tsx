@@ -7,15 +7,17 @@ import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { withUnit } from '../../motor/format';
 import { fullerName, nameOrId, shortId } from '../../services/devices/names';
 import type { DeviceRecord } from '../../services/devices/records';
+import type { NearbyMotor } from '../../services/scan/sightings';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { MOTOR_ICON } from '../common/IconBadge';
-import { listRow } from '../common/listRow';
+import { listRow, widthAmong } from '../common/listRow';
 import { Touchable } from '../common/Touchable';
 import { SignalBars } from '../MotorList/SignalBars';
 
 interface Props {
-  id: string;
+  /** Null for a skeleton. */
+  id: string | null;
   record: DeviceRecord | undefined;
   /** How many rows stand side by side. */
   columns: number;
@@ -26,49 +28,79 @@ interface Props {
 /** An iOS id is a 36-character UUID, of which the end is enough. */
 const shownId = (id: string) => (id.length > 17 ? `…${id.slice(-12)}` : id);
 
-/** The name and tag often arrive after the row does. Each has its line from the start, so that no row below moves. */
-export const NearbyRow = memo(function NearbyRow({ id, record, columns, isCramped, onChoose }: Props) {
-  const motor = useStoreWhileShown(useServices().scanner.store, (state) => state.nearby.get(id));
-  if (!motor) return null;
+const BLANK = '\u00a0';
 
-  const name = nameOrId(id, fullerName(record?.advertisedName ?? null, motor.name));
+function describe({ id, name: advertised, firmware, rssi, silent }: NearbyMotor, record: DeviceRecord | undefined) {
+  const name = nameOrId(id, fullerName(record?.advertisedName ?? null, advertised));
   const saved = record && (record.nickname === name ? 'Saved' : `Saved as ${record.nickname}`);
-  const tags = [motor.firmware && `Firmware ${motor.firmware}`, saved].filter(Boolean).join(' · ');
-  const ink = motor.silent ? colors.outdated : colors.text;
+  const tags = [firmware && `Firmware ${firmware}`, saved].filter(Boolean).join(' · ');
+  return {
+    name,
+    idLine: `ID: ${shownId(id)}`,
+    tags: tags || BLANK,
+    ink: silent ? colors.outdated : colors.text,
+    label: [name, `ID ending ${shortId(id)}`, tags, silent && 'silent'].filter(Boolean).join(', '),
+    hint: silent ? undefined : `Signal ${withUnit(rssi, 'dBm')}`,
+  };
+}
+
+const SKELETON = { name: BLANK, idLine: BLANK, tags: BLANK, ink: colors.band, label: '', hint: undefined };
+
+/**
+ * A skeleton has all the views of a motor's row, so that a first advertisement has only to fill in words. The name and
+ * tag often arrive later still. Each has its line from the start, so that no row below moves.
+ */
+export const NearbyRow = memo(function NearbyRow({ id, record, columns, isCramped, onChoose }: Props) {
+  const motor = useStoreWhileShown(useServices().scanner.store, ({ nearby }) => (id ? nearby.get(id) : undefined));
+  const { name, idLine, tags, ink, label, hint } = motor ? describe(motor, record) : SKELETON;
   // Very large text has to wrap to be read at all.
   const lines = isCramped ? 2 : 1;
 
   return (
     <Touchable
-      label={[name, `ID ending ${shortId(id)}`, tags, motor.silent && 'silent'].filter(Boolean).join(', ')}
-      accessibilityHint={motor.silent ? undefined : `Signal ${withUnit(motor.rssi, 'dBm')}`}
-      testID={`nearby-${id}`}
-      onPress={() => onChoose(id, name)}
-      style={[listRow.row, listRow.ruled, styles.row, { width: `${100 / columns}%` }]}
+      label={label}
+      accessibilityHint={hint}
+      aria-hidden={!motor}
+      disabled={!motor}
+      testID={motor ? `nearby-${motor.id}` : 'skeleton'}
+      onPress={() => motor && onChoose(motor.id, name)}
+      style={[listRow.row, listRow.ruled, styles.row, widthAmong(columns)]}
     >
       {!isCramped && <AppIcon name={MOTOR_ICON} color={ink} size={28} />}
       <View style={listRow.words}>
-        <AppText variant="strong" color={ink} numberOfLines={lines} ellipsizeMode={isCramped ? 'tail' : 'middle'}>
+        <AppText
+          variant="strong"
+          color={ink}
+          numberOfLines={lines}
+          ellipsizeMode={isCramped ? 'tail' : 'middle'}
+          style={!motor && styles.nameToCome}
+        >
           {name}
         </AppText>
-        <AppText variant="note">ID: {shownId(id)}</AppText>
+        <AppText variant="note" style={!motor && styles.idToCome}>
+          {idLine}
+        </AppText>
       </View>
-      <SignalBars rssi={motor.rssi} silent={motor.silent} />
+      <SignalBars rssi={motor?.rssi} silent={motor?.silent} />
       {!isCramped && <AppIcon name="chevron-right" color={ink} />}
       <AppText
         variant="note"
-        color={saved ? colors.tealText : colors.muted}
+        color={record ? colors.tealText : colors.muted}
         numberOfLines={lines}
         style={[styles.tags, !isCramped && styles.pastIcon]}
       >
-        {tags || '\u00a0'}
+        {tags}
       </AppText>
     </Touchable>
   );
 });
 
+const toCome = { borderRadius: 8, backgroundColor: colors.band };
+
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', alignContent: 'center', rowGap: 2, columnGap: 10, paddingRight: 8 },
   tags: { width: '100%' },
   pastIcon: { paddingLeft: 38 },
+  nameToCome: { ...toCome, width: '45%' },
+  idToCome: { ...toCome, width: '70%' },
 });

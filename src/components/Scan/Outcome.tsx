@@ -6,7 +6,6 @@ import { AlertSpeech } from '../common/Announcement';
 import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
 import { Obstacle } from '../MotorList/Obstacle';
-import { Skeletons } from './Skeletons';
 
 const NONE_FOUND = 'No motors found. Make sure the motor is powered and within about 10 m.';
 
@@ -14,17 +13,9 @@ const NONE_FOUND = 'No motors found. Make sure the motor is powered and within a
 export function Outcome() {
   const { scanner } = useServices();
   const kind = useStoreWhileShown(scanner.store, (state) => state.phase.kind);
-  const hasRows = useStoreWhileShown(scanner.store, (state) => state.nearby.size > 0);
   const hasHeard = useStoreWhileShown(scanner.store, (state) => state.heardCount > 0);
 
-  if (kind !== 'done') {
-    return (
-      <>
-        <Obstacle kind="search" />
-        {!hasRows && (kind === 'scanning' || kind === 'starting' || kind === 'idle') && <Skeletons />}
-      </>
-    );
-  }
+  if (kind !== 'done') return <Obstacle kind="search" />;
   if (hasHeard) {
     return (
       <AppText variant="note" style={styles.advice}>

@@ -11,9 +11,9 @@ import { useLive } from '../../hooks/useLive';
 import { toastSpace } from '../../hooks/useToastSpace';
 import { useLayout } from '../../hooks/useWidth';
 import { isLinkUp } from '../../services/live/state';
+import { TIME_LIMITS } from '../../services/timeLimits';
 import { AppText } from './AppText';
 
-const SHOWN_MS = 5_000;
 const GAP = 8;
 /** Clears the Device list's Add button. */
 const ABOVE_LISTS = sizes.target + 2 * sizes.gutter;
@@ -85,7 +85,13 @@ export function Toasts() {
 
   return (
     <Layer>
-      <Toast config={config} position="bottom" bottomOffset={GAP} avoidKeyboard={false} visibilityTime={SHOWN_MS} />
+      <Toast
+        config={config}
+        position="bottom"
+        bottomOffset={GAP}
+        avoidKeyboard={false}
+        visibilityTime={TIME_LIMITS.toast}
+      />
     </Layer>
   );
 }

@@ -2,15 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/theme';
 
-export const LEAST_ROW_HEIGHT = 72;
-
 /** The shape that a motor's row has in both lists. */
 export const listRow = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    minHeight: LEAST_ROW_HEIGHT,
+    minHeight: 72,
     paddingVertical: 10,
     paddingLeft: 16,
   },
@@ -25,6 +23,9 @@ export const listRow = StyleSheet.create({
 });
 
 const NARROWEST_COLUMN = 400;
+
+/** The style of a row that shares its line. */
+export const widthAmong = (columns: number) => ({ width: `${100 / columns}%` }) as const;
 
 /** How many rows fit side by side in a width, given in points at the usual text size. */
 export const columnsIn = (width: number) => Math.max(1, Math.floor(width / NARROWEST_COLUMN));
