@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
-const DOUBLE_TAP_MS = 500;
+import { TIME_LIMITS } from '../services/timeLimits';
+
 /** How far, in points, a gloved finger strays between the two halves of a double tap. */
 const SAME_PLACE_PT = 40;
 
@@ -49,7 +50,7 @@ export class TapGuard {
       if (this.recent === tap) this.recent = null;
     };
     // The half second starts once the tap's result has been rendered, which a slow phone takes its time over.
-    setTimeout(() => setTimeout(forget, DOUBLE_TAP_MS), 0);
+    setTimeout(() => setTimeout(forget, TIME_LIMITS.doubleTap), 0);
   }
 }
 
