@@ -3,11 +3,17 @@ import { AppState } from 'react-native';
 
 import type { Services } from '../services';
 import { keepPerVisit } from './keepPerVisit';
+import { MountQueue } from './MountQueue';
 import { subscribeOncePerFrame } from './subscribeOncePerFrame';
 
 function provide(services: Services) {
   const { store } = services.motor;
-  return { ...services, onLiveChange: subscribeOncePerFrame(store), ofVisit: keepPerVisit(store) };
+  return {
+    ...services,
+    onLiveChange: subscribeOncePerFrame(store),
+    ofVisit: keepPerVisit(store),
+    mountQueue: new MountQueue(),
+  };
 }
 
 type Provided = ReturnType<typeof provide>;

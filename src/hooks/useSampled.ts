@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '../context/services';
 import { Alarm } from '../services/clock';
 
 /**
  * Takes a value at a steady pace while it is running and its screen is shown, and keeps the last one otherwise.
- * The update is not a transition, because each live reading would start such a render over and it would never end.
+ * The update is a transition, so that a tap on Stop can come between the parts of a chart's redraw.
  */
 export function useSampled<T>(take: (nowMs: number) => T, everyMs: number, running = true): T {
   const { clock } = useServices();
@@ -14,7 +14,7 @@ export function useSampled<T>(take: (nowMs: number) => T, everyMs: number, runni
   const takeNow = () => ({ atMs: clock.now(), value: take(clock.now()) });
   const [sample, setSample] = useState(takeNow);
   // React calls the updater while rendering, so an error in it reaches the nearest boundary instead of ending the app.
-  const renew = useEffectEvent(() => setSample(takeNow));
+  const renew = useEffectEvent(() => startTransition(() => setSample(takeNow)));
   const ageMs = useEffectEvent(() => clock.now() - sample.atMs);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { sizes } from '../constants/theme';
@@ -18,9 +18,11 @@ export function useIsCramped(): boolean {
   return width / fontScale < sizes.cramped;
 }
 
-/** The width of the view that gets the handler. It keeps its last width while hidden. */
+/** The width of the view that gets the handler. It keeps its last width while hidden. What it sizes is drawn at low priority. */
 export function useWidth() {
   const [width, setWidth] = useState(0);
-  const onLayout = ({ nativeEvent }: LayoutChangeEvent) => setWidth((last) => nativeEvent.layout.width || last);
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.width > 0) startTransition(() => setWidth(layout.width));
+  };
   return [width, onLayout] as const;
 }

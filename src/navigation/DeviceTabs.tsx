@@ -1,33 +1,33 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigationHelpers, ParamListBase } from '@react-navigation/native';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { page } from '../components/common/page';
 import { ToastClearance } from '../components/common/ToastClearance';
 import { ConnectionPanel } from '../components/DeviceFrame/ConnectionPanel';
-import { MotorHeader } from '../components/DeviceFrame/MotorHeader';
 import type { TabName, TabRoutes } from '../constants/routes';
 import { colors } from '../constants/theme';
 import { useLeaveTab } from '../hooks/useExits';
+import { useStopPlace } from '../hooks/useStopPlace';
 import { useLayout } from '../hooks/useWidth';
 import { ConfigScreen } from '../screens/ConfigScreen';
-import { DashboardScreen, useDashboardStopInView } from '../screens/DashboardScreen';
+import { DashboardScreen } from '../screens/DashboardScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { TabBar } from './TabBar';
+import { TabPage } from './TabPage';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const SCREEN_OPTIONS = { headerShown: false };
+/** TabPage decides when a tab is built. */
+const SCREEN_OPTIONS = { headerShown: false, lazy: false };
+const inTabPage = ({ children }: { children: ReactNode }) => <TabPage>{children}</TabPage>;
 const noTabBar = () => null;
 
 const currentTab = ({ routeNames, index }: { routeNames: string[]; index: number }) => routeNames[index] as TabName;
 
 interface Props {
-  name: string;
-  onBack(): void;
   /** Goes to the Device list, wherever the motor was opened from. */
   onLeave(): void;
 }
@@ -38,17 +38,13 @@ interface SurroundProps extends Props {
   children: ReactNode;
 }
 
-/** There is always one Stop in view: the Dashboard's own, or failing that the header's. */
-function HeaderOver({ tab, name, onBack }: Pick<SurroundProps, 'tab' | 'name' | 'onBack'>) {
-  const isStopInView = useStore(useDashboardStopInView());
-  return <MotorHeader fallbackName={name} showsStop={tab !== 'Dashboard' || !isStopInView} onBack={onBack} />;
-}
-
-/** The header, the tabs and the connection panel, around the screen in view. */
-function Surround({ tab, navigation, name, onBack, onLeave, children }: SurroundProps) {
+/** The tabs and the connection panel, around the screen in view. */
+function Surround({ tab, navigation, onLeave, children }: SurroundProps) {
   const layout = useLayout();
   const { left, right, bottom } = useSafeAreaInsets();
   const leaveTab = useLeaveTab();
+  const stopPlace = useStopPlace();
+  useLayoutEffect(() => stopPlace.setState({ isDashboardShown: tab === 'Dashboard' }), [stopPlace, tab]);
   const choose = useCallback(
     (to: TabName) => {
       const from = currentTab(navigation.getState());
@@ -61,20 +57,17 @@ function Surround({ tab, navigation, name, onBack, onLeave, children }: Surround
   const tabs = <TabBar layout={layout} current={tab} onChoose={choose} />;
 
   return (
-    <>
-      <HeaderOver tab={tab} name={name} onBack={onBack} />
-      <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
-        {layout !== 'bottomTabs' && tabs}
-        <View style={page.grey}>
-          {children}
-          <ToastClearance place="frame" style={styles.foot}>
-            <ConnectionPanel onLeave={onLeave} />
-            {layout === 'bottomTabs' && tabs}
-            <View style={[styles.homeBar, { height: bottom }]} />
-          </ToastClearance>
-        </View>
+    <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
+      {layout !== 'bottomTabs' && tabs}
+      <View style={page.grey}>
+        {children}
+        <ToastClearance place="frame" style={styles.foot}>
+          <ConnectionPanel onLeave={onLeave} />
+          {layout === 'bottomTabs' && tabs}
+          <View style={[styles.homeBar, { height: bottom }]} />
+        </ToastClearance>
       </View>
-    </>
+    </View>
   );
 }
 
@@ -86,6 +79,7 @@ export const DeviceTabs = memo(function DeviceTabs(props: Props) {
       backBehavior="none"
       tabBar={noTabBar}
       screenOptions={SCREEN_OPTIONS}
+      screenLayout={inTabPage}
       layout={({ state, navigation, children }) => (
         <Surround {...props} tab={currentTab(state)} navigation={navigation}>
           {children}

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { createStore } from 'zustand';
 
+import { IncrementalMount } from '../components/common/IncrementalMount';
 import { page } from '../components/common/page';
 import { Dashboard } from '../components/Dashboard';
 import { Diagnostics } from '../components/Diagnostics';
@@ -9,19 +9,14 @@ import type { TabRoutes } from '../constants/routes';
 import { colors } from '../constants/theme';
 import { useShowFaults } from '../hooks/useDiagnosticsView';
 import { useLeaveTab } from '../hooks/useExits';
-import { useVisitStore } from '../hooks/useVisitStore';
+import { useStopPlace } from '../hooks/useStopPlace';
 import { useLayout } from '../hooks/useWidth';
-
-const createStopInView = () => createStore(() => true);
-
-/** A store, so that scrolling the Dashboard renders only the header again. */
-export const useDashboardStopInView = () => useVisitStore(createStopInView);
 
 /** On a tablet, Diagnostics stands beside the Dashboard. */
 export function DashboardScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Dashboard'>) {
   const leaveTab = useLeaveTab();
   const scrollToFaults = useShowFaults();
-  const stopInView = useDashboardStopInView();
+  const stopPlace = useStopPlace();
   const hasTwoPanes = useLayout() === 'twoPanes';
 
   const showFaults = () => {
@@ -32,11 +27,16 @@ export function DashboardScreen({ navigation }: BottomTabScreenProps<TabRoutes, 
   return (
     <View style={styles.panes}>
       <View style={page.fill} testID="dashboard">
-        <Dashboard onShowFaults={showFaults} onButtonsInView={stopInView.setState} />
+        <Dashboard
+          onShowFaults={showFaults}
+          onButtonsInView={(isInViewOnDashboard) => stopPlace.setState({ isInViewOnDashboard })}
+        />
       </View>
       {hasTwoPanes && (
         <View style={styles.second}>
-          <Diagnostics besideDashboard />
+          <IncrementalMount>
+            <Diagnostics besideDashboard />
+          </IncrementalMount>
         </View>
       )}
     </View>
@@ -45,5 +45,5 @@ export function DashboardScreen({ navigation }: BottomTabScreenProps<TabRoutes, 
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  second: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.line },
+  second: { flex: 1, backgroundColor: colors.band, borderLeftWidth: 1, borderLeftColor: colors.line },
 });

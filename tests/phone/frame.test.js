@@ -42,7 +42,7 @@ describe('layouts', () => {
   test('a phone on its side has all three tabs at the side, and one pane', async () => {
     await launchConnected({ size: PHONE_ON_ITS_SIDE });
     expect(reading('side-navigation')).toHaveTextContent(/Dashboard.*Diagnostics.*Config/);
-    expect(mountedDiagnostics()).toHaveLength(0);
+    expect(screen.queryAllByTestId('diagnostics').length).toBe(0);
   });
 
   test('rotating keeps one Diagnostics, and rotating back returns to its tab', async () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useFormState } from 'react-hook-form';
 
@@ -45,7 +45,8 @@ export function ConfigSaveBar({ form }: { form: ConfigForm }) {
   };
 
   const invalid = CONFIG_FIELDS.filter((field) => errors[field]).map((field) => CONTROL_LABELS[field].toLowerCase());
-  const toCorrect = invalid.length > 1 ? `${invalid.length} marked fields` : invalid[0];
+  // The field's own message is painted first. Saving checks the form again.
+  const toCorrect = useDeferredValue(invalid.length > 1 ? `${invalid.length} marked fields` : invalid[0]);
   return (
     <>
       <SaveBar

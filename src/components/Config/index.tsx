@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useStore } from 'zustand';
 
-import { toastSpace } from '../../hooks/useToastSpace';
 import { CONFIG_FIELDS } from '../../motor/configRules';
 import { ErrorBoundary } from '../common/ErrorBoundary';
+import { IncrementalMount } from '../common/IncrementalMount';
 import { page } from '../common/page';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
 import { Section } from '../common/Section';
@@ -17,36 +16,30 @@ import { useConfigForm } from './useConfigForm';
 /** Keeps the message under the focused field in view too. */
 const ROOM_UNDER_FIELD = 44;
 
-/** The Save bar rides on the keyboard, so the focused field scrolls clear of both. */
-function FormScroll({ children }: { children: ReactNode }) {
-  const barHeight = useStore(toastSpace, ({ pane }) => pane ?? 0);
-  return (
-    <KeyboardAwareScrollView
-      contentContainerStyle={[page.column, page.scrollEnd]}
-      keyboardShouldPersistTaps="handled"
-      bottomOffset={barHeight + ROOM_UNDER_FIELD}
-    >
-      {children}
-    </KeyboardAwareScrollView>
-  );
-}
-
 export function Config() {
   const { form, onTyped } = useConfigForm();
+  const [barHeight, setBarHeight] = useState(0);
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={page.grey}>
-      <FormScroll>
+      <KeyboardAwareScrollView
+        contentContainerStyle={[page.column, page.scrollEnd]}
+        keyboardShouldPersistTaps="handled"
+        // The Save bar rides on the keyboard, so the focused field scrolls clear of both.
+        bottomOffset={barHeight + ROOM_UNDER_FIELD}
+      >
         <Section title="Settings">
           <ReadProblemNotice channel="config" subject="settings" />
           {CONFIG_FIELDS.map((field) => (
             <Field key={field} field={field} control={form.control} onTyped={onTyped} />
           ))}
         </Section>
-        <ErrorBoundary>
-          <ClockTile />
-        </ErrorBoundary>
-      </FormScroll>
-      <ToastClearance place="pane">
+        <IncrementalMount>
+          <ErrorBoundary>
+            <ClockTile />
+          </ErrorBoundary>
+        </IncrementalMount>
+      </KeyboardAwareScrollView>
+      <ToastClearance place="pane" onHeight={setBarHeight}>
         <ErrorBoundary>
           <ConfigSaveBar form={form} />
         </ErrorBoundary>

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
@@ -7,6 +6,7 @@ import { ErrorBoundary } from '../common/ErrorBoundary';
 import { IncrementalMount } from '../common/IncrementalMount';
 import { page } from '../common/page';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
+import { WithDraft } from '../common/SaveBar';
 import { Section } from '../common/Section';
 import { ToastClearance } from '../common/ToastClearance';
 import { Thermostat } from '../Thermostat';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** All that comes and goes is below the motion buttons or beside them, so that Stop never shifts. */
-export const Dashboard = memo(function Dashboard({ onShowFaults, onButtonsInView }: Props) {
+export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
   const { inView, scrollProps, onTargetLayout } = useInView(onButtonsInView);
   // A phone on its side has no height to spare, so a long summary must not push the battery out of view.
   const readingsFirst = useLayout() === 'sideTabs';
@@ -40,14 +40,16 @@ export const Dashboard = memo(function Dashboard({ onShowFaults, onButtonsInView
             <MotionButtons showsStop={inView} onStopLayout={onTargetLayout} />
           </View>
           <View style={styles.column}>
-            <ErrorBoundary>
-              {readingsFirst && <Readings />}
-              <ReadProblemNotice channel="status" subject="motor's state" />
-              <ReadProblemNotice channel="environment" subject="temperature and battery" />
-              <FaultBanner onPress={onShowFaults} />
-              <Summary />
-              {!readingsFirst && <Readings />}
-            </ErrorBoundary>
+            <IncrementalMount>
+              <ErrorBoundary>
+                {readingsFirst && <Readings />}
+                <ReadProblemNotice channel="status" subject="motor's state" />
+                <ReadProblemNotice channel="environment" subject="temperature and battery" />
+                <FaultBanner onPress={onShowFaults} />
+                <Summary />
+                {!readingsFirst && <Readings />}
+              </ErrorBoundary>
+            </IncrementalMount>
           </View>
         </View>
         <View style={page.column}>
@@ -63,13 +65,17 @@ export const Dashboard = memo(function Dashboard({ onShowFaults, onButtonsInView
       </ScrollView>
       <ToastClearance place="pane">
         <ErrorBoundary>
-          <ThermostatSaveBar />
-          <ScheduleSaveBar />
+          <WithDraft subject="thermostat">
+            <ThermostatSaveBar />
+          </WithDraft>
+          <WithDraft subject="schedule">
+            <ScheduleSaveBar />
+          </WithDraft>
         </ErrorBoundary>
       </ToastClearance>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // The two columns stand side by side where both fit, as on a phone in landscape.

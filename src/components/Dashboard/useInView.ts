@@ -3,7 +3,10 @@ import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 
 
 import { useToastCover } from '../../hooks/useToastSpace';
 
-/** Whether a view is wholly in view and clear of any toast. Its parents must start at the top of the scrolled content. */
+/**
+ * Whether a view is wholly in view and clear of any toast. Its parents must start at the top of the scrolled content.
+ * Its component must not be wrapped in `memo`, where React 19.2 never updates an effect event.
+ */
 export function useInView(onChange: (inView: boolean) => void) {
   const toastCover = useToastCover();
   const measured = useRef({ offset: 0, viewport: 0, top: 0, height: 0 });

@@ -1,9 +1,11 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { colors, sizes, tones } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { useMotorName } from '../../hooks/useMotorName';
+import { useStopPlace } from '../../hooks/useStopPlace';
 import { useIsCramped, useLayout } from '../../hooks/useWidth';
 import { AppDialog } from '../common/AppDialog';
 import { AppIcon } from '../common/AppIcon';
@@ -54,13 +56,14 @@ function ConnectionState() {
 
 interface Props {
   fallbackName: string;
-  showsStop: boolean;
   onBack(): void;
 }
 
 /** The motor's name and the state of the link. Its Stop is at the top, where no keyboard or toast reaches. */
-export const MotorHeader = memo(function MotorHeader({ fallbackName, showsStop, onBack }: Props) {
+export const MotorHeader = memo(function MotorHeader({ fallbackName, onBack }: Props) {
   const { name, id, shortId, firmware } = useMotorName(fallbackName);
+  // There is always one Stop in view: the Dashboard's own, or failing that this one.
+  const showsStop = useStore(useStopPlace(), (place) => !place.isDashboardShown || !place.isInViewOnDashboard);
   const hasRoomForBoth = useLayout() !== 'bottomTabs';
   const [showsAbout, setShowsAbout] = useState(false);
   const closeAbout = () => setShowsAbout(false);

@@ -7,14 +7,17 @@ import { LITTLE_HEADROOM_PCT } from '../../motor/analysis/findings';
 import { headroomPct } from '../../motor/analysis/run';
 import { milliamps } from '../../motor/format';
 import { LIMITS } from '../../motor/limits';
+import type { LiveState } from '../../services/live/state';
 import { Plot, PlotLabel, scale } from '../common/Plot';
 import { filledTo, TRACK } from '../common/PositionBar';
 import { Greyable } from '../common/Reading';
 import { OVER_THRESHOLD } from './TraceCharts';
 
+const currentOf = ({ status }: LiveState) => status?.currentMa ?? 0;
+
 /** A plain view, because sliding it for every report costs far less than redrawing the SVG. */
 function CurrentFill({ fullMa, thresholdMa }: { fullMa: number; thresholdMa: number | null }) {
-  const currentMa = useLiveWhileShown((state) => state.status?.currentMa ?? 0);
+  const currentMa = useLiveWhileShown(currentOf);
   const headroom = headroomPct(currentMa, thresholdMa) ?? 100;
   const backgroundColor = headroom <= 0 ? colors.red : headroom < LITTLE_HEADROOM_PCT ? colors.amber : colors.teal;
   return <View style={{ flex: 1, backgroundColor, ...filledTo((100 * currentMa) / fullMa) }} />;

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -17,6 +16,7 @@ import { TRACE_WINDOW_MS, valueAt, type Sample } from '../../motor/analysis/trac
 import { milliamps, percent, seconds } from '../../motor/format';
 import { clamp } from '../../motor/limits';
 import { Button } from '../common/Button';
+import { IncrementalMount } from '../common/IncrementalMount';
 import { scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';
 import { Section } from '../common/Section';
@@ -45,8 +45,6 @@ export function LiveTrace({ rowKey }: { rowKey: string }) {
   const paused = useStore(view, (state) => state.pausedTrace);
   const setPaused = (pausedTrace: DiagnosticsView['pausedTrace']) => view.setState({ pausedTrace });
   const inView = useIsRowInView(rowKey);
-  const [wasInView, setWasInView] = useState(inView);
-  if (inView && !wasInView) setWasInView(true);
   const live = useSampled(
     (endMs): TraceWindow => ({ endMs, points: history.lastMinute(endMs) }),
     REDRAW_MS,
@@ -75,10 +73,12 @@ export function LiveTrace({ rowKey }: { rowKey: string }) {
   return (
     <Section title="Current (mA), last 60 s" action={toggle}>
       <View onLayout={onLayout} style={styles.charts} testID="live-trace">
-        {width > 0 && wasInView && (
+        {width > 0 && (
           <Greyable channel="status">
-            <CurrentChart points={shown.points} thresholdMa={thresholdMa} width={width} />
-            <PositionStrip {...shown} endLabel={paused ? 'Paused' : 'Now'} />
+            <IncrementalMount>
+              <CurrentChart points={shown.points} thresholdMa={thresholdMa} width={width} />
+              <PositionStrip {...shown} endLabel={paused ? 'Paused' : 'Now'} />
+            </IncrementalMount>
           </Greyable>
         )}
         {touched && <View style={[styles.cursor, { left: timeScale(shown.endMs, width)(touched.atMs) - 1 }]} />}
@@ -89,7 +89,13 @@ export function LiveTrace({ rowKey }: { rowKey: string }) {
       </AppText>
       <AppText variant="note">Touch the trace to read a value. A peak between two reports is not seen.</AppText>
       <AppText>Current now</AppText>
-      <View style={styles.gauge}>{inView && <CurrentGauge />}</View>
+      <View style={styles.gauge}>
+        {inView && (
+          <IncrementalMount>
+            <CurrentGauge />
+          </IncrementalMount>
+        )}
+      </View>
     </Section>
   );
 }

@@ -12,11 +12,15 @@ const AT_ONCE = { minimumViewTime: 0 };
 const ROOM_FOR_WANTED_ROW = 360;
 const LINK_SECTION_HEIGHT = 800;
 
-/** Keeps the page's place and the rows in view in the visit's store, and scrolls to a row when one is wanted. */
-export function usePlace(rows: readonly PageRow[]) {
+/**
+ * Keeps the page's place and the rows in view in the visit's store, and scrolls to a row when one is wanted.
+ * Its component must not be wrapped in `memo`, where React 19.2 never updates an effect event.
+ */
+export function usePlace(rows: readonly PageRow[], isWhole: boolean) {
   const view = useDiagnosticsView();
   const list = useRef<FlashListRef<PageRow>>(null);
-  const [isLaidOut, setLaidOut] = useState(false);
+  const [isLoaded, setLoaded] = useState(false);
+  const isLaidOut = isLoaded && isWhole;
   const wantedRowKey = useStore(view, (state) => state.wantedRowKey);
   const navigation = useNavigation();
 
@@ -72,7 +76,7 @@ export function usePlace(rows: readonly PageRow[]) {
       view.setState({ rowKeysInView: viewableItems.flatMap(({ item }) => item?.key ?? []) }),
     [view],
   );
-  const onLoad = useCallback(() => setLaidOut(true), []);
+  const onLoad = useCallback(() => setLoaded(true), []);
 
-  return { isLaidOut, listProps: { ref: list, onScroll, onLoad, onViewableItemsChanged, viewabilityConfig: AT_ONCE } };
+  return { isLoaded, listProps: { ref: list, onScroll, onLoad, onViewableItemsChanged, viewabilityConfig: AT_ONCE } };
 }

@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from 'react';
 
-import { useRamp } from '../../hooks/useRamp';
+import { useMountSteps } from '../../hooks/useMountSteps';
 
-/** Mounts its children one a frame, from the top. */
+/** Mounts its children after what is around them has been painted, one at a time from the top. */
 export function IncrementalMount({ children }: { children: ReactNode }) {
   const all = Children.toArray(children);
-  return all.slice(0, useRamp(all.length));
+  return all.slice(0, useMountSteps(all.length));
 }

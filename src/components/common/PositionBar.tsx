@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
 import { useLive, useLiveWhileShown } from '../../hooks/useLive';
 import { percent } from '../../motor/format';
+import type { LiveState } from '../../services/live/state';
 import { Greyable } from './Reading';
 import { AppText } from './AppText';
 
@@ -15,8 +16,10 @@ export const TRACK = { height: 14, borderRadius: 7, overflow: 'hidden', backgrou
 /** Slides a track's fill into view, which needs no new layout. */
 export const filledTo = (pct: number) => ({ transform: [{ translateX: `${Math.min(0, pct - 100)}%` as const }] });
 
+const positionOf = ({ status }: LiveState) => status?.positionPct ?? null;
+
 function Fill() {
-  const positionPct = useLiveWhileShown((state) => state.status?.positionPct ?? null);
+  const positionPct = useLiveWhileShown(positionOf);
   return (
     <View
       role="progressbar"

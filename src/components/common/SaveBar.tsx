@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, sizes, tones, type Tone } from '../../constants/theme';
@@ -41,10 +41,6 @@ const LONGEST_BESIDE_BUTTONS = 70;
 /** The Dashboard can show two bars, so its buttons say which they belong to. */
 const labelFor = (verb: string, subject: Subject) => (subject === 'config' ? verb : `${verb} ${subject}`);
 
-function SpokenWhileShown({ text }: { text: string }) {
-  return useIsFocused() ? <AlertSpeech text={text} /> : null;
-}
-
 /** A save that ends while its bar is not on screen is told by a toast instead. */
 function ResultsOnScreen({ subject }: { subject: Subject }) {
   const drafts = useDrafts();
@@ -64,26 +60,25 @@ function Words({ tone, title, detail, testID, isSpoken }: Message) {
       <AppText variant="note" color={title || tone !== 'plain' ? colors.text : colors.muted}>
         {detail}
       </AppText>
-      {isSpoken && <SpokenWhileShown text={title ? `${title}. ${detail}` : detail} />}
+      {isSpoken && <AlertSpeech text={title ? `${title}. ${detail}` : detail} />}
     </View>
   );
 }
 
 /**
  * Save and Discard, for the foot of a screen, beside what saving will do, why it cannot, or what the motor made of it.
- * Config's bar is always there; the Dashboard's come with a draft.
  */
 export function SaveBar({ subject, title, effect, problem, onSave }: Props) {
   const drafts = useDrafts();
-  const edited = useDraftState((all) => hasEdits(all[subject]));
+  const hasEditsNow = useDraftState((all) => hasEdits(all[subject]));
+  // The first key of an edit is painted before the bar changes.
+  const edited = useDeferredValue(hasEditsNow) && hasEditsNow;
   const saving = useDraftState((all) => all[subject].isSaving);
   const result = useDraftState((all) => all[subject].result);
   const ready = useLive(isReady);
   const { height } = useWindowDimensions();
 
   const offersSave = edited || saving || subject === 'config';
-  if (!offersSave && !result) return null;
-
   const whyNot = !ready ? 'Saving needs a connection to the motor.' : problem;
   const testID = `${subject}-note`;
   const messages: Message[] = [];
@@ -131,6 +126,12 @@ export function SaveBar({ subject, title, effect, problem, onSave }: Props) {
       </View>
     </View>
   );
+}
+
+/** Mounts a bar only while it has something to show: edits, a save under way or its result. */
+export function WithDraft({ subject, children }: { subject: Subject; children: ReactNode }) {
+  const isNeeded = useDraftState((all) => hasEdits(all[subject]) || all[subject].isSaving || !!all[subject].result);
+  return isNeeded ? children : null;
 }
 
 /** Shows in a Dashboard tile that changes need saving. With a draft, the bar's Save takes over from it. */

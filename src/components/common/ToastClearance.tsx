@@ -4,8 +4,13 @@ import { View, type ViewProps } from 'react-native';
 
 import { toastSpace } from '../../hooks/useToastSpace';
 
+interface Props extends Omit<ViewProps, 'onLayout'> {
+  place: 'frame' | 'pane';
+  onHeight?(height: number): void;
+}
+
 /** A view at the foot of the screen, which toasts stay above while its screen is shown. */
-export function ToastClearance({ place, ...view }: Omit<ViewProps, 'onLayout'> & { place: 'frame' | 'pane' }) {
+export function ToastClearance({ place, onHeight, ...view }: Props) {
   const [height, setHeight] = useState(0);
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -18,7 +23,10 @@ export function ToastClearance({ place, ...view }: Omit<ViewProps, 'onLayout'> &
     <View
       testID={`${place}-clearance`}
       {...view}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => {
+        setHeight(nativeEvent.layout.height);
+        onHeight?.(nativeEvent.layout.height);
+      }}
     />
   );
 }
