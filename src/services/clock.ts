@@ -6,6 +6,8 @@ export interface Clock {
   /** The date, in epoch milliseconds. */
   wallMs(): number;
   after(ms: number, action: () => void): Cancel;
+  /** How much of `now` was counted as sleep, which a change of date in the background cannot be told from. */
+  sleptMs?(): number;
   /** A phone sleeps only while the app is in the background. */
   setForeground?(isForeground: boolean): void;
 }
@@ -34,6 +36,7 @@ export function createSystemClock(): Clock {
   }
   return {
     now,
+    sleptMs: () => sleptMs,
     wallMs: () => Date.now(),
     after(ms, action) {
       const timer = setTimeout(action, ms);

@@ -42,6 +42,8 @@ export const TIME_LIMITS = {
   subscription: 100,
 
   reply: 3_000,
+  /** For a reply on a report's characteristic, before that may be turned off to ask for the report. */
+  promptReply: 1_000,
   /** Silence after which replies that were out of step are given up. */
   quiet: 3_000,
   /** Beyond two round trips, for the true reply to follow a refusal that may be the last one sent twice. */
@@ -59,8 +61,13 @@ export const TIME_LIMITS = {
   /** Silence from a motor that is said to be moving, before it is asked and before its values go grey. */
   silence: 1_400,
   stale: 2_000,
-  /** A rest this long is not the pause before a motor reverses. */
+  /** Silence from a motor that cannot be asked, after which it is no longer said to be moving. */
+  presumedStill: 20_000,
+  /** A rest this long ends the wait for a Stop. One part of the way needs longer, as it may be the pause before reversing. */
   lastingRest: 1_500,
+  lastingRestPartWay: 4_000,
+  /** The longest that a motor is taken to stand before a run that it has been asked for. */
+  longestStart: 8_000,
 
   /** A link that drops this soon after the app returns was lost in the background. */
   afterBackground: 3_000,

@@ -105,6 +105,7 @@ describe('a value that can mean only one thing is read', () => {
   test.each([
     ['24:00', '00:00'],
     ['7:05', '07:05'],
+    ['7:5', '07:05'],
     ['07:05:00', '07:05'],
     ['0705', '07:05'],
     ['7.05', '07:05'],
@@ -116,6 +117,7 @@ describe('a value that can mean only one thing is read', () => {
     '2027-01-06 10:00:00+01:00',
     '2027-01-06T10:00:00.000+0100',
     '2027-01-06t10:00+01',
+    '2027-1-6 10:0:0+01:00',
     '2027/01/06 10:00:00 +01:00',
   ])('the clock %s', (raw) => expect(report('config', `{"deviceClock":"${raw}"}`).deviceClock).toEqual(TEN_IN_BERLIN));
 

@@ -38,7 +38,7 @@ test('an Open that is accepted and moves nothing is said to have had no effect',
   const rig = await createRig().connect();
   rig.motor.quirks.adjust = () => ({ cmd: 'autoOff' });
   expect(await rig.tap('open')).toBe(false);
-  expect(rig.notices).toEqual(['Open had no effect: The motor accepted it, but still reports closed.']);
+  expect(rig.notices).toEqual(['Open had no effect: The motor accepted it, but reports closed.']);
 });
 
 test('a motor that is silent at rest is marked as not answering until it does', async () => {

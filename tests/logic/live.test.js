@@ -52,7 +52,6 @@ describe('readings', () => {
 
     rig.radio.air.tamper = undefined;
     await rig.clock.until(() => isCurrent(rig.state, 'status'), 5000);
-    await rig.clock.advance(1500);
     expect(rig.state.status.state).toEqual(rig.motor.controller.state);
     expect(stopDoubtOf(rig.state)).toBeNull();
   });

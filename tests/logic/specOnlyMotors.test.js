@@ -1,7 +1,15 @@
 /** Motors that do no more than the spec asks, or write their values another way. */
-import { blockOf, hasReadProblem, isReady, isStillPresent, stopDoubtOf } from '../../src/services/live/state';
+import { conditionOf } from '../../src/components/DeviceFrame/connectionWords';
+import {
+  blockOf,
+  hasReadProblem,
+  isReady,
+  isStillPresent,
+  stopDoubtOf,
+  turnedAutoOff,
+} from '../../src/services/live/state';
 import { DIALECTS } from '../../src/simulator/dialect';
-import { createRig, MOTOR_ID, raiseFaults, uuidOf } from '../support/rig';
+import { createRig, lateBy, MOTOR_ID, raiseFaults, uuidOf } from '../support/rig';
 
 const fates = ({ fields }) => fields.map(({ fate }) => fate);
 
@@ -145,4 +153,82 @@ test('a long fault list that every read gives from its start still blocks, and i
   await rig.clock.advance(3000);
   expect(blockOf(rig.state)).toBe('Fault 100 needs acknowledging');
   expect(rig.state.freshness.faults).toEqual({ kind: 'unreadable', cause: 'it is too long to be read whole' });
+});
+
+describe('a motor that reports only changes', () => {
+  const create = (motor) => createRig({ motor: { dialect: DIALECTS.minimal, ...motor } });
+
+  test('is not called silent for having nothing new to say', async () => {
+    const rig = await create({ positionPct: 90 }).connect();
+    await rig.tap('open');
+    rig.setAway(true);
+    await rig.clock.advance(10_000);
+    rig.setAway(false);
+    await rig.clock.advance(60_000);
+    expect(conditionOf(rig.state).words).toBe('Connected');
+  });
+
+  test('may have had Auto on before its first report', async () => {
+    const rig = create();
+    rig.motor.controller.autoMode = true;
+    await rig.connect();
+    await rig.tap('open');
+    expect(turnedAutoOff(rig.state)).toBe(true);
+  });
+
+  test("is not blocked by an earlier connection's battery", async () => {
+    const rig = await create().connect();
+    rig.motor.controller.changeWorld({ batteryPct: 5 });
+    await rig.clock.advance(100);
+    rig.radio.dropLinks();
+    rig.motor.controller.changeWorld({ batteryPct: 100 });
+    void rig.actions.reconnect();
+    await rig.clock.advance(3000);
+    expect(await rig.tap('open')).toBe(true);
+  });
+});
+
+describe('a motor whose reports come 400 ms after subscribing', () => {
+  function create() {
+    const rig = createRig({ air: { mtu: 23, packetGapMs: 10 } });
+    rig.radio.air.tamper = (uuid, packets) => (uuid === uuidOf('command') ? undefined : lateBy(400)(packets));
+    return rig;
+  }
+
+  test('is asked again after a silence until it answers', async () => {
+    const rig = await create().connect();
+    await rig.clock.advance(2000);
+    rig.motor.quirks.silent = true;
+    await rig.tap('open');
+    await rig.clock.advance(20_000);
+    expect(conditionOf(rig.state).words).toBe('Motor not answering');
+    rig.motor.restart();
+    rig.motor.quirks.silent = false;
+    await rig.clock.advance(6000);
+    expect(rig.freshness.status).toBe('current');
+  });
+
+  test('has a long fault list taken whole', async () => {
+    const rig = create();
+    raiseFaults(rig.motor, 200);
+    await rig.connect();
+    await rig.clock.until(() => rig.freshness.faults === 'current', 10_000);
+    expect(rig.services.linkLog.snapshot().dropped).toBe(0);
+  });
+});
+
+test('a slow refusal on Status is not lost to asking for Status', async () => {
+  const rig = await createRig({ air: { roundTripMs: 100 }, motor: { dialect: DIALECTS.repliesOnStatus } }).connect();
+  const { write } = rig.motor;
+  rig.motor.write = (...args) => rig.clock.after(620, () => write.apply(rig.motor, args));
+  rig.motor.quirks.refuseWith = 'LOW_BATT';
+  await rig.tap('open');
+  expect(rig.notices).toEqual([expect.stringMatching(/^Open refused/)]);
+});
+
+test('a firmware that lacks only the command to turn Auto off keeps Auto', async () => {
+  const rig = await createRig({ motor: { lacks: ['autoOff'] } }).connect();
+  await rig.tap('autoOn');
+  await rig.tap('autoOff');
+  expect(rig.state.unsupported).toEqual([]);
 });

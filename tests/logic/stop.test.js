@@ -213,3 +213,66 @@ test('the one Status after an accepted Stop may be lost', async () => {
   expect(await rig.tap('stop')).toBe(true);
   expect(rig.state.status.autoMode).toBe(false);
 });
+
+test('the doubt over a refused Stop ends although the run that it feared came and went unseen', async () => {
+  const rig = await createRig().connect();
+  rig.motor.controller.delays.startMs = 1000;
+  void rig.actions.move('open');
+  await rig.clock.advance(200);
+  rig.motor.quirks.refuseWith = 'BUSY';
+  await rig.tap('stop');
+  rig.radio.dropLinks();
+  await rig.clock.advance(60_000);
+  void rig.actions.reconnect();
+  await rig.clock.advance(5000);
+  expect(stopDoubtOf(rig.state)).toBe('unconfirmed');
+  await rig.clock.advance(4000);
+  expect(stopDoubtOf(rig.state)).toBeNull();
+});
+
+test('a long pause before reversing is no failure of the tap, and counts as moving', async () => {
+  const rig = await createRig({ motor: { positionPct: 50 } }).connect();
+  rig.motor.controller.delays.reverseMs = 5000;
+  await rig.tap('open');
+  const reversing = rig.actions.move('close');
+  await rig.clock.advance(6000, () => expect(mayBeMoving(rig.state)).toBe(true));
+  expect(await reversing).toBe(true);
+  expect(rig.notices).toEqual([]);
+});
+
+test('the pause of a reversal that a wired input began confirms no refused Stop', async () => {
+  const rig = await createRig({ motor: { positionPct: 50 } }).connect();
+  rig.motor.controller.delays.reverseMs = 3000;
+  await rig.tap('open');
+  rig.motor.controller.changeWorld({ inputClose: true });
+  rig.motor.quirks.refuseWith = 'BUSY';
+  await rig.tap('stop');
+  await rig.clock.advance(6000, () => expect(stopDoubtOf(rig.state)).toBe('unconfirmed'));
+});
+
+describe('on a motor that gives no replies and cannot be asked', () => {
+  const connect = () => createRig({ motor: { dialect: DIALECTS.minimal, positionPct: 90 } }).connect();
+
+  test('reaching the end confirms no Stop', async () => {
+    const rig = await connect();
+    await rig.tap('open');
+    await rig.clock.advance(2500);
+    rig.motor.quirks.refuseWith = 'BUSY';
+    expect(await rig.tap('stop')).toBe(false);
+  });
+
+  test.each([
+    ['a Stop', (rig) => rig.tap('stop')],
+    ['a long silence', (rig) => rig.clock.advance(20_000)],
+  ])('a run that ended while the link was down is no longer said to go on after %s', async (_, settle) => {
+    const rig = await connect();
+    await rig.tap('open');
+    rig.radio.dropLinks();
+    await rig.clock.advance(5000);
+    void rig.actions.reconnect();
+    await rig.clock.advance(3000);
+    expect(mayBeMoving(rig.state)).toBe(true);
+    await settle(rig);
+    expect(mayBeMoving(rig.state)).toBe(false);
+  });
+});

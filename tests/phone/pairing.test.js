@@ -94,6 +94,17 @@ describe.each(REFUSALS)('refused as %j', (how) => {
   });
 });
 
+test('a first Stop that hangs as the reports stop is a lost link, not pairing', async () => {
+  const rig = await createPhoneRig().connect();
+  rig.motor.controller.command('open');
+  await rig.clock.advance(1000);
+  rig.motor.quirks.silent = true;
+  rig.interfere = () => 'hang';
+  void rig.actions.stop();
+  await rig.clock.advance(5000);
+  expect(rig.state.problem).toBe('stuck');
+});
+
 test('a prompt that nobody answers ends the attempt, within what the system allows', async () => {
   const rig = needingPairing({ at: 'read faults', afterMs: 600_000 });
   const tookMs = await rig.clock.until(() => rig.state.problem, 61_000);
@@ -144,6 +155,15 @@ if (isAndroid) {
 
   test.each([
     ['the system gives up', (rig) => rig.clock.advance(30_100)],
+    [
+      'the link drops over it',
+      async (rig) => {
+        await rig.clock.advance(20_000);
+        rig.radio.dropLinks();
+        await rig.clock.advance(100);
+        void rig.actions.reconnect();
+      },
+    ],
     [
       'the person gives up and reconnects',
       async (rig) => {

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { isReady } from '../../src/services/live/state';
 import { createPhoneRig, isAndroid, native } from '../support/phone';
-import { happen, launchConnected, pass, reading, tap } from '../support/phoneApp';
+import { happen, launchConnected, openTab, pass, reading, tap } from '../support/phoneApp';
 import { LOSE, MOTOR_ID } from '../support/rig';
 
 afterEach(() => expect(native.misuses).toEqual([]));
@@ -56,6 +56,17 @@ describe('going to the background', () => {
     expect(rig.count('connect')).toBe(1);
   });
 
+  test('lets go of a link that it was still making, once that is made', async () => {
+    const rig = await createPhoneRig().connect();
+    for (const isAway of [true, false, true]) {
+      rig.setAway(isAway);
+      await rig.clock.advance(50);
+    }
+    await rig.clock.advance(2000);
+    expect(rig.radio.connectedDevices).toEqual([]);
+    expect(rig.state.isPaused).toBe(true);
+  });
+
   test.each([
     ['at rest', () => {}],
     ['moving', (rig) => rig.tap('open')],
@@ -102,6 +113,16 @@ describe('on the screen', () => {
     }
     expect(reading('connection-state')).toHaveTextContent('Connected');
     expect(reading('setpoint-value')).toHaveTextContent('24.5 °C');
+  });
+
+  test('a date changed in the background during a run is not taken for a standstill', async () => {
+    await launchConnected();
+    await tap('Open', 4000);
+    await happen(() => setAppState('background'));
+    jest.setSystemTime(Date.now() + 3_600_000);
+    await happen(() => setAppState('active'), 9000);
+    await openTab('Diagnostics');
+    expect(reading('verdict')).not.toHaveTextContent(/Stuck|360\d/);
   });
 
   test('returning out of range shows the overlay', async () => {

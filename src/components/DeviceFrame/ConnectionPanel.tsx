@@ -39,7 +39,7 @@ function motionWarning(state: LiveState): string | null {
     return `${STOP_WARNINGS[state.stop.kind === 'sending' ? 'waiting' : doubt]} The motor may still be moving.`;
   if (isLinkUp(state) && presentStatus(state)) return null;
   const motion = state.status?.state;
-  if (isMoving(motion)) return `The motor was ${motion}, and may still be moving.`;
+  if (isMoving(motion) && !state.isPresumedStill) return `The motor was ${motion}, and may still be moving.`;
   return mayBeMoving(state) ? 'The motor may still be moving.' : null;
 }
 

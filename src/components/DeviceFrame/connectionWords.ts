@@ -29,7 +29,8 @@ export function conditionOf(state: LiveState) {
 
   const { kind } = state.freshness.status;
   if (kind === 'unreadable') return CONDITIONS.unreadable;
-  if (kind === 'overdue') return isKnownMoving(state) ? CONDITIONS.stale : CONDITIONS.notAnswering;
+  if (kind === 'overdue' && !state.isPresumedStill)
+    return isKnownMoving(state) ? CONDITIONS.stale : CONDITIONS.notAnswering;
   const motion = presentStatus(state)?.state;
-  return CONDITIONS[isMoving(motion) ? motion : state.phase];
+  return CONDITIONS[isMoving(motion) && isKnownMoving(state) ? motion : state.phase];
 }

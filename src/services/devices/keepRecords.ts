@@ -1,10 +1,10 @@
 import type { Clock } from '../clock';
 import type { LiveMotor } from '../live/LiveMotor';
-import { isCurrent, isLinkUp, type LiveState } from '../live/state';
+import { isLinkUp, type LiveState } from '../live/state';
 import type { Scanner } from '../scan/Scanner';
 import type { SavedDevices } from './SavedDevices';
 
-const presentName = (state: LiveState) => (state.freshness.config.kind === 'waiting' ? null : state.config?.name);
+const presentName = (state: LiveState) => (state.heardOn.includes('config') ? state.config?.name : null);
 
 /**
  * Carries what scans and connections learn into the saved records. It writes at a few moments only: the end of a
@@ -34,7 +34,7 @@ export function keepRecords(devices: SavedDevices, scanner: Scanner, motor: Live
     }
     const name = presentName(now);
     const isNewName = name != null && name !== presentName(before);
-    const isFirstBattery = isCurrent(now, 'environment') && before.freshness.environment.kind === 'waiting';
+    const isFirstBattery = now.heardOn.includes('environment') && !before.heardOn.includes('environment');
     if (isNewName || isFirstBattery || !isLinkUp(now)) save(now, isNewName ? name : null);
   });
 

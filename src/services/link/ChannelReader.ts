@@ -58,12 +58,11 @@ export class ChannelReader implements Job {
     const kinds = [...this.served, ...this.waiting].map(({ kind }) => kind);
     if (kinds.length === 0) return null;
     if (kinds.includes('barrier')) return RANK.barrier;
+    if (!this.isUnderWay && this.connection.subscriptionTo(this.channel)?.mustStayOn) return null;
     // Status is what shows whether the motor moves, so it cannot wait for that.
+    if (this.channel === 'status') return RANK.status;
     const unsubscribing = !this.isUnderWay && this.connection.subscriptionTo(this.channel) ? 1 : 0;
-    const holdsUpStop =
-      this.connection.isMoving &&
-      this.channel !== 'status' &&
-      this.roundTrips + unsubscribing > ROUND_TRIPS_WHILE_MOVING;
+    const holdsUpStop = this.connection.isMoving && this.roundTrips + unsubscribing > ROUND_TRIPS_WHILE_MOVING;
     return holdsUpStop && kinds.every((kind) => kind === 'background') ? null : RANK.reading;
   }
 

@@ -99,8 +99,8 @@ export class Connector {
     const isPairingLikely = active.watchdog.isPairingLikely;
     const timedOut = problem === 'stuck' || problem === 'pairingTimedOut';
 
-    // An MTU request that never settles looks like pairing until the end, or until the person gives up.
-    if (active.connection?.isNegotiatingMtu && isPairingLikely && (timedOut || problem === null)) {
+    // An MTU request that never settles looks like pairing until the end, however that comes.
+    if (active.connection?.isNegotiatingMtu && isPairingLikely) {
       this.withoutMtu.add(active.id);
       if (timedOut) return void this.connect(active.id, active);
     }

@@ -97,6 +97,10 @@ export class MotorLink {
     connection.queue.wake();
   }
 
+  reportsHaveStopped(): void {
+    this.connector.connection?.watchdog.reportsHaveStopped();
+  }
+
   /** What this connection has shown of the motor and the link. */
   get traits() {
     const { connection } = this.connector;
@@ -105,6 +109,7 @@ export class MotorLink {
       isMidMessage: (channel: ReadingChannel) => connection?.subscriptionTo(channel)?.isMidMessage ?? false,
       motorReplies: connection?.outbox.motorReplies ?? false,
       roundTripMs: connection?.watchdog.roundTripMs ?? 0,
+      hasWaitedForPairing: connection?.watchdog.hasWaitedForPairing ?? false,
       mayBePairing: connection?.watchdog.mayBePairing ?? false,
     };
   }

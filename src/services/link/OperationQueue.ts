@@ -11,7 +11,9 @@ export const RANK = {
   /** Subscribing again after a read, so that no request's reply or report is missed. */
   resubscribe: 3,
   request: 4,
-  reading: 5,
+  /** It may be what confirms a Stop. */
+  status: 5,
+  reading: 6,
 } as const;
 
 export interface Job {

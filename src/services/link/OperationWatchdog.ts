@@ -25,10 +25,13 @@ export interface Operation<T> {
  * prompt is the likely reason. Neither system tells an app of that prompt.
  */
 export class OperationWatchdog {
+  /** Whether an operation has got through after a wait that looked like pairing. */
+  hasWaitedForPairing = false;
   private readonly proven = new Set<string>();
   private roundTripsMs: number[] = [];
   /** Since the first operation that may have raised the prompt, until any operation gets through. */
-  private exposure: { suspectedAtMs: number; keys: string[] } | null = null;
+  private exposure: { suspectedAtMs: number; keys: string[]; wentToBackground?: true } | null = null;
+  private usualLimitAtMs = 0;
   private readonly limit: Alarm;
   private readonly prompt: Alarm;
 
@@ -52,14 +55,18 @@ export class OperationWatchdog {
 
   /** By the clock and not by a timer, since Android runs none while its prompt is up. */
   get isPairingLikely(): boolean {
-    return this.exposure !== null && this.life.now() >= this.exposure.suspectedAtMs;
+    const { exposure } = this;
+    // A refused write has an error code, so a first write that only hangs is more often a phone out of range.
+    const isWrite = exposure?.keys.every((key) => key.startsWith('write'));
+    return exposure !== null && (exposure.wentToBackground ?? (!isWrite && this.life.now() >= exposure.suspectedAtMs));
   }
 
   async watch<T>({ key, roundTrips, run, took }: Operation<T>): Promise<T> {
     const startMs = this.life.now();
     const furtherMs = (roundTrips - 1) * Math.max(TIME_LIMITS.furtherRoundTrip, 2 * this.roundTripMs);
     this.begin(key, roundTrips);
-    this.limit.set(this.exposure ? TIME_LIMITS.pairing : TIME_LIMITS.operation + furtherMs);
+    this.usualLimitAtMs = startMs + TIME_LIMITS.operation + furtherMs;
+    this.limit.set(this.exposure ? TIME_LIMITS.pairing : this.usualLimitAtMs - startMs);
     try {
       const result = await run();
       if (took) this.timeRoundTrip((this.life.now() - startMs) / took(result));
@@ -84,6 +91,7 @@ export class OperationWatchdog {
   /** The system runs operations in order, so all that were begun before have got through too. */
   gotThrough(): void {
     this.exposure?.keys.forEach((key) => this.proven.add(key));
+    this.hasWaitedForPairing ||= this.life.now() >= (this.exposure?.suspectedAtMs ?? Infinity);
     this.endExposure();
   }
 
@@ -100,7 +108,14 @@ export class OperationWatchdog {
 
   /** Android's prompt sends the app to the background. */
   wentToBackground(): void {
-    if (this.exposure) this.exposure.suspectedAtMs = this.life.now();
+    if (this.exposure) this.exposure.wentToBackground = true;
+  }
+
+  /** Pairing holds up operations, not reports. So a wait that began with those stopping is not for pairing. */
+  reportsHaveStopped(): void {
+    if (!this.exposure || this.exposure.wentToBackground || !this.limit.isSet) return;
+    this.endExposure();
+    this.limit.set(Math.max(0, this.usualLimitAtMs - this.life.now()));
   }
 
   private timeRoundTrip(ms: number): void {

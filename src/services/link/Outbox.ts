@@ -34,12 +34,16 @@ export class Outbox {
   /** Channels on which the motor may hold the start of a message that was never finished. */
   private readonly torn = new Set<Channel>();
   private readonly stopChannel = encode({ kind: 'stop' }).channel;
-  /** Where replies have come; 'none' once one that was due has not; null until either. */
+  /** Where replies have come; 'none' once a command has gone without; null until either. */
   private replyChannel: Channel | 'none' | null = null;
+  /** Whether writes to a channel get replies, once one has or has not. A firmware may answer only its commands. */
+  private readonly getsReplies = new Map<Channel, boolean>();
+  private readonly replyWindow: Alarm;
   private lastSentAtMs = 0;
 
   constructor(private readonly connection: Connection) {
     this.ledger = new ReplyLedger(connection.life, () => connection.watchdog.roundTripMs);
+    this.replyWindow = new Alarm(connection.life, () => connection.queue.wake());
     connection.life.own(() => this.unfinished.forEach((each) => this.finish(each, { result: 'disconnected' })));
   }
 
@@ -51,6 +55,14 @@ export class Outbox {
   /** While true, only Stop may be sent. */
   get isAwaitingReply(): boolean {
     return [...this.unfinished].some(({ progress }) => progress.replyDue);
+  }
+
+  /** A report's own channel is spared only briefly, since the report may be all that comes. */
+  awaitsReplyOn(channel: Channel): boolean {
+    const likeliest = this.motorReplies ? this.stopChannel : 'status';
+    if (channel !== (this.replyChannel ?? likeliest)) return false;
+    if (channel === this.stopChannel) return this.isAwaitingReply;
+    return this.replyWindow.isSet && [...this.unfinished].some(({ progress }) => progress.stage !== 'queued');
   }
 
   /**
@@ -125,19 +137,28 @@ export class Outbox {
 
   private expectReply(outgoing: Outgoing): void {
     const isInStep = this.ledger.expect({
-      replied: ({ refusal }) => this.finish(outgoing, refusal ? { result: 'rejected', refusal } : { result: 'ok' }),
+      replied: ({ refusal }) => {
+        this.getsReplies.set(outgoing.channel, true);
+        this.finish(outgoing, refusal ? { result: 'rejected', refusal } : { result: 'ok' });
+      },
       lostStep: () => outgoing.progress.replyDue && this.update(outgoing, { replyDue: false }),
     });
     this.lastSentAtMs = this.connection.life.now();
     outgoing.timer.set(TIME_LIMITS.reply);
+    this.replyWindow.set(TIME_LIMITS.promptReply);
+    const isExpected = this.motorReplies && this.getsReplies.get(outgoing.channel) !== false;
     // Until the link is ready, replies may not be subscribed yet.
-    this.update(outgoing, { stage: 'sending', replyDue: isInStep && this.motorReplies && this.connection.isReady });
+    this.update(outgoing, { stage: 'sending', replyDue: isInStep && isExpected && this.connection.isReady });
   }
 
   private timeUp(outgoing: Outgoing): void {
     const { stage, replyDue } = outgoing.progress;
     if (stage === 'queued') return this.withdraw(outgoing, 'expired');
-    if (replyDue && stage === 'delivered') this.replyChannel ??= 'none';
+    if (stage === 'delivered' && (replyDue || !this.motorReplies)) {
+      const { channel } = outgoing;
+      if (channel === this.stopChannel) this.replyChannel ??= 'none';
+      else if (!this.getsReplies.has(channel)) this.getsReplies.set(channel, false);
+    }
     this.finish(outgoing, { result: replyDue || stage === 'sending' ? 'timeout' : 'unanswered' });
   }
 

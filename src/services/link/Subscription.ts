@@ -28,7 +28,9 @@ export class Subscription implements Job {
   private readonly fragmentLimit: Alarm;
   private readonly waiters: ((renewal: Renewal) => void)[] = [];
   private packets = 0;
-  private packetsWhenAsked = 0;
+  /** Messages of the kind that this channel is subscribed for. A reply on Status is none. */
+  private reports = 0;
+  private reportsWhenAsked = 0;
   private packetAtMs = 0;
   private failures = 0;
 
@@ -47,11 +49,16 @@ export class Subscription implements Job {
     return this.assembler.bufferedBytes > 0;
   }
 
+  /** Turning it off now would cut off a message or lose a reply. */
+  get mustStayOn(): boolean {
+    return this.isMidMessage || this.connection.outbox.awaitsReplyOn(this.channel);
+  }
+
   /** Subscribes, again if need be. Renewals that are waiting merge into one. */
   renew(): Promise<Renewal> {
     return new Promise((resolve) => {
       this.waiters.push(resolve);
-      this.packetsWhenAsked = this.packets;
+      this.reportsWhenAsked = this.reports;
       this.connection.queue.add(this);
     });
   }
@@ -70,13 +77,14 @@ export class Subscription implements Job {
     const { connection, channel, state } = this;
     if (this.waiters.length === 0 || connection.isReading(channel)) return null;
     if (state.kind === 'resuming') return RANK.resubscribe;
-    return channel === 'command' && connection.outbox.isAwaitingReply ? null : RANK.reading;
+    if (state.kind === 'on' && connection.outbox.awaitsReplyOn(channel)) return null;
+    return channel === 'status' && connection.isReady ? RANK.status : RANK.reading;
   }
 
   async step(): Promise<boolean> {
     const waiters = this.waiters.splice(0);
     const resolve = (renewal: Renewal) => waiters.forEach((each) => each(renewal));
-    if (this.state.kind === 'on' && (this.isMidMessage || this.packets > this.packetsWhenAsked)) resolve('alive');
+    if (this.state.kind === 'on' && (this.isMidMessage || this.reports > this.reportsWhenAsked)) resolve('alive');
     else this.subscribe(resolve);
     // It stays queued, since it has no rank while nobody is waiting.
     return false;
@@ -109,7 +117,7 @@ export class Subscription implements Job {
       settle: (renewal: Renewal) => {
         cancelWait();
         if (this.state === settling) this.state = { kind: 'on', stop };
-        if (renewal === 'answered' && watchdog.isWaitingOnlyFor(key)) watchdog.gotThrough();
+        if (this.packets > packetsBefore && watchdog.isWaitingOnlyFor(key)) watchdog.gotThrough();
         resolve(renewal);
         release();
       },
@@ -119,7 +127,7 @@ export class Subscription implements Job {
       SETTLING_MARGIN * roundTrips * watchdog.roundTripMs + TIME_LIMITS.subscription,
       async () => {
         if (this.packets === packetsBefore && watchdog.isWaitingOnlyFor(key)) await connection.barrier();
-        if (this.state === settling) settling.settle(this.packets > packetsBefore ? 'answered' : 'silent');
+        if (this.state === settling) settling.settle(this.isMidMessage ? 'answered' : 'silent');
       },
     );
   }
@@ -140,11 +148,13 @@ export class Subscription implements Job {
     connection.outdateRead(channel);
 
     const messages = assembler.push(packet);
-    messages.forEach((message) => connection.inbox.take(channel, message));
+    const reports = messages.filter((message) => connection.inbox.take(channel, message) || channel === 'command');
+    this.reports += reports.length;
     connection.inbox.takePartial(channel, assembler);
     if (assembler.isMidMessage && !this.fragmentLimit.isSet) this.fragmentLimit.set(TIME_LIMITS.report);
     // Only now, so that the next operation is chosen knowing whether the motor is moving.
-    if (messages.length > 0 && this.state.kind === 'settling') this.state.settle('answered');
+    if (reports.length > 0 && this.state.kind === 'settling') this.state.settle('answered');
+    if (messages.length > 0) connection.queue.wake();
   }
 
   /** Any error ends a monitor. Android gives a refused pairing no code, so a second failure in a row is taken for one. */
@@ -163,6 +173,7 @@ export class Subscription implements Job {
     const leftMs = this.packetAtMs + limitMs - this.connection.life.now();
     if (leftMs > 0) this.fragmentLimit.set(Math.ceil(leftMs));
     else this.dropFragment();
+    this.connection.queue.wake();
   }
 
   private dropFragment(): void {

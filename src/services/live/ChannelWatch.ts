@@ -1,15 +1,18 @@
 import type { Reports } from '../../motor/messages';
 import type { ReadingChannel } from '../../motor/profile';
 import { Alarm } from '../clock';
+import type { Renewal } from '../link/Subscription';
 import { TIME_LIMITS } from '../timeLimits';
 import type { Session } from './Session';
-import { isCurrent, isKnownMoving, type Freshness, type LiveState } from './state';
+import { including, isCurrent, isKnownMoving, type Freshness, type LiveState } from './state';
 
 interface Owner<Report> {
   /** What a report changes in the state. */
   apply(report: Report, takenAtMs: number): Partial<LiveState>;
   /** Whether there is reason to think that a channel which has not answered a subscription yet will. */
   expectsAnswers(): boolean;
+  /** Whether reports have followed subscriptions too regularly for that to be chance, although not at once. */
+  answersLate(): boolean;
   /** The channel has stopped answering, or started again. */
   onBreak?(): void;
 }
@@ -22,9 +25,10 @@ const NOTIFIED: readonly ReadingChannel[] = ['status', 'environment', 'faults'];
 export class ChannelWatch<C extends ReadingChannel> {
   reports = 0;
   /** Whether subscribing makes the motor send a report. The spec does not promise that. */
-  answersSubscription: 'unknown' | 'yes' | 'no' = 'unknown';
-  /** Subscriptions and reads under way. A report that comes meanwhile was probably asked for. */
-  asksUnderWay = 0;
+  private answers: 'unknown' | 'yes' | 'no' = 'unknown';
+  /** A report has come within a second of a subscription, with no other reason for it known. */
+  hasAnsweredLate = false;
+  private asksUnderWay = 0;
   private takenAtMs = -Infinity;
   private losses = 0;
   private failedAsks = 0;
@@ -47,6 +51,10 @@ export class ChannelWatch<C extends ReadingChannel> {
     });
   }
 
+  get answersSubscription() {
+    return this.hasAnsweredLate && this.owner.answersLate() ? 'yes' : this.answers;
+  }
+
   get notifies(): boolean {
     return NOTIFIED.includes(this.channel);
   }
@@ -54,6 +62,15 @@ export class ChannelWatch<C extends ReadingChannel> {
   /** Something has arrived since the last report, but not whole. */
   get hasHeardPart(): boolean {
     return this.doubt?.cause != null || this.session.traits.isMidMessage(this.channel);
+  }
+
+  get isAsking(): boolean {
+    return this.asksUnderWay > 0;
+  }
+
+  /** Whether a report that comes now is probably one that was asked for. */
+  get isAnswering(): boolean {
+    return this.isAsking && this.canAsk;
   }
 
   get canAsk(): boolean {
@@ -72,13 +89,14 @@ export class ChannelWatch<C extends ReadingChannel> {
       if (this.isReportComing) return false;
     }
     const worthSubscribing = this.answersSubscription !== 'no' || (resubscribe && !this.isReadable);
-    let isAnswered = this.notifies && worthSubscribing && (await this.askBySubscribing());
+    let isAnswered = this.notifies && worthSubscribing && (await (await this.subscribe()).answer);
     if (!isAnswered && this.isReadable) {
       this.asksUnderWay++;
       isAnswered = (await this.session.openLink?.read(this.channel, byPerson ? 'asked' : 'background')) ?? false;
       this.asksUnderWay--;
     }
     if (!isAnswered && this.reports === before) this.unanswered();
+    this.session.changed.emit();
     return isAnswered;
   }
 
@@ -105,45 +123,51 @@ export class ChannelWatch<C extends ReadingChannel> {
     this.markDoubt('overdue');
   }
 
-  /** Resolves once the subscription has got through, which is before any report on a motor that answers none. */
-  async subscribe() {
-    const { session } = this;
+  /** Resolves once the subscription has got through, with whether a report then answers it. */
+  async subscribe(): Promise<{ answer: Promise<boolean> }> {
+    const { reports, losses, session } = this;
     this.asksUnderWay++;
     const renewal = (await session.openLink?.subscribe(this.channel)) ?? 'failed';
-    this.asksUnderWay--;
     // A moving motor would have sent a Status anyway.
-    const wasDue = this.channel === 'status' && isKnownMoving(session.state);
-    if (renewal === 'answered' && !wasDue) this.answersSubscription = 'yes';
-    // Reading serves as well, except for a long fault list, which is not given up on for one lost answer.
-    const isWorthKeeping = this.channel === 'faults' && this.answersSubscription === 'yes';
-    if (renewal === 'silent' && this.isReadable && !isWorthKeeping) this.answersSubscription = 'no';
-    return renewal;
+    if (renewal === 'answered' && !this.isStreaming) this.answers = 'yes';
+    return { answer: this.awaitAnswer(renewal, reports, losses).finally(() => this.asksUnderWay--) };
   }
 
-  /** After `subscribe`: waits for the first report, and asks for it if none comes. */
-  async awaitFirst(): Promise<void> {
+  /** For the connection's first subscription, if no report has answered it. */
+  async recoverFirst(): Promise<void> {
+    if (!this.isReadable) return this.unanswered();
     // What was read before may have changed between that read and the subscription.
-    if (this.answersSubscription === 'no' && this.reports > 0) this.distrust();
-    if (this.answersSubscription === 'no') await this.ask();
-    else if (this.reports === 0 && !(await this.nextReport(0, this.losses))) this.unanswered();
+    if (this.reports > 0) this.distrust();
+    await this.ask();
   }
 
   private get isReadable(): boolean {
     return this.session.traits.can(this.channel, 'read');
   }
 
-  private get isReportComing(): boolean {
-    const { session, channel } = this;
-    const isStreaming = channel === 'status' && isKnownMoving(session.state) && isCurrent(session.state, channel);
-    return isStreaming || session.traits.isMidMessage(channel);
+  private get isStreaming(): boolean {
+    return this.channel === 'status' && isKnownMoving(this.session.state);
   }
 
-  private async askBySubscribing(): Promise<boolean> {
-    const { reports, losses } = this;
-    const renewal = await this.subscribe();
-    const wontCome =
-      renewal === 'failed' || (renewal === 'silent' && this.isReadable && this.answersSubscription === 'no');
-    return wontCome ? this.reports > reports : this.nextReport(reports, losses);
+  private get isReportComing(): boolean {
+    const { session, channel } = this;
+    return (this.isStreaming && isCurrent(session.state, channel)) || session.traits.isMidMessage(channel);
+  }
+
+  private async awaitAnswer(renewal: Renewal, reportsBefore: number, lossesBefore: number): Promise<boolean> {
+    if (renewal === 'failed') return false;
+    if (renewal !== 'silent') return this.nextReport(reportsBefore, lossesBefore);
+
+    // Reading serves as well as a late answer, except for a fault list, which may be long.
+    const isFaults = this.channel === 'faults';
+    const isWorthWaiting = !this.isReadable || (isFaults && this.owner.expectsAnswers());
+    const { requestsSent } = this.session;
+    const isAnswered = isWorthWaiting
+      ? await this.nextReport(reportsBefore, lossesBefore)
+      : this.reports > reportsBefore;
+    this.hasAnsweredLate ||= isAnswered && !this.isStreaming && requestsSent === this.session.requestsSent;
+    if (!isAnswered && this.isReadable && !(isFaults && this.answers === 'yes')) this.answers = 'no';
+    return isAnswered;
   }
 
   private async nextReport(reportsBefore: number, lossesBefore: number): Promise<boolean> {
@@ -168,7 +192,8 @@ export class ChannelWatch<C extends ReadingChannel> {
       this.greyOut.clear();
     } else this.retry.set(TIME_LIMITS.effect);
 
-    const { freshness, unreadValues } = session.state;
+    const { freshness, unreadValues, heardOn } = session.state;
+    changes.heardOn = including(heardOn, channel);
     const kind = this.doubt && !this.greyOut.isSet ? 'checking' : 'current';
     if (freshness[channel].kind !== kind) changes.freshness = { ...freshness, [channel]: { kind } };
     if ((unreadValues[channel] ?? '') !== unread) changes.unreadValues = { ...unreadValues, [channel]: unread };
@@ -185,7 +210,7 @@ export class ChannelWatch<C extends ReadingChannel> {
   }
 
   private unanswered(): void {
-    if (this.doubt || this.canAsk) this.markDoubt('overdue');
+    if (this.doubt || this.canAsk) this.markDoubt(this.canAsk ? 'overdue' : 'checking');
     const tries = ++this.failedAsks;
     if (tries === 1 && this.reports > 0 && this.canAsk) this.owner.onBreak?.();
 
@@ -193,7 +218,7 @@ export class ChannelWatch<C extends ReadingChannel> {
     if (this.canAsk || (mayAnswer && tries < TRIES_WITH_NO_ANSWER_YET)) {
       const longestMs = tries < QUICK_RETRIES ? TIME_LIMITS.retryPause : TIME_LIMITS.longRetryPause;
       if (!this.retry.isSet) this.retry.set(Math.min(TIME_LIMITS.report * 2 ** (tries - 1), longestMs));
-    } else this.answersSubscription = 'no';
+    } else this.answers = 'no';
   }
 
   private markDoubt(kind: 'checking' | 'overdue'): void {

@@ -59,6 +59,8 @@ export class LiveMotor {
   /** Null while the link is down, so nothing can be queued for later. */
   private controls: Controls | null = null;
   private isForeground = true;
+  /** The app went to the background during an operation that might have raised Android's pairing prompt. */
+  private isKeptOnlyToConnect = false;
   private retryDropUntilMs = -Infinity;
   private stopWatchingRadio: Cancel | null = null;
   private readonly quietLimit: Alarm;
@@ -74,6 +76,10 @@ export class LiveMotor {
     this.quietLimit = new Alarm(clock, () => this.store.setState({ isPaused: false }));
     link.connectionState.on((state) => this.follow(state));
     this.store.subscribe((state) => link.setMoving(isKnownMoving(state) || (isReady(state) && state.isRunAwaited)));
+    this.store.subscribe(() => {
+      if (this.isKeptOnlyToConnect && !link.traits.hasWaitedForPairing)
+        void Promise.resolve().then(() => this.pauseIfIdle());
+    });
   }
 
   async open(deviceId: string): Promise<void> {
@@ -107,10 +113,8 @@ export class LiveMotor {
   setForeground(isForeground: boolean): void {
     const { state, controls } = this;
     this.isForeground = isForeground;
-    if (!isForeground && this.isIdle) {
-      this.store.setState({ isPaused: true });
-      this.link.disconnect();
-    }
+    this.isKeptOnlyToConnect = !isForeground && !this.isInUse;
+    if (!isForeground) this.pauseIfIdle();
     this.link.setForeground(isForeground);
     if (!isForeground) return;
 
@@ -129,11 +133,15 @@ export class LiveMotor {
     return this.store.getState();
   }
 
-  /** An operation that may be waiting for pairing counts as under way, since Android's prompt is such a background. */
-  private get isIdle(): boolean {
+  private get isInUse(): boolean {
     const { state } = this;
-    const isBusy = isKnownMoving(state) || state.isRunAwaited || isStopOwed(state) || this.link.traits.mayBePairing;
-    return isReady(state) && !isBusy && this.controls?.requestsUnderWay === 0;
+    return isKnownMoving(state) || state.isRunAwaited || isStopOwed(state) || !!this.controls?.requestsUnderWay;
+  }
+
+  private pauseIfIdle(): void {
+    if (this.isForeground || !isReady(this.state) || this.isInUse || this.link.traits.mayBePairing) return;
+    this.store.setState({ isPaused: true });
+    this.link.disconnect();
   }
 
   private async reconnectIfGranted(): Promise<void> {
@@ -173,7 +181,7 @@ export class LiveMotor {
     };
     // The firmware may have been updated, but hardly while the app was in a pocket.
     const unsupported = this.state.isPaused ? this.state.unsupported : [];
-    this.store.setState({ ...changes, unsupported, freshness: ALL_WAITING, unreadValues: {} });
+    this.store.setState({ ...changes, unsupported, freshness: ALL_WAITING, heardOn: [], unreadValues: {} });
     void readings.loadForControl().then(() => {
       session.openLink?.finishSetUp();
       readings.loadTheRest();

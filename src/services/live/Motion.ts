@@ -3,7 +3,7 @@ import type { MotionCommand, MoveCommand } from '../../motor/requests';
 import { TIME_LIMITS } from '../timeLimits';
 import type { Readings } from './Readings';
 import { isUnsupported, type Sent, type Session } from './Session';
-import { blockOf, buttonOf, isCurrent, isReady, presentStatus, type LiveState } from './state';
+import { blockOf, buttonOf, isCurrent, isKnownMoving, isReady, presentStatus, type LiveState } from './state';
 import { StopTracker } from './StopTracker';
 
 const isRun = (command: MoveCommand) => command === 'open' || command === 'close';
@@ -79,8 +79,9 @@ export class Motion {
   }
 
   private willTurnAutoOff(command: MotionCommand): boolean {
-    const { autoWasOn, status } = this.session.state;
-    return autoWasOn || (command !== 'autoOn' && status?.autoMode === true);
+    const { state } = this.session;
+    const mayBeOn = presentStatus(state)?.autoMode ?? (isReady(state) && !presentStatus(state));
+    return state.autoWasOn || (command !== 'autoOn' && mayBeOn);
   }
 
   private get isRunAwaited(): boolean {
@@ -101,6 +102,7 @@ export class Motion {
     if (sent.sentAtMs === null) return session.explain(label, sent.progress.outcome);
 
     const hasNewReport = readings.status.newReportTest();
+    const wasMoving = isKnownMoving(session.state);
     const result = () => sent.progress.outcome?.result;
     let isShown = false;
     const isOver = (state: LiveState) => {
@@ -116,10 +118,16 @@ export class Motion {
     while (!(await session.until(isOver, Math.min(leftMs(), TIME_LIMITS.effect))) && leftMs() > 0) {
       if (!isShown && this.latest === tap) void readings.status.ask();
     }
+    // A motor that has halted to reverse has begun to obey, and one that gives no replies may yet answer an asking.
+    const isReversing = () => isRun(command) && wasMoving && session.state.status?.state === 'stopped';
+    const isUndecided = () =>
+      isReversing() || ((result() ?? 'unanswered') === 'unanswered' && readings.status.isAnswering);
+    await session.until((state) => isOver(state) || !isUndecided(), TIME_LIMITS.longestStart - TIME_LIMITS.reply);
 
     const { outcome } = sent.progress;
     if (outcome?.result === 'rejected') {
-      if (!isUnsupported(outcome)) return session.explain(label, outcome);
+      // Open, Close and Stop also turn Auto off, so Auto still works on a firmware that lacks that command.
+      if (!isUnsupported(outcome) || command === 'autoOff') return session.explain(label, outcome);
       const workedAnyway = !isShown && (await session.until((state) => shows(command, state), TIME_LIMITS.effect));
       if (!workedAnyway) session.hide(buttonOf(command));
       return workedAnyway;
@@ -139,15 +147,17 @@ export class Motion {
     const { session } = this;
     const { outcome } = sent.progress;
     const status = presentStatus(session.state);
-    if (!hasNewReport) this.readings.verifyAll();
-
     if (outcome?.result === 'failed') session.explain(label, outcome);
     else if (hasNewReport && outcome?.result !== 'timeout') {
       const found = isRun(command) ? status?.state : `Auto ${status?.autoMode ? 'on' : 'off'}`;
       const accepted = outcome?.result === 'ok' ? 'accepted it, but ' : '';
-      session.notify({ title: `${label} had no effect`, detail: `The motor ${accepted}still reports ${found}.` });
-    } else if (outcome?.result === 'ok' || (!status && !session.traits.motorReplies)) {
+      session.notify({ title: `${label} had no effect`, detail: `The motor ${accepted}reports ${found}.` });
+    } else if (
+      outcome?.result === 'ok' ||
+      (!isCurrent(session.state, 'status') && !session.traits.motorReplies && !this.readings.status.canAsk)
+    ) {
       session.notify({ title: `${label} not confirmed`, detail: 'The motor has reported nothing since. Look at it.' });
     } else session.explain(label, { result: 'timeout' });
+    if (!hasNewReport) this.readings.verifyAll();
   }
 }

@@ -59,14 +59,13 @@ export class Readings {
     const { session } = this;
     await session.openLink?.read('faults', 'start');
     session.openLink?.subscribeToReplies();
-    await this.status.subscribe();
+    await this.subscribeFirst(this.status);
     if (this.status.reports === 0) this.follower.beganListening();
   }
 
   loadTheRest(): void {
-    void this.status.awaitFirst();
-    void this.environment.subscribe().then(() => this.environment.awaitFirst());
-    void this.faults.subscribe().then(() => this.faults.awaitFirst());
+    void this.subscribeFirst(this.environment);
+    void this.subscribeFirst(this.faults);
     [this.config, this.schedule, this.counters].forEach((watch) => void watch.ask());
   }
 
@@ -113,6 +112,11 @@ export class Readings {
     return [this.status, this.environment, this.faults, this.config, this.schedule, this.counters];
   }
 
+  private async subscribeFirst(watch: Readings['status' | 'environment' | 'faults']): Promise<void> {
+    const { answer } = await watch.subscribe();
+    void answer.then((isAnswered) => (isAnswered ? undefined : watch.recoverFirst()));
+  }
+
   private watch<C extends ReadingChannel>(
     channel: C,
     apply: (report: Reports[C], takenAtMs: number) => Partial<LiveState>,
@@ -121,6 +125,7 @@ export class Readings {
     const { session } = this;
     return new ChannelWatch(session, channel, {
       onBreak,
+      answersLate: () => this.status.hasAnsweredLate && this.environment.hasAnsweredLate,
       expectsAnswers: () => session.traits.motorReplies || this.all.some((it) => it.answersSubscription === 'yes'),
       apply: (report, takenAtMs) => {
         // While an earlier connection's Status is on show, that is how old the screen is.
@@ -134,6 +139,10 @@ export class Readings {
     const { state } = this.session;
     const environment = keepingOffers(this.environment.reports > 0 ? state.environment : null, report);
     this.history.recordAmbient(ambientOf({ ...state, environment }));
+    const before = this.environment.reports > 0 ? state.environment : environment;
+    const isNews = environment.setpointC !== before?.setpointC || environment.hysteresisC !== before?.hysteresisC;
+    // A saved value that came only on asking was not notified, and then nothing else may be.
+    if (isNews && this.environment.isAnswering) void Promise.resolve().then(() => this.verifyAll());
     return { environment, knownBatteryPct: report.batteryPct ?? state.knownBatteryPct };
   }
 
@@ -171,7 +180,11 @@ export class Readings {
   }
 
   private learnFrom(outcome: Outcome): void {
-    if (outcome.result === 'timeout') this.verifyAll();
+    // A missing reply alone puts no value in doubt, but the motor may have forgotten its subscriptions.
+    if (outcome.result === 'timeout') {
+      this.session.openLink?.subscribeToReplies();
+      this.all.forEach((watch) => void watch.ask({ resubscribe: true }));
+    }
     // The app does not send what it knows to be blocked, so such a refusal means that it has missed something.
     const reason = outcome.result === 'rejected' && outcome.refusal.reason;
     if (reason === 'fault') this.faults.verify();

@@ -52,6 +52,7 @@ export class Session {
   readonly changed = new Emitter<void>();
   readonly outcomes = new Emitter<Outcome>();
   stopsTapped = 0;
+  requestsSent = 0;
   private readonly withdrawnByStop = new Set<Sent>();
 
   constructor(
@@ -81,6 +82,7 @@ export class Session {
   }
 
   send(request: Request | (() => Request), { expires, mayStartMotor, onProgress }: SendOptions = {}): Sent {
+    this.requestsSent++;
     const stopsBefore = this.stopsTapped;
     const isOlderThanStop = () => this.stopsTapped > stopsBefore;
     const sent: Sent = {

@@ -3,14 +3,15 @@ import type { Progress } from '../link/outcome';
 import { TIME_LIMITS } from '../timeLimits';
 import type { Readings } from './Readings';
 import type { Sent, Session } from './Session';
-import { isKnownMoving, isPending, isReady, presentStatus } from './state';
+import { isKnownMoving, isPending, isReady, presentStatus, wasLastSeenMoving } from './state';
 import { nextStopState, type MotorView, type StopEvent, type StopState } from './stopMachine';
 
 /** What has been seen since the latest tap on Stop. */
 interface SinceTap {
   sent: Sent | null;
   hasNewReport(): boolean;
-  sawMotion: boolean;
+  /** The end that it was last seen moving towards. */
+  heading: 'open' | 'closed' | 'unknown' | null;
   sawAuto: boolean;
   resolve(isTaken: boolean): void;
 }
@@ -24,6 +25,7 @@ export class StopTracker {
   private readonly deadline: Alarm;
   private readonly asker: Alarm;
   private readonly restCheck: Alarm;
+  private readonly startLimit: Alarm;
   private readonly stopWatching: Cancel;
 
   /** @param onTaken told when the motor has shown that it took a Stop */
@@ -36,6 +38,8 @@ export class StopTracker {
     this.deadline = new Alarm(session.life, () => this.timeUp());
     this.asker = new Alarm(session.life, () => this.askForStatus());
     this.restCheck = new Alarm(session.life, () => this.dispatch('motorChanged'));
+    this.startLimit = new Alarm(session.life, () => this.dispatch('startOverdue'));
+    if (session.state.stop.kind === 'doubted') this.startLimit.set(TIME_LIMITS.longestStart);
     this.stopWatching = session.changed.on(() => session.state.stop.kind !== 'none' && this.dispatch('motorChanged'));
   }
 
@@ -75,8 +79,12 @@ export class StopTracker {
     this.session.set({ stop: after });
 
     if (!isInFlight(before) || isInFlight(after)) return;
-    const isTaken = after.kind !== 'doubted' && event !== 'overtaken';
+    const isAccepted = this.since.sent?.progress.outcome?.result === 'ok';
+    const isTaken =
+      after.kind !== 'doubted' && event !== 'overtaken' && event !== 'refused' && (isAccepted || !this.hasRunItsCourse);
     this.since.resolve(isTaken);
+    if (after.kind === 'doubted') this.startLimit.set(TIME_LIMITS.longestStart);
+    if (isTaken && wasLastSeenMoving(this.session.state)) this.session.set({ isPresumedStill: true });
     if (isTaken) this.onTaken();
   }
 
@@ -104,7 +112,11 @@ export class StopTracker {
         detail: 'It has not reached the motor yet, and is still waiting to go.',
       });
     } else if (stop.kind === 'delivered') {
-      if (stop.reply !== 'ok') session.explain('Stop', { result: 'timeout' });
+      const wasReplyDue = session.traits.motorReplies || this.since.sent?.progress.outcome?.result === 'timeout';
+      if (stop.reply !== 'ok' && wasReplyDue) session.explain('Stop', { result: 'timeout' });
+      else if (stop.reply !== 'ok' && session.state.stop.kind === 'doubted') {
+        session.notify({ title: 'Stop not confirmed', detail: 'The motor has not shown that it took it. Look at it.' });
+      }
       if (!this.since.hasNewReport()) this.readings.verifyAll();
     }
   }
@@ -117,28 +129,42 @@ export class StopTracker {
   }
 
   private beginWatching() {
-    return { sent: null, sawMotion: false, sawAuto: false, hasNewReport: this.readings.status.newReportTest() };
+    return { sent: null, heading: null, sawAuto: false, hasNewReport: this.readings.status.newReportTest() };
+  }
+
+  /** It has come to the end that it was heading for, or to a fault, as it would have with no Stop. */
+  private get hasRunItsCourse(): boolean {
+    const { heading } = this.since;
+    const state = this.session.state.status?.state;
+    return heading !== null && (state === heading || state === 'fault');
   }
 
   private view(): MotorView {
     const { session, readings, since } = this;
     const { state } = session;
     const status = presentStatus(state);
-    const isMoving = isKnownMoving(state);
+    const result = since.sent?.progress.outcome?.result;
+    // The report that it had stopped may be the one that was lost, and such a motor will send no other.
+    const onlyReplyCanTell = result === 'ok' && state.freshness.status.kind === 'overdue' && !readings.status.canAsk;
+    const isMoving = isKnownMoving(state) && !onlyReplyCanTell;
     const isAutoOn = status?.autoMode === true;
-    since.sawMotion ||= isMoving;
+    if (isMoving)
+      since.heading = status?.state === 'opening' ? 'open' : status?.state === 'closing' ? 'closed' : 'unknown';
     since.sawAuto ||= isAutoOn;
 
-    const restLeftMs = readings.stillSinceMs + TIME_LIMITS.lastingRest - session.life.now();
+    const mayBePause = state.stop.kind === 'doubted' && status?.state === 'stopped';
+    const restMs = result === 'ok' ? 0 : mayBePause ? TIME_LIMITS.lastingRestPartWay : TIME_LIMITS.lastingRest;
+    const restLeftMs = readings.stillSinceMs + restMs - session.life.now();
     if (!isMoving && restLeftMs > 0 && restLeftMs < Infinity) this.restCheck.set(Math.ceil(restLeftMs));
-    const hasReplied = since.sent?.progress.outcome?.result === 'rejected';
-    const isRestKnown = this.since.hasNewReport() || (isReady(state) && readings.silenceMeansNoChange(hasReplied));
+    const isRestKnown =
+      this.since.hasNewReport() || (isReady(state) && readings.silenceMeansNoChange(result === 'rejected'));
     return {
       isMoving,
       isAutoOn,
       isInputActive: status?.inputOpen === true || status?.inputClose === true,
       isRunAwaited: state.isRunAwaited,
-      hasReacted: (since.sawMotion && status?.state === 'stopped') || (since.sawAuto && status?.autoMode === false),
+      hasReacted:
+        (since.heading !== null && !isMoving && !this.hasRunItsCourse) || (since.sawAuto && status?.autoMode === false),
       hasSettled: !isMoving && restLeftMs <= 0 && isRestKnown,
     };
   }

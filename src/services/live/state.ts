@@ -33,6 +33,8 @@ interface Values {
   configAtMs: number;
   schedule: Schedule | null;
   freshness: Readonly<Record<ReadingChannel, Freshness>>;
+  /** The channels that have given a report on this connection. The others show an earlier one's values, if any. */
+  heardOn: readonly ReadingChannel[];
   /** Why values in a channel's latest report are "no reading", a line each. */
   unreadValues: Readonly<Partial<Record<ReadingChannel, string>>>;
   updatedAtWallMs: number | null;
@@ -41,6 +43,8 @@ interface Values {
   knownLowBatteryPct: number | null;
   /** Its state is a word that the app does not know, and its position is changing. */
   isMovingInUnknownState: boolean;
+  /** Its last Status says that it moves, but it cannot be asked, and has since taken a Stop or long been silent. */
+  isPresumedStill: boolean;
   /** Controls that the firmware refused as unsupported. */
   unsupported: readonly Control[];
   /** Fault codes that the motor has taken an acknowledgement for since its last healthy run. */
@@ -71,7 +75,7 @@ export interface LiveState extends Values, Activity {
   stop: StopState;
   /** An Open or Close has gone out, and its run has not been seen to start. */
   isRunAwaited: boolean;
-  /** Auto was on when this visit sent a command that turns it off. */
+  /** Auto was on, or not reported, when this visit sent a command that turns it off. */
   autoWasOn: boolean;
 }
 
@@ -98,11 +102,13 @@ export const IDLE: LiveState = {
   configAtMs: 0,
   schedule: null,
   freshness: ALL_WAITING,
+  heardOn: [],
   unreadValues: {},
   updatedAtWallMs: null,
   knownBatteryPct: null,
   knownLowBatteryPct: null,
   isMovingInUnknownState: false,
+  isPresumedStill: false,
   unsupported: [],
   acknowledged: [],
   deviceId: null,
@@ -130,10 +136,11 @@ export const isCurrent = (state: LiveState, channel: ReadingChannel) =>
   isLinkUp(state) && state.freshness[channel].kind === 'current';
 
 /** The latest Status, unless it is from an earlier connection. */
-export const presentStatus = (state: LiveState) => (state.freshness.status.kind === 'waiting' ? null : state.status);
+export const presentStatus = (state: LiveState) => (state.heardOn.includes('status') ? state.status : null);
 
 /** By the latest Status, however old. */
-export const wasLastSeenMoving = (state: LiveState) => isMoving(state.status?.state) || state.isMovingInUnknownState;
+export const wasLastSeenMoving = (state: LiveState) =>
+  !state.isPresumedStill && (isMoving(state.status?.state) || state.isMovingInUnknownState);
 
 export const isKnownMoving = (state: LiveState) => presentStatus(state) !== null && wasLastSeenMoving(state);
 
@@ -181,8 +188,12 @@ export function hasReadProblem(state: LiveState, channel: ReadingChannel): boole
   );
 }
 
-export const blockOf = (state: LiveState) =>
-  motionBlock({ faults: state.faults, batteryPct: state.knownBatteryPct, lowBatteryPct: state.knownLowBatteryPct });
+export function blockOf(state: LiveState) {
+  // A battery may have charged since an earlier connection, and a motor that reports only changes may never say so.
+  const isBatteryOld = isReady(state) && !state.heardOn.includes('environment');
+  const batteryPct = isBatteryOld ? null : state.knownBatteryPct;
+  return motionBlock({ faults: state.faults, batteryPct, lowBatteryPct: state.knownLowBatteryPct });
+}
 
 export const ambientOf = (state: LiveState) => trustedAmbientC(state.environment?.ambientTempC, state.faults);
 

@@ -7,7 +7,7 @@ export type StopState =
   | { kind: 'delivered'; isLate: boolean; reply: 'due' | 'none' | 'ok' }
   /** Accepted by a motor that was about to start. Nothing is owed unless it starts all the same. */
   | { kind: 'watching' }
-  /** awaitsRun: it did not take the Stop while about to start, so no rest counts until that run has come. */
+  /** awaitsRun: it did not take the Stop while about to start, so no rest counts while that run may come. */
   | { kind: 'doubted'; why: 'undelivered' | 'unconfirmed'; awaitsRun: boolean };
 
 export type StopEvent =
@@ -17,6 +17,7 @@ export type StopEvent =
   | 'accepted'
   | 'refused'
   | 'deadline'
+  | 'startOverdue'
   | 'linkLost'
   /** The motor has taken a later Open, Close or Auto-on, so the person no longer wants it stopped. */
   | 'overtaken'
@@ -29,7 +30,7 @@ export interface MotorView {
   isInputActive: boolean;
   /** An Open or Close has gone out, and its run has not been seen to start. */
   isRunAwaited: boolean;
-  /** Since the tap it has halted short of an end, or turned Auto off, which it would not have done anyway. */
+  /** Since the tap it has halted short of the end, or turned Auto off, which it would not have done anyway. */
   hasReacted: boolean;
   /** It is known to be at rest, and has been for longer than it pauses to reverse. */
   hasSettled: boolean;
@@ -47,6 +48,7 @@ function afterEvent(state: StopState, event: StopEvent, motor: MotorView): StopS
   if (event === 'tapped') return { kind: 'sending', isLate: false };
   if (event === 'overtaken') return NO_STOP;
   if (state.kind === 'watching' && event === 'deadline') return motor.isMoving ? doubted('unconfirmed') : NO_STOP;
+  if (state.kind === 'doubted' && event === 'startOverdue') return doubted(state.why);
   if (state.kind === 'watching' && event === 'linkLost') return NO_STOP;
   if (state.kind !== 'sending' && state.kind !== 'delivered') return state;
 
@@ -65,6 +67,7 @@ function afterEvent(state: StopState, event: StopEvent, motor: MotorView): StopS
       return isAccepted && !motor.isMoving ? NO_STOP : doubted('unconfirmed');
     case 'linkLost':
       return doubted(state.kind === 'sending' ? 'undelivered' : 'unconfirmed');
+    case 'startOverdue':
     case 'motorChanged':
       return state;
   }

@@ -20,6 +20,7 @@ export class PortWatch {
   savesAsked = new Set();
   /** Operations that have worked, and so can no longer be held up by pairing. */
   proven = new Set();
+  unprovenMonitors = [];
   lastWords = [];
 
   constructor(gatt, onDrop, { clock, echoes, violate }) {
@@ -32,6 +33,7 @@ export class PortWatch {
       write: (uuid, packet) => this.operate('write', undefined, uuid, packet),
       monitor: (uuid, onPacket, onError) => {
         this.checkOrder('monitor', channelOf(uuid), '');
+        if (!this.proven.has(`monitor ${uuid}`)) this.unprovenMonitors.push(`monitor ${uuid}`);
         this.lastWords.push(
           () => onPacket(GHOST_REPORT),
           () => onError(new LinkError('dropped')),
@@ -51,10 +53,14 @@ export class PortWatch {
     const key = `${kind} ${channel}`;
     if (this.inFlight) this.violate(1, `${key} began while another operation was in flight`);
     this.checkOrder(kind, channel, text);
-    this.inFlight = { atMs: this.clock.now(), key, isRepeat: this.proven.has(key) };
+    this.inFlight = {
+      atMs: this.clock.now(),
+      key,
+      isRepeat: this.proven.has(key) && this.unprovenMonitors.length === 0,
+    };
     try {
       const value = await this.gatt[kind](uuid, packet);
-      this.proven.add(key);
+      [key, ...this.unprovenMonitors.splice(0)].forEach((each) => this.proven.add(each));
       if (text.includes('"stop"')) this.stopsDelivered++;
       return value;
     } catch (error) {

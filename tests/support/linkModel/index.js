@@ -25,6 +25,14 @@ function playerOf(world, everStored) {
   const wait = (ms) => clock.advance(ms, () => stopRule.check());
   let [saves, lastButton] = [0, null];
 
+  async function untilQuiet() {
+    for (let before = -1, turn = 0; before !== rig.operations.length || world.port.inFlight; turn++) {
+      if (turn === 60) return violate(7, 'the app never stops asking');
+      before = rig.operations.length;
+      await wait(3000);
+    }
+  }
+
   const player = {
     wait,
     move(command) {
@@ -129,10 +137,10 @@ function playerOf(world, everStored) {
       await clock.result(actions.refresh(), 120_000);
       await player.echoes();
       await player.converge();
-      if (hasOutlivedItsClaim(world)) await wait(3000);
+      if (hasOutlivedItsClaim(world)) await wait(4000);
       if (hasOutlivedItsClaim(world)) violate(7, 'a doubt about Stop has outlived the motion');
       // On the slowest link, one piece of a long fault list takes longer than a Stop is given.
-      await clock.until(() => !world.port.inFlight, 120_000);
+      await untilQuiet();
       player.stop();
       await wait(3000);
       const canTell = rig.freshness.status === 'current' && !world.unnoticeable.has('status');

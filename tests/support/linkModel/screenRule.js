@@ -47,8 +47,5 @@ export function couldBeNoticed(world, channel) {
 
 /** "Stop not confirmed" must end once a motor that can be asked has been still, with Auto off, for a good while. */
 export function hasOutlivedItsClaim({ rig: { state }, motor: { controller } }) {
-  const awaitsRun = state.stop.awaitsRun === true;
-  return (
-    isStopOwed(state) && !awaitsRun && isCurrent(state, 'status') && !controller.isUnderWay && !controller.autoMode
-  );
+  return isStopOwed(state) && isCurrent(state, 'status') && !controller.isUnderWay && !controller.autoMode;
 }
