@@ -8,19 +8,31 @@ export interface ZonedTime {
   offsetAssumed?: true;
 }
 
-/** An ISO date and time, also with a space or slashes. One with no offset is read as the phone's local time. */
+const DATE_AND_TIME =
+  /^(\d{4})[-/](\d\d?)[-/](\d\d?)[T ](\d\d?):(\d\d?)(?::(\d\d?(?:\.\d+)?))? ?(Z|UTC|GMT)?(?:([+-])(\d\d):?(\d\d)?)?$/i;
+
+/**
+ * An ISO date and time, also with a space, slashes or no padding. One with no offset is read as the phone's local time.
+ * Not by moment, whose parser takes most of the time that a long fault list does.
+ */
 export function parseZonedTime(text: string): ZonedTime | null {
-  const iso = text
-    .toUpperCase()
-    .replace(/\//g, '-')
-    .replace(/ (?=\d)/, 'T')
-    .replace(/ ?(UTC|GMT)$/, 'Z')
-    .replace(/ (UTC|GMT)?/, '');
-  if (!/^\d{4}.*T\d\d:?\d\d/.test(iso)) return null;
-  const hasOffset = /T.*(Z|[+-]\d\d(:?\d\d)?)$/.test(iso);
-  const time = hasOffset ? moment.parseZone(iso, moment.ISO_8601, true) : moment(iso, moment.ISO_8601, true);
-  if (!time.isValid()) return null;
-  return { epochMs: time.valueOf(), offsetMin: time.utcOffset(), ...(!hasOffset && { offsetAssumed: true }) };
+  const parts = DATE_AND_TIME.exec(text);
+  if (!parts) return null;
+  const [year = 0, month = 0, day = 0, hour = 0, minute = 0, second = 0] = parts
+    .slice(1, 7)
+    .map((part) => Number(part ?? 0));
+  const [utc, sign, offsetHours = 0, offsetMinutes = 0] = parts.slice(7);
+  const shown = new Date(Date.UTC(year, month - 1, day, hour, minute, 0, second * 1000));
+  if (shown.getUTCMonth() !== month - 1 || shown.getUTCDate() !== day || shown.getUTCMinutes() !== minute) return null;
+
+  if (!utc && !sign) {
+    return {
+      ...phoneTime(new Date(year, month - 1, day, hour, minute, 0, second * 1000).getTime()),
+      offsetAssumed: true,
+    };
+  }
+  const offsetMin = (sign === '-' ? -1 : 1) * (Number(offsetHours) * 60 + Number(offsetMinutes)) + 0;
+  return { epochMs: shown.getTime() - offsetMin * 60_000, offsetMin };
 }
 
 export const phoneTime = (epochMs: number): ZonedTime => ({ epochMs, offsetMin: moment(epochMs).utcOffset() });

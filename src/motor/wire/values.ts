@@ -65,15 +65,18 @@ export const text = readWith(
   'is not text',
 );
 
-/** As printf's %02d would have written the parts of a date or a time. */
-const padded = (written: string) => written.replace(/([-/:T ])(\d)(?![\d.])/g, (_, mark, digit) => `${mark}0${digit}`);
-
 const TIME_TEXT = /^(\d\d?)(?:[:.h](\d\d)(?::[0-5]\d(?:\.\d+)?)?)? ?(?:([ap])\.?m\.?)?$/i;
 
 function toTimeOfDay(raw: unknown): string | null {
   // A bare number could count minutes or be a time without its colon; four digits as text can only be the latter.
   if (typeof raw !== 'string') return null;
-  const [, hours, minutes, half] = TIME_TEXT.exec(padded(raw.trim()).replace(/^([012]\d)(\d\d)$/, '$1:$2')) ?? [];
+  const [, hours, minutes, half] =
+    TIME_TEXT.exec(
+      raw
+        .trim()
+        .replace(/:(\d)(?!\d)/g, ':0$1')
+        .replace(/^([012]\d)(\d\d)$/, '$1:$2'),
+    ) ?? [];
   const [hour, minute] = [Number(hours), Number(minutes ?? 0)];
   const exists = half ? hour >= 1 && hour <= 12 : minutes !== undefined && hour * 60 + minute <= 24 * 60;
   if (!exists || minute > 59) return null;
@@ -88,6 +91,6 @@ export const timeOfDay = readWith(toTimeOfDay, 'is not a time of day');
 export const dateAndTime = readWith((raw) => {
   if (typeof raw !== 'string' && typeof raw !== 'number') return null;
   const written = String(raw).trim();
-  if (!/^\d{10}(\d{3})?$/.test(written)) return parseZonedTime(padded(written));
+  if (!/^\d{10}(\d{3})?$/.test(written)) return parseZonedTime(written);
   return { ...phoneTime(Number(written.padEnd(13, '0'))), offsetAssumed: true as const };
 }, 'is not a date and time');
