@@ -1,7 +1,7 @@
 /** Pairing and the other things that hold up a connection, over the real library. */
 import { PROBLEMS } from '../../src/components/common/problems';
 import { conditionOf } from '../../src/components/DeviceFrame/connectionWords';
-import { isCurrent, isReady } from '../../src/services/live/state';
+import { isCurrent, isReady, mayBeMoving } from '../../src/services/live/state';
 import { DIALECTS } from '../../src/simulator/dialect';
 import { PairingPrompt } from '../support/PairingPrompt';
 import { createPhoneRig, isAndroid, native } from '../support/phone';
@@ -92,6 +92,14 @@ describe.each(REFUSALS)('refused as %j', (how) => {
     expect(remedy).not.toMatch(/closer/);
     expect(native.pairing.shown).toBe(1);
   });
+});
+
+test('an Open that the system holds behind the prompt counts as a run to come', async () => {
+  const rig = needingPairing({ at: 'write command' });
+  await rig.clock.until(() => isLoaded(rig));
+  await rig.tap('open');
+  await rig.clock.advance(20_000, () => expect(mayBeMoving(rig.state)).toBe(true));
+  expect(rig.state.status.state).toBe('opening');
 });
 
 test('a first Stop that hangs as the reports stop is a lost link, not pairing', async () => {

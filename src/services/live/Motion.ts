@@ -74,8 +74,20 @@ export class Motion {
     const overtaken = isTaken && isRun(command) ? this.taps.slice(0, this.taps.indexOf(tap)) : [];
     if (isTaken && command !== 'autoOff' && !sent.isOlderThanStop) this.stops.overtaken();
     if (this.latest === tap) session.set({ tapped: null });
+    if (isRun(command) && sent.progress.stage === 'sending' && sent.progress.outcome?.result === 'timeout') {
+      void this.awaitLateDelivery(tap);
+      return isTaken;
+    }
     this.keepTaps((each) => each !== tap && !(isRun(each.command) && overtaken.includes(each)));
     return isTaken;
+  }
+
+  /** The system still has it, behind pairing perhaps, and it cannot be called back. Its run may yet start. */
+  private async awaitLateDelivery(tap: Tap): Promise<void> {
+    const { session } = this;
+    await session.until(() => tap.sent.progress.stage === 'delivered', TIME_LIMITS.pairing);
+    await session.until((state) => shows(tap.command, state), TIME_LIMITS.reply);
+    this.keepTaps((each) => each !== tap);
   }
 
   private willTurnAutoOff(command: MotionCommand): boolean {
