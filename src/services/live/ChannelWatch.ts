@@ -46,7 +46,7 @@ export class ChannelWatch<C extends ReadingChannel> {
     this.greyOut = new Alarm(session.life, () => this.markDoubt('checking'));
     session.openLink?.listen(channel, {
       report: (report, unread, takenAtMs) => this.take(report, unread.join('\n'), takenAtMs),
-      preview: (report) => session.set(owner.apply(report, session.life.now())),
+      preview: (report) => this.preview(report),
       lost: (cause) => this.lose(cause),
     });
   }
@@ -199,6 +199,13 @@ export class ChannelWatch<C extends ReadingChannel> {
     if ((unreadValues[channel] ?? '') !== unread) changes.unreadValues = { ...unreadValues, [channel]: unread };
     session.set(changes);
     if (wasNotAnswering) this.owner.onBreak?.();
+  }
+
+  /** What is on show is only part of the truth until the rest comes, whenever that was taken. */
+  private preview(report: Reports[C]): void {
+    if (!this.doubt) this.greyOut.set(TIME_LIMITS.doubtedValue);
+    this.doubt ??= { cause: null, sinceMs: -Infinity };
+    this.session.set(this.owner.apply(report, this.session.life.now()));
   }
 
   private lose(cause: string | null): void {

@@ -42,6 +42,8 @@ export function wrongChannels(world) {
 /** A report that vanishes whole can be noticed only when the app has reason to expect it. */
 export function couldBeNoticed(world, channel) {
   const isExpected = channel === 'status' && /^(opening|closing)$/.test(world.rig.state.status.state);
+  // Until the first piece of a long read is in, the app has no more than it had.
+  if (world.port.inFlight?.key === `read ${channel}` && !world.dialect.reportsOnSubscription) return false;
   return isExpected || !(world.unnoticeable.has(channel) || world.forgotten.has(channel));
 }
 
