@@ -5,8 +5,8 @@ import type { Advertisement } from '../radio/port';
 import { TIME_LIMITS } from '../timeLimits';
 import { merge, toRow, type NearbyMotor, type Sighting } from './sightings';
 
-/** New rows show at once, but a burst of them shares a frame or two. */
-const BURST_MS = 25;
+/** A new row is published at once, and those that follow it within this time together. */
+const BURST_MS = 8;
 const SIGNAL_REFRESH_MS = 1_000;
 /** Long enough to span the Device list's pause between looks. */
 const REMEMBERED_MS = TIME_LIMITS.presenceScan + TIME_LIMITS.betweenPresenceScans + TIME_LIMITS.silentRow;
