@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
@@ -13,30 +13,41 @@ import { setUpApp } from './src/appSetup';
 import { useShippedFonts } from './src/hooks/useShippedFonts';
 import { AppNavigator } from './src/navigation/AppNavigator';
 
-export default function App() {
+function Providers({ children }: { children: ReactNode }) {
   const [{ services, Wrapper }] = useState(setUpApp);
   const [tapGuard] = useState(() => new TapGuard());
-  const hasFonts = useShippedFonts();
-
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        {hasFonts && (
-          <ServicesProvider services={services}>
-            <TapGuardContext value={tapGuard}>
-              <Wrapper>
-                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                  <PaperProvider theme={paperTheme}>
-                    <AppNavigator />
-                    <Toasts />
-                  </PaperProvider>
-                </SafeAreaProvider>
-              </Wrapper>
-            </TapGuardContext>
-          </ServicesProvider>
-        )}
+        <ServicesProvider services={services}>
+          <TapGuardContext value={tapGuard}>
+            <Wrapper>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+              </SafeAreaProvider>
+            </Wrapper>
+          </TapGuardContext>
+        </ServicesProvider>
       </KeyboardProvider>
       <StatusBar style="light" />
     </GestureHandlerRootView>
   );
+}
+
+function Screens() {
+  // Built at low priority, in short slices, behind the splash screen.
+  if (!useDeferredValue(true, false)) return null;
+  return (
+    <>
+      <AppNavigator />
+      <Toasts />
+    </>
+  );
+}
+
+export default function App() {
+  const hasFonts = useShippedFonts();
+  // The fonts are asked for first, and the providers are built while they load.
+  if (!useDeferredValue(true, false)) return null;
+  return <Providers>{hasFonts && <Screens />}</Providers>;
 }

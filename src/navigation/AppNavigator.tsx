@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
-import { use, useDeferredValue, useEffect } from 'react';
+import { use, useEffect } from 'react';
 
 import { TitleHeader } from '../components/common/Header';
 import type { StackRoutes } from '../constants/routes';
@@ -23,10 +23,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 export function AppNavigator() {
   const tapGuard = use(TapGuardContext);
-  // The first screen is built at low priority, in short slices, behind the splash screen.
-  const isShown = useDeferredValue(true, false);
-  useEffect(() => (isShown ? preloadMotorScreens() : undefined), [isShown]);
-  if (!isShown) return null;
+  useEffect(() => preloadMotorScreens(), []);
   return (
     <NavigationContainer
       onReady={SplashScreen.hide}

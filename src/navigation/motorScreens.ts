@@ -14,7 +14,10 @@ const SLICES: (() => unknown)[] = [
   () => require('../components/DeviceFrame'),
   () => require('react-native-chart-kit/v2').LineChart,
   () => require('../components/Diagnostics'),
+  () => require('react-native-keyboard-controller').KeyboardAwareScrollView,
   () => require('../components/Config'),
+  () => require('react-native-screens').ScreenContainer,
+  () => require('@react-navigation/bottom-tabs').BottomTabView,
   loadDeviceNavigator,
 ];
 
