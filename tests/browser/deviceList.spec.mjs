@@ -43,6 +43,8 @@ test('a sort brings the nearest of 200 motors into view at the top', async ({ ap
 
 test('one fling reaches the last of 200 saved motors', async ({ app, page }) => {
   await openWithSaved(app, page, 200);
+  const contentHeight = () => app.id('motor-list').evaluate((list) => list.scrollHeight);
+  await expect.poll(contentHeight).toBeGreaterThan(200 * 72);
   await page.mouse.move(100, 400);
   await page.mouse.wheel(0, 50_000);
   await expect(app.button(/^Vent 200, /)).toBeInViewport();

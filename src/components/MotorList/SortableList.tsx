@@ -77,6 +77,7 @@ export function SortableList({ title, ids, kind, columns, leastRows = 0, renderR
           maxToRenderPerBatch={Math.ceil(ROWS_PER_BATCH / columns)}
           updateCellsBatchingPeriod={FRAME_MS}
           windowSize={3}
+          testID="motor-list"
         />
       </View>
     </>
