@@ -34,7 +34,7 @@ export function DashboardScreen({ navigation }: BottomTabScreenProps<TabRoutes, 
       </View>
       {hasTwoPanes && (
         <View style={styles.second}>
-          <IncrementalMount>
+          <IncrementalMount waitsForLink>
             <Diagnostics besideDashboard />
           </IncrementalMount>
         </View>

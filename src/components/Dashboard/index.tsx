@@ -53,7 +53,7 @@ export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
           </View>
         </View>
         <View style={page.column}>
-          <IncrementalMount>
+          <IncrementalMount waitsForLink>
             <Section title="Thermostat">
               <Thermostat />
             </Section>
