@@ -87,13 +87,18 @@ test('nothing is predicted once the link is lost', async () => {
 });
 
 test('an Auto and a schedule that cannot be changed still show their state', async () => {
-  await visit('Coop door', (controller, { quirks }) => {
-    controller.autoMode = true;
+  const motor = await visit('Coop door', (controller, { quirks }) => {
+    controller.autoMode = false;
     controller.drive.positionPct = 0;
     quirks.refuseWith = 'UNSUPPORTED';
   });
   await tap(screen.getByRole('switch', { name: 'Auto' }), 6000);
   expect(screen.queryByRole('switch', { name: 'Auto' })).toBeNull();
+  says(reading('auto-state'), 'Auto off');
+  await happen(() => {
+    motor.controller.autoMode = true;
+    motor.controller.review();
+  });
   says(reading('auto-state'), 'Auto on');
 
   await happen(() => screen.getByLabelText('Run on a schedule').props.onChange({ nativeEvent: { value: false } }));
