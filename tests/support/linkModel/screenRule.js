@@ -47,7 +47,7 @@ export function couldBeNoticed(world, channel) {
   return isExpected || !(world.unnoticeable.has(channel) || world.forgotten.has(channel));
 }
 
-/** "Stop not confirmed" must end once a motor that can be asked has been still, with Auto off, for a good while. */
+/** "Stop not confirmed" must end once the motor has been reported still, with Auto off, for a good while. */
 export function hasOutlivedItsClaim({ rig: { state }, motor: { controller } }) {
-  return isStopOwed(state) && isCurrent(state, 'status') && !controller.isUnderWay && !controller.autoMode;
+  return isStopOwed(state) && isCurrent(state, 'status') && !controller.isUnderWay && !state.status.autoMode;
 }
