@@ -6,6 +6,7 @@ import { use, useEffect } from 'react';
 import { TitleHeader } from '../components/common/Header';
 import type { StackRoutes } from '../constants/routes';
 import { colors } from '../constants/theme';
+import { useServices } from '../context/services';
 import { TapGuardContext } from '../context/TapGuard';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
 import { NearbyScreen } from '../screens/NearbyScreen';
@@ -23,7 +24,8 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 export function AppNavigator() {
   const tapGuard = use(TapGuardContext);
-  useEffect(() => preloadMotorScreens(), []);
+  const { mountQueue } = useServices();
+  useEffect(() => preloadMotorScreens(mountQueue), [mountQueue]);
   return (
     <NavigationContainer
       onReady={SplashScreen.hide}

@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- an import would load these before the first screen. */
+import type { MountQueue } from '../context/MountQueue';
 import type { Cancel } from '../services/clock';
 
 type DeviceNavigatorModule = typeof import('./DeviceNavigator');
@@ -32,14 +33,20 @@ function whenIdle(action: () => void): Cancel {
 }
 
 /** The first screen needs none of the motor's, so their code is loaded afterwards, while nothing else is going on. */
-export function preloadMotorScreens(): Cancel {
-  let cancel: Cancel;
+export function preloadMotorScreens(mountQueue: MountQueue): Cancel {
   function loadFrom(index: number): void {
     cancel = whenIdle(() => {
       SLICES[index]?.();
       if (index + 1 < SLICES.length) loadFrom(index + 1);
     });
   }
-  loadFrom(0);
+  // The queue's turn comes once the Device list has all its rows.
+  let cancel = mountQueue.add({
+    isOnScreen: () => false,
+    mount() {
+      cancel();
+      loadFrom(0);
+    },
+  });
   return () => cancel();
 }
