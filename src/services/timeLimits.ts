@@ -9,6 +9,8 @@ export const TIME_LIMITS = {
   /** Before a scan that location or the system blocked is tried again, and until that try counts as running. */
   scanRetry: 8_000,
   scanProof: 500,
+  /** Android's 30 s for five scans. The extra second covers the gap between its stopwatch and ours. */
+  scanRateWindow: 31_000,
   /** Listening before the Device list sorts by signal. */
   freshSignal: 2_000,
   /** Before Scan says that Bluetooth is still starting. */

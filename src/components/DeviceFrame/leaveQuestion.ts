@@ -84,7 +84,7 @@ function autoTurnedOff({ turnedAutoOff, resumeEffect, owedStop }: LeaveFacts): C
   if (!turnedAutoOff) return null;
   // Auto could start the motor again before it has been seen to stop.
   const canResume = resumeEffect !== null && owedStop === null;
-  const words = 'This visit turned Auto off, so the motor will ignore the temperature.';
+  const words = 'A tap on this visit left Auto off, so the motor will ignore the temperature.';
   return {
     title: 'Auto is off',
     words: canResume ? `${words} ${resumeEffect}` : words,

@@ -1,7 +1,7 @@
 import type { Clock } from '../clock';
+import { TIME_LIMITS } from '../timeLimits';
 
-/** Android allows five starts in 30 s. The extra second covers the gap between its stopwatch and ours. */
-const WINDOW_MS = 31_000;
+/** Android allows five starts in 30 s. */
 export const STARTS_ALLOWED = 5;
 
 /** Counts scan starts, to wait out Android's limit instead of running into it. */
@@ -16,6 +16,6 @@ export class ScanRateLimiter {
 
   /** How long until a start would be among at most this many in the window. */
   waitMs(allowed: number): number {
-    return Math.max(0, (this.startsMs.at(-allowed) ?? -Infinity) + WINDOW_MS - this.clock.now());
+    return Math.max(0, (this.startsMs.at(-allowed) ?? -Infinity) + TIME_LIMITS.scanRateWindow - this.clock.now());
   }
 }
