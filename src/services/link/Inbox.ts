@@ -60,6 +60,7 @@ export class Inbox {
     if (channel !== 'faults' || assembler.bufferedBytes < Math.max(FIRST_PREVIEW_BYTES, 2 * this.previewedBytes))
       return;
     this.previewedBytes = assembler.bufferedBytes;
-    this.handlers.faults?.preview({ entries: decodeFaultsSoFar(assembler.textSoFar), complete: false });
+    const entries = decodeFaultsSoFar(assembler.textSoFar);
+    if (entries.length > 0) this.handlers.faults?.preview({ entries, complete: false });
   }
 }

@@ -203,8 +203,8 @@ export class ChannelWatch<C extends ReadingChannel> {
 
   /** What is on show is only part of the truth until the rest comes, whenever that was taken. */
   private preview(report: Reports[C]): void {
-    if (!this.doubt) this.greyOut.set(TIME_LIMITS.doubtedValue);
     this.doubt ??= { cause: null, sinceMs: -Infinity };
+    this.markDoubt('checking');
     this.session.set(this.owner.apply(report, this.session.life.now()));
   }
 
