@@ -92,6 +92,21 @@ describe.each(Object.keys(DIALECTS))('a %s motor', (name) => {
     expect(rig.state.faults).toHaveLength(200);
   });
 
+  test('never has the first part of a long fault list shown as current', async () => {
+    const rig = await create({ air: { mtu: 23, packetGapMs: 10 } }).connect();
+    await rig.clock.advance(3000);
+    const { controller } = rig.motor;
+    rig.motor.quirks.silent = true;
+    raiseFaults(rig.motor, 30);
+    rig.motor.quirks.silent = false;
+    controller.raiseFault(12);
+    await rig.clock.until(() => rig.state.faults.length > 0);
+    expect(rig.state.faults.length).toBeLessThan(31);
+    expect(rig.freshness.faults).toBe('checking');
+    await rig.clock.until(() => rig.freshness.faults === 'current');
+    expect(rig.state.faults).toHaveLength(31);
+  });
+
   test('that ends every message with a NUL is understood', async () => {
     const rig = create();
     rig.motor.quirks.rewrite = (json) => `${json}\0`;
