@@ -63,6 +63,8 @@ export function usePlace(rows: readonly PageRow[], isWhole: boolean) {
 
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    // A scroll can be reported after the page was hidden or removed, when it measures as empty.
+    if (layoutMeasurement.height === 0) return;
     const topOf = (index: number) => list.current?.getLayout(index)?.y ?? Infinity;
     const index = rows.findLastIndex((_, each) => topOf(each) <= contentOffset.y);
     const row = contentOffset.y > 0 ? rows[index] : undefined;
