@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Share } from 'react-native';
+import { Share } from 'react-native';
 
-import { button, happen, launchConnected, openTab, pass, reading, tap } from '../support/phoneApp';
+import { button, happen, launchConnected, openTab, pass, reading, spoken, tap } from '../support/phoneApp';
 
 const HOUR_MS = 3_600_000;
 
@@ -61,8 +61,7 @@ test('a fault that only a run can show says to run it again, aloud too', async (
   await happen(() => controller.raiseFault(12), 500);
   await tap('Acknowledge', 1500);
   expect(reading('recheck-12')).toHaveTextContent(/run it again to check/);
-  const spoken = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
-  expect(spoken).toContainEqual(expect.stringContaining('run it again to check'));
+  expect(spoken()).toContainEqual(expect.stringContaining('run it again to check'));
 });
 
 describe("the motor's clock", () => {

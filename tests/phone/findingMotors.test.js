@@ -2,19 +2,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { timeWithDay } from '../../src/hooks/timeOfDay';
 import { isAndroid, native } from '../support/phone';
-import { button, happen, launch, openTab, pass, tap, type } from '../support/phoneApp';
+import { button, happen, launch, openTab, pass, spoken, tap, type } from '../support/phoneApp';
 
 beforeEach(() => jest.clearAllMocks());
 
 const text = (words) => screen.getByText(words);
-const timesSpoken = (pattern) =>
-  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.filter(([words]) => pattern.test(words)).length;
+const timesSpoken = (pattern) => spoken().filter((words) => pattern.test(words)).length;
 const stored = async () => JSON.parse(await AsyncStorage.getItem('devices'));
 const motorsOf = (radio) => radio.devices.filter((device) => device.controller);
 

@@ -1,10 +1,10 @@
 /** The header, the layouts, toasts and what is spoken. */
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
   button,
+  forgetSpoken,
   happen,
   launch,
   launchConnected,
@@ -13,6 +13,7 @@ import {
   PHONE_ON_ITS_SIDE,
   reading,
   resize,
+  spoken,
   tap,
   type,
 } from '../support/phoneApp';
@@ -20,8 +21,6 @@ import {
 const UPRIGHT = { width: 600, height: 960 };
 const TURNED = { width: 960, height: 600 };
 
-const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
-const spoken = () => announce.mock.calls.map(([text]) => text);
 const mountedDiagnostics = () => screen.queryAllByTestId('diagnostics', { includeHiddenElements: true });
 
 async function rotateTo(size) {
@@ -29,7 +28,7 @@ async function rotateTo(size) {
   await pass(500);
 }
 
-beforeEach(() => announce.mockClear());
+beforeEach(() => forgetSpoken());
 
 test('the header names the motor, and gives its firmware and id', async () => {
   const { motor } = await launchConnected();
@@ -103,7 +102,7 @@ describe('a screen reader is told of', () => {
 
   test('a lost link, and its return', async () => {
     const { radio } = await launchConnected();
-    announce.mockClear();
+    forgetSpoken();
     await happen(() => radio.dropLinks());
     expect(spoken()).toContain('Not connected');
     await tap('Reconnect', 1500);

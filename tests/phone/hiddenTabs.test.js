@@ -1,14 +1,11 @@
 /** Diagnostics and Config are built before their first visit, and do nothing that shows until then. */
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
-import { launchConnected, openTab, reading, tap } from '../support/phoneApp';
+import { forgetSpoken, launchConnected, openTab, reading, spoken, tap } from '../support/phoneApp';
 
 const hidden = (testID) => screen.getByTestId(testID, { includeHiddenElements: true });
-const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
-const spoken = () => announce.mock.calls.map(([text]) => text);
 
-beforeEach(() => announce.mockClear());
+beforeEach(() => forgetSpoken());
 
 test('Config is built ahead, out of reach of a screen reader', async () => {
   await launchConnected({ mtu: 185 });

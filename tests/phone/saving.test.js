@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import * as configRules from '../../src/motor/configRules';
 import {
   button,
+  forgetSpoken,
   happen,
   launchConnected,
   openTab,
@@ -11,13 +11,13 @@ import {
   PHONE_ON_ITS_SIDE,
   reading,
   resize,
+  spoken,
   tap,
   type,
 } from '../support/phoneApp';
 
 const says = (element, text) => expect(element).toHaveTextContent(text, { exact: false });
-const spoken = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
-beforeEach(() => AccessibilityInfo.announceForAccessibilityWithOptions.mockClear());
+beforeEach(() => forgetSpoken());
 
 const switchScheduleOn = () =>
   happen(() => screen.getByLabelText('Run on a schedule').props.onChange({ nativeEvent: { value: true } }));

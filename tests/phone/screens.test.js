@@ -3,13 +3,25 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import KeepAwake from '../../node_modules/expo-keep-awake/src/ExpoKeepAwake';
 import * as Linking from 'expo-linking';
 import { getCalendars } from 'expo-localization';
-import { AccessibilityInfo, AppState, NativeModules } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import * as thermostat from '../../src/motor/thermostat';
 import { History } from '../../src/services/live/History';
 import { isAndroid } from '../support/phone';
-import { button, happen, launch, launchConnected, openTab, pass, reading, TABLET, tap } from '../support/phoneApp';
+import {
+  button,
+  forgetSpoken,
+  happen,
+  launch,
+  launchConnected,
+  openTab,
+  pass,
+  reading,
+  spoken,
+  TABLET,
+  tap,
+} from '../support/phoneApp';
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -79,11 +91,10 @@ test('a screen reader can adjust a stepper, which tells it the value', async () 
 
 test('states and faults are announced, and live numbers are not', async () => {
   const { controller } = await launchConnected();
-  const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
-  announce.mockClear();
+  forgetSpoken();
   await tap('Open', 4000);
   await happen(() => controller.raiseFault(12), 500);
-  expect(announce.mock.calls.map(([text]) => text)).toEqual(['Motor opening', 'Motor fault', 'Fault 12: Overcurrent']);
+  expect(spoken()).toEqual(['Motor opening', 'Motor fault', 'Fault 12: Overcurrent']);
 });
 
 test('returning from the background reconnects, with no overlay', async () => {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Dimensions } from 'react-native';
 
 import App from '../../App';
 import { createSystemClock } from '../../src/services/clock';
@@ -24,6 +24,9 @@ export async function happen(change, thenMs = 250) {
 
 export const button = (name) => screen.getByRole('button', { name });
 export const reading = (testID) => screen.getByTestId(testID);
+
+export const spoken = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
+export const forgetSpoken = () => AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
 
 const find = (target) => (typeof target === 'string' || target instanceof RegExp ? button(target) : target);
 let fingerY = 0;
