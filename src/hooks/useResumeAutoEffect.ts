@@ -1,4 +1,4 @@
-import { resumeEffect } from '../motor/nextMove';
+import { resumeEffect } from '../motor/rules/nextMove';
 import { scheduleTime } from './timeOfDay';
 import { useSituation } from './useSituation';
 

@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import type { Situation } from '../motor/situation';
+import type { Situation } from '../motor/rules/situation';
 import { situationOf } from '../services/situationOf';
 import { useLive } from './useLive';
 

@@ -1,14 +1,14 @@
 /** The visit as plain text, for the system's share sheet. */
 import type { RecordedRun } from '../motor/analysis/findings';
-import { clockTrouble, countedOn } from '../motor/clockDrift';
-import { CONTROL_LABELS, formatSetting } from '../motor/controls';
-import { COUNTERS } from '../motor/counterWords';
-import { celsius, DASH, percent, printable, withUnit } from '../motor/format';
-import type { Fault } from '../motor/messages';
+import { clockTrouble, countedOn } from '../motor/rules/clockDrift';
+import { CONTROL_LABELS, formatSetting } from '../motor/wording/controls';
+import { COUNTERS } from '../motor/wording/counterWords';
+import { celsius, DASH, percent, printable, withUnit } from '../motor/wording/format';
+import type { Fault } from '../motor/protocol/messages';
 import { describeFault, type ReadingChannel } from '../motor/profile';
-import type { Settings } from '../motor/requests';
-import { findingStanding, runFigures, runOutcome, RUNS_MAY_BE_MISSING, runTitle } from '../motor/runWords';
-import { formatZoned, phoneTime } from '../motor/zonedTime';
+import type { Settings } from '../motor/protocol/requests';
+import { findingStanding, runFigures, runOutcome, RUNS_MAY_BE_MISSING, runTitle } from '../motor/wording/runWords';
+import { formatZoned, phoneTime } from '../motor/protocol/zonedTime';
 import type { LinkFacts, LoggedMessage } from './link/LinkLog';
 import type { HistoryState } from './live/History';
 import { ambientOf, faultsToRecheck, isCurrent, isStillPresent, type LiveState } from './live/state';

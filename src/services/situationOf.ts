@@ -1,4 +1,4 @@
-import { placeOf, type Situation } from '../motor/situation';
+import { placeOf, type Situation } from '../motor/rules/situation';
 import { ambientOf, blockOf, isCurrent, offers, type LiveState } from './live/state';
 
 /** Nothing is predicted from a value that is not current, so such values are left out. */

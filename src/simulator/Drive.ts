@@ -1,4 +1,4 @@
-import type { Direction } from '../motor/messages';
+import type { Direction } from '../motor/protocol/messages';
 import { loadAt, SMOOTH_MECHANICS, type Mechanics } from './mechanics';
 import type { Random } from './random';
 

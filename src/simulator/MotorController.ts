@@ -1,8 +1,8 @@
-import type { Direction } from '../motor/messages';
+import type { Direction } from '../motor/protocol/messages';
 import { FAULT_CODES, REFUSALS } from '../motor/profile';
-import type { Settings } from '../motor/requests';
-import { bandOf, demandAt } from '../motor/thermostat';
-import { formatZoned, phoneTime, toWireTime, type ZonedTime } from '../motor/zonedTime';
+import type { Settings } from '../motor/protocol/requests';
+import { bandOf, demandAt } from '../motor/rules/thermostat';
+import { formatZoned, phoneTime, toWireTime, type ZonedTime } from '../motor/protocol/zonedTime';
 import { Alarm, type Clock } from '../services/clock';
 import { Drive } from './Drive';
 import type { Mechanics } from './mechanics';

@@ -1,4 +1,4 @@
-import type { DiscoveredCharacteristic } from '../motor/identity';
+import type { DiscoveredCharacteristic } from '../motor/protocol/identity';
 import { CHARACTERISTICS, type Ability, type Channel } from '../motor/profile';
 
 /** The choices that the spec leaves to a firmware. */

@@ -1,9 +1,9 @@
 /** The simulated motor's side of the wire contract: what it reports, and how it answers. */
-import { CONFIG_FIELDS } from '../motor/configRules';
-import { LIMITS, runTimeFits, scheduleError, within } from '../motor/limits';
+import { CONFIG_FIELDS } from '../motor/rules/configRules';
+import { LIMITS, runTimeFits, scheduleError, within } from '../motor/rules/limits';
 import { REFUSALS, type Channel } from '../motor/profile';
-import { readName } from '../motor/typedValues';
-import { parseZonedTime, toWireTime } from '../motor/zonedTime';
+import { readName } from '../motor/rules/typedValues';
+import { parseZonedTime, toWireTime } from '../motor/protocol/zonedTime';
 import type { MotorController } from './MotorController';
 
 export type WritableChannel = keyof typeof FIELDS;

@@ -1,4 +1,4 @@
-import type { DiscoveredCharacteristic } from '../motor/identity';
+import type { DiscoveredCharacteristic } from '../motor/protocol/identity';
 
 /** The phone, as a connected device sees it. */
 export interface Peer {

@@ -1,5 +1,5 @@
-import { clockTrouble, countedOn } from '../../src/motor/clockDrift';
-import { longSeconds, printable } from '../../src/motor/format';
+import { clockTrouble, countedOn } from '../../src/motor/rules/clockDrift';
+import { longSeconds, printable } from '../../src/motor/wording/format';
 
 const MINUTE_MS = 60_000;
 const PHONE = { epochMs: Date.UTC(2027, 0, 6, 9), offsetMin: 330 };

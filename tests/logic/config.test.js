@@ -1,6 +1,6 @@
-import { configWarnings, reviewConfig } from '../../src/motor/configRules';
-import { scheduleError } from '../../src/motor/limits';
-import { readName, readWholeNumber } from '../../src/motor/typedValues';
+import { configWarnings, reviewConfig } from '../../src/motor/rules/configRules';
+import { scheduleError } from '../../src/motor/rules/limits';
+import { readName, readWholeNumber } from '../../src/motor/rules/typedValues';
 
 const ON_MOTOR = {
   name: 'Roof vent',

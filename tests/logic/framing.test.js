@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { decode } from '../../src/motor/codec';
-import { MAX_MESSAGE_BYTES, MessageAssembler, packetBytes, toPackets } from '../../src/motor/framing';
+import { decode } from '../../src/motor/protocol/codec';
+import { MAX_MESSAGE_BYTES, MessageAssembler, packetBytes, toPackets } from '../../src/motor/protocol/framing';
 import { CHARACTERISTICS } from '../../src/motor/profile';
 import { seededRandom } from '../../src/simulator/random';
 import { bytes, textOf } from '../support/rig';

@@ -1,5 +1,5 @@
-import { resumeEffect, scheduleSaveEffect, summarise, thermostatSaveEffect } from '../../src/motor/nextMove';
-import { placeOf } from '../../src/motor/situation';
+import { resumeEffect, scheduleSaveEffect, summarise, thermostatSaveEffect } from '../../src/motor/rules/nextMove';
+import { placeOf } from '../../src/motor/rules/situation';
 
 const USUAL = {
   state: 'closed',

@@ -5,7 +5,7 @@ import { createRig } from '../support/rig';
 import { OtherMotor } from '../support/otherFirmware/OtherMotor';
 
 jest.mock('../../src/motor/profile', () => require('../support/otherFirmware/profile'));
-jest.mock('../../src/motor/codec', () => require('../support/otherFirmware/codec'));
+jest.mock('../../src/motor/protocol/codec', () => require('../support/otherFirmware/codec'));
 
 async function connect() {
   let other;

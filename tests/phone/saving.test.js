@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import * as configRules from '../../src/motor/configRules';
+import * as configRules from '../../src/motor/rules/configRules';
 import {
   button,
   forgetSpoken,

@@ -6,7 +6,7 @@ import { getCalendars } from 'expo-localization';
 import { AppState, NativeModules } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
-import * as thermostat from '../../src/motor/thermostat';
+import * as thermostat from '../../src/motor/rules/thermostat';
 import { History } from '../../src/services/live/History';
 import { isAndroid } from '../support/phone';
 import {

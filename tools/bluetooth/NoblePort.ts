@@ -1,6 +1,6 @@
 import type { Characteristic, ConnectOptions, Noble, Peripheral } from '@stoprocent/noble';
 
-import type { DiscoveredCharacteristic } from '../../src/motor/identity';
+import type { DiscoveredCharacteristic } from '../../src/motor/protocol/identity';
 import type { Cancel, Clock } from '../../src/services/clock';
 import {
   LinkError,

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../src/motor/limits';
+import { LIMITS } from '../../src/motor/rules/limits';
 import type { Findings } from './Findings';
 import { CheckEnded, WAIT_MS, type Probe } from './Probe';
 import { autoMode, comesIntoPlace, storedFields, type Restorer } from './Restorer';

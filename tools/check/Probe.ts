@@ -1,4 +1,4 @@
-import type { DiscoveredCharacteristic } from '../../src/motor/identity';
+import type { DiscoveredCharacteristic } from '../../src/motor/protocol/identity';
 import { CHARACTERISTICS, MOTOR_SERVICE_UUID, type Ability, type Channel } from '../../src/motor/profile';
 import type { Cancel, Clock } from '../../src/services/clock';
 import type { Gatt, RadioPort } from '../../src/services/radio/port';

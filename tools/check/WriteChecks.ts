@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { LIMITS, THERMOSTAT_STEP_C, within, type Range } from '../../src/motor/limits';
+import { LIMITS, THERMOSTAT_STEP_C, within, type Range } from '../../src/motor/rules/limits';
 import { REFUSALS, type Channel } from '../../src/motor/profile';
 import type { Findings } from './Findings';
 import { hasUtcOffset } from './judgeMessages';

@@ -1,7 +1,7 @@
 /** The rules that every message has to keep, stated strictly and apart from the app's lenient decoder. */
 import * as v from 'valibot';
 
-import { LIMITS, NAME_LENGTH, runTimeFits, within } from '../../src/motor/limits';
+import { LIMITS, NAME_LENGTH, runTimeFits, within } from '../../src/motor/rules/limits';
 import type { Findings } from './Findings';
 import type { RuleName } from './rules';
 import { faultsOf, fieldsOf, isObject, isReply, type Json, type Received } from './traffic';

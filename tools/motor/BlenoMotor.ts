@@ -1,7 +1,7 @@
 import type { Bleno, Characteristic, ConnectionHandle } from '@stoprocent/bleno';
 
 import type { ControlledRadio } from '../../src/demo/demoControls';
-import type { DiscoveredCharacteristic } from '../../src/motor/identity';
+import type { DiscoveredCharacteristic } from '../../src/motor/protocol/identity';
 import type { Clock } from '../../src/services/clock';
 import { Emitter } from '../../src/services/Emitter';
 import type { RadioState } from '../../src/services/radio/port';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { CONFIG_FIELDS } from '../../motor/configRules';
+import { CONFIG_FIELDS } from '../../motor/rules/configRules';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { IncrementalMount } from '../common/IncrementalMount';
 import { page } from '../common/page';

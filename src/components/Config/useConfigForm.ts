@@ -3,9 +3,15 @@ import { useForm, type ResolverResult } from 'react-hook-form';
 
 import { useServices } from '../../context/services';
 import { useDrafts } from '../../hooks/useDrafts';
-import { CONFIG_FIELDS, reviewConfig, textsOf, type ConfigField, type ConfigTexts } from '../../motor/configRules';
-import type { Config } from '../../motor/messages';
-import type { ConfigSettings } from '../../motor/requests';
+import {
+  CONFIG_FIELDS,
+  reviewConfig,
+  textsOf,
+  type ConfigField,
+  type ConfigTexts,
+} from '../../motor/rules/configRules';
+import type { Config } from '../../motor/protocol/messages';
+import type { ConfigSettings } from '../../motor/protocol/requests';
 import { hasEdits, type Drafts } from '../../services/drafts/Drafts';
 
 type Changes = Partial<ConfigSettings>;

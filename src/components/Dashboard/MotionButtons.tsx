@@ -3,7 +3,7 @@ import { ActivityIndicator, Platform, StyleSheet, View, type ViewProps } from 'r
 import { colors, sizes } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
-import { DASH } from '../../motor/format';
+import { DASH } from '../../motor/wording/format';
 import { isCurrent, isPending, isReady, offers } from '../../services/live/state';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

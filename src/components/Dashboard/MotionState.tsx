@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { percent } from '../../motor/format';
+import { percent } from '../../motor/wording/format';
 import { PositionBar } from '../common/PositionBar';
 import { Reading } from '../common/Reading';
 import { StatusChip } from './StatusChip';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
-import { CONTROL_LABELS } from '../../motor/controls';
+import { CONTROL_LABELS } from '../../motor/wording/controls';
 import { blockOf, isDown, isPending, isReady, offers, type LiveState } from '../../services/live/state';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
-import { celsius, DASH, percent } from '../../motor/format';
+import { celsius, DASH, percent } from '../../motor/wording/format';
 import { ambientOf, type LiveState } from '../../services/live/state';
 import { AppText } from '../common/AppText';
 import { Reading } from '../common/Reading';

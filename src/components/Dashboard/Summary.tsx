@@ -7,7 +7,7 @@ import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
 import { useMotorClock } from '../../hooks/useMotorClock';
 import { useSituation } from '../../hooks/useSituation';
-import { mayUndoSchedule, resumeEffect, summarise, type Warning } from '../../motor/nextMove';
+import { mayUndoSchedule, resumeEffect, summarise, type Warning } from '../../motor/rules/nextMove';
 import { isPending, isReady, offers } from '../../services/live/state';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

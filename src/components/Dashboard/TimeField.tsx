@@ -6,7 +6,7 @@ import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { colors } from '../../constants/theme';
 import { scheduleTime } from '../../hooks/timeOfDay';
 import { uses24HourClock } from '../../hooks/uses24HourClock';
-import { DASH } from '../../motor/format';
+import { DASH } from '../../motor/wording/format';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { TIME_FIELD_STYLE, type TimeFieldProps } from './timeFieldShared';

@@ -8,7 +8,7 @@ import { useMotorActions } from '../../hooks/useMotorActions';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { useWallMinute } from '../../hooks/useWallMinute';
 import { useLayout } from '../../hooks/useWidth';
-import { isMoving } from '../../motor/messages';
+import { isMoving } from '../../motor/protocol/messages';
 import {
   isCurrent,
   isDown,

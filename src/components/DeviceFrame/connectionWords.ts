@@ -1,5 +1,5 @@
 import type { Tone } from '../../constants/theme';
-import { isMoving } from '../../motor/messages';
+import { isMoving } from '../../motor/protocol/messages';
 import { isKnownMoving, isLinkUp, presentStatus, stopDoubtOf, type LiveState } from '../../services/live/state';
 
 const CONDITIONS = {

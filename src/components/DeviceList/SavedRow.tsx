@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
-import { percent, withUnit } from '../../motor/format';
+import { percent, withUnit } from '../../motor/wording/format';
 import type { DeviceRecord } from '../../services/devices/records';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

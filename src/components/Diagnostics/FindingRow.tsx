@@ -2,7 +2,7 @@ import { memo } from 'react';
 
 import { colors } from '../../constants/theme';
 import type { VisitFinding } from '../../motor/analysis/verdict';
-import { findingStanding } from '../../motor/runWords';
+import { findingStanding } from '../../motor/wording/runWords';
 import { AppText } from '../common/AppText';
 import { Box } from '../common/Section';
 

@@ -10,7 +10,7 @@ import { timeOfDay } from '../../hooks/timeOfDay';
 import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
 import { useMotorName } from '../../hooks/useMotorName';
 import { useSampled } from '../../hooks/useSampled';
-import { DASH, printable, withUnit } from '../../motor/format';
+import { DASH, printable, withUnit } from '../../motor/wording/format';
 import type { LoggedMessage } from '../../services/link/LinkLog';
 import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';

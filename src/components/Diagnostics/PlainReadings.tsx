@@ -1,5 +1,5 @@
-import { COUNTERS } from '../../motor/counterWords';
-import { DASH } from '../../motor/format';
+import { COUNTERS } from '../../motor/wording/counterWords';
+import { DASH } from '../../motor/wording/format';
 import { Reading } from '../common/Reading';
 import { Row } from '../common/Section';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';

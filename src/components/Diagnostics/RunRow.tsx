@@ -7,7 +7,7 @@ import { timeOfDay } from '../../hooks/timeOfDay';
 import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
 import { useHistory } from '../../hooks/useHistory';
 import type { RecordedRun } from '../../motor/analysis/findings';
-import { runFigures, runOutcome, RUNS_MAY_BE_MISSING, runTitle } from '../../motor/runWords';
+import { runFigures, runOutcome, RUNS_MAY_BE_MISSING, runTitle } from '../../motor/wording/runWords';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { page } from '../common/page';

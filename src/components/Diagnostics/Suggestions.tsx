@@ -6,7 +6,7 @@ import { colors } from '../../constants/theme';
 import { useDrafts, useDraftState } from '../../hooks/useDrafts';
 import { useHistory } from '../../hooks/useHistory';
 import { useLive } from '../../hooks/useLive';
-import { CONTROL_LABELS, formatSetting } from '../../motor/controls';
+import { CONTROL_LABELS, formatSetting } from '../../motor/wording/controls';
 import { offers } from '../../services/live/state';
 import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';

@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 
 import { colors, fonts } from '../../constants/theme';
 import { TRACE_WINDOW_MS, type Sample } from '../../motor/analysis/trace';
-import { milliamps } from '../../motor/format';
+import { milliamps } from '../../motor/wording/format';
 import { LINE, pathThrough, Plot, PlotLabel, scale } from '../common/Plot';
 
 const Y_LABEL_WIDTH = 34;

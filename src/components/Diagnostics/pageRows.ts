@@ -1,7 +1,7 @@
 import { FAULTS_ROW_KEY } from '../../hooks/useDiagnosticsView';
 import type { RecordedRun } from '../../motor/analysis/findings';
 import type { VisitFinding } from '../../motor/analysis/verdict';
-import type { Fault } from '../../motor/messages';
+import type { Fault } from '../../motor/protocol/messages';
 
 export type PageRow = { key: string } & (
   | { kind: 'verdict' | 'chart' | 'suggestions' | 'trace' | 'runsHeader' }

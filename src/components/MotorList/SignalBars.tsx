@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
-import { withUnit } from '../../motor/format';
+import { withUnit } from '../../motor/wording/format';
 import { AppText } from '../common/AppText';
 
 /** The signal, in dBm, at which each bar lights. */

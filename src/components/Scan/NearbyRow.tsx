@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
-import { withUnit } from '../../motor/format';
+import { withUnit } from '../../motor/wording/format';
 import { fullerName, nameOrId, shortId } from '../../services/devices/names';
 import type { DeviceRecord } from '../../services/devices/records';
 import type { NearbyMotor } from '../../services/scan/sightings';

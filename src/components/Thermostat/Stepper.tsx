@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
-import { CONTROL_LABELS } from '../../motor/controls';
-import { exactCelsius } from '../../motor/format';
-import { clamp, LIMITS, type Range } from '../../motor/limits';
-import type { ThermostatSettings } from '../../motor/requests';
-import { stepSetting } from '../../motor/thermostat';
+import { CONTROL_LABELS } from '../../motor/wording/controls';
+import { exactCelsius } from '../../motor/wording/format';
+import { clamp, LIMITS, type Range } from '../../motor/rules/limits';
+import type { ThermostatSettings } from '../../motor/protocol/requests';
+import { stepSetting } from '../../motor/rules/thermostat';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';

@@ -3,7 +3,7 @@ import Animated from 'react-native-reanimated';
 
 import { colors } from '../../constants/theme';
 import { useLive, useLiveWhileShown } from '../../hooks/useLive';
-import { percent } from '../../motor/format';
+import { percent } from '../../motor/wording/format';
 import type { LiveState } from '../../services/live/state';
 import { Greyable } from './Reading';
 import { AppText } from './AppText';

@@ -1,4 +1,4 @@
-import type { Direction } from '../messages';
+import type { Direction } from '../protocol/messages';
 import { GAP_MS, type Sample } from './trace';
 
 /** The spike as a motor is switched on is over within this time, and every firmware overlooks it. */

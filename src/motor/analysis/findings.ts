@@ -1,6 +1,6 @@
 /** What the measurements of one finished run support saying. */
-import { milliamps, percent, seconds } from '../format';
-import { LIMITS } from '../limits';
+import { milliamps, percent, seconds } from '../wording/format';
+import { LIMITS } from '../rules/limits';
 import { findHeavierStretch } from './heavier';
 import { headroomPct, type Run, type Thresholds } from './run';
 import { describeStretches, lengthPct, overlapPct, type Stretch } from './stretch';

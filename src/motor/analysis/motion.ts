@@ -1,5 +1,5 @@
 /** How a run moved: when each report was really sent, the motor's report rate and position step, and its pace. */
-import type { Direction } from '../messages';
+import type { Direction } from '../protocol/messages';
 import type { Slice } from './RunRecording';
 import { median, sum, trendOf } from './statistics';
 

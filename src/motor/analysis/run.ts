@@ -1,6 +1,6 @@
 /** Measures one run from its recording. What the figures mean is for findings.ts to say. */
-import { LIMITS } from '../limits';
-import type { Config, Direction } from '../messages';
+import { LIMITS } from '../rules/limits';
+import type { Config, Direction } from '../protocol/messages';
 import { judgedStretches, profileOf, type ProfilePoint } from './loadProfile';
 import { motionOf, type Moment, type Motion } from './motion';
 import { phasesOf, type Phases } from './phases';

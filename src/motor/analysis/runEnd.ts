@@ -1,5 +1,5 @@
 /** How a run ended, which the report that ends it does not always say truly. */
-import type { Config, Direction, MotorState } from '../messages';
+import type { Config, Direction, MotorState } from '../protocol/messages';
 import type { Motion } from './motion';
 import { GAP_MS, type Sample } from './trace';
 

@@ -1,5 +1,5 @@
-import { milliamps, seconds } from '../format';
-import type { ConfigSettings } from '../requests';
+import { milliamps, seconds } from '../wording/format';
+import type { ConfigSettings } from '../protocol/requests';
 import type { RecordedRun } from './findings';
 import { highest } from './statistics';
 

@@ -1,5 +1,5 @@
-import { milliamps, seconds } from '../format';
-import { clamp, LIMITS } from '../limits';
+import { milliamps, seconds } from '../wording/format';
+import { clamp, LIMITS } from '../rules/limits';
 import { hasFinding, type RecordedRun } from './findings';
 import { watchedPeakMa, wentThrough } from './runWarnings';
 import { highest, mean } from './statistics';

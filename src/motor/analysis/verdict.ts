@@ -1,5 +1,5 @@
 /** The answer for a whole visit: what was found, which travel has been judged, and what to run next. */
-import type { Direction } from '../messages';
+import type { Direction } from '../protocol/messages';
 import { movedPct, type RecordedRun } from './findings';
 import { coveredPct, describeStretches, joined, lengthPct, stretchBetween, type Stretch } from './stretch';
 import { visitFindingsOf, type VisitFinding } from './visitFindings';

@@ -1,5 +1,5 @@
 /** Follows each finding through the runs of a visit, to confirm it or withdraw it. */
-import type { Direction } from '../messages';
+import type { Direction } from '../protocol/messages';
 import { hasFinding, movedPct, tightTitle, type Finding, type RecordedRun } from './findings';
 import { mean } from './statistics';
 import { contains, coveredPct, lengthPct, overlapPct, stretchBetween, type Stretch } from './stretch';

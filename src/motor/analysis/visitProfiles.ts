@@ -1,4 +1,4 @@
-import type { Direction } from '../messages';
+import type { Direction } from '../protocol/messages';
 import type { ProfilePoint } from './loadProfile';
 import type { Run } from './run';
 

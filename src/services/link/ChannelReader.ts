@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_BYTES, MAX_PACKET_BYTES, MessageAssembler } from '../../motor/framing';
+import { MAX_MESSAGE_BYTES, MAX_PACKET_BYTES, MessageAssembler } from '../../motor/protocol/framing';
 import type { ReadingChannel } from '../../motor/profile';
 import type { Connection } from './Connection';
 import { RANK, type Job } from './OperationQueue';

@@ -1,5 +1,5 @@
-import { DEFAULT_MTU } from '../../motor/framing';
-import type { Abilities } from '../../motor/identity';
+import { DEFAULT_MTU } from '../../motor/protocol/framing';
+import type { Abilities } from '../../motor/protocol/identity';
 import { CHARACTERISTICS, type Ability, type Channel, type ReadingChannel } from '../../motor/profile';
 import type { Cancel } from '../clock';
 import type { Lifetime } from '../Lifetime';

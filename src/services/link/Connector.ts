@@ -1,4 +1,4 @@
-import { abilitiesOf, whatItLacks } from '../../motor/identity';
+import { abilitiesOf, whatItLacks } from '../../motor/protocol/identity';
 import type { Clock } from '../clock';
 import { Lifetime } from '../Lifetime';
 import { problemOf, type Gatt, type Problem, type RadioPort } from '../radio/port';

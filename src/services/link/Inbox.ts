@@ -1,6 +1,6 @@
-import { decode, decodeFaultsSoFar } from '../../motor/codec';
-import type { Assembled, MessageAssembler } from '../../motor/framing';
-import type { Reports } from '../../motor/messages';
+import { decode, decodeFaultsSoFar } from '../../motor/protocol/codec';
+import type { Assembled, MessageAssembler } from '../../motor/protocol/framing';
+import type { Reports } from '../../motor/protocol/messages';
 import type { Channel, ReadingChannel } from '../../motor/profile';
 import type { Connection } from './Connection';
 

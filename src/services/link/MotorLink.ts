@@ -1,7 +1,7 @@
-import { advertisesService } from '../../motor/identity';
-import type { Reports } from '../../motor/messages';
+import { advertisesService } from '../../motor/protocol/identity';
+import type { Reports } from '../../motor/protocol/messages';
 import type { Ability, ReadingChannel } from '../../motor/profile';
-import type { Request } from '../../motor/requests';
+import type { Request } from '../../motor/protocol/requests';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import { Emitter } from '../Emitter';
 import { Lifetime } from '../Lifetime';

@@ -1,8 +1,8 @@
-import { encode } from '../../motor/codec';
-import { toPackets } from '../../motor/framing';
-import type { Reply } from '../../motor/messages';
+import { encode } from '../../motor/protocol/codec';
+import { toPackets } from '../../motor/protocol/framing';
+import type { Reply } from '../../motor/protocol/messages';
 import type { Channel } from '../../motor/profile';
-import type { Request } from '../../motor/requests';
+import type { Request } from '../../motor/protocol/requests';
 import { Alarm, type Cancel } from '../clock';
 import { TIME_LIMITS } from '../timeLimits';
 import type { Connection } from './Connection';

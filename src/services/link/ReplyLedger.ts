@@ -1,4 +1,4 @@
-import type { Reply } from '../../motor/messages';
+import type { Reply } from '../../motor/protocol/messages';
 import { Alarm, type Clock } from '../clock';
 import { TIME_LIMITS } from '../timeLimits';
 

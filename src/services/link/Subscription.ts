@@ -1,4 +1,4 @@
-import { MessageAssembler } from '../../motor/framing';
+import { MessageAssembler } from '../../motor/protocol/framing';
 import type { Channel } from '../../motor/profile';
 import { Alarm, type Cancel } from '../clock';
 import type { LinkError } from '../radio/port';

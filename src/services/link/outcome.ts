@@ -1,4 +1,4 @@
-import type { Refusal } from '../../motor/messages';
+import type { Refusal } from '../../motor/protocol/messages';
 
 /** How a request ended, as far as the link can tell. Only a report or a read shows what came of it. */
 export type Outcome =

@@ -1,4 +1,4 @@
-import type { Reports } from '../../motor/messages';
+import type { Reports } from '../../motor/protocol/messages';
 import type { ReadingChannel } from '../../motor/profile';
 import { Alarm } from '../clock';
 import type { Renewal } from '../link/Subscription';

@@ -10,7 +10,7 @@ import { logTemperature, type TemperaturePoint } from '../../motor/analysis/temp
 import { Trace, type Sample } from '../../motor/analysis/trace';
 import { verdictOf, type Verdict } from '../../motor/analysis/verdict';
 import { profilesOf, type Profiles } from '../../motor/analysis/visitProfiles';
-import { isAtRest, isMoving, type Status } from '../../motor/messages';
+import { isAtRest, isMoving, type Status } from '../../motor/protocol/messages';
 import type { Clock } from '../clock';
 
 export interface HistoryState {

@@ -1,4 +1,4 @@
-import type { Config, Environment, FaultList, Reports } from '../../motor/messages';
+import type { Config, Environment, FaultList, Reports } from '../../motor/protocol/messages';
 import type { ReadingChannel } from '../../motor/profile';
 import { Alarm } from '../clock';
 import type { Outcome } from '../link/outcome';

@@ -1,10 +1,16 @@
-import { clockTrouble, countedOn } from '../../motor/clockDrift';
-import { singly } from '../../motor/configRules';
-import type { SettingValue } from '../../motor/controls';
-import { runTimeFits, scheduleError } from '../../motor/limits';
-import type { ConfigSettings, Request, ScheduleSettings, Settings, ThermostatSettings } from '../../motor/requests';
-import { isScheduleDue } from '../../motor/scheduleTiming';
-import { phoneTime } from '../../motor/zonedTime';
+import { clockTrouble, countedOn } from '../../motor/rules/clockDrift';
+import { singly } from '../../motor/rules/configRules';
+import type { SettingValue } from '../../motor/wording/controls';
+import { runTimeFits, scheduleError } from '../../motor/rules/limits';
+import type {
+  ConfigSettings,
+  Request,
+  ScheduleSettings,
+  Settings,
+  ThermostatSettings,
+} from '../../motor/protocol/requests';
+import { isScheduleDue } from '../../motor/rules/scheduleTiming';
+import { phoneTime } from '../../motor/protocol/zonedTime';
 import { readBack, type ReadBack } from './readBack';
 import type { Readings } from './Readings';
 import type { SavedField, SaveResult } from './saveResult';

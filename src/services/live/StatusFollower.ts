@@ -1,4 +1,4 @@
-import { isMoving, type Status } from '../../motor/messages';
+import { isMoving, type Status } from '../../motor/protocol/messages';
 import { Alarm } from '../clock';
 import { TIME_LIMITS } from '../timeLimits';
 import type { History } from './History';

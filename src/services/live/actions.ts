@@ -1,4 +1,4 @@
-import type { ConfigSettings, MoveCommand, ScheduleSettings, ThermostatSettings } from '../../motor/requests';
+import type { ConfigSettings, MoveCommand, ScheduleSettings, ThermostatSettings } from '../../motor/protocol/requests';
 import type { SaveResult } from './saveResult';
 
 /** What can be asked of the open motor. While the link is down nothing is sent or queued. None of these rejects. */

@@ -1,5 +1,5 @@
-import type { SettingValue } from '../../motor/controls';
-import type { Settings } from '../../motor/requests';
+import type { SettingValue } from '../../motor/wording/controls';
+import type { Settings } from '../../motor/protocol/requests';
 
 export interface SavedField {
   key: keyof Settings;

@@ -1,5 +1,5 @@
-import type { Control } from '../../motor/controls';
-import { motionBlock, trustedAmbientC } from '../../motor/interlocks';
+import type { Control } from '../../motor/wording/controls';
+import { motionBlock, trustedAmbientC } from '../../motor/rules/interlocks';
 import {
   isMoving,
   type Config,
@@ -8,9 +8,9 @@ import {
   type Fault,
   type Schedule,
   type Status,
-} from '../../motor/messages';
+} from '../../motor/protocol/messages';
 import { RUN_FAULTS, type ReadingChannel } from '../../motor/profile';
-import type { MoveCommand } from '../../motor/requests';
+import type { MoveCommand } from '../../motor/protocol/requests';
 import type { ConnectionState } from '../link/connectionState';
 import type { Problem } from '../radio/port';
 import { NO_STOP, type StopState } from './stopMachine';

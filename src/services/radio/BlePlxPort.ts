@@ -10,7 +10,7 @@ import {
   type Subscription,
 } from 'react-native-ble-plx';
 
-import type { DiscoveredCharacteristic } from '../../motor/identity';
+import type { DiscoveredCharacteristic } from '../../motor/protocol/identity';
 import type { Ability } from '../../motor/profile';
 import type { Cancel } from '../clock';
 import { toLinkError } from './bleErrors';

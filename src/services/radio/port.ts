@@ -1,5 +1,5 @@
 /** The byte port under MotorLink. It moves bytes and knows nothing of messages, order or time limits. */
-import type { DiscoveredCharacteristic } from '../../motor/identity';
+import type { DiscoveredCharacteristic } from '../../motor/protocol/identity';
 import type { Cancel } from '../clock';
 
 export type RadioState = 'starting' | 'on' | 'off' | 'unauthorized' | 'unsupported';

@@ -2,7 +2,7 @@
  * Plays a sequence of taps and mishaps against the app's services, and checks the seven rules of docs/architecture.md
  * from outside: from the taps, the calls to the port, what the motor did, and what the state and notices show.
  */
-import { encode } from '../../../src/motor/codec';
+import { encode } from '../../../src/motor/protocol/codec';
 import { isLinkUp, isPending, isReady, isStopOwed } from '../../../src/services/live/state';
 import { MOTOR_ID, raiseFaults } from '../rig';
 import { watchReplies } from './replyRule';

@@ -1,5 +1,5 @@
 /** Rules 3 and 4 as they show at the motor: what reached it, and whose reply each request was given. */
-import { encode } from '../../../src/motor/codec';
+import { encode } from '../../../src/motor/protocol/codec';
 import { MotorLink } from '../../../src/services/link/MotorLink';
 
 /** @returns what the motors have ever stored, and a function that ends the watch */

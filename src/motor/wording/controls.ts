@@ -1,7 +1,7 @@
 /** The names and values of the motor's controls, in the words that every screen and message uses. */
 import { DASH, exactCelsius } from './format';
-import { LIMITS } from './limits';
-import type { Settings } from './requests';
+import { LIMITS } from '../rules/limits';
+import type { Settings } from '../protocol/requests';
 
 export const CONTROL_LABELS = {
   open: 'Open',

@@ -1,6 +1,6 @@
 /** Every key, word and shape of the wire, both ways. With profile.ts, it is all that another firmware changes. */
 import type { Config, Counters, Decoded, Environment, Fault, Reply, Reports, Schedule, Status } from './messages';
-import { REFUSALS, type Channel, type ReadingChannel, type RefusalReason } from './profile';
+import { REFUSALS, type Channel, type ReadingChannel, type RefusalReason } from '../profile';
 import type { MotionCommand, Request } from './requests';
 import { hasAnyField, isJsonObject, readFields, readValue, writeFields, type Fields, type Json } from './wire/fields';
 import { parseJson } from './wire/json';

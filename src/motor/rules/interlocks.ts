@@ -1,6 +1,6 @@
-import { percent } from './format';
-import type { Fault } from './messages';
-import { FAULT_CODES } from './profile';
+import { percent } from '../wording/format';
+import type { Fault } from '../protocol/messages';
+import { FAULT_CODES } from '../profile';
 
 interface Conditions {
   faults: readonly Fault[] | null;

@@ -1,5 +1,5 @@
 /** What the motor's automation works from, and the moves that follow from it. */
-import { isMoving, type MotorState } from './messages';
+import { isMoving, type MotorState } from '../protocol/messages';
 import { bandOf, demandAt, type Demand, type TemperatureBand } from './thermostat';
 
 /** Where the motor is, or is heading for. */

@@ -1,5 +1,5 @@
-import type { Schedule } from './messages';
-import { formatZoned, type ZonedTime } from './zonedTime';
+import type { Schedule } from '../protocol/messages';
+import { formatZoned, type ZonedTime } from '../protocol/zonedTime';
 
 /** The motor's clock is counted on from its last reading, and a request takes a while to arrive. */
 const MARGINS_MS = [-60_000, 0, 60_000];

@@ -1,5 +1,5 @@
 /** What the motor says, in the app's words. `null` is "no reading"; `undefined` is a setting that it does not offer. */
-import type { RefusalReason } from './profile';
+import type { RefusalReason } from '../profile';
 import type { ZonedTime } from './zonedTime';
 
 export type Direction = 'opening' | 'closing';

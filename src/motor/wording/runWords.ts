@@ -1,8 +1,8 @@
 /** A run in the words that the screen and the report share. */
-import type { RecordedRun } from './analysis/findings';
-import { headroomPct, type RunEnding } from './analysis/run';
-import { describeStretches } from './analysis/stretch';
-import type { VisitFinding } from './analysis/verdict';
+import type { RecordedRun } from '../analysis/findings';
+import { headroomPct, type RunEnding } from '../analysis/run';
+import { describeStretches } from '../analysis/stretch';
+import type { VisitFinding } from '../analysis/verdict';
 import { capitalised, milliamps, percent, seconds } from './format';
 
 const ENDINGS: Record<RunEnding, string> = {

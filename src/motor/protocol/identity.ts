@@ -1,5 +1,5 @@
-import { capitalised } from './format';
-import { CHARACTERISTICS, type Ability, type Channel } from './profile';
+import { capitalised } from '../wording/format';
+import { CHARACTERISTICS, type Ability, type Channel } from '../profile';
 
 export interface DiscoveredCharacteristic {
   uuid: string;

@@ -1,7 +1,7 @@
-import { percent } from './format';
+import { percent } from '../wording/format';
 import { LIMITS, runTimeFits, within } from './limits';
-import type { Config } from './messages';
-import type { ConfigSettings } from './requests';
+import type { Config } from '../protocol/messages';
+import type { ConfigSettings } from '../protocol/requests';
 import { readName, readWholeNumber, type Typed } from './typedValues';
 
 export type ConfigField = keyof ConfigSettings;

@@ -1,6 +1,6 @@
-import { celsius } from './format';
+import { celsius } from '../wording/format';
 import { clamp, LIMITS, THERMOSTAT_STEP_C } from './limits';
-import type { ThermostatSettings } from './requests';
+import type { ThermostatSettings } from '../protocol/requests';
 
 /** The first 0.1 °C readings at which Auto opens and closes. */
 export interface TemperatureBand {
