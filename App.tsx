@@ -5,11 +5,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { setUpApp } from './src/appSetup';
 import { Toasts } from './src/components/common/Toasts';
 import { paperTheme } from './src/constants/theme';
 import { ServicesProvider } from './src/context/services';
 import { TapGuard, TapGuardContext } from './src/context/TapGuard';
-import { setUpApp } from './src/appSetup';
 import { useShippedFonts } from './src/hooks/useShippedFonts';
 import { AppNavigator } from './src/navigation/AppNavigator';
 

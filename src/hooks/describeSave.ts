@@ -1,5 +1,5 @@
+import type { Settings } from '../motor/protocol/settings';
 import { CONTROL_LABELS, formatSetting, type SettingValue } from '../motor/wording/controls';
-import type { Settings } from '../motor/protocol/requests';
 import { isSettled, type SavedField, type SaveResult } from '../services/live/saveResult';
 import { scheduleTime } from './timeOfDay';
 

@@ -1,7 +1,7 @@
 import { useServices } from '../context/services';
+import { formatZoned, phoneTime } from '../motor/protocol/zonedTime';
 import { clockTrouble, countedOn } from '../motor/rules/clockDrift';
 import type { MotorClock } from '../motor/rules/nextMove';
-import { formatZoned, phoneTime } from '../motor/protocol/zonedTime';
 import { isCurrent } from '../services/live/state';
 import { useLive } from './useLive';
 import { useSampled } from './useSampled';

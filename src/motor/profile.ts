@@ -1,6 +1,6 @@
 /**
- * Everything that belongs to one maker's firmware. The identifiers, faults and refusals are placeholders:
- * docs/protocol.md says how to put in the real ones.
+ * Everything that belongs to one maker's firmware: UUIDs, keys, words and fault codes. The app, the simulator and the
+ * firmware check all follow this file. Most values are placeholders until the maker puts in the real ones.
  */
 
 const uuid = (part: string) => `7c3e${part}-5b1d-4e8a-9f26-d04a6b91c3f5`;
@@ -24,6 +24,72 @@ export type Channel = keyof typeof CHARACTERISTICS;
 
 /** The channels that hold values to show. */
 export type ReadingChannel = Exclude<Channel, 'command'>;
+
+/** The JSON keys. On the left is the app's name for a value, and on the right the firmware's. */
+export const KEYS = {
+  // Status
+  state: 'st',
+  positionPct: 'pos',
+  autoMode: 'auto',
+  currentMa: 'mA',
+  inputs: 'in',
+  // Environment
+  ambientTempC: 'ambientTempC',
+  setpointC: 'setpointC',
+  hysteresisC: 'hysteresisC',
+  batteryPct: 'batteryPct',
+  charging: 'charging',
+  // Faults: the list, and each entry in it
+  faults: 'faults',
+  code: 'code',
+  raisedAt: 'raisedAt',
+  acknowledged: 'acknowledged',
+  // Counters
+  totalCycles: 'totalCycles',
+  openCycles: 'openCycles',
+  closeCycles: 'closeCycles',
+  lastOpDurationS: 'lastOpDurationS',
+  totalRunS: 'totalRunS',
+  // Config
+  name: 'name',
+  deviceClock: 'deviceClock',
+  travelTimeS: 'travelTimeS',
+  maxOpenPct: 'maxOpenPct',
+  overcurrentMa: 'overcurrentMa',
+  maxRunS: 'maxRunS',
+  lowBatteryPct: 'lowBatteryPct',
+  // Schedule
+  enabled: 'enabled',
+  openTime: 'openTime',
+  closeTime: 'closeTime',
+  // A command, and the reply to it
+  command: 'cmd',
+  accepted: 'ok',
+  error: 'err',
+} as const;
+
+/** What goes under the command key. */
+export const COMMAND_WORDS = {
+  open: 'open',
+  close: 'close',
+  stop: 'stop',
+  autoOn: 'autoOn',
+  autoOff: 'autoOff',
+  acknowledge: 'ackFault',
+  setClock: 'setClock',
+  thermostat: 'write',
+} as const;
+
+export const STATE_WORDS = {
+  opening: 'opening',
+  closing: 'closing',
+  stopped: 'stopped',
+  open: 'open',
+  closed: 'closed',
+  fault: 'fault',
+} as const;
+
+export const CHARGING_WORDS = { charging: 'charging', idle: 'idle', full: 'full' } as const;
 
 /** The company id that opens the firmware tag, as sent. */
 export const COMPANY_ID = [0xff, 0xff] as const;

@@ -1,14 +1,14 @@
 /** The visit as plain text, for the system's share sheet. */
 import type { RecordedRun } from '../motor/analysis/findings';
+import { describeFault, type ReadingChannel } from '../motor/profile';
+import type { Fault } from '../motor/protocol/messages';
+import { settingsIn, type Settings } from '../motor/protocol/settings';
+import { formatZoned, phoneTime } from '../motor/protocol/zonedTime';
 import { clockTrouble, countedOn } from '../motor/rules/clockDrift';
 import { CONTROL_LABELS, formatSetting } from '../motor/wording/controls';
 import { COUNTERS } from '../motor/wording/counterWords';
 import { celsius, DASH, percent, printable, withUnit } from '../motor/wording/format';
-import type { Fault } from '../motor/protocol/messages';
-import { describeFault, type ReadingChannel } from '../motor/profile';
-import type { Settings } from '../motor/protocol/requests';
 import { findingStanding, runFigures, runOutcome, RUNS_MAY_BE_MISSING, runTitle } from '../motor/wording/runWords';
-import { formatZoned, phoneTime } from '../motor/protocol/zonedTime';
 import type { LinkFacts, LoggedMessage } from './link/LinkLog';
 import type { HistoryState } from './live/History';
 import { ambientOf, faultsToRecheck, isCurrent, isStillPresent, type LiveState } from './live/state';
@@ -83,11 +83,9 @@ function clockLines({ live: { config, configAtMs }, nowMs, wallMs }: ReportSourc
 function settingLines(source: ReportSource): string[] {
   const { config, environment, schedule } = source.live;
   const lines = [
-    ...(['name', 'travelTimeS', 'maxOpenPct', 'overcurrentMa', 'maxRunS', 'lowBatteryPct'] as const).flatMap((key) =>
-      setting(key, config?.[key]),
-    ),
-    ...(['setpointC', 'hysteresisC'] as const).flatMap((key) => setting(key, environment?.[key])),
-    ...(['enabled', 'openTime', 'closeTime'] as const).flatMap((key) => setting(key, schedule?.[key])),
+    ...settingsIn('config').flatMap((key) => setting(key, config?.[key])),
+    ...settingsIn('thermostat').flatMap((key) => setting(key, environment?.[key])),
+    ...settingsIn('schedule').flatMap((key) => setting(key, schedule?.[key])),
     ...clockLines(source),
   ];
   return readings(source.live, 'SETTINGS', 'config', lines.length > 0 ? lines : null);

@@ -1,8 +1,8 @@
-import type { Direction } from '../motor/protocol/messages';
 import { FAULT_CODES, REFUSALS } from '../motor/profile';
-import type { Settings } from '../motor/protocol/requests';
-import { bandOf, demandAt } from '../motor/rules/thermostat';
+import type { Direction } from '../motor/protocol/messages';
+import type { Settings } from '../motor/protocol/settings';
 import { formatZoned, phoneTime, toWireTime, type ZonedTime } from '../motor/protocol/zonedTime';
+import { bandOf, demandAt } from '../motor/rules/thermostat';
 import { Alarm, type Clock } from '../services/clock';
 import { Drive } from './Drive';
 import type { Mechanics } from './mechanics';

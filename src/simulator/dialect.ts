@@ -1,5 +1,5 @@
-import type { DiscoveredCharacteristic } from '../motor/protocol/identity';
 import { CHARACTERISTICS, type Ability, type Channel } from '../motor/profile';
+import type { DiscoveredCharacteristic } from '../motor/protocol/identity';
 
 /** The choices that the spec leaves to a firmware. */
 export interface Dialect {

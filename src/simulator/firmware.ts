@@ -1,44 +1,48 @@
 /** The simulated motor's side of the wire contract: what it reports, and how it answers. */
-import { CONFIG_FIELDS } from '../motor/rules/configRules';
-import { LIMITS, runTimeFits, scheduleError, within } from '../motor/rules/limits';
-import { REFUSALS, type Channel } from '../motor/profile';
-import { readName } from '../motor/rules/typedValues';
+import { CHARGING_WORDS, COMMAND_WORDS, KEYS, REFUSALS, STATE_WORDS, type ReadingChannel } from '../motor/profile';
+import { SETTINGS, settingsIn, type SettingName } from '../motor/protocol/settings';
+import { withWireKeys } from '../motor/protocol/wire/fields';
 import { parseZonedTime, toWireTime } from '../motor/protocol/zonedTime';
+import { runTimeFits, scheduleError, within } from '../motor/rules/limits';
+import { readName } from '../motor/rules/typedValues';
 import type { MotorController } from './MotorController';
 
 export type WritableChannel = keyof typeof FIELDS;
 
 type Json = Record<string, unknown>;
 
-const FIELDS = {
-  command: ['setpointC', 'hysteresisC'],
-  config: CONFIG_FIELDS,
-  schedule: ['enabled', 'openTime', 'closeTime'],
-} as const;
+const FIELDS = { command: settingsIn('thermostat'), config: settingsIn('config'), schedule: settingsIn('schedule') };
 
 const pick = (motor: MotorController, channel: keyof typeof FIELDS) =>
   Object.fromEntries(FIELDS[channel].map((key) => [key, motor.settings[key]]));
 
-export function reportOf(motor: MotorController, channel: Exclude<Channel, 'command'>): Json {
+const nameFor = (words: Record<string, string>, word: unknown) =>
+  Object.keys(words).find((name) => words[name] === word);
+
+export const reportOf = (motor: MotorController, channel: ReadingChannel) => withWireKeys(valuesOf(motor, channel));
+
+function valuesOf(motor: MotorController, channel: ReadingChannel): Json {
   const { drive, world } = motor;
   switch (channel) {
     case 'status':
       return {
-        st: motor.state,
-        pos: drive.reportedPct,
-        auto: motor.autoMode,
-        mA: drive.currentMa,
-        in: [Number(world.inputOpen), Number(world.inputClose)],
+        state: STATE_WORDS[motor.state],
+        positionPct: drive.reportedPct,
+        autoMode: motor.autoMode,
+        currentMa: drive.currentMa,
+        inputs: [Number(world.inputOpen), Number(world.inputClose)],
       };
     case 'environment':
       return {
         ambientTempC: Math.round(motor.lastAmbientC * 10) / 10,
         ...pick(motor, 'command'),
         batteryPct: Math.round(world.batteryPct),
-        charging: world.batteryPct >= 99.5 ? 'full' : world.sunny ? 'charging' : 'idle',
+        charging: CHARGING_WORDS[world.batteryPct >= 99.5 ? 'full' : world.sunny ? 'charging' : 'idle'],
       };
     case 'faults':
-      return { faults: [...motor.faults].map(([code, raisedAt]) => ({ code, raisedAt, acknowledged: false })) };
+      return {
+        faults: [...motor.faults].map(([code, raisedAt]) => withWireKeys({ code, raisedAt, acknowledged: false })),
+      };
     case 'counters':
       return motor.counters;
     case 'config':
@@ -48,17 +52,19 @@ export function reportOf(motor: MotorController, channel: Exclude<Channel, 'comm
   }
 }
 
-function isAllowed(key: string, value: unknown): boolean {
-  if (key in LIMITS) return typeof value === 'number' && within(value, LIMITS[key as keyof typeof LIMITS]);
-  if (key === 'enabled') return typeof value === 'boolean';
-  return typeof value === 'string' && (key === 'name' ? !readName(value).error : /^\d\d:\d\d$/.test(value));
+function isAllowed(name: SettingName, value: unknown): boolean {
+  const setting = SETTINGS[name];
+  if (setting.kind === 'number') return typeof value === 'number' && within(value, setting);
+  if (setting.kind === 'switch') return typeof value === 'boolean';
+  return typeof value === 'string' && (setting.kind === 'text' ? !readName(value).error : /^\d\d:\d\d$/.test(value));
 }
 
-function writeSettings(motor: MotorController, channel: WritableChannel, fields: Json): string | null {
-  const known: readonly string[] = FIELDS[channel];
-  if (Object.keys(fields).some((key) => !known.includes(key))) return REFUSALS.unsupported;
+function writeSettings(motor: MotorController, channel: WritableChannel, message: Json): string | null {
+  const names = FIELDS[channel].filter((name) => KEYS[name] in message);
+  if (names.length < Object.keys(message).length) return REFUSALS.unsupported;
+  const fields = Object.fromEntries(names.map((name) => [name, message[KEYS[name]]]));
   const after = { ...motor.settings, ...fields };
-  const valid = Object.entries(fields).every(([key, value]) => isAllowed(key, value));
+  const valid = names.every((name) => isAllowed(name, fields[name]));
   if (!valid || !runTimeFits(after) || scheduleError(after.openTime, after.closeTime)) return REFUSALS.range;
   Object.assign(motor.settings, fields);
   return null;
@@ -67,10 +73,11 @@ function writeSettings(motor: MotorController, channel: WritableChannel, fields:
 /** Carries out a message, whole or not at all. @returns the wire error, or null if it was accepted */
 export function obey(motor: MotorController, channel: WritableChannel, message: Json): string | null {
   if (channel !== 'command') return writeSettings(motor, channel, message);
-  const { cmd, ...fields } = message;
-  if (cmd === 'write') return writeSettings(motor, channel, fields);
+  const { [KEYS.command]: word, ...fields } = message;
+  const cmd = nameFor(COMMAND_WORDS, word);
+  if (cmd === 'thermostat') return writeSettings(motor, channel, fields);
 
-  const argument = cmd === 'ackFault' ? 'code' : cmd === 'setClock' ? 'deviceClock' : null;
+  const argument = cmd === 'acknowledge' ? KEYS.code : cmd === 'setClock' ? KEYS.deviceClock : null;
   if (Object.keys(fields).some((key) => key !== argument)) return REFUSALS.unsupported;
   switch (cmd) {
     case 'open':
@@ -83,11 +90,11 @@ export function obey(motor: MotorController, channel: WritableChannel, message: 
     case 'autoOff':
       motor.autoMode = cmd === 'autoOn';
       return null;
-    case 'ackFault':
-      motor.acknowledge(Number(fields.code));
+    case 'acknowledge':
+      motor.acknowledge(Number(fields[KEYS.code]));
       return null;
     case 'setClock': {
-      const time = parseZonedTime(String(fields.deviceClock));
+      const time = parseZonedTime(String(fields[KEYS.deviceClock]));
       if (time) motor.time = time;
       return time ? null : REFUSALS.range;
     }

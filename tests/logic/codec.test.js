@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { decode, decodeFaultsSoFar, encode } from '../../src/motor/protocol/codec';
 import { CHARACTERISTICS, describeFault, FAULT_CODES, firmwareTag, REFUSALS } from '../../src/motor/profile';
-import { describeRefusal } from '../../src/motor/wording/refusals';
+import { decode, decodeFaultsSoFar, encode } from '../../src/motor/protocol/codec';
 import { parseJson } from '../../src/motor/protocol/wire/json';
 import { parseZonedTime, toWireTime } from '../../src/motor/protocol/zonedTime';
+import { describeRefusal } from '../../src/motor/wording/refusals';
 
 const decoded = (channel, text) => decode(channel, parseJson(text));
 const report = (channel, text) => decoded(channel, text).report;

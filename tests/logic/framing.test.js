@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
+import { CHARACTERISTICS } from '../../src/motor/profile';
 import { decode } from '../../src/motor/protocol/codec';
 import { MAX_MESSAGE_BYTES, MessageAssembler, packetBytes, toPackets } from '../../src/motor/protocol/framing';
-import { CHARACTERISTICS } from '../../src/motor/profile';
 import { seededRandom } from '../../src/simulator/random';
 import { bytes, textOf } from '../support/rig';
 

@@ -1,5 +1,5 @@
-import { LinkError } from '../../src/services/radio/port';
 import { ambientOf, blockOf, isCurrent, offers, stopDoubtOf } from '../../src/services/live/state';
+import { LinkError } from '../../src/services/radio/port';
 import { createRig, LOSE, uuidOf } from '../support/rig';
 
 const fates = ({ fields }) => Object.fromEntries(fields.map(({ key, fate, reported }) => [key, `${fate} ${reported}`]));

@@ -1,8 +1,8 @@
 /** A firmware with other UUIDs, keys, words and fault codes, for which only the profile and the codec are replaced. */
 import { describeFault } from '../../src/motor/profile';
 import { ambientOf, blockOf } from '../../src/services/live/state';
-import { createRig } from '../support/rig';
 import { OtherMotor } from '../support/otherFirmware/OtherMotor';
+import { createRig } from '../support/rig';
 
 jest.mock('../../src/motor/profile', () => require('../support/otherFirmware/profile'));
 jest.mock('../../src/motor/protocol/codec', () => require('../support/otherFirmware/codec'));

@@ -1,8 +1,8 @@
 import { SavedDevices } from '../../src/services/devices/SavedDevices';
 import { Emitter } from '../../src/services/Emitter';
-import { VirtualClock } from '../support/VirtualClock';
-import { createRig, memoryStorage, MOTOR_ID } from '../support/rig';
 import FORMAT_1 from '../fixtures/devices-format-1.json';
+import { createRig, memoryStorage, MOTOR_ID } from '../support/rig';
+import { VirtualClock } from '../support/VirtualClock';
 
 const [FIRST, SECOND] = FORMAT_1;
 

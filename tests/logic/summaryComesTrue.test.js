@@ -1,7 +1,7 @@
 /** Reads the words that the app shows for a simulated motor, then has a twin of that motor act them out. */
+import { formatZoned, phoneTime } from '../../src/motor/protocol/zonedTime';
 import { clockTrouble } from '../../src/motor/rules/clockDrift';
 import { resumeEffect, scheduleSaveEffect, summarise, thermostatSaveEffect } from '../../src/motor/rules/nextMove';
-import { formatZoned, phoneTime } from '../../src/motor/protocol/zonedTime';
 import { situationOf } from '../../src/services/situationOf';
 import { MotorController } from '../../src/simulator/MotorController';
 import { createRig } from '../support/rig';

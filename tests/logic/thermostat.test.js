@@ -1,6 +1,6 @@
 import { logTemperature, MAX_TEMPERATURE_POINTS } from '../../src/motor/analysis/temperatureLog';
-import { celsius, exactCelsius } from '../../src/motor/wording/format';
 import { bandOf, demandAt, describeBand, stepSetting } from '../../src/motor/rules/thermostat';
+import { celsius, exactCelsius } from '../../src/motor/wording/format';
 
 test('all 2,420 pairs show the first readings that trigger', () => {
   // Worked out by search in twentieths of a degree, and spelt digit by digit.

@@ -1,5 +1,5 @@
-import { warningsFromRuns } from '../../src/motor/analysis/runWarnings';
 import { RunRecording } from '../../src/motor/analysis/RunRecording';
+import { warningsFromRuns } from '../../src/motor/analysis/runWarnings';
 import { createVisit } from '../support/mechanismVisit';
 
 const TIGHT = { atPct: 62, widthPct: 8, rise: 0.5 };

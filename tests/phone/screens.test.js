@@ -1,10 +1,10 @@
 /** What the screens do only on a phone, or that a browser cannot show. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import KeepAwake from '../../node_modules/expo-keep-awake/src/ExpoKeepAwake';
 import * as Linking from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import { AppState, NativeModules } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import KeepAwake from '../../node_modules/expo-keep-awake/src/ExpoKeepAwake';
 
 import * as thermostat from '../../src/motor/rules/thermostat';
 import { History } from '../../src/services/live/History';

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../src/motor/rules/limits';
+import { SETTINGS } from '../../src/motor/protocol/settings';
 import type { Findings } from './Findings';
 import { CheckEnded, WAIT_MS, type Probe } from './Probe';
 import { autoMode, comesIntoPlace, storedFields, type Restorer } from './Restorer';
@@ -136,7 +136,7 @@ export class MoveChecks {
     }
     const nearby =
       this.positionPct + (this.positionPct + LIMIT_STEP_PCT < maxOpenPct ? LIMIT_STEP_PCT : -LIMIT_STEP_PCT);
-    const limitPct = Math.min(maxOpenPct, Math.max(LIMITS.maxOpenPct.min, Math.round(nearby)));
+    const limitPct = Math.min(maxOpenPct, Math.max(SETTINGS.maxOpenPct.min, Math.round(nearby)));
     const limit = storedFields('config', { maxOpenPct: limitPct });
     const seen = probe.watch();
     await probe.send('config', limit.message());

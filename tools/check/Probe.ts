@@ -1,5 +1,5 @@
-import type { DiscoveredCharacteristic } from '../../src/motor/protocol/identity';
 import { CHARACTERISTICS, MOTOR_SERVICE_UUID, type Ability, type Channel } from '../../src/motor/profile';
+import type { DiscoveredCharacteristic } from '../../src/motor/protocol/identity';
 import type { Cancel, Clock } from '../../src/services/clock';
 import type { Gatt, RadioPort } from '../../src/services/radio/port';
 import { fieldsOf, isReply, MessageJoiner, type Json, type Received, type Traffic } from './traffic';

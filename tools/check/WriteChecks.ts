@@ -1,7 +1,8 @@
 import moment from 'moment';
 
-import { LIMITS, THERMOSTAT_STEP_C, within, type Range } from '../../src/motor/rules/limits';
 import { REFUSALS, type Channel } from '../../src/motor/profile';
+import { SETTINGS, settingsIn, type Range } from '../../src/motor/protocol/settings';
+import { within } from '../../src/motor/rules/limits';
 import type { Findings } from './Findings';
 import { hasUtcOffset } from './judgeMessages';
 import { OperationFailed, WAIT_MS, type Probe } from './Probe';
@@ -116,7 +117,7 @@ export class WriteChecks {
 
   private async checkConfig(): Promise<void> {
     const { probe, findings } = this;
-    const found = pick(fieldsOf(probe.latest('config')), ['name', ...Object.keys(LIMITS)]);
+    const found = pick(fieldsOf(probe.latest('config')), settingsIn('config'));
     const { maxRunS, lowBatteryPct, travelTimeS } = found;
     const rules: RuleName[] = [
       'config-write',
@@ -126,10 +127,10 @@ export class WriteChecks {
       'whole-write',
       'unknown-field',
     ];
-    if (!isInRange(maxRunS, { ...LIMITS.maxRunS, min: Number(travelTimeS ?? 0) })) {
+    if (!isInRange(maxRunS, { ...SETTINGS.maxRunS, min: Number(travelTimeS ?? 0) })) {
       return findings.skip(rules, 'Config has no valid maxRunS to change and put back');
     }
-    const changed = { maxRunS: stepFrom(maxRunS, 1, LIMITS.maxRunS) };
+    const changed = { maxRunS: stepFrom(maxRunS, 1, SETTINGS.maxRunS) };
     const line = (fields: Json) => `${JSON.stringify(fields)}\n`;
     this.restorer.remember('Config', wholeConfig(found));
 
@@ -161,11 +162,11 @@ export class WriteChecks {
     });
     await this.checkRefusal('unknown-field', 'config', { noSuchField: 1 });
 
-    if (!isInRange(lowBatteryPct, LIMITS.lowBatteryPct))
+    if (!isInRange(lowBatteryPct, SETTINGS.lowBatteryPct))
       return findings.skip(rules, 'Config has no valid lowBatteryPct');
     await this.attempt('range-refused', async () => {
       const seen = probe.watch();
-      const fields = { ...other(), lowBatteryPct: LIMITS.lowBatteryPct.max + 1 };
+      const fields = { ...other(), lowBatteryPct: SETTINGS.lowBatteryPct.max + 1 };
       const { ok, err } = await this.ask('config', fields);
       const now = await probe.readFields('config');
       if (now.lowBatteryPct !== lowBatteryPct) return `lowBatteryPct became ${JSON.stringify(now.lowBatteryPct)}`;
@@ -217,11 +218,11 @@ export class WriteChecks {
   private checkThermostat(): Promise<void> {
     return this.attempt('thermostat-write', async () => {
       const { setpointC } = fieldsOf(this.probe.latest('environment'));
-      if (!isInRange(setpointC, LIMITS.setpointC)) return { skipped: 'no setpoint was reported to put back' };
+      if (!isInRange(setpointC, SETTINGS.setpointC)) return { skipped: 'no setpoint was reported to put back' };
       if (this.probe.status.auto === true) return { skipped: 'Auto stayed on, so a new setpoint could move the motor' };
       this.restorer.remember('The setpoint', thermostatFields({ setpointC }));
       const problem = await this.write(
-        thermostatFields({ setpointC: stepFrom(setpointC, THERMOSTAT_STEP_C, LIMITS.setpointC) }),
+        thermostatFields({ setpointC: stepFrom(setpointC, SETTINGS.setpointC.step, SETTINGS.setpointC) }),
       );
       await this.restorer.putBack('The setpoint');
       return problem;

@@ -1,7 +1,8 @@
 /** The rules that every message has to keep, stated strictly and apart from the app's lenient decoder. */
 import * as v from 'valibot';
 
-import { LIMITS, NAME_LENGTH, runTimeFits, within } from '../../src/motor/rules/limits';
+import { SETTINGS } from '../../src/motor/protocol/settings';
+import { runTimeFits, within } from '../../src/motor/rules/limits';
 import type { Findings } from './Findings';
 import type { RuleName } from './rules';
 import { faultsOf, fieldsOf, isObject, isReply, type Json, type Received } from './traffic';
@@ -65,12 +66,13 @@ export const hasUtcOffset = (time: string) => /T.*(Z|[+-]\d\d:?\d\d)$/.test(time
 
 function rangeProblem(settings: Json): string | undefined {
   const { name, travelTimeS, maxRunS, openTime, closeTime } = settings;
-  for (const [key, range] of Object.entries(LIMITS)) {
+  for (const [key, range] of Object.entries(SETTINGS)) {
     const value = settings[key];
-    if (typeof value === 'number' && !within(value, range)) return `${key} is outside ${range.min} to ${range.max}`;
+    if (range.kind === 'number' && typeof value === 'number' && !within(value, range))
+      return `${key} is outside ${range.min} to ${range.max}`;
   }
-  if (typeof name === 'string' && !(within(name.length, NAME_LENGTH) && /^[ -~]*$/.test(name))) {
-    return `name is not ${NAME_LENGTH.min} to ${NAME_LENGTH.max} printable ASCII characters`;
+  if (typeof name === 'string' && !(within(name.length, SETTINGS.name) && /^[ -~]*$/.test(name))) {
+    return `name is not ${SETTINGS.name.min} to ${SETTINGS.name.max} printable ASCII characters`;
   }
   if (typeof travelTimeS === 'number' && typeof maxRunS === 'number' && !runTimeFits({ travelTimeS, maxRunS })) {
     return 'maxRunS is under travelTimeS';

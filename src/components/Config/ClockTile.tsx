@@ -8,14 +8,14 @@ import { useFreshClock } from '../../hooks/useFreshClock';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
 import { useSampled } from '../../hooks/useSampled';
-import { DASH } from '../../motor/wording/format';
-import { clockTrouble, countedOn } from '../../motor/rules/clockDrift';
 import { formatZoned, phoneTime, type ZonedTime } from '../../motor/protocol/zonedTime';
+import { clockTrouble, countedOn } from '../../motor/rules/clockDrift';
+import { DASH } from '../../motor/wording/format';
 import { isCurrent, isReady, offers } from '../../services/live/state';
+import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Section } from '../common/Section';
-import { AppText } from '../common/AppText';
 
 const TICK_MS = 500;
 

@@ -1,14 +1,14 @@
 import { useDeferredValue, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useFormState } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useServices } from '../../context/services';
 import { useDrafts } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
 import { warningsFromRuns } from '../../motor/analysis/runWarnings';
+import type { ConfigSettings } from '../../motor/protocol/settings';
 import { CONFIG_FIELDS, configWarnings } from '../../motor/rules/configRules';
 import { CONTROL_LABELS } from '../../motor/wording/controls';
-import type { ConfigSettings } from '../../motor/protocol/requests';
 import { isReady } from '../../services/live/state';
 import { AppDialog } from '../common/AppDialog';
 import { Button } from '../common/Button';

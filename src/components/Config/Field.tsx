@@ -5,10 +5,10 @@ import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { colors, fonts, sizes } from '../../constants/theme';
 import { useDraftState } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
+import { SETTINGS } from '../../motor/protocol/settings';
 import { describeRange, type ConfigField } from '../../motor/rules/configRules';
 import { CONTROL_LABELS } from '../../motor/wording/controls';
 import { DASH } from '../../motor/wording/format';
-import { LIMITS, NAME_LENGTH } from '../../motor/rules/limits';
 import { isCurrent, isReady, offers } from '../../services/live/state';
 import { AlertSpeech } from '../common/Announcement';
 import { AppText } from '../common/AppText';
@@ -20,18 +20,9 @@ interface Props {
   onTyped(field: ConfigField, text: string): void;
 }
 
-const PURPOSES: Record<ConfigField, string> = {
-  name: 'Its name in a scan.',
-  travelTimeS: 'How long a full run takes.',
-  maxOpenPct: 'It opens no further than this.',
-  overcurrentMa: 'It stops above this current.',
-  maxRunS: 'It stops a run that takes longer.',
-  lowBatteryPct: 'It will not start below this charge.',
-};
-
 function allowed(field: ConfigField): string {
-  if (field === 'name') return `Up to ${NAME_LENGTH.max} plain characters`;
-  return field === 'maxRunS' ? `From the travel time to ${LIMITS.maxRunS.max} s` : describeRange(field);
+  if (field === 'name') return `Up to ${SETTINGS.name.max} plain characters`;
+  return field === 'maxRunS' ? `From the travel time to ${SETTINGS.maxRunS.max} s` : describeRange(field);
 }
 
 export function Field({ field, control, onTyped }: Props) {
@@ -61,7 +52,7 @@ export function Field({ field, control, onTyped }: Props) {
             aria-label={label}
             aria-invalid={error !== undefined}
             aria-disabled={disabled}
-            accessibilityHint={error ?? `${PURPOSES[field]} ${allowed(field)}`}
+            accessibilityHint={error ?? `${SETTINGS[field].purpose} ${allowed(field)}`}
             value={input.value}
             placeholder={DASH}
             placeholderTextColor={colors.muted}
@@ -83,11 +74,11 @@ export function Field({ field, control, onTyped }: Props) {
               disabled && styles.disabled,
             ]}
           />
-          {!isName && <AppText style={styles.unit}>{LIMITS[field].unit}</AppText>}
+          {!isName && <AppText style={styles.unit}>{SETTINGS[field].unit}</AppText>}
         </View>
       </View>
       <AppText variant="note" aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
-        {error ? null : `${PURPOSES[field]} `}
+        {error ? null : `${SETTINGS[field].purpose} `}
         <AppText variant="note" color={error ? colors.red : colors.muted} testID={`${field}-message`}>
           {error ?? allowed(field)}
         </AppText>

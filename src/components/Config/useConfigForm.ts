@@ -3,6 +3,8 @@ import { useForm, type ResolverResult } from 'react-hook-form';
 
 import { useServices } from '../../context/services';
 import { useDrafts } from '../../hooks/useDrafts';
+import type { Config } from '../../motor/protocol/messages';
+import type { ConfigSettings } from '../../motor/protocol/settings';
 import {
   CONFIG_FIELDS,
   reviewConfig,
@@ -10,8 +12,6 @@ import {
   type ConfigField,
   type ConfigTexts,
 } from '../../motor/rules/configRules';
-import type { Config } from '../../motor/protocol/messages';
-import type { ConfigSettings } from '../../motor/protocol/requests';
 import { hasEdits, type Drafts } from '../../services/drafts/Drafts';
 
 type Changes = Partial<ConfigSettings>;

@@ -3,8 +3,8 @@ import Animated from 'react-native-reanimated';
 
 import { colors, tones, type Tone } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
-import { DASH } from '../../motor/wording/format';
 import type { MotorState } from '../../motor/protocol/messages';
+import { DASH } from '../../motor/wording/format';
 import { isCurrent, isLinkUp } from '../../services/live/state';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';

@@ -19,10 +19,10 @@ import {
   stopDoubtOf,
   type LiveState,
 } from '../../services/live/state';
+import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';
 import { page } from '../common/page';
 import { PROBLEMS } from '../common/problems';
-import { AppText } from '../common/AppText';
 
 const FAILURES_BEFORE_LEAVING = 3;
 

@@ -5,9 +5,9 @@ import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { printable } from '../../services/devices/names';
 import type { DeviceRecord } from '../../services/devices/records';
-import { Button } from '../common/Button';
 import { AppDialog } from '../common/AppDialog';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 
 export interface RecordTask {
   kind: 'menu' | 'rename' | 'forget';

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { useServices } from '../../context/services';
 import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
+import { AppDialog } from '../common/AppDialog';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { page } from '../common/page';
-import { AppDialog } from '../common/AppDialog';
 
 /** Says so when the saved list, or part of it, cannot be read. */
 export function StorageTrouble() {

@@ -5,8 +5,8 @@ import { colors } from '../../constants/theme';
 import { useLive, useLiveWhileShown } from '../../hooks/useLive';
 import { LITTLE_HEADROOM_PCT } from '../../motor/analysis/findings';
 import { headroomPct } from '../../motor/analysis/run';
+import { SETTINGS } from '../../motor/protocol/settings';
 import { milliamps } from '../../motor/wording/format';
-import { LIMITS } from '../../motor/rules/limits';
 import type { LiveState } from '../../services/live/state';
 import { Plot, PlotLabel, scale } from '../common/Plot';
 import { filledTo, TRACK } from '../common/PositionBar';
@@ -26,7 +26,7 @@ function CurrentFill({ fullMa, thresholdMa }: { fullMa: number; thresholdMa: num
 /** The present current against the overcurrent threshold. */
 export function CurrentGauge() {
   const thresholdMa = useLive((state) => state.config?.overcurrentMa ?? null);
-  const fullMa = thresholdMa === null ? LIMITS.overcurrentMa.max : thresholdMa * OVER_THRESHOLD;
+  const fullMa = thresholdMa === null ? SETTINGS.overcurrentMa.max : thresholdMa * OVER_THRESHOLD;
   const limit = thresholdMa === null ? milliamps(fullMa) : `Threshold ${milliamps(thresholdMa)}`;
 
   const draw = (width: number) => (

@@ -13,14 +13,14 @@ import { useLive } from '../../hooks/useLive';
 import { useSampled } from '../../hooks/useSampled';
 import { useWidth } from '../../hooks/useWidth';
 import { TRACE_WINDOW_MS, valueAt, type Sample } from '../../motor/analysis/trace';
-import { milliamps, percent, seconds } from '../../motor/wording/format';
 import { clamp } from '../../motor/rules/limits';
+import { milliamps, percent, seconds } from '../../motor/wording/format';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IncrementalMount } from '../common/IncrementalMount';
 import { scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';
 import { Section } from '../common/Section';
-import { AppText } from '../common/AppText';
 import { CurrentGauge } from './CurrentGauge';
 import { CurrentChart, PLOT_INSETS, PositionStrip, timeScale } from './TraceCharts';
 

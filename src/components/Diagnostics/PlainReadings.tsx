@@ -1,8 +1,8 @@
 import { COUNTERS } from '../../motor/wording/counterWords';
 import { DASH } from '../../motor/wording/format';
 import { Reading } from '../common/Reading';
-import { Row } from '../common/Section';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
+import { Row } from '../common/Section';
 
 const INPUTS = [
   ['Open input', 'inputOpen'],

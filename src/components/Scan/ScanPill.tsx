@@ -2,12 +2,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { useSampled } from '../../hooks/useSampled';
+import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import type { ScanPhase } from '../../services/scan/Scanner';
-import { Button } from '../common/Button';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 
 const WORDS: Record<ScanPhase['kind'], string> = {
   idle: 'Starting Bluetooth',

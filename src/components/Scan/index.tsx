@@ -2,8 +2,8 @@ import { useWindowDimensions } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '../../context/services';
-import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { useScan } from '../../hooks/useScan';
+import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { useIsCramped } from '../../hooks/useWidth';
 import type { ScanPhase } from '../../services/scan/Scanner';
 import { columnsIn } from '../common/listRow';

@@ -2,9 +2,9 @@ import { Line, Path, Rect } from 'react-native-svg';
 
 import { colors, fonts } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
-import { celsius } from '../../motor/wording/format';
 import { clamp } from '../../motor/rules/limits';
 import { describeBand, type TemperatureBand } from '../../motor/rules/thermostat';
+import { celsius } from '../../motor/wording/format';
 import { ambientOf } from '../../services/live/state';
 import { Plot, PlotLabel, scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';

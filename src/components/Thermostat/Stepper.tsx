@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
+import { SETTINGS, type Range, type ThermostatSettings } from '../../motor/protocol/settings';
+import { clamp } from '../../motor/rules/limits';
+import { stepSetting } from '../../motor/rules/thermostat';
 import { CONTROL_LABELS } from '../../motor/wording/controls';
 import { exactCelsius } from '../../motor/wording/format';
-import { clamp, LIMITS, type Range } from '../../motor/rules/limits';
-import type { ThermostatSettings } from '../../motor/protocol/requests';
-import { stepSetting } from '../../motor/rules/thermostat';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -74,7 +74,7 @@ interface Props {
 
 export function Stepper({ setting, value, color, disabled, onChange }: Props) {
   const label = CONTROL_LABELS[setting];
-  const { min, max } = LIMITS[setting];
+  const { min, max } = SETTINGS[setting];
   const canStep = (direction: 1 | -1) => !disabled && value !== null && (direction > 0 ? value < max : value > min);
   const step = (direction: 1 | -1) => {
     if (value !== null && canStep(direction)) onChange(stepSetting(setting, value, direction));
@@ -91,7 +91,7 @@ export function Stepper({ setting, value, color, disabled, onChange }: Props) {
         <StepButton label={`Decrease ${name}`} icon="minus" disabled={!canStep(-1)} onStep={() => step(-1)} />
         <View
           accessible
-          {...(value !== null && adjustable(label, value, LIMITS[setting]))}
+          {...(value !== null && adjustable(label, value, SETTINGS[setting]))}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
           style={styles.value}

@@ -7,8 +7,8 @@ import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useSampled } from '../../hooks/useSampled';
 import type { TemperaturePoint } from '../../motor/analysis/temperatureLog';
-import { celsius } from '../../motor/wording/format';
 import type { TemperatureBand } from '../../motor/rules/thermostat';
+import { celsius } from '../../motor/wording/format';
 import { LINE, pathThrough, Plot, PlotLabel, scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';
 

@@ -2,10 +2,10 @@ import { scheduleTime } from '../../hooks/timeOfDay';
 import { useDrafts, useDraftState } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
 import { useSituation } from '../../hooks/useSituation';
-import { CONTROL_LABELS } from '../../motor/wording/controls';
-import { exactCelsius } from '../../motor/wording/format';
 import { thermostatSaveEffect } from '../../motor/rules/nextMove';
 import { THERMOSTAT_KEYS } from '../../motor/rules/thermostat';
+import { CONTROL_LABELS } from '../../motor/wording/controls';
+import { exactCelsius } from '../../motor/wording/format';
 import { SaveBar } from '../common/SaveBar';
 
 export function ThermostatSaveBar() {

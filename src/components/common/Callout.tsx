@@ -3,9 +3,9 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, sizes, tones, type Tone } from '../../constants/theme';
 import { AlertSpeech } from './Announcement';
-import { ButtonRow } from './Button';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
+import { ButtonRow } from './Button';
 
 const ICONS: Record<Tone, IconName> = {
   plain: 'information-outline',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconBadge } from './IconBadge';
 import type { IconName } from './AppIcon';
 import { AppText } from './AppText';
+import { IconBadge } from './IconBadge';
 
 export function EmptyState({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
   return (

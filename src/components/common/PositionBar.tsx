@@ -5,8 +5,8 @@ import { colors } from '../../constants/theme';
 import { useLive, useLiveWhileShown } from '../../hooks/useLive';
 import { percent } from '../../motor/wording/format';
 import type { LiveState } from '../../services/live/state';
-import { Greyable } from './Reading';
 import { AppText } from './AppText';
+import { Greyable } from './Reading';
 
 /** Short enough that the bar never shows a position much older than the number beside it. */
 const GLIDE_MS = 120;

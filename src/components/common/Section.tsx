@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
-import { ErrorBoundary } from './ErrorBoundary';
 import { AppText } from './AppText';
+import { ErrorBoundary } from './ErrorBoundary';
 
 interface SectionHeaderProps {
   title: string;

@@ -1,6 +1,6 @@
 /** What the measurements of one finished run support saying. */
+import { SETTINGS } from '../protocol/settings';
 import { milliamps, percent, seconds } from '../wording/format';
-import { LIMITS } from '../rules/limits';
 import { findHeavierStretch } from './heavier';
 import { headroomPct, type Run, type Thresholds } from './run';
 import { describeStretches, lengthPct, overlapPct, type Stretch } from './stretch';
@@ -146,7 +146,7 @@ function travelTime({ fullTravel }: Run, { travelTimeS }: Thresholds): Finding |
   const isSlow =
     Math.min(cruisingS, overallS) - travelTimeS > toleranceS ||
     overallS - startDelayS - travelTimeS > shareWithCreep * travelTimeS;
-  const canBeShorter = travelTimeS > LIMITS.travelTimeS.min;
+  const canBeShorter = travelTimeS > SETTINGS.travelTimeS.min;
   const isFast =
     canBeShorter && travelTimeS - Math.max(cruisingS, overallS + pressingS) > Math.max(2 * minS, toleranceS);
   if (!isSlow && !isFast) return null;

@@ -1,7 +1,7 @@
 import { baselineRuns, type RecordedRun } from './findings';
+import { wentThrough } from './runWarnings';
 import { highest } from './statistics';
 import { coveredPct, joined, lengthPct, type Stretch } from './stretch';
-import { wentThrough } from './runWarnings';
 import type { VisitFinding } from './visitFindings';
 
 const LATEST_KEPT = 20;

@@ -1,6 +1,6 @@
 /** Measures one run from its recording. What the figures mean is for findings.ts to say. */
-import { LIMITS } from '../rules/limits';
 import type { Config, Direction } from '../protocol/messages';
+import { SETTINGS } from '../protocol/settings';
 import { judgedStretches, profileOf, type ProfilePoint } from './loadProfile';
 import { motionOf, type Moment, type Motion } from './motion';
 import { phasesOf, type Phases } from './phases';
@@ -169,7 +169,7 @@ export function measureRun(
 
   const lastPct = slices.at(-1)?.positionPct ?? null;
   const stepPct = motion.stepPct ?? knownStepPct ?? coarsestStepPct(lastPct ?? 0);
-  const secondsPerPct = motion.secondsPerPct ?? (thresholds.travelTimeS ?? LIMITS.travelTimeS.max) / 100;
+  const secondsPerPct = motion.secondsPerPct ?? (thresholds.travelTimeS ?? SETTINGS.travelTimeS.max) / 100;
   const outcome = outcomeOf(end, motion, { direction, lastPct, stepPct, secondsPerPct }, thresholds);
   const { toPct, durationS, lastJumpPct, reachedEnd, missedEnd, ranOutOfTime, faulted } = outcome;
 

@@ -1,5 +1,5 @@
+import type { ConfigSettings } from '../protocol/settings';
 import { milliamps, seconds } from '../wording/format';
-import type { ConfigSettings } from '../protocol/requests';
 import type { RecordedRun } from './findings';
 import { highest } from './statistics';
 

@@ -1,5 +1,6 @@
+import { SETTINGS } from '../protocol/settings';
+import { clamp } from '../rules/limits';
 import { milliamps, seconds } from '../wording/format';
-import { clamp, LIMITS } from '../rules/limits';
 import { hasFinding, type RecordedRun } from './findings';
 import { watchedPeakMa, wentThrough } from './runWarnings';
 import { highest, mean } from './statistics';
@@ -18,14 +19,14 @@ const fullTravelS = (run: RecordedRun) => run.fullTravel?.overallS ?? 0;
 
 function suggestTravelTime(timed: readonly RecordedRun[]): Suggestion {
   const times = timed.map((run) => `${seconds(fullTravelS(run))} ${run.direction}`).join(' and ');
-  const value = clamp(Math.round(mean(timed.map(fullTravelS))), LIMITS.travelTimeS);
+  const value = clamp(Math.round(mean(timed.map(fullTravelS))), SETTINGS.travelTimeS);
   return { field: 'travelTimeS', value, reason: `At the measured pace, 0 to 100 % takes ${times}.` };
 }
 
 function suggestMaxRun(runs: readonly RecordedRun[], travelTimeS: number): Suggestion {
   const longestS = Math.max(...runs.map((run) => Math.max(run.durationS, fullTravelS(run))));
   const wantedS = Math.max(travelTimeS, Math.ceil(MARGIN.duration * longestS));
-  const value = clamp(wantedS, LIMITS.maxRunS);
+  const value = clamp(wantedS, SETTINGS.maxRunS);
   const margin = value < wantedS ? 'The most allowed' : 'Half as much again, for cold and a low battery';
   return { field: 'maxRunS', value, reason: `The slowest whole travel takes ${seconds(longestS)}. ${margin}.` };
 }
@@ -37,7 +38,7 @@ function suggestOvercurrent(runs: readonly RecordedRun[]): Suggestion | null {
   const startOrStopMa = Math.max(...runs.map(watchedPeakMa));
   const wantedMa = Math.max(runningMa, MARGIN.startOrStop * startOrStopMa);
   const roundedMa = Math.ceil(wantedMa / CURRENT_STEP_MA) * CURRENT_STEP_MA;
-  const value = clamp(roundedMa, LIMITS.overcurrentMa);
+  const value = clamp(roundedMa, SETTINGS.overcurrentMa);
 
   const basis =
     wantedMa > runningMa

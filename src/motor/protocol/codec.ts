@@ -1,89 +1,119 @@
-/** Every key, word and shape of the wire, both ways. With profile.ts, it is all that another firmware changes. */
+/** The shapes of the wire's messages, both ways. Their keys and words are in the profile. */
+import {
+  CHARGING_WORDS,
+  COMMAND_WORDS,
+  KEYS,
+  REFUSALS,
+  STATE_WORDS,
+  type Channel,
+  type ReadingChannel,
+} from '../profile';
 import type { Config, Counters, Decoded, Environment, Fault, Reply, Reports, Schedule, Status } from './messages';
-import { REFUSALS, type Channel, type ReadingChannel, type RefusalReason } from '../profile';
-import type { MotionCommand, Request } from './requests';
-import { hasAnyField, isJsonObject, readFields, readValue, writeFields, type Fields, type Json } from './wire/fields';
+import type { Request } from './requests';
+import { SETTINGS, settingsIn, type SettingGroup, type SettingIn, type SettingName, type Settings } from './settings';
+import {
+  hasAnyField,
+  isJsonObject,
+  readFields,
+  readValue,
+  withWireKeys,
+  type Fields,
+  type Json,
+  type Keyed,
+} from './wire/fields';
 import { parseJson } from './wire/json';
 import { dateAndTime, numberIn, oneOf, onOrOff, text, timeOfDay, wholeNumberFrom } from './wire/values';
 import { toWireTime } from './zonedTime';
 
 const percent = numberIn(0, 100, '%');
-const temperature = numberIn(-60, 100, '°C');
 const duration = numberIn(0, Number.MAX_SAFE_INTEGER, 's');
-const runTime = numberIn(1, 86_400, 's');
 const count = wholeNumberFrom(0);
 
-const motorState = oneOf(
+/** Where a usual spelling is also the profile's word for something else, the profile wins, since it comes last. */
+const wordFrom = <Meaning extends string>(
+  words: Record<Meaning, string>,
+  alsoRead: [NoInfer<Meaning>, ...string[]][],
+  otherwise: string,
+) => oneOf([...alsoRead, ...(Object.entries(words) as [Meaning, string][])], otherwise);
+
+const motorState = wordFrom(
+  STATE_WORDS,
   [
-    ['opening', 'opening'],
-    ['closing', 'closing'],
-    ['stopped', 'stopped', 'stop', 'halted'],
-    ['open', 'open', 'opened'],
-    ['closed', 'closed', 'shut'],
-    ['fault', 'fault', 'faulted', 'error'],
+    ['stopped', 'stop', 'halted'],
+    ['open', 'opened'],
+    ['closed', 'shut'],
+    ['fault', 'faulted', 'error'],
   ],
   'is not a state that this app knows',
 );
 
-const charging = oneOf(
+const charging = wordFrom(
+  CHARGING_WORDS,
   [
-    ['charging', 'charging', 'true'],
-    ['idle', 'idle', 'not charging', 'discharging', 'false'],
-    ['full', 'full', 'charged'],
+    ['charging', 'true'],
+    ['idle', 'not charging', 'discharging', 'false'],
+    ['full', 'charged'],
   ],
   'is not a charging state',
 );
 
+function schemaOf(name: SettingName) {
+  const setting = SETTINGS[name];
+  if (setting.kind === 'number') return numberIn(setting.plausible.min, setting.plausible.max, setting.unit);
+  return { text, switch: onOrOff, timeOfDay }[setting.kind];
+}
+
+function settingFields<Group extends SettingGroup>(group: Group) {
+  const fieldOf = (name: SettingName) => ({
+    label: SETTINGS[name].label,
+    schema: schemaOf(name),
+    isOptional: group !== 'schedule',
+  });
+  const fields = Object.fromEntries(settingsIn(group).map((name) => [name, fieldOf(name)]));
+  return fields as Fields<Pick<Settings, SettingIn<Group>>>;
+}
+
 const STATUS: Fields<Omit<Status, 'inputOpen' | 'inputClose'>> = {
-  state: { key: 'st', label: 'State', schema: motorState },
-  positionPct: { key: 'pos', label: 'Position', schema: percent },
-  autoMode: { key: 'auto', label: 'Auto', schema: onOrOff },
-  currentMa: { key: 'mA', label: 'Current', schema: numberIn(0, 100_000, 'mA') },
+  state: { label: 'State', schema: motorState },
+  positionPct: { label: 'Position', schema: percent },
+  autoMode: { label: 'Auto', schema: onOrOff },
+  currentMa: { label: 'Current', schema: numberIn(0, 100_000, 'mA') },
 };
 const WIRED_INPUT = { label: 'Wired input', schema: onOrOff };
 
 const ENVIRONMENT: Fields<Environment> = {
-  ambientTempC: { key: 'ambientTempC', label: 'Temperature', schema: temperature },
-  setpointC: { key: 'setpointC', label: 'Setpoint', schema: temperature, isSetting: true },
-  hysteresisC: { key: 'hysteresisC', label: 'Hysteresis', schema: numberIn(0.01, 50, '°C'), isSetting: true },
-  batteryPct: { key: 'batteryPct', label: 'Battery', schema: percent },
-  charging: { key: 'charging', label: 'Charging', schema: charging },
+  ...settingFields('thermostat'),
+  ambientTempC: { label: 'Temperature', schema: numberIn(-60, 100, '°C') },
+  batteryPct: { label: 'Battery', schema: percent },
+  charging: { label: 'Charging', schema: charging },
 };
 
 const FAULT: Fields<Fault> = {
-  code: { key: 'code', label: 'Fault code', schema: wholeNumberFrom(Number.MIN_SAFE_INTEGER) },
-  raisedAt: { key: 'raisedAt', label: 'Time raised', schema: dateAndTime },
-  acknowledged: { key: 'acknowledged', label: 'Acknowledged', schema: onOrOff },
+  code: { label: 'Fault code', schema: wholeNumberFrom(Number.MIN_SAFE_INTEGER) },
+  raisedAt: { label: 'Time raised', schema: dateAndTime },
+  acknowledged: { label: 'Acknowledged', schema: onOrOff },
 };
 
 const COUNTERS: Fields<Counters> = {
-  totalCycles: { key: 'totalCycles', label: 'Total cycles', schema: count },
-  openCycles: { key: 'openCycles', label: 'Open cycles', schema: count },
-  closeCycles: { key: 'closeCycles', label: 'Close cycles', schema: count },
-  lastOpDurationS: { key: 'lastOpDurationS', label: 'Last operation', schema: duration },
-  totalRunS: { key: 'totalRunS', label: 'Total run time', schema: duration },
+  totalCycles: { label: 'Total cycles', schema: count },
+  openCycles: { label: 'Open cycles', schema: count },
+  closeCycles: { label: 'Close cycles', schema: count },
+  lastOpDurationS: { label: 'Last operation', schema: duration },
+  totalRunS: { label: 'Total run time', schema: duration },
 };
 
 const CONFIG: Fields<Config> = {
-  name: { key: 'name', label: 'Device name', schema: text, isSetting: true },
-  deviceClock: { key: 'deviceClock', label: 'Clock', schema: dateAndTime, isSetting: true },
-  travelTimeS: { key: 'travelTimeS', label: 'Travel time', schema: runTime, isSetting: true },
-  maxOpenPct: { key: 'maxOpenPct', label: 'Maximum opening', schema: numberIn(1, 100, '%'), isSetting: true },
-  overcurrentMa: { key: 'overcurrentMa', label: 'Overcurrent', schema: numberIn(1, 100_000, 'mA'), isSetting: true },
-  maxRunS: { key: 'maxRunS', label: 'Maximum run duration', schema: runTime, isSetting: true },
-  lowBatteryPct: { key: 'lowBatteryPct', label: 'Low-battery threshold', schema: percent, isSetting: true },
+  ...settingFields('config'),
+  deviceClock: { label: 'Clock', schema: dateAndTime, isOptional: true },
 };
 
-const SCHEDULE: Fields<Schedule> = {
-  enabled: { key: 'enabled', label: 'Schedule switch', schema: onOrOff },
-  openTime: { key: 'openTime', label: 'Opening time', schema: timeOfDay },
-  closeTime: { key: 'closeTime', label: 'Closing time', schema: timeOfDay },
-};
+const SCHEDULE: Fields<Schedule> = settingFields('schedule');
 
 function readStatus(json: unknown, unread: string[]): Status | null {
-  if (!isJsonObject(json) || !(STATUS.state.key in json && STATUS.positionPct.key in json)) return null;
+  if (!isJsonObject(json) || !(KEYS.state in json && KEYS.positionPct in json)) return null;
   const values = readFields(json, STATUS, unread);
-  const inputs: unknown[] = Array.isArray(json.in) ? json.in : [];
+  const wired = json[KEYS.inputs];
+  const inputs: unknown[] = Array.isArray(wired) ? wired : [];
   return {
     ...values,
     state: values.state ?? 'unknown',
@@ -94,20 +124,20 @@ function readStatus(json: unknown, unread: string[]): Status | null {
 
 /** An entry is an object, or only its code. */
 function readFault(entry: unknown, unread: string[]): Fault | null {
-  const fault = readFields(isJsonObject(entry) ? entry : { [FAULT.code.key]: entry }, FAULT, unread);
+  const fault = readFields(isJsonObject(entry) ? entry : { [KEYS.code]: entry }, FAULT, unread);
   return fault.code === null ? null : { ...fault, acknowledged: fault.acknowledged ?? false };
 }
 
 function readFaults(json: unknown, unread: string[]): Reports['faults'] | null {
-  const isLoneEntry = isJsonObject(json) && FAULT.code.key in json;
-  const list = isLoneEntry ? [json] : isJsonObject(json) ? json.faults : json;
+  const isLoneEntry = isJsonObject(json) && KEYS.code in json;
+  const list = isLoneEntry ? [json] : isJsonObject(json) ? json[KEYS.faults] : json;
   if (!Array.isArray(list)) return null;
   const entries = list.flatMap((entry) => readFault(entry, unread) ?? []);
   return { entries, complete: !isLoneEntry && entries.length === list.length };
 }
 
 const readerOf =
-  <T>(fields: Fields<T>) =>
+  <T extends Keyed<T>>(fields: Fields<T>) =>
   (json: unknown, unread: string[]) =>
     isJsonObject(json) && hasAnyField(json, fields) ? readFields(json, fields, unread) : null;
 
@@ -120,16 +150,16 @@ const READERS: { [C in ReadingChannel]: (json: unknown, unread: string[]) => Rep
   schedule: readerOf(SCHEDULE),
 };
 
-const ACCEPTED = { label: 'ok', schema: onOrOff };
-const ERROR_WORD = { label: 'err', schema: text };
-const refusalReason = oneOf(Object.entries(REFUSALS) as [RefusalReason, string][], 'is unknown');
+const ACCEPTED = { label: KEYS.accepted, schema: onOrOff };
+const ERROR_WORD = { label: KEYS.error, schema: text };
+const refusalReason = wordFrom(REFUSALS, [], 'is unknown');
 
 function readReply(json: unknown): Reply | null {
   if (!isJsonObject(json)) return null;
-  const accepted = readValue(json.ok, ACCEPTED, []);
+  const accepted = readValue(json[KEYS.accepted], ACCEPTED, []);
   if (accepted !== false) return accepted && { refusal: null };
-  const said = readValue(json.err, ERROR_WORD, []);
-  return { refusal: { said, reason: readValue(said, { label: 'err', schema: refusalReason }, []) } };
+  const said = readValue(json[KEYS.error], ERROR_WORD, []);
+  return { refusal: { said, reason: readValue(said, { label: KEYS.error, schema: refusalReason }, []) } };
 }
 
 /** A reply is a reply on whichever channel it comes. A report with a reply's keys in it is still only a report. */
@@ -139,7 +169,11 @@ export function decode<C extends ReadingChannel>(channel: C | 'command', json: u
   if (report) return { kind: 'report', report, unread };
   const reply = readReply(json);
   if (reply) return { kind: 'reply', reply };
-  const needs = { command: 'a true or false “ok”', status: '“st” or “pos”', faults: 'a list' }[channel as string];
+  const needs = {
+    command: `a true or false “${KEYS.accepted}”`,
+    status: `“${KEYS.state}” or “${KEYS.positionPct}”`,
+    faults: 'a list',
+  }[channel as string];
   return { kind: 'damaged', cause: `it lacks ${needs ?? 'every key that it should have'}` };
 }
 
@@ -150,28 +184,20 @@ export function decodeFaultsSoFar(start: string): Fault[] {
   return entries.flatMap((entry) => readFault(parseJson(entry), []) ?? []);
 }
 
-const COMMAND_WORDS: Record<MotionCommand, string> = {
-  open: 'open',
-  close: 'close',
-  stop: 'stop',
-  autoOn: 'autoOn',
-  autoOff: 'autoOff',
-};
-
 function toWire(request: Request): [Channel, Json] {
   switch (request.kind) {
-    case 'acknowledge':
-      return ['command', { cmd: 'ackFault', [FAULT.code.key]: request.code }];
-    case 'setClock':
-      return ['command', { cmd: 'setClock', [CONFIG.deviceClock.key]: toWireTime(request.time) }];
-    case 'thermostat':
-      return ['command', { cmd: 'write', ...writeFields<Environment>(request.changes, ENVIRONMENT) }];
     case 'config':
-      return ['config', writeFields<Config>(request.changes, CONFIG)];
+      return ['config', withWireKeys(request.changes)];
     case 'schedule':
-      return ['schedule', writeFields<Schedule>(request.schedule, SCHEDULE)];
+      return ['schedule', withWireKeys(request.schedule)];
+    case 'thermostat':
+      return ['command', withWireKeys({ command: COMMAND_WORDS.thermostat, ...request.changes })];
+    case 'acknowledge':
+      return ['command', withWireKeys({ command: COMMAND_WORDS.acknowledge, code: request.code })];
+    case 'setClock':
+      return ['command', withWireKeys({ command: COMMAND_WORDS.setClock, deviceClock: toWireTime(request.time) })];
     default:
-      return ['command', { cmd: COMMAND_WORDS[request.kind] }];
+      return ['command', withWireKeys({ command: COMMAND_WORDS[request.kind] })];
   }
 }
 

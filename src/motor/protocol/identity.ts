@@ -1,5 +1,5 @@
-import { capitalised } from '../wording/format';
 import { CHARACTERISTICS, type Ability, type Channel } from '../profile';
+import { capitalised } from '../wording/format';
 
 export interface DiscoveredCharacteristic {
   uuid: string;

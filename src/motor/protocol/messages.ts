@@ -1,5 +1,6 @@
 /** What the motor says, in the app's words. `null` is "no reading"; `undefined` is a setting that it does not offer. */
 import type { RefusalReason } from '../profile';
+import type { ConfigSettings, ScheduleSettings, ThermostatSettings } from './settings';
 import type { ZonedTime } from './zonedTime';
 
 export type Direction = 'opening' | 'closing';
@@ -14,10 +15,10 @@ export interface Status {
   inputClose: boolean | null;
 }
 
-export interface Environment {
+type AsReported<T> = { [Name in keyof T]?: T[Name] | null };
+
+export interface Environment extends AsReported<ThermostatSettings> {
   ambientTempC: number | null;
-  setpointC?: number | null;
-  hysteresisC?: number | null;
   batteryPct: number | null;
   charging: 'charging' | 'idle' | 'full' | null;
 }
@@ -42,21 +43,12 @@ export interface Counters {
   totalRunS: number | null;
 }
 
-export interface Config {
-  name?: string | null;
+export interface Config extends AsReported<ConfigSettings> {
   deviceClock?: ZonedTime | null;
-  travelTimeS?: number | null;
-  maxOpenPct?: number | null;
-  overcurrentMa?: number | null;
-  maxRunS?: number | null;
-  lowBatteryPct?: number | null;
 }
 
-export interface Schedule {
-  enabled: boolean | null;
-  openTime: string | null;
-  closeTime: string | null;
-}
+/** A schedule is offered whole or not at all. */
+export type Schedule = Required<AsReported<ScheduleSettings>>;
 
 export interface Reports {
   status: Status;

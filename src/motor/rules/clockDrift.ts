@@ -1,5 +1,5 @@
-import { hoursAndMinutes } from '../wording/format';
 import type { ZonedTime } from '../protocol/zonedTime';
+import { hoursAndMinutes } from '../wording/format';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;

@@ -1,20 +1,13 @@
-import { percent } from '../wording/format';
-import { LIMITS, runTimeFits, within } from './limits';
 import type { Config } from '../protocol/messages';
-import type { ConfigSettings } from '../protocol/requests';
+import { SETTINGS, settingsIn, type ConfigSettings } from '../protocol/settings';
+import { percent } from '../wording/format';
+import { runTimeFits, within } from './limits';
 import { readName, readWholeNumber, type Typed } from './typedValues';
 
 export type ConfigField = keyof ConfigSettings;
 export type ConfigTexts = Record<ConfigField, string>;
 
-export const CONFIG_FIELDS: readonly ConfigField[] = [
-  'name',
-  'travelTimeS',
-  'maxOpenPct',
-  'overcurrentMa',
-  'maxRunS',
-  'lowBatteryPct',
-];
+export const CONFIG_FIELDS = settingsIn('config');
 
 const textOf = (config: Config | null, field: ConfigField) => String(config?.[field] ?? '');
 
@@ -22,14 +15,14 @@ export const textsOf = (config: Config | null) =>
   Object.fromEntries(CONFIG_FIELDS.map((field) => [field, textOf(config, field)])) as ConfigTexts;
 
 export function describeRange(field: Exclude<ConfigField, 'name'>): string {
-  const { min, max, unit } = LIMITS[field];
+  const { min, max, unit } = SETTINGS[field];
   return `${min}–${max} ${unit}`;
 }
 
 function readField(field: ConfigField, text: string): Typed<string | number> {
   if (field === 'name') return readName(text);
-  const typed = readWholeNumber(text, LIMITS[field].unit);
-  if (typed.error !== undefined || within(typed.value, LIMITS[field])) return typed;
+  const typed = readWholeNumber(text, SETTINGS[field].unit);
+  if (typed.error !== undefined || within(typed.value, SETTINGS[field])) return typed;
   return { error: `Must be ${describeRange(field)}.` };
 }
 

@@ -1,6 +1,6 @@
-import { percent } from '../wording/format';
-import type { Fault } from '../protocol/messages';
 import { FAULT_CODES } from '../profile';
+import type { Fault } from '../protocol/messages';
+import { percent } from '../wording/format';
 
 interface Conditions {
   faults: readonly Fault[] | null;

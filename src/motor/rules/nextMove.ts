@@ -1,7 +1,7 @@
 /** What the motor will do by itself, in words: now, on resuming Auto, and after saving a draft. */
-import { celsius, percent } from '../wording/format';
 import { isMoving } from '../protocol/messages';
-import type { ScheduleSettings, ThermostatSettings } from '../protocol/requests';
+import type { ThermostatSettings, ScheduleSettings } from '../protocol/settings';
+import { celsius, percent } from '../wording/format';
 import { bandFrom, demandOf, moveFor, type Move, type Situation } from './situation';
 import { distanceC } from './thermostat';
 

@@ -1,6 +1,6 @@
+import { SETTINGS, settingsIn, type ThermostatSettings } from '../protocol/settings';
 import { celsius } from '../wording/format';
-import { clamp, LIMITS, THERMOSTAT_STEP_C } from './limits';
-import type { ThermostatSettings } from '../protocol/requests';
+import { clamp } from './limits';
 
 /** The first 0.1 °C readings at which Auto opens and closes. */
 export interface TemperatureBand {
@@ -10,7 +10,7 @@ export interface TemperatureBand {
 
 export type Demand = 'open' | 'close' | 'hold';
 
-export const THERMOSTAT_KEYS = ['setpointC', 'hysteresisC'] as const;
+export const THERMOSTAT_KEYS = settingsIn('thermostat');
 
 /** At or under this width a passing cloud is enough to run the motor. */
 export const NARROW_HYSTERESIS_C = 1;
@@ -45,7 +45,7 @@ export const distanceC = (a: number, b: number) => Math.abs(tenths(a) - tenths(b
 
 /** The next value on the grid. One that is off the grid, or outside the range, lands on it in one step. */
 export function stepSetting(key: keyof ThermostatSettings, value: number, direction: 1 | -1): number {
-  const steps = hundredths(value) / hundredths(THERMOSTAT_STEP_C);
+  const steps = hundredths(value) / hundredths(SETTINGS[key].step);
   const next = direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1;
-  return clamp(next * THERMOSTAT_STEP_C, LIMITS[key]) + 0;
+  return clamp(next * SETTINGS[key].step, SETTINGS[key]) + 0;
 }

@@ -1,5 +1,5 @@
 /** Reads values as people type them: the plain value, or a message that names the cause. */
-import { NAME_LENGTH } from './limits';
+import { SETTINGS } from '../protocol/settings';
 
 export type Typed<T> = { value: T; error?: undefined } | { value?: undefined; error: string };
 
@@ -46,9 +46,9 @@ export function readName(typed: string): Typed<string> {
   if (unusable) {
     return { error: `The motor cannot store ${nameCharacter(unusable)}. It takes printable ASCII only.` };
   }
-  if (name.length < NAME_LENGTH.min) return { error: 'This field is empty. Enter a name.' };
-  if (name.length > NAME_LENGTH.max) {
-    return { error: `Use at most ${NAME_LENGTH.max} characters. This has ${name.length}.` };
+  if (name.length < SETTINGS.name.min) return { error: 'This field is empty. Enter a name.' };
+  if (name.length > SETTINGS.name.max) {
+    return { error: `Use at most ${SETTINGS.name.max} characters. This has ${name.length}.` };
   }
   return { value: name };
 }

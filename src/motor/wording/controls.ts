@@ -1,7 +1,11 @@
 /** The names and values of the motor's controls, in the words that every screen and message uses. */
+import { SETTING_NAMES, SETTINGS, type SettingName, type Settings } from '../protocol/settings';
 import { DASH, exactCelsius } from './format';
-import { LIMITS } from '../rules/limits';
-import type { Settings } from '../protocol/requests';
+
+const SETTING_LABELS = Object.fromEntries(SETTING_NAMES.map((name) => [name, SETTINGS[name].label])) as Record<
+  SettingName,
+  string
+>;
 
 export const CONTROL_LABELS = {
   open: 'Open',
@@ -11,17 +15,7 @@ export const CONTROL_LABELS = {
   ackFault: 'Acknowledge',
   deviceClock: 'Clock sync',
   schedule: 'Schedule',
-  enabled: 'Schedule switch',
-  openTime: 'Opening time',
-  closeTime: 'Closing time',
-  setpointC: 'Setpoint',
-  hysteresisC: 'Hysteresis',
-  name: 'Device name',
-  travelTimeS: 'Travel time',
-  maxOpenPct: 'Maximum opening',
-  overcurrentMa: 'Overcurrent threshold',
-  maxRunS: 'Maximum run duration',
-  lowBatteryPct: 'Low-battery threshold',
+  ...SETTING_LABELS,
 } as const;
 
 export type Control = keyof typeof CONTROL_LABELS;
@@ -31,7 +25,7 @@ export type SettingValue = Settings[keyof Settings] | null | undefined;
 export function formatSetting(key: keyof Settings, value: SettingValue): string {
   if (value == null) return DASH;
   if (typeof value === 'boolean') return value ? 'on' : 'off';
-  if (typeof value === 'string') return key === 'name' ? `“${value}”` : value;
-  const { unit } = LIMITS[key as keyof typeof LIMITS];
-  return unit === '°C' ? exactCelsius(value) : `${value} ${unit}`;
+  const setting = SETTINGS[key];
+  if (setting.kind !== 'number') return setting.kind === 'text' ? `“${value}”` : String(value);
+  return setting.unit === '°C' ? exactCelsius(Number(value)) : `${value} ${setting.unit}`;
 }

@@ -1,5 +1,5 @@
-import type { Refusal } from '../protocol/messages';
 import type { RefusalReason } from '../profile';
+import type { Refusal } from '../protocol/messages';
 
 const EXPLANATIONS: Record<RefusalReason, string> = {
   lowBattery: 'The battery is under its threshold. Let it charge.',

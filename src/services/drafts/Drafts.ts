@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Settings, ConfigSettings, ThermostatSettings, ScheduleSettings } from '../../motor/protocol/settings';
 import { matchesConfig, type ConfigField, type ConfigTexts } from '../../motor/rules/configRules';
 import type { SettingValue } from '../../motor/wording/controls';
-import type { ConfigSettings, ScheduleSettings, Settings, ThermostatSettings } from '../../motor/protocol/requests';
 import type { MotorActions } from '../live/actions';
 import { isSettled, type SavedField, type SaveResult } from '../live/saveResult';
 import { isCurrent, offers, type LiveState } from '../live/state';

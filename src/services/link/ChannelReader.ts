@@ -1,5 +1,5 @@
-import { MAX_MESSAGE_BYTES, MAX_PACKET_BYTES, MessageAssembler } from '../../motor/protocol/framing';
 import type { ReadingChannel } from '../../motor/profile';
+import { MAX_MESSAGE_BYTES, MAX_PACKET_BYTES, MessageAssembler } from '../../motor/protocol/framing';
 import type { Connection } from './Connection';
 import { RANK, type Job } from './OperationQueue';
 

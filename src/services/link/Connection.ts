@@ -1,6 +1,6 @@
+import { CHARACTERISTICS, type Ability, type Channel, type ReadingChannel } from '../../motor/profile';
 import { DEFAULT_MTU } from '../../motor/protocol/framing';
 import type { Abilities } from '../../motor/protocol/identity';
-import { CHARACTERISTICS, type Ability, type Channel, type ReadingChannel } from '../../motor/profile';
 import type { Cancel } from '../clock';
 import type { Lifetime } from '../Lifetime';
 import { problemOf, type Gatt, type LinkError, type Problem } from '../radio/port';

@@ -1,7 +1,7 @@
+import type { Channel, ReadingChannel } from '../../motor/profile';
 import { decode, decodeFaultsSoFar } from '../../motor/protocol/codec';
 import type { Assembled, MessageAssembler } from '../../motor/protocol/framing';
 import type { Reports } from '../../motor/protocol/messages';
-import type { Channel, ReadingChannel } from '../../motor/profile';
 import type { Connection } from './Connection';
 
 /** Takes all that one channel yields, notified or read. */

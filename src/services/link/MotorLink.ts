@@ -1,6 +1,6 @@
+import type { Ability, ReadingChannel } from '../../motor/profile';
 import { advertisesService } from '../../motor/protocol/identity';
 import type { Reports } from '../../motor/protocol/messages';
-import type { Ability, ReadingChannel } from '../../motor/profile';
 import type { Request } from '../../motor/protocol/requests';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import { Emitter } from '../Emitter';

@@ -1,7 +1,7 @@
+import type { Channel } from '../../motor/profile';
 import { encode } from '../../motor/protocol/codec';
 import { toPackets } from '../../motor/protocol/framing';
 import type { Reply } from '../../motor/protocol/messages';
-import type { Channel } from '../../motor/profile';
 import type { Request } from '../../motor/protocol/requests';
 import { Alarm, type Cancel } from '../clock';
 import { TIME_LIMITS } from '../timeLimits';

@@ -1,5 +1,5 @@
-import { MessageAssembler } from '../../motor/protocol/framing';
 import type { Channel } from '../../motor/profile';
+import { MessageAssembler } from '../../motor/protocol/framing';
 import { Alarm, type Cancel } from '../clock';
 import type { LinkError } from '../radio/port';
 import { TIME_LIMITS } from '../timeLimits';

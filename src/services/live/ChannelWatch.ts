@@ -1,5 +1,5 @@
-import type { Reports } from '../../motor/protocol/messages';
 import type { ReadingChannel } from '../../motor/profile';
+import type { Reports } from '../../motor/protocol/messages';
 import { Alarm } from '../clock';
 import type { Renewal } from '../link/Subscription';
 import { TIME_LIMITS } from '../timeLimits';

@@ -1,5 +1,5 @@
-import { CONTROL_LABELS } from '../../motor/wording/controls';
 import type { MotionCommand, MoveCommand } from '../../motor/protocol/requests';
+import { CONTROL_LABELS } from '../../motor/wording/controls';
 import { TIME_LIMITS } from '../timeLimits';
 import type { Readings } from './Readings';
 import { isUnsupported, type Sent, type Session } from './Session';

@@ -1,5 +1,5 @@
-import type { Config, Environment, FaultList, Reports } from '../../motor/protocol/messages';
 import type { ReadingChannel } from '../../motor/profile';
+import type { Config, Environment, FaultList, Reports } from '../../motor/protocol/messages';
 import { Alarm } from '../clock';
 import type { Outcome } from '../link/outcome';
 import { TIME_LIMITS } from '../timeLimits';

@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Request } from '../../motor/protocol/requests';
 import { CONTROL_LABELS, type Control } from '../../motor/wording/controls';
 import { describeRefusal } from '../../motor/wording/refusals';
-import type { Request } from '../../motor/protocol/requests';
 import type { Cancel } from '../clock';
 import { Emitter } from '../Emitter';
 import type { Lifetime } from '../Lifetime';

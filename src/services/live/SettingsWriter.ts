@@ -1,16 +1,11 @@
+import type { Request } from '../../motor/protocol/requests';
+import type { Settings, ConfigSettings, ThermostatSettings, ScheduleSettings } from '../../motor/protocol/settings';
+import { phoneTime } from '../../motor/protocol/zonedTime';
 import { clockTrouble, countedOn } from '../../motor/rules/clockDrift';
 import { singly } from '../../motor/rules/configRules';
-import type { SettingValue } from '../../motor/wording/controls';
 import { runTimeFits, scheduleError } from '../../motor/rules/limits';
-import type {
-  ConfigSettings,
-  Request,
-  ScheduleSettings,
-  Settings,
-  ThermostatSettings,
-} from '../../motor/protocol/requests';
 import { isScheduleDue } from '../../motor/rules/scheduleTiming';
-import { phoneTime } from '../../motor/protocol/zonedTime';
+import type { SettingValue } from '../../motor/wording/controls';
 import { readBack, type ReadBack } from './readBack';
 import type { Readings } from './Readings';
 import type { SavedField, SaveResult } from './saveResult';

@@ -1,4 +1,5 @@
-import type { ConfigSettings, MoveCommand, ScheduleSettings, ThermostatSettings } from '../../motor/protocol/requests';
+import type { MoveCommand } from '../../motor/protocol/requests';
+import type { ConfigSettings, ThermostatSettings, ScheduleSettings } from '../../motor/protocol/settings';
 import type { SaveResult } from './saveResult';
 
 /** What can be asked of the open motor. While the link is down nothing is sent or queued. None of these rejects. */

@@ -1,5 +1,5 @@
+import type { Settings } from '../../motor/protocol/settings';
 import type { SettingValue } from '../../motor/wording/controls';
-import type { Settings } from '../../motor/protocol/requests';
 
 export interface SavedField {
   key: keyof Settings;

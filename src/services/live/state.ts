@@ -1,5 +1,4 @@
-import type { Control } from '../../motor/wording/controls';
-import { motionBlock, trustedAmbientC } from '../../motor/rules/interlocks';
+import { RUN_FAULTS, type ReadingChannel } from '../../motor/profile';
 import {
   isMoving,
   type Config,
@@ -9,8 +8,10 @@ import {
   type Schedule,
   type Status,
 } from '../../motor/protocol/messages';
-import { RUN_FAULTS, type ReadingChannel } from '../../motor/profile';
 import type { MoveCommand } from '../../motor/protocol/requests';
+import { isSetting, SETTINGS } from '../../motor/protocol/settings';
+import { motionBlock, trustedAmbientC } from '../../motor/rules/interlocks';
+import type { Control } from '../../motor/wording/controls';
 import type { ConnectionState } from '../link/connectionState';
 import type { Problem } from '../radio/port';
 import { NO_STOP, type StopState } from './stopMachine';
@@ -200,21 +201,10 @@ export const ambientOf = (state: LiveState) => trustedAmbientC(state.environment
 /** False for a control that the firmware refused, or whose setting its reports leave out. */
 export function offers({ unsupported, environment, config }: LiveState, control: Control): boolean {
   if (unsupported.includes(control)) return false;
-  switch (control) {
-    case 'setpointC':
-    case 'hysteresisC':
-      return !environment || environment[control] !== undefined;
-    case 'name':
-    case 'deviceClock':
-    case 'travelTimeS':
-    case 'maxOpenPct':
-    case 'overcurrentMa':
-    case 'maxRunS':
-    case 'lowBatteryPct':
-      return !config || config[control] !== undefined;
-    default:
-      return true;
-  }
+  if (control === 'deviceClock') return !config || config.deviceClock !== undefined;
+  if (!isSetting(control)) return true;
+  const report = { config, thermostat: environment, schedule: null }[SETTINGS[control].group];
+  return !report || control in report;
 }
 
 /** The list with the item in it or out of it; the same list if it already is. */

@@ -10,8 +10,8 @@ import {
   type Subscription,
 } from 'react-native-ble-plx';
 
-import type { DiscoveredCharacteristic } from '../../motor/protocol/identity';
 import type { Ability } from '../../motor/profile';
+import type { DiscoveredCharacteristic } from '../../motor/protocol/identity';
 import type { Cancel } from '../clock';
 import { toLinkError } from './bleErrors';
 import { phonePermissions } from './permissions';
