@@ -1,10 +1,10 @@
 import moment from 'moment';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { percent, withUnit } from '../../motor/wording/format';
 import type { DeviceRecord } from '../../services/devices/records';
 import { AppIcon } from '../common/AppIcon';
@@ -37,7 +37,7 @@ function lastSeen(iso: string | null, nowWallMs: number): string {
 export const SavedRow = memo(function SavedRow(props: Props) {
   const { record, name, nowWallMs, columns, isCramped, isSwiped, onSwiped, onChoose, onTask } = props;
   const { id } = record;
-  const heard = useStoreWhileShown(useServices().scanner.store, (state) => state.nearby.get(id));
+  const heard = useStore(useServices().scanner.store, (state) => state.nearby.get(id));
   const isReachable = heard?.silent === false;
 
   const presence = isReachable ? 'In range' : lastSeen(record.lastSeenAt, nowWallMs);

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
-import { useMountSteps } from '../../hooks/useMountSteps';
 import { useWallMinute } from '../../hooks/useWallMinute';
 import { useIsCramped } from '../../hooks/useWidth';
 import { distinctNames } from '../../services/devices/names';
 import type { DeviceRecord } from '../../services/devices/records';
 import { columnsIn } from '../common/listRow';
 import { SortableList } from '../MotorList/SortableList';
-import type { RecordTask } from './RecordDialogs';
+import { RecordDialogs, type RecordTask } from './RecordDialogs';
 import { SavedRow } from './SavedRow';
 
 interface Props {
@@ -17,23 +16,12 @@ interface Props {
 }
 
 const FEWEST_FOR_COLUMNS = 6;
-/** The screen comes first and its rows in a few steps, so that no task is long. */
-const ROWS_BY_STEP = [0, 8, 12, 16, 20];
-
-/** Paper's text field is large, so the dialogs are loaded when one is first wanted. */
-function Dialogs(props: { task: RecordTask; onTask(task: RecordTask | null): void }) {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { RecordDialogs } = require('./RecordDialogs') as typeof import('./RecordDialogs');
-  return <RecordDialogs {...props} />;
-}
 
 export function SavedRows({ records, width, onChoose }: Props) {
   const [task, setTask] = useState<RecordTask | null>(null);
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const nowWallMs = useWallMinute();
   const isCramped = useIsCramped();
-  const step = useMountSteps(ROWS_BY_STEP.filter((count) => count < records.length).length);
-  const shownCount = ROWS_BY_STEP[step] ?? records.length;
   const names = distinctNames(records);
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const columns = records.length < FEWEST_FOR_COLUMNS ? 1 : columnsIn(width);
@@ -61,12 +49,12 @@ export function SavedRows({ records, width, onChoose }: Props) {
       <SortableList
         title={`Saved motors: ${records.length}`}
         kind="presence"
-        ids={records.slice(0, shownCount).map(({ id }) => id)}
+        ids={records.map(({ id }) => id)}
         columns={columns}
         renderRow={renderRow}
         onScroll={() => setSwipedId(null)}
       />
-      {task && <Dialogs task={task} onTask={setTask} />}
+      {task && <RecordDialogs task={task} onTask={setTask} />}
     </>
   );
 }

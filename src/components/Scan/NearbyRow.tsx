@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { withUnit } from '../../motor/wording/format';
 import { fullerName, nameOrId, shortId } from '../../services/devices/names';
 import type { DeviceRecord } from '../../services/devices/records';
@@ -51,7 +51,7 @@ const SKELETON = { name: BLANK, idLine: BLANK, tags: BLANK, ink: colors.band, la
  * tag often arrive later still. Each has its line from the start, so that no row below moves.
  */
 export const NearbyRow = memo(function NearbyRow({ id, record, columns, isCramped, onChoose }: Props) {
-  const motor = useStoreWhileShown(useServices().scanner.store, ({ nearby }) => (id ? nearby.get(id) : undefined));
+  const motor = useStore(useServices().scanner.store, ({ nearby }) => (id ? nearby.get(id) : undefined));
   const { name, idLine, tags, ink, label, hint } = motor ? describe(motor, record) : SKELETON;
   // Very large text has to wrap to be read at all.
   const lines = isCramped ? 2 : 1;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useServices } from '../../context/services';
-import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { AlertSpeech } from '../common/Announcement';
 import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
@@ -12,8 +12,8 @@ const NONE_FOUND = 'No motors found. Make sure the motor is powered and within a
 /** How the scan is going. It comes below the rows, so that its coming and going moves none of them. */
 export function Outcome() {
   const { scanner } = useServices();
-  const kind = useStoreWhileShown(scanner.store, (state) => state.phase.kind);
-  const hasHeard = useStoreWhileShown(scanner.store, (state) => state.heardCount > 0);
+  const kind = useStore(scanner.store, (state) => state.phase.kind);
+  const hasHeard = useStore(scanner.store, (state) => state.heardCount > 0);
 
   if (kind !== 'done') return <Obstacle kind="search" />;
   if (hasHeard) {

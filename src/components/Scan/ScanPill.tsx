@@ -1,9 +1,9 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useSampled } from '../../hooks/useSampled';
-import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import type { ScanPhase } from '../../services/scan/Scanner';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
@@ -26,7 +26,7 @@ function Countdown({ untilMs }: { untilMs: number }) {
 
 export function ScanPill() {
   const { scanner } = useServices();
-  const phase = useStoreWhileShown(scanner.store, (state) => state.phase);
+  const phase = useStore(scanner.store, (state) => state.phase);
   return (
     <View style={styles.pill}>
       <View style={styles.state} testID="scan-state">

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '../../context/services';
 import { useScan } from '../../hooks/useScan';
-import { useStoreWhileShown } from '../../hooks/useStoreWhileShown';
 import { useIsCramped } from '../../hooks/useWidth';
 import type { ScanPhase } from '../../services/scan/Scanner';
 import { columnsIn } from '../common/listRow';
@@ -21,13 +21,13 @@ const SEARCHING: ScanPhase['kind'][] = ['idle', 'starting', 'scanning'];
 
 function NearbyMotors({ onChoose }: Props) {
   const { scanner, devices } = useServices();
-  const ids = useStoreWhileShown(
+  const ids = useStore(
     scanner.store,
     useShallow((state) => [...state.nearby.keys()]),
   );
-  const heardCount = useStoreWhileShown(scanner.store, (state) => state.heardCount);
-  const isSearching = useStoreWhileShown(scanner.store, (state) => SEARCHING.includes(state.phase.kind));
-  const records = useStoreWhileShown(devices.store, (state) => state.records);
+  const heardCount = useStore(scanner.store, (state) => state.heardCount);
+  const isSearching = useStore(scanner.store, (state) => SEARCHING.includes(state.phase.kind));
+  const records = useStore(devices.store, (state) => state.records);
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const { width, fontScale } = useWindowDimensions();
   const columns = columnsIn(width / fontScale);
