@@ -1,16 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
-import { use, useEffect } from 'react';
+import { use } from 'react';
 
 import { TitleHeader } from '../components/common/Header';
 import type { StackRoutes } from '../constants/routes';
 import { colors } from '../constants/theme';
-import { useServices } from '../context/services';
 import { TapGuardContext } from '../context/TapGuard';
 import { DeviceListScreen } from '../screens/DeviceListScreen';
 import { NearbyScreen } from '../screens/NearbyScreen';
-import { loadDeviceNavigator, preloadMotorScreens } from './motorScreens';
+import { DeviceNavigator } from './DeviceNavigator';
 
 const Pages = createNativeStackNavigator<StackRoutes>();
 
@@ -24,8 +23,6 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 export function AppNavigator() {
   const tapGuard = use(TapGuardContext);
-  const { mountQueue } = useServices();
-  useEffect(() => preloadMotorScreens(mountQueue), [mountQueue]);
   return (
     <NavigationContainer
       onReady={SplashScreen.hide}
@@ -35,7 +32,7 @@ export function AppNavigator() {
       <Pages.Navigator screenListeners={{ blur: () => tapGuard.coverRemoved() }} screenOptions={SCREEN_OPTIONS}>
         <Pages.Screen name="Devices" component={DeviceListScreen} options={{ title: 'Solar Motors' }} />
         <Pages.Screen name="Scan" component={NearbyScreen} options={{ title: 'Scan' }} />
-        <Pages.Screen name="Device" getComponent={loadDeviceNavigator} options={{ headerShown: false }} />
+        <Pages.Screen name="Device" getComponent={() => DeviceNavigator} options={{ headerShown: false }} />
       </Pages.Navigator>
     </NavigationContainer>
   );
