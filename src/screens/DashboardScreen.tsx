@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
-import { IncrementalMount } from '../components/common/IncrementalMount';
 import { page } from '../components/common/page';
 import { Dashboard } from '../components/Dashboard';
 import { Diagnostics } from '../components/Diagnostics';
@@ -34,9 +33,7 @@ export function DashboardScreen({ navigation }: BottomTabScreenProps<TabRoutes, 
       </View>
       {hasTwoPanes && (
         <View style={styles.second}>
-          <IncrementalMount waitsForLink>
-            <Diagnostics besideDashboard />
-          </IncrementalMount>
+          <Diagnostics besideDashboard />
         </View>
       )}
     </View>

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import { useLayout } from '../../hooks/useWidth';
 import { ErrorBoundary } from '../common/ErrorBoundary';
-import { IncrementalMount } from '../common/IncrementalMount';
 import { page } from '../common/page';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
 import { WithDraft } from '../common/SaveBar';
@@ -40,27 +39,23 @@ export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
             <MotionButtons showsStop={inView} onStopLayout={onTargetLayout} />
           </View>
           <View style={styles.column}>
-            <IncrementalMount>
-              <ErrorBoundary>
-                {readingsFirst && <Readings />}
-                <ReadProblemNotice channel="status" subject="motor's state" />
-                <ReadProblemNotice channel="environment" subject="temperature and battery" />
-                <FaultBanner onPress={onShowFaults} />
-                <Summary />
-                {!readingsFirst && <Readings />}
-              </ErrorBoundary>
-            </IncrementalMount>
+            <ErrorBoundary>
+              {readingsFirst && <Readings />}
+              <ReadProblemNotice channel="status" subject="motor's state" />
+              <ReadProblemNotice channel="environment" subject="temperature and battery" />
+              <FaultBanner onPress={onShowFaults} />
+              <Summary />
+              {!readingsFirst && <Readings />}
+            </ErrorBoundary>
           </View>
         </View>
         <View style={page.column}>
-          <IncrementalMount waitsForLink>
-            <Section title="Thermostat">
-              <Thermostat />
-            </Section>
-            <ErrorBoundary>
-              <ScheduleTile />
-            </ErrorBoundary>
-          </IncrementalMount>
+          <Section title="Thermostat">
+            <Thermostat />
+          </Section>
+          <ErrorBoundary>
+            <ScheduleTile />
+          </ErrorBoundary>
         </View>
       </ScrollView>
       <ToastClearance place="pane">

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { colors } from '../../constants/theme';
-import { useLive, useLiveWhileShown } from '../../hooks/useLive';
+import { useLive } from '../../hooks/useLive';
 import { percent } from '../../motor/wording/format';
 import type { LiveState } from '../../services/live/state';
 import { AppText } from './AppText';
@@ -19,7 +19,7 @@ export const filledTo = (pct: number) => ({ transform: [{ translateX: `${Math.mi
 const positionOf = ({ status }: LiveState) => status?.positionPct ?? null;
 
 function Fill() {
-  const positionPct = useLiveWhileShown(positionOf);
+  const positionPct = useLive(positionOf);
   return (
     <View
       role="progressbar"
