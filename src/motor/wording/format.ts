@@ -36,6 +36,13 @@ export function longSeconds(totalS: number | null | undefined): string {
   return totalS != null && totalS >= 120 ? `${exact} (${hoursAndMinutes(totalS)})` : exact;
 }
 
-/** Text from a motor on one line, with its control characters spelt out, such as a NUL as \x00. */
-export const printable = (text: string) =>
-  text.replace(/[\u0000-\u001f\u007f-\u009f]/g, (it) => `\\x${it.charCodeAt(0).toString(16).padStart(2, '0')}`);
+/** Control characters, line and paragraph separators, and the marks that change the direction of the text after them. */
+const UNPRINTABLE = /[\u0000-\u001f\u007f-\u009f\u061c\u200e\u200f\u2028-\u202e\u2066-\u2069]/g;
+
+function spellOut(character: string): string {
+  const hex = character.charCodeAt(0).toString(16);
+  return hex.length <= 2 ? `\\x${hex.padStart(2, '0')}` : `\\u${hex.padStart(4, '0')}`;
+}
+
+/** Text from a motor on one line, with whatever could break or reorder that line spelt out, such as a NUL as \x00. */
+export const printable = (text: string) => text.replace(UNPRINTABLE, spellOut);
