@@ -13,9 +13,9 @@ const OPENERS = bytesOf('{[');
 const CLOSERS = bytesOf('}]');
 /** After one of these, a brace or bracket may open a nested value instead of a new message. */
 const BEFORE_A_VALUE = bytesOf(':[,');
-/** Neither can lie inside a string: a quote before a letter closes none, and only a message's last packet is short. */
+/** An object's first key, or an empty list as a whole short packet. Neither can be the middle of a JSON string. */
 const FRESH_START = /^(\[\s*)?\{\s*"[a-z]|^\[\s*\]$/i;
-const FRESH_START_BYTES = 16;
+const FRESH_START_BYTES = 20;
 
 /** Around a message, anything else is a terminator or padding. */
 const isContent = (byte: number) => byte > 0x20 && byte < 0x7f && byte !== SEMICOLON;
@@ -42,8 +42,8 @@ export function toPackets(json: string, mtu: number, afterFailure = false): Uint
 export type Assembled = { text: string } & ({ kind: 'json'; json: unknown } | { kind: 'damaged'; cause: string });
 
 /**
- * Turns one characteristic's packets into messages. A short message needs no newline, so a torn message is not
- * always ended by one either: reading starts again at the next packet that can only begin a message.
+ * Turns one characteristic's packets into messages. A short message needs no newline, so a message that lost
+ * packets is not always ended by one either: reading starts again at the next packet that can only begin a message.
  */
 export class MessageAssembler {
   private pieces: Uint8Array[] = [];
@@ -51,6 +51,8 @@ export class MessageAssembler {
   private lastContentByte = 0;
   /** The rest of a message that has been reported as damaged is going by. */
   private skipping = false;
+  /** The message is printed over several lines, as by cJSON_Print, so a newline does not end it. */
+  private spansLines = false;
 
   get bufferedBytes(): number {
     return this.size;
@@ -73,13 +75,15 @@ export class MessageAssembler {
       let end = start;
       while (end < packet.length && packet[end] !== NEWLINE && packet[end] !== NUL) end++;
       const piece = packet.subarray(start, end);
+      const isNewMessage = (afterTerminator || this.isMidMessage) && this.startsAfresh(packet.subarray(start));
       // After a message and its NUL, a C buffer may hold what is left of an older and longer one.
-      if (afterTerminator && piece.some(isContent) && !this.startsAfresh(piece)) break;
+      if (afterTerminator && piece.some(isContent) && !isNewMessage) break;
 
+      if (isNewMessage) found.push(...this.abandon('it is cut short or not JSON'));
       this.append(piece, found);
       const message = this.takeMessage();
       if (message) found.push(message);
-      if (packet[end] === NEWLINE) found.push(...this.abandon('it is not JSON'));
+      if (packet[end] === NEWLINE) found.push(...this.endLine());
       if (message) afterTerminator = packet[end] === NUL;
       start = end + 1;
     }
@@ -96,17 +100,22 @@ export class MessageAssembler {
   private reset(): void {
     this.pieces = [];
     this.size = this.lastContentByte = 0;
-    this.skipping = false;
+    this.skipping = this.spansLines = false;
   }
 
-  private startsAfresh(piece: Uint8Array): boolean {
-    const first = piece.findIndex(isContent);
-    if (!OPENERS.includes(piece[first] ?? 0) || BEFORE_A_VALUE.includes(this.lastContentByte)) return false;
-    return FRESH_START.test(decoder.decode(piece.subarray(first, first + FRESH_START_BYTES)).trim());
+  private endLine(): Assembled[] {
+    // Every printer that breaks lines does so straight after the opening bracket.
+    if (this.size > 0 && OPENERS.includes(this.lastContentByte)) this.spansLines = true;
+    return this.spansLines ? [] : this.abandon('it is not JSON');
+  }
+
+  private startsAfresh(bytes: Uint8Array): boolean {
+    const first = bytes.findIndex(isContent);
+    if (!OPENERS.includes(bytes[first] ?? 0) || BEFORE_A_VALUE.includes(this.lastContentByte)) return false;
+    return FRESH_START.test(decoder.decode(bytes.subarray(first, first + FRESH_START_BYTES)).trim());
   }
 
   private append(piece: Uint8Array, found: Assembled[]): void {
-    if (this.isMidMessage && this.startsAfresh(piece)) found.push(...this.abandon('it is cut short or not JSON'));
     const bytes = this.size > 0 ? piece : piece.subarray(piece.findIndex(isContent));
     if (this.size === 0 && !piece.some(isContent)) return;
 
