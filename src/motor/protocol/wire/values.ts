@@ -20,17 +20,31 @@ function toNumber(raw: unknown, unit: keyof typeof UNITS): unknown {
   return digits && UNITS[unit].test(suffix) ? Number(digits.replace(',', '.')) : raw;
 }
 
-export function numberIn(min: number, max: number, unit: keyof typeof UNITS = '') {
-  const outside = max === Number.MAX_SAFE_INTEGER ? 'is out of range' : `is outside ${min} to ${max} ${unit}`.trim();
-  return v.pipe(
+const anyNumber = (unit: keyof typeof UNITS) =>
+  v.pipe(
     v.unknown(),
     v.check((raw) => typeof raw !== 'string' || !THOUSANDS_OR_DECIMAL.test(raw), 'could be either of two numbers'),
     v.transform((raw) => toNumber(raw, unit)),
     v.number(unit ? `is not a number of ${unit}` : 'is not a number'),
-    v.minValue(min, outside),
-    v.maxValue(max, outside),
   );
+
+export function numberIn(min: number, max: number, unit: keyof typeof UNITS = '') {
+  const outside = max === Number.MAX_SAFE_INTEGER ? 'is out of range' : `is outside ${min} to ${max} ${unit}`.trim();
+  return v.pipe(anyNumber(unit), v.minValue(min, outside), v.maxValue(max, outside));
 }
+
+/** How far a position or a charge may overshoot 0 or 100 %. Further out is a code for "unknown", such as 255. */
+const OVERSHOOT_PCT = 5;
+
+export const percentage = v.pipe(
+  anyNumber('%'),
+  v.check((pct) => pct >= -OVERSHOOT_PCT && pct <= 100 + OVERSHOOT_PCT, 'is outside 0 to 100 %'),
+  v.toMinValue(0),
+  v.toMaxValue(100),
+);
+
+/** Some current sensors give the direction as a sign, which the state already tells. */
+export const unsignedCurrent = v.pipe(numberIn(-100_000, 100_000, 'mA'), v.transform(Math.abs));
 
 export const wholeNumberFrom = (min: number) =>
   v.pipe(numberIn(min, Number.MAX_SAFE_INTEGER), v.integer('is not a whole number'));
