@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
-import { useLive, useLiveWhileShown } from '../../hooks/useLive';
+import { useLive } from '../../hooks/useLive';
 import { LITTLE_HEADROOM_PCT } from '../../motor/analysis/findings';
 import { headroomPct } from '../../motor/analysis/run';
 import { SETTINGS } from '../../motor/protocol/settings';
@@ -17,7 +17,7 @@ const currentOf = ({ status }: LiveState) => status?.currentMa ?? 0;
 
 /** A plain view, because sliding it for every report costs far less than redrawing the SVG. */
 function CurrentFill({ fullMa, thresholdMa }: { fullMa: number; thresholdMa: number | null }) {
-  const currentMa = useLiveWhileShown(currentOf);
+  const currentMa = useLive(currentOf);
   const headroom = headroomPct(currentMa, thresholdMa) ?? 100;
   const backgroundColor = headroom <= 0 ? colors.red : headroom < LITTLE_HEADROOM_PCT ? colors.amber : colors.teal;
   return <View style={{ flex: 1, backgroundColor, ...filledTo((100 * currentMa) / fullMa) }} />;

@@ -17,7 +17,6 @@ import { clamp } from '../../motor/rules/limits';
 import { milliamps, percent, seconds } from '../../motor/wording/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { IncrementalMount } from '../common/IncrementalMount';
 import { scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';
 import { Section } from '../common/Section';
@@ -75,10 +74,8 @@ export function LiveTrace({ rowKey }: { rowKey: string }) {
       <View onLayout={onLayout} style={styles.charts} testID="live-trace">
         {width > 0 && (
           <Greyable channel="status">
-            <IncrementalMount>
-              <CurrentChart points={shown.points} thresholdMa={thresholdMa} width={width} />
-              <PositionStrip {...shown} endLabel={paused ? 'Paused' : 'Now'} />
-            </IncrementalMount>
+            <CurrentChart points={shown.points} thresholdMa={thresholdMa} width={width} />
+            <PositionStrip {...shown} endLabel={paused ? 'Paused' : 'Now'} />
           </Greyable>
         )}
         {touched && <View style={[styles.cursor, { left: timeScale(shown.endMs, width)(touched.atMs) - 1 }]} />}
@@ -89,13 +86,7 @@ export function LiveTrace({ rowKey }: { rowKey: string }) {
       </AppText>
       <AppText variant="note">Touch the trace to read a value. A peak between two reports is not seen.</AppText>
       <AppText>Current now</AppText>
-      <View style={styles.gauge}>
-        {inView && (
-          <IncrementalMount>
-            <CurrentGauge />
-          </IncrementalMount>
-        )}
-      </View>
+      <View style={styles.gauge}>{inView && <CurrentGauge />}</View>
     </Section>
   );
 }

@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
 import { useHistory } from '../../hooks/useHistory';
 import { useLive } from '../../hooks/useLive';
-import { useMountSteps } from '../../hooks/useMountSteps';
 import { faultsToRecheck } from '../../services/live/state';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
@@ -77,33 +76,13 @@ const PLAIN_SECTIONS = [
   </ErrorBoundary>,
 ];
 
-/** About a screenful, which is too much to build in one task. The other rows are built as they come into view. */
-const ROWS_ONE_BY_ONE = 5;
-const ALL_STEPS = ROWS_ONE_BY_ONE + PLAIN_SECTIONS.length;
-
-/** The page so far, while it is built from the top. A page that returns to a place further down is whole at once. */
-function useBuiltPage(allRows: PageRow[]) {
-  const view = useDiagnosticsView();
-  const [startsAtTop] = useState(() => view.getState().place === null);
-  // The list changes its own state while it renders, so React must not pause it.
-  const stepsTaken = useMountSteps(startsAtTop ? ALL_STEPS : 0, { canPause: false });
-  const steps = startsAtTop ? stepsTaken : ALL_STEPS;
-  const rowCount = steps < ROWS_ONE_BY_ONE ? steps : allRows.length;
-  const rows = useMemo(() => allRows.slice(0, rowCount), [allRows, rowCount]);
-  return {
-    rows,
-    sections: PLAIN_SECTIONS.slice(0, Math.max(0, steps - ROWS_ONE_BY_ONE)),
-    isWhole: steps === ALL_STEPS,
-  };
-}
-
 const keyOf = ({ key }: PageRow) => key;
 const kindOf = ({ kind }: PageRow) => kind;
 
 /** @param besideDashboard leaves out the position and the motion buttons, which the Dashboard is showing */
 export function Diagnostics({ besideDashboard = false }: { besideDashboard?: boolean }) {
-  const { rows, sections, isWhole } = useBuiltPage(usePageRows());
-  const { isLoaded, listProps } = usePlace(rows, isWhole);
+  const rows = usePageRows();
+  const { isLoaded, listProps } = usePlace(rows);
   const renderRow = useCallback(
     ({ item }: { item: PageRow }) => <ErrorBoundary key={item.key}>{contentOf(item, besideDashboard)}</ErrorBoundary>,
     [besideDashboard],
@@ -119,7 +98,7 @@ export function Diagnostics({ besideDashboard = false }: { besideDashboard?: boo
         getItemType={kindOf}
         // A row that has left the view is unmounted, so that it stops following the motor.
         maxItemsInRecyclePool={0}
-        ListFooterComponent={isLoaded ? <>{sections}</> : null}
+        ListFooterComponent={isLoaded ? <>{PLAIN_SECTIONS}</> : null}
         contentContainerStyle={page.scrollEnd}
         testID="diagnostics-page"
       />

@@ -16,11 +16,10 @@ const LINK_SECTION_HEIGHT = 800;
  * Keeps the page's place and the rows in view in the visit's store, and scrolls to a row when one is wanted.
  * Its component must not be wrapped in `memo`, where React 19.2 never updates an effect event.
  */
-export function usePlace(rows: readonly PageRow[], isWhole: boolean) {
+export function usePlace(rows: readonly PageRow[]) {
   const view = useDiagnosticsView();
   const list = useRef<FlashListRef<PageRow>>(null);
   const [isLoaded, setLoaded] = useState(false);
-  const isLaidOut = isLoaded && isWhole;
   const wantedRowKey = useStore(view, (state) => state.wantedRowKey);
   const navigation = useNavigation();
 
@@ -42,22 +41,22 @@ export function usePlace(rows: readonly PageRow[], isWhole: boolean) {
 
   useEffect(() => {
     const { place, wantedRowKey: wanted } = view.getState();
-    if (isLaidOut && place && !wanted) void scrollTo(place.rowKey, place.offset);
-  }, [isLaidOut, view]);
+    if (isLoaded && place && !wanted) void scrollTo(place.rowKey, place.offset);
+  }, [isLoaded, view]);
 
   useEffect(() => {
-    if (!isLaidOut || !wantedRowKey) return;
+    if (!isLoaded || !wantedRowKey) return;
     const show = () => {
       view.setState({ wantedRowKey: null });
       if (!isInReach(wantedRowKey)) void scrollTo(wantedRowKey, 0);
     };
     return navigation.isFocused() ? show() : navigation.addListener('focus', show);
-  }, [isLaidOut, navigation, view, wantedRowKey]);
+  }, [isLoaded, navigation, view, wantedRowKey]);
 
   // The list tracks what is in view by index, so it misses other rows taking the same places.
   useEffect(() => {
-    if (isLaidOut) list.current?.recomputeViewableItems();
-  }, [isLaidOut, rows]);
+    if (isLoaded) list.current?.recomputeViewableItems();
+  }, [isLoaded, rows]);
 
   useEffect(() => () => view.setState({ rowKeysInView: null }), [view]);
 
