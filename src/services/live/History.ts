@@ -47,6 +47,8 @@ function unchanged(atStart: Thresholds, atEnd: Thresholds): Required<Thresholds>
   };
 }
 
+const MOTORS_KEPT = 12;
+
 /** What a visit to one motor has seen, across reconnects. Bounded, and in memory only. */
 export class History {
   readonly store = createStore<HistoryState>(() => ({ ...conclusionsFrom([], null), temperatures: [] }));
@@ -56,6 +58,10 @@ export class History {
   private last: Status | null = null;
   private thresholds: Thresholds = {};
   private thresholdsAtStart: Thresholds | null = null;
+
+  private deviceId: string | null = null;
+  /** The motors visited before this one, oldest first. */
+  private readonly kept = new Map<string, HistoryState>();
 
   constructor(private readonly clock: Clock) {}
 
@@ -103,6 +109,28 @@ export class History {
     this.recordAmbient(null);
     const [newest, ...older] = this.store.getState().runs;
     if (newest) this.store.setState({ runs: [{ ...newest, gapAfter: true }, ...older] });
+  }
+
+  /** Begins a visit, with the runs of this motor's last one if they are still kept. */
+  open(deviceId: string): void {
+    this.close();
+    this.deviceId = deviceId;
+    this.store.setState(this.kept.get(deviceId) ?? {});
+    this.kept.delete(deviceId);
+  }
+
+  /** Ends the visit, and keeps its runs. */
+  close(): void {
+    this.recordLinkLost();
+    const state = this.store.getState();
+    if (this.deviceId !== null && state.runCount > 0) this.kept.set(this.deviceId, { ...state, temperatures: [] });
+    for (const id of [...this.kept.keys()].slice(0, -MOTORS_KEPT)) this.kept.delete(id);
+    this.deviceId = null;
+    this.clear();
+  }
+
+  forget(deviceId: string): void {
+    this.kept.delete(deviceId);
   }
 
   clear(): void {
