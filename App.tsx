@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
@@ -34,20 +34,16 @@ function Providers({ children }: { children: ReactNode }) {
   );
 }
 
-function Screens() {
-  // Built at low priority, in short slices, behind the splash screen.
-  if (!useDeferredValue(true, false)) return null;
-  return (
-    <>
-      <AppNavigator />
-      <Toasts />
-    </>
-  );
-}
-
 export default function App() {
   const hasFonts = useShippedFonts();
-  // The fonts are asked for first, and the providers are built while they load.
-  if (!useDeferredValue(true, false)) return null;
-  return <Providers>{hasFonts && <Screens />}</Providers>;
+  return (
+    <Providers>
+      {hasFonts && (
+        <>
+          <AppNavigator />
+          <Toasts />
+        </>
+      )}
+    </Providers>
+  );
 }

@@ -2,15 +2,13 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import type { Services } from '../services';
-import { keepPerVisit } from './keepPerVisit';
+import { keepPerVisit } from '../services/keepPerVisit';
 import { MountQueue } from './MountQueue';
-import { subscribeOncePerFrame } from './subscribeOncePerFrame';
 
 function provide(services: Services) {
   const { store } = services.motor;
   return {
     ...services,
-    onLiveChange: subscribeOncePerFrame(store),
     ofVisit: keepPerVisit(store),
     mountQueue: new MountQueue(),
   };

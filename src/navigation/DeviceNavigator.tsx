@@ -1,12 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback, useDeferredValue, useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { DeviceFrame } from '../components/DeviceFrame';
 import { MotorHeader } from '../components/DeviceFrame/MotorHeader';
 import type { StackRoutes } from '../constants/routes';
 import { useServices } from '../context/services';
-import { afterNextPaint } from '../hooks/afterNextPaint';
 import { useLive } from '../hooks/useLive';
 import { DeviceTabs } from './DeviceTabs';
 
@@ -24,25 +23,21 @@ export function DeviceNavigator({ navigation, route }: NativeStackScreenProps<St
   // Back from a failed attempt leads to Scan again; from a motor that was added, to the Device list.
   useEffect(() => {
     if (!hadLink) return;
-    afterNextPaint(() => {
-      const state = navigation.getState();
-      const routes = state.routes.filter((each) => each.name !== 'Scan');
-      if (!navigation.isFocused() || routes.length === state.routes.length) return;
-      navigation.dispatch({
-        ...CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
-        target: state.key,
-      });
+    const state = navigation.getState();
+    const routes = state.routes.filter((each) => each.name !== 'Scan');
+    if (!navigation.isFocused() || routes.length === state.routes.length) return;
+    navigation.dispatch({
+      ...CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
+      target: state.key,
     });
   }, [hadLink, navigation]);
 
   const goBack = useCallback(() => navigation.goBack(), [navigation]);
   const leave = useCallback(() => navigation.popToTop(), [navigation]);
-  // The body is built at low priority, so that each step of connecting can follow the last without waiting for it.
-  const hasBody = useDeferredValue(true, false);
   return (
     <>
       <MotorHeader fallbackName={name} onBack={goBack} />
-      {hasBody && <DeviceTabs onLeave={leave} />}
+      <DeviceTabs onLeave={leave} />
       <DeviceFrame />
     </>
   );

@@ -20,8 +20,7 @@ import { TabPage } from './TabPage';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-/** TabPage decides when a tab is built. */
-const SCREEN_OPTIONS = { headerShown: false, lazy: false };
+const SCREEN_OPTIONS = { headerShown: false, lazy: true, freezeOnBlur: true };
 const inTabPage = ({ children }: { children: ReactNode }) => <TabPage>{children}</TabPage>;
 const noTabBar = () => null;
 

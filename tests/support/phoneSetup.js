@@ -1,8 +1,8 @@
-import { NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { FakeBleNative } from './FakeBleNative';
 
-NativeModules.BlePlx = new FakeBleNative();
+NativeModules.BlePlx = new FakeBleNative({ os: Platform.OS, events: DeviceEventEmitter });
 for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
   NativeModules[name] = { open: jest.fn(() => new Promise(() => {})), dismiss: jest.fn(async () => true) };
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import { timePattern } from '../../hooks/timeOfDay';
+import { timePattern } from '../../motor/wording/timeOfDay';
 import { useFreshClock } from '../../hooks/useFreshClock';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';

@@ -3,7 +3,6 @@ import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyb
 
 import { CONFIG_FIELDS } from '../../motor/rules/configRules';
 import { ErrorBoundary } from '../common/ErrorBoundary';
-import { IncrementalMount } from '../common/IncrementalMount';
 import { page } from '../common/page';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
 import { Section } from '../common/Section';
@@ -33,11 +32,9 @@ export function Config() {
             <Field key={field} field={field} control={form.control} onTyped={onTyped} />
           ))}
         </Section>
-        <IncrementalMount>
-          <ErrorBoundary>
-            <ClockTile />
-          </ErrorBoundary>
-        </IncrementalMount>
+        <ErrorBoundary>
+          <ClockTile />
+        </ErrorBoundary>
       </KeyboardAwareScrollView>
       <ToastClearance place="pane" onHeight={setBarHeight}>
         <ErrorBoundary>

@@ -4,8 +4,8 @@ import { StyleSheet, type ModalProps } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import { colors } from '../../constants/theme';
-import { scheduleTime } from '../../hooks/timeOfDay';
-import { uses24HourClock } from '../../hooks/uses24HourClock';
+import { scheduleTime } from '../../motor/wording/timeOfDay';
+import { uses24HourClock } from '../../motor/phoneClock';
 import { DASH } from '../../motor/wording/format';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';

@@ -1,8 +1,5 @@
-import { use, useEffect } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useStore } from 'zustand';
-
-import { TabShownContext } from '../../context/tabShown';
 
 /** Speaks the text each time it changes. */
 export function Announcement({ text }: { text: string }) {
@@ -12,7 +9,5 @@ export function Announcement({ text }: { text: string }) {
   return null;
 }
 
-/** Goes with a view whose role is "alert": a browser speaks such a view by itself, and a phone does not. A hidden tab is silent. */
-export function AlertSpeech({ text }: { text: string }) {
-  return useStore(use(TabShownContext)) ? <Announcement text={text} /> : null;
-}
+/** Goes with a view whose role is "alert": a browser speaks such a view by itself, and a phone does not. */
+export const AlertSpeech = Announcement;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { useLive, useLiveWhileShown } from '../../hooks/useLive';
+import { useLive } from '../../hooks/useLive';
 import type { ReadingChannel } from '../../motor/profile';
 import { isCurrent, type LiveState } from '../../services/live/state';
 import { AppText } from './AppText';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 function Value({ select, variant = 'number', channel, room, testID }: Props) {
-  const text = useLiveWhileShown(select);
+  const text = useLive(select);
   const current = useLive((state) => isCurrent(state, channel));
   return (
     <AppText

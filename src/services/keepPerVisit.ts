@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { LiveState } from '../services/live/state';
+import type { LiveState } from './live/state';
 
 /** Gives a function that calls each maker once per visit to a motor, and returns what it made until the visit ends. */
 export function keepPerVisit(live: StoreApi<LiveState>) {
