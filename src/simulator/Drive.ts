@@ -26,6 +26,7 @@ export class Drive {
   private jammedMs = 0;
   private brakedMs = 0;
   private pressedMs: number | null = null;
+  private coasting: { fromMs: number; lengthMs: number } | null = null;
   private gust = { startMs: 0, lengthMs: 0, share: 0 };
 
   constructor(
@@ -49,10 +50,15 @@ export class Drive {
   start(direction: Direction): void {
     this.direction = direction;
     this.runMs = this.jammedMs = this.brakedMs = 0;
-    this.pressedMs = null;
+    this.pressedMs = this.coasting = null;
     this.gust = { startMs: 0, lengthMs: 0, share: 0 };
     this.isStepReported = true;
     this.currentMa = this.draw();
+  }
+
+  /** Lets its speed and its current fall evenly to nothing, from this time into the run. */
+  coast(fromMs: number, lengthMs: number): void {
+    this.coasting = { fromMs, lengthMs };
   }
 
   halt(): void {
@@ -82,6 +88,12 @@ export class Drive {
     return this.pressedMs !== null && this.pressedMs >= pressMs;
   }
 
+  /** The share of its speed and current that coasting has left it. */
+  private momentum(): number {
+    const { coasting, runMs } = this;
+    return coasting ? Math.max(0, 1 - (runMs - coasting.fromMs) / coasting.lengthMs) : 1;
+  }
+
   private sag(): number {
     return this.mechanics.batterySag * (1 - Math.exp(-this.runMs / SAG_MS));
   }
@@ -91,7 +103,7 @@ export class Drive {
     const { softStartMs } = this.mechanics;
     const ramp = softStartMs > 0 ? Math.min(1, this.runMs / softStartMs) : 1;
     const braked = 1 - (1 - BRAKING.creepSpeed) * Math.min(1, this.brakedMs / BRAKING.ms);
-    return ramp * braked * (1 - this.sag());
+    return ramp * braked * (1 - this.sag()) * this.momentum();
   }
 
   private wind(): number {
@@ -122,7 +134,7 @@ export class Drive {
 
     const blocked = Math.max(this.jammedMs / STALL.jamBuildMs, (this.pressedMs ?? 0) / STALL.pressBuildMs);
     load += (STALL.factor - load) * Math.min(1, blocked);
-    load *= 1 + pwmRipple * Math.sin(runMs * PWM_RADIANS_PER_MS);
+    load *= (1 + pwmRipple * Math.sin(runMs * PWM_RADIANS_PER_MS)) * this.momentum();
     const measuredMa = Math.max(0, runningMa * (load + noise * this.random.gaussian()));
     return Math.round(measuredMa / currentStepMa) * currentStepMa;
   }

@@ -17,9 +17,19 @@ export interface World {
   inputClose: boolean;
 }
 
+export interface Delays {
+  /** How long it stands, reporting rest, before it starts. */
+  startMs: number;
+  /** How long it stands before it reverses. */
+  reverseMs: number;
+  /** How long it runs on, reporting motion, after it is told to stop or reverse. */
+  coastMs: number;
+}
+
 export interface ControllerOptions {
   seed?: number;
   statusHz?: number;
+  delays?: Partial<Delays>;
   positionPct?: number;
   settings?: Partial<Settings>;
   world?: Partial<World>;
@@ -27,6 +37,8 @@ export interface ControllerOptions {
 }
 
 const HOUSEKEEPING_MS = 1_000;
+/** However rarely a motor reports, it checks its position and current at least this often. */
+const LEAST_STEP_HZ = 2;
 const OVERCURRENT_GRACE_MS = 300;
 const CRITICAL_BATTERY_PCT = 3;
 const BATTERY_PCT_PER_S = { charging: 0.002, running: -0.01 };
@@ -44,8 +56,7 @@ export class MotorController {
   autoMode = false;
   lastAmbientC: number;
   statusHz: number;
-  /** How long it stands, reporting rest, before it starts and before it reverses. */
-  readonly delays = { startMs: 0, reverseMs: 400 };
+  readonly delays: Delays;
   private clockSkew: { ms: number; offsetMin: number };
   private targetPct = 0;
   private overcurrentMs = 0;
@@ -55,6 +66,7 @@ export class MotorController {
   private startingTo: 'open' | 'close' | null = null;
   private readonly stepper: Alarm;
   private readonly starter: Alarm;
+  private readonly coaster: Alarm;
   private readonly housekeeper: Alarm;
 
   /** @param changed called whenever a report may have changed */
@@ -72,10 +84,12 @@ export class MotorController {
 
     this.drive = new Drive(options.positionPct ?? 0, options.mechanics ?? {}, seededRandom(options.seed ?? 1));
     this.statusHz = options.statusHz ?? 10;
+    this.delays = { startMs: 0, reverseMs: 400, coastMs: 0, ...options.delays };
     this.lastAmbientC = this.world.ambientC ?? 20;
     this.clockSkew = { ms: 0, offsetMin: phoneTime(clock.wallMs()).offsetMin };
     this.stepper = new Alarm(clock, () => this.step());
     this.starter = new Alarm(clock, () => this.startingTo && this.go(this.startingTo, true));
+    this.coaster = new Alarm(clock, () => this.endCoasting());
     this.housekeeper = new Alarm(clock, () => this.keepHouse());
     this.housekeeper.set(HOUSEKEEPING_MS);
   }
@@ -110,8 +124,14 @@ export class MotorController {
   /** A person's Open, Close or Stop, which switches Auto off. */
   command(action: 'open' | 'close' | 'stop'): void {
     this.autoMode = this.scheduleMoving = false;
-    if (action === 'stop') this.halt();
+    if (action === 'stop') this.coastToRest();
     else this.go(action);
+    this.changed();
+  }
+
+  restart(): void {
+    this.autoMode = this.scheduleMoving = false;
+    this.halt();
     this.changed();
   }
 
@@ -175,29 +195,41 @@ export class MotorController {
 
     const targetPct = end === 'open' ? this.settings.maxOpenPct : 0;
     const direction = targetPct > drive.positionPct ? 'opening' : 'closing';
-    this.targetPct = targetPct;
+    const { startMs, reverseMs, coastMs } = this.delays;
+    const mustStopFirst = drive.direction !== null && (drive.direction !== direction || this.coaster.isSet);
+    const mustWait = drive.direction === null && !hasWaited && startMs > 0;
+    if (!mustStopFirst) this.targetPct = targetPct;
+
     if (targetPct === drive.positionPct) this.halt();
-    else if (drive.direction ? drive.direction !== direction : !hasWaited && this.delays.startMs > 0) {
-      const delayMs = drive.direction ? this.delays.reverseMs : this.delays.startMs;
-      this.halt();
+    else if (mustStopFirst || mustWait) {
+      const delayMs = mustStopFirst ? coastMs + reverseMs : startMs;
+      this.coastToRest();
       this.startingTo = end;
       this.starter.set(delayMs);
     } else if (!drive.direction) {
       this.overcurrentMs = 0;
       this.steppedAtMs = this.clock.now();
       drive.start(direction);
-      this.stepper.set(1000 / this.statusHz);
+      this.stepper.set(this.stepMs);
     }
     this.changed();
   }
 
+  private get stepMs(): number {
+    return 1000 / (this.statusHz * Math.ceil(LEAST_STEP_HZ / this.statusHz));
+  }
+
   private step(): void {
+    this.advance();
+    this.changed();
+  }
+
+  private advance(): void {
     const { drive, settings } = this;
     const ms = this.clock.now() - this.steppedAtMs;
     this.steppedAtMs += ms;
     // Aiming at a fixed beat keeps the rate true when timers fire late.
-    const periodMs = 1000 / this.statusHz;
-    this.stepper.set(periodMs - ((drive.runMs + ms + 0.001) % periodMs) + 0.001);
+    this.stepper.set(this.stepMs - ((drive.runMs + ms + 0.001) % this.stepMs) + 0.001);
 
     const limitPct = Math.max(settings.maxOpenPct, drive.positionPct);
     const arrived = drive.advance(ms, settings.travelTimeS, Math.min(this.targetPct, limitPct));
@@ -205,17 +237,41 @@ export class MotorController {
     const tripped = over && this.overcurrentMs >= OVERCURRENT_GRACE_MS;
     this.overcurrentMs = over ? this.overcurrentMs + ms : 0;
 
-    if (arrived) this.halt();
+    if (arrived) this.endRun();
     else if (tripped) this.raiseFault(FAULT_CODES.overcurrent);
     else if (drive.runMs > settings.maxRunS * 1000) this.raiseFault(FAULT_CODES.runTooLong);
+  }
+
+  private coastToRest(): void {
+    const { drive, delays, coaster } = this;
+    this.cancelStart();
+    if (!drive.direction || delays.coastMs === 0) this.endRun();
+    else if (!coaster.isSet) {
+      drive.coast(drive.runMs + this.clock.now() - this.steppedAtMs, delays.coastMs);
+      coaster.set(delays.coastMs);
+    }
+  }
+
+  private endCoasting(): void {
+    this.advance();
+    this.endRun();
     this.changed();
   }
 
   private halt(): void {
-    const { drive, counters } = this;
-    this.stepper.clear();
+    this.cancelStart();
+    this.endRun();
+  }
+
+  private cancelStart(): void {
     this.starter.clear();
     this.startingTo = null;
+  }
+
+  private endRun(): void {
+    const { drive, counters } = this;
+    this.stepper.clear();
+    this.coaster.clear();
     if (!drive.direction) return;
     counters.totalCycles++;
     counters[drive.direction === 'opening' ? 'openCycles' : 'closeCycles']++;

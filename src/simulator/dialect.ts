@@ -3,7 +3,7 @@ import type { DiscoveredCharacteristic } from '../motor/protocol/identity';
 
 /** The choices that the spec leaves to a firmware. */
 export interface Dialect {
-  repliesOn: 'command' | 'status' | null;
+  repliesOn: 'command' | 'status' | 'environment' | null;
   reportsOnSubscription: boolean;
   /** Whether Status and Environment can also be read. */
   readableReports: boolean;
@@ -14,6 +14,8 @@ export const DIALECTS = {
   /** Everything that docs/protocol.md recommends. */
   recommended: { repliesOn: 'command', reportsOnSubscription: true, readableReports: false, bareFaultList: false },
   repliesOnStatus: { repliesOn: 'status', reportsOnSubscription: true, readableReports: false, bareFaultList: true },
+  /** Replies, but sends nothing on subscription. */
+  quiet: { repliesOn: 'command', reportsOnSubscription: false, readableReports: false, bareFaultList: false },
   /** The least that the spec allows: no replies, and reports only when something changes. */
   minimal: { repliesOn: null, reportsOnSubscription: false, readableReports: false, bareFaultList: true },
   minimalReadable: { repliesOn: null, reportsOnSubscription: false, readableReports: true, bareFaultList: true },

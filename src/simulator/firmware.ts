@@ -1,15 +1,13 @@
 /** The simulated motor's side of the wire contract: what it reports, and how it answers. */
 import { CHARGING_WORDS, COMMAND_WORDS, KEYS, REFUSALS, STATE_WORDS, type ReadingChannel } from '../motor/profile';
 import { SETTINGS, settingsIn, type SettingName } from '../motor/protocol/settings';
-import { withWireKeys } from '../motor/protocol/wire/fields';
+import { withWireKeys, type Json } from '../motor/protocol/wire/fields';
 import { parseZonedTime, toWireTime } from '../motor/protocol/zonedTime';
 import { runTimeFits, scheduleError, within } from '../motor/rules/limits';
 import { readName } from '../motor/rules/typedValues';
 import type { MotorController } from './MotorController';
 
 export type WritableChannel = keyof typeof FIELDS;
-
-type Json = Record<string, unknown>;
 
 const FIELDS = { command: settingsIn('thermostat'), config: settingsIn('config'), schedule: settingsIn('schedule') };
 

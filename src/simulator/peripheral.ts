@@ -16,10 +16,19 @@ export interface Peripheral {
   readonly characteristics: DiscoveredCharacteristic[];
   readonly rssi: number;
   readonly inRange: boolean;
+  /** Between its advertisements, if that is long enough to matter. Bluetooth allows up to 10,240 ms. */
+  readonly advertisingMs?: number | undefined;
   attach(peer: Peer | null): void;
   setNotifying(uuid: string, on: boolean): void;
   read(uuid: string): Uint8Array;
   write(uuid: string, packet: Uint8Array): void;
+}
+
+/** How long until a device that advertises rarely next does so. Its beat is its own, whenever a phone listens. */
+export function untilAdvertisementMs({ advertisingMs, id }: Peripheral, nowMs: number): number {
+  if (!advertisingMs) return 0;
+  const phase = [...id].reduce((sum, character) => (31 * sum + character.charCodeAt(0)) % 1000, 0) / 1000;
+  return advertisingMs - ((nowMs + Math.round(phase * advertisingMs)) % advertisingMs);
 }
 
 const HEART_RATE_SERVICE = '0000180d-0000-1000-8000-00805f9b34fb';

@@ -205,16 +205,20 @@ export class FakeBleNative {
   }
 
   readCharacteristicForDevice(id, service, uuid) {
-    const monitor = [...this.monitors.values()].find((each) => each.uuid === uuid);
-    if (monitor) this.misuses.push('a read of a characteristic that is subscribed');
+    // iOS has one callback for reads and notifications, so a read that fails ends the monitor as well.
+    const iosMonitor = () => (this.android ? null : [...this.monitors.values()].find((each) => each.uuid === uuid));
     return new Promise((resolve, reject) => {
       // On iOS a notification that comes first is taken for the read's result, and the result for a notification.
       if (!this.android) this.pendingReads.set(uuid, resolve);
       this.operate('read', uuid, (gatt) => gatt.read(uuid))
         .then((value) => {
           if (this.android || this.pendingReads.delete(uuid)) resolve({ uuid, value: base64(value) });
-          else monitor?.deliver(value);
-        }, reject)
+          else iosMonitor()?.deliver(value);
+        })
+        .catch((error) => {
+          reject(error);
+          iosMonitor()?.fail(error);
+        })
         .finally(() => this.pendingReads.delete(uuid));
     });
   }
@@ -251,7 +255,7 @@ export class FakeBleNative {
         else emit();
       };
       const fail = (error) => this.monitors.delete(transaction) && reject(error);
-      const monitor = { uuid, deliver, resolve, reject };
+      const monitor = { uuid, deliver, fail, resolve, reject };
       this.monitors.set(transaction, monitor);
       this.operate('subscribe', uuid, async (gatt) => {
         if (this.monitors.has(transaction)) {
