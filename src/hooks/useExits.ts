@@ -15,14 +15,14 @@ const createPendingExit = () => createStore<Exit | null>(() => null);
 /** The attempt to leave a tab, or the motor, that is waiting for an answer. */
 export const usePendingExit = () => useVisitStore(createPendingExit);
 
-/** Gives a function that leaves a tab, after a question if the tab has unsaved edits or a save under way. */
+/** Gives a function that leaves a tab, after a question if the tab has unsaved edits. */
 export function useLeaveTab() {
   const pendingExit = usePendingExit();
   const drafts = useDrafts();
   return useCallback(
     (from: TabName, proceed: () => void) => {
-      const isUnsaved = unsavedDrafts(drafts.store.getState()).some(({ tab }) => tab === from);
-      if (isUnsaved) pendingExit.setState({ from, proceed }, true);
+      const hasEdits = unsavedDrafts(drafts.store.getState()).some(({ tab, isSaving }) => tab === from && !isSaving);
+      if (hasEdits) pendingExit.setState({ from, proceed }, true);
       else proceed();
     },
     [drafts, pendingExit],

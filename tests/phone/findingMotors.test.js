@@ -5,7 +5,7 @@ import * as Linking from 'expo-linking';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { timeWithDay } from '../../src/hooks/timeOfDay';
+import { timeWithDay } from '../../src/motor/wording/timeOfDay';
 import { isAndroid, native } from '../support/phone';
 import { button, happen, launch, openTab, pass, spoken, tap, type } from '../support/phoneApp';
 

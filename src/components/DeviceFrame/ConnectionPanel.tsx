@@ -2,13 +2,13 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { colors, sizes } from '../../constants/theme';
-import { timeWithDay } from '../../hooks/timeOfDay';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { useWallMinute } from '../../hooks/useWallMinute';
 import { useLayout } from '../../hooks/useWidth';
 import { isMoving } from '../../motor/protocol/messages';
+import { timeWithDay } from '../../motor/wording/timeOfDay';
 import {
   isCurrent,
   isDown,
