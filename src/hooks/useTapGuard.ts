@@ -1,7 +1,8 @@
 import { use, useLayoutEffect, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
-import { TapGuardContext, type Point, type TapTarget } from '../context/TapGuard';
+import { TapGuardContext } from '../context/TapGuard';
+import type { Point, TapTarget } from '../services/TapGuard';
 
 /** A key press or a screen reader's tap has no coordinates, or zeros. */
 function pointOf(event?: GestureResponderEvent): Point | null {
@@ -10,19 +11,14 @@ function pointOf(event?: GestureResponderEvent): Point | null {
 }
 
 /** Gives a function that says whether a control should act on a tap. `meaning` is what a tap on it would do now. */
-export function useTapGuard(meaning: string, isExempt = false) {
+export function useTapGuard(meaning: string, isStop = false) {
   const guard = use(TapGuardContext);
   const target = useRef<TapTarget>(null);
   useLayoutEffect(() => {
-    target.current = guard.targetAppeared();
-  }, [guard, meaning]);
+    target.current = guard.newTarget(isStop);
+  }, [guard, meaning, isStop]);
 
-  return (event?: GestureResponderEvent): boolean => {
-    const point = pointOf(event);
-    if (!target.current || (!isExempt && guard.isSecondTap(target.current, point))) return false;
-    guard.tapped(target.current, point);
-    return true;
-  };
+  return (event?: GestureResponderEvent) => target.current !== null && guard.accept(target.current, pointOf(event));
 }
 
 /** For a dialog or screen, whose going uncovers other controls. */
