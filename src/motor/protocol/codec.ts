@@ -22,10 +22,19 @@ import {
   type Keyed,
 } from './wire/fields';
 import { parseJson } from './wire/json';
-import { dateAndTime, numberIn, oneOf, onOrOff, text, timeOfDay, wholeNumberFrom } from './wire/values';
+import {
+  dateAndTime,
+  numberIn,
+  oneOf,
+  onOrOff,
+  percentage,
+  text,
+  timeOfDay,
+  unsignedCurrent,
+  wholeNumberFrom,
+} from './wire/values';
 import { toWireTime } from './zonedTime';
 
-const percent = numberIn(0, 100, '%');
 const duration = numberIn(0, Number.MAX_SAFE_INTEGER, 's');
 const count = wholeNumberFrom(0);
 
@@ -75,16 +84,16 @@ function settingFields<Group extends SettingGroup>(group: Group) {
 
 const STATUS: Fields<Omit<Status, 'inputOpen' | 'inputClose'>> = {
   state: { label: 'State', schema: motorState },
-  positionPct: { label: 'Position', schema: percent },
+  positionPct: { label: 'Position', schema: percentage },
   autoMode: { label: 'Auto', schema: onOrOff },
-  currentMa: { label: 'Current', schema: numberIn(0, 100_000, 'mA') },
+  currentMa: { label: 'Current', schema: unsignedCurrent },
 };
 const WIRED_INPUT = { label: 'Wired input', schema: onOrOff };
 
 const ENVIRONMENT: Fields<Environment> = {
   ...settingFields('thermostat'),
   ambientTempC: { label: 'Temperature', schema: numberIn(-60, 100, '°C') },
-  batteryPct: { label: 'Battery', schema: percent },
+  batteryPct: { label: 'Battery', schema: percentage },
   charging: { label: 'Charging', schema: charging },
 };
 
