@@ -2,10 +2,14 @@
 export const TIME_LIMITS = {
   scan: 15_000,
   /** The Device list's look for saved motors, and how often it looks again. */
-  presenceScan: 5_000,
+  presenceScan: 20_000,
   betweenPresenceScans: 25_000,
   /** A motor not heard for this long during a scan is greyed. */
   silentRow: 4_000,
+  /** A motor may advertise as rarely as every 10.24 s, and one advertisement may be missed. */
+  rareAdvertiser: 22_000,
+  /** How long a motor stays in range while nothing scans. It outlasts a wait for Android's limit. */
+  rememberedSighting: 45_000,
   /** Before a scan that location or the system blocked is tried again, and until that try counts as running. */
   scanRetry: 8_000,
   scanProof: 500,
@@ -24,9 +28,11 @@ export const TIME_LIMITS = {
   radioStart: 30_000,
   /** For the previous connection to let go. */
   release: 2_000,
-  /** Given to the system, whose own limit is 35 s or none. Ours backs it up. */
-  systemConnect: 10_000,
-  connect: 12_000,
+  /** For one try at connecting, which must span two of the rarest advertisements. Ours backs up the system's. */
+  systemConnect: 25_000,
+  connect: 27_000,
+  /** Before the connection panel says that it is still looking. */
+  slowConnect: 4_000,
   connectRetryPause: 600,
 
   /** For an operation of one round trip. A longer one gets at least `furtherRoundTrip` more for each further one. */
@@ -79,4 +85,5 @@ export const TIME_LIMITS = {
   /** A second tap this soon, on whatever the first put under the finger, is ignored. */
   doubleTap: 500,
   toast: 5_000,
+  stopToast: 12_000,
 } as const;

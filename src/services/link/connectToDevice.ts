@@ -39,6 +39,7 @@ export async function connectToDevice(options: ConnectOptions): Promise<Gatt | n
     if (life.ended) return null;
     const gatt = port.device(id, MOTOR_SERVICE_UUID, () => end('dropped'));
     opened(gatt);
+    limit.set(TIME_LIMITS.connect);
     try {
       await gatt.connect(TIME_LIMITS.systemConnect, { refreshServices });
       return life.ended ? null : gatt;
@@ -52,7 +53,6 @@ export async function connectToDevice(options: ConnectOptions): Promise<Gatt | n
   try {
     await Promise.race([released, life.pause(TIME_LIMITS.release)]);
     await radioIsOn;
-    limit.set(TIME_LIMITS.connect);
     const gatt = await connect(true);
     limit.clear();
     isConnected = true;

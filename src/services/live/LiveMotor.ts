@@ -85,6 +85,7 @@ export class LiveMotor {
   async open(deviceId: string): Promise<void> {
     if (deviceId === this.state.deviceId) return;
     this.close();
+    this.history.open(deviceId);
     this.store.setState({ deviceId });
     await this.reconnect();
   }
@@ -94,8 +95,8 @@ export class LiveMotor {
     this.link.disconnect();
     this.stopWatchingRadio?.();
     this.quietLimit.clear();
+    this.history.close();
     this.store.setState(IDLE);
-    this.history.clear();
     this.link.log.clear();
     if (stop.kind === 'sending' || stop.kind === 'delivered') {
       const title = stop.kind === 'sending' ? 'Stop was not delivered' : 'Stop not confirmed';

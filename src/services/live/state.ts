@@ -8,7 +8,7 @@ import {
   type Schedule,
   type Status,
 } from '../../motor/protocol/messages';
-import type { MoveCommand } from '../../motor/protocol/requests';
+import type { MotionCommand, MoveCommand } from '../../motor/protocol/requests';
 import { isSetting, SETTINGS } from '../../motor/protocol/settings';
 import { motionBlock, trustedAmbientC } from '../../motor/rules/interlocks';
 import type { Control } from '../../motor/wording/controls';
@@ -28,6 +28,10 @@ interface Values {
   status: Status | null;
   environment: Environment | null;
   faults: readonly Fault[] | null;
+  /** How many more faults the motor lists, unacknowledged, with a code that cannot be read. */
+  unreadableFaults: number;
+  /** The motor has more faults than have reached the app. */
+  isFaultListCut: boolean;
   counters: Counters | null;
   config: Config | null;
   /** When the motor's clock showed config.deviceClock. */
@@ -74,6 +78,8 @@ export interface LiveState extends Values, Activity {
   /** The link was let go in the background, and is being made again with no overlay. */
   isPaused: boolean;
   stop: StopState;
+  /** The last command that reached a motor which has sent no Status yet, so that nothing shows what came of it. */
+  sentUnreported: MotionCommand | null;
   /** An Open or Close has gone out, and its run has not been seen to start. */
   isRunAwaited: boolean;
   /** Auto was on, or not reported, when this visit sent a command that turns it off. */
@@ -98,6 +104,8 @@ export const IDLE: LiveState = {
   status: null,
   environment: null,
   faults: null,
+  unreadableFaults: 0,
+  isFaultListCut: false,
   counters: null,
   config: null,
   configAtMs: 0,
@@ -121,6 +129,7 @@ export const IDLE: LiveState = {
   hadLink: false,
   isPaused: false,
   stop: NO_STOP,
+  sentUnreported: null,
   isRunAwaited: false,
   autoWasOn: false,
 };
