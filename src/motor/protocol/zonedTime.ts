@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+import { utcOffsetMinAt } from '../phoneClock';
+
 /** An instant, with the UTC offset of the clock that showed it. */
 export interface ZonedTime {
   epochMs: number;
@@ -25,20 +27,23 @@ export function parseZonedTime(text: string): ZonedTime | null {
   const shown = new Date(Date.UTC(year, month - 1, day, hour, minute, 0, second * 1000));
   if (shown.getUTCMonth() !== month - 1 || shown.getUTCDate() !== day || shown.getUTCMinutes() !== minute) return null;
 
-  if (!utc && !sign) {
-    return {
-      ...phoneTime(new Date(year, month - 1, day, hour, minute, 0, second * 1000).getTime()),
-      offsetAssumed: true,
-    };
-  }
+  if (!utc && !sign) return { ...whenPhoneShows(shown.getTime()), offsetAssumed: true };
   const offsetMin = (sign === '-' ? -1 : 1) * (Number(offsetHours) * 60 + Number(offsetMinutes)) + 0;
   return { epochMs: shown.getTime() - offsetMin * 60_000, offsetMin };
 }
 
-export const phoneTime = (epochMs: number): ZonedTime => ({ epochMs, offsetMin: moment(epochMs).utcOffset() });
+export const phoneTime = (epochMs: number): ZonedTime => ({ epochMs, offsetMin: utcOffsetMinAt(epochMs) });
+
+/** The instant at which the phone's clock shows this date and time, given as if it were UTC. */
+function whenPhoneShows(shownMs: number): ZonedTime {
+  // Near a change to or from summer time, the first guess can fall on the wrong side of it.
+  const guessMs = shownMs - utcOffsetMinAt(shownMs) * 60_000;
+  const offsetMin = utcOffsetMinAt(guessMs);
+  return { epochMs: shownMs - offsetMin * 60_000, offsetMin };
+}
 
 export const formatZoned = ({ epochMs, offsetMin }: ZonedTime, pattern: string) =>
-  moment(epochMs).utcOffset(offsetMin).format(pattern);
+  moment.utc(epochMs).utcOffset(offsetMin).format(pattern);
 
 /** The wire form, to the nearest second. */
 export const toWireTime = ({ epochMs, offsetMin }: ZonedTime) =>
