@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import { AppState, NativeModules } from 'react-native';
-import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import KeepAwake from '../../node_modules/expo-keep-awake/src/ExpoKeepAwake';
 
+import { TimePicker } from '../../src/components/Dashboard/TimePicker';
 import * as thermostat from '../../src/motor/rules/thermostat';
 import { History } from '../../src/services/live/History';
 import { isAndroid } from '../support/phone';
@@ -25,7 +25,7 @@ import {
 
 beforeEach(() => jest.clearAllMocks());
 
-const picker = () => screen.UNSAFE_queryByType(DateTimePickerModal);
+const picker = () => screen.UNSAFE_queryByType(TimePicker);
 
 test('the screen is kept awake while connected, and released on a lost link and on leaving', async () => {
   const locks = new Set();
@@ -69,8 +69,8 @@ test("the time picker follows the phone's habit, and closes when motion starts",
   getCalendars.mockReturnValue([{ uses24hourClock: false }]);
   const { controller, heard } = await launchConnected();
   await tap('Closing time, 8:30 PM');
-  expect(picker().props.is24Hour).toBe(false);
-  act(() => picker().props.onConfirm(new Date('2001-01-15T05:45:00Z')));
+  if (isAndroid) expect(NativeModules.RNCTimePicker.open.mock.lastCall).toMatchObject([{ is24Hour: false }]);
+  act(() => picker().props.onPick(new Date('2001-01-15T05:45:00Z')));
   await tap('Save schedule', 1000);
   expect(heard).toEqual([{ enabled: false, openTime: '07:00', closeTime: '05:45' }]);
 

@@ -1,21 +1,17 @@
 import moment from 'moment';
 import { useMemo, useState } from 'react';
-import { StyleSheet, type ModalProps } from 'react-native';
-import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { scheduleTime } from '../../motor/wording/timeOfDay';
-import { uses24HourClock } from '../../motor/phoneClock';
 import { DASH } from '../../motor/wording/format';
+import { scheduleTime } from '../../motor/wording/timeOfDay';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { TIME_FIELD_STYLE, type TimeFieldProps } from './timeFieldShared';
+import { TimePicker } from './TimePicker';
 
 /** The picker takes only whole dates. In UTC the day is of no account, and no zone's rules can shift the time. */
 const ANY_DAY = '2001-01-15';
-
-/** A modal on an iPhone allows portrait only, unless told otherwise. */
-const ANY_ORIENTATION: ModalProps = { supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'] };
 
 /** A time that opens the system's picker. The picker closes as soon as the field is disabled. */
 export function TimeField({ label, value, disabled, onChange }: TimeFieldProps) {
@@ -35,18 +31,7 @@ export function TimeField({ label, value, disabled, onChange }: TimeFieldProps) 
           {text}
         </AppText>
       </Touchable>
-      {picking && (
-        <DateTimePickerModal
-          isVisible
-          mode="time"
-          date={date}
-          timeZoneName="UTC"
-          modalPropsIOS={ANY_ORIENTATION}
-          is24Hour={uses24HourClock()}
-          onConfirm={confirm}
-          onCancel={() => setPicking(false)}
-        />
-      )}
+      {picking && <TimePicker date={date} onPick={confirm} onCancel={() => setPicking(false)} />}
     </>
   );
 }

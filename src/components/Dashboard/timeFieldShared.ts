@@ -8,6 +8,12 @@ export interface TimeFieldProps {
   onChange(time: string): void;
 }
 
+export interface TimePickerProps {
+  date: Date;
+  onPick(date: Date): void;
+  onCancel(): void;
+}
+
 export const TIME_FIELD_STYLE = {
   minHeight: sizes.target,
   paddingLeft: 14,
