@@ -6,12 +6,14 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { setUpApp } from './src/appSetup';
+import { BehindDialogs } from './src/components/common/BehindDialogs';
 import { Toasts } from './src/components/common/Toasts';
 import { paperTheme } from './src/constants/theme';
 import { ServicesProvider } from './src/context/services';
-import { TapGuard, TapGuardContext } from './src/context/TapGuard';
+import { TapGuardContext } from './src/context/TapGuard';
 import { useShippedFonts } from './src/hooks/useShippedFonts';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { TapGuard } from './src/services/TapGuard';
 
 function Providers({ children }: { children: ReactNode }) {
   const [{ services, Wrapper }] = useState(setUpApp);
@@ -40,7 +42,9 @@ export default function App() {
     <Providers>
       {hasFonts && (
         <>
-          <AppNavigator />
+          <BehindDialogs>
+            <AppNavigator />
+          </BehindDialogs>
           <Toasts />
         </>
       )}

@@ -24,6 +24,7 @@ export const colors = {
   band: '#f0f0f0',
   white: '#ffffff',
   slate: '#2b2f33',
+  backdrop: 'rgba(0, 0, 0, 0.5)',
 } as const;
 
 export const tones = {
@@ -67,7 +68,5 @@ export const paperTheme = {
     onSurfaceVariant: colors.muted,
     onSurfaceDisabled: colors.muted,
     outline: colors.muted,
-    backdrop: 'rgba(0, 0, 0, 0.5)',
-    elevation: { ...DefaultTheme.colors.elevation, level3: colors.white },
   },
 };
