@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { useKeyboardCover } from '../../hooks/useKeyboardCover';
 import { CONFIG_FIELDS } from '../../motor/rules/configRules';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
@@ -18,8 +20,9 @@ const ROOM_UNDER_FIELD = 44;
 export function Config() {
   const { form, onTyped } = useConfigForm();
   const [barHeight, setBarHeight] = useState(0);
+  const keyboardCover = useKeyboardCover();
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={page.grey}>
+    <View testID="config" style={[page.grey, { paddingBottom: keyboardCover }]}>
       <KeyboardAwareScrollView
         contentContainerStyle={[page.column, page.scrollEnd]}
         keyboardShouldPersistTaps="handled"
@@ -41,6 +44,6 @@ export function Config() {
           <ConfigSaveBar form={form} />
         </ErrorBoundary>
       </ToastClearance>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
