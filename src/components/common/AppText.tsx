@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { colors, fonts } from '../../constants/theme';
@@ -9,10 +9,29 @@ interface Props extends TextProps {
   color?: string;
 }
 
-export function AppText({ variant = 'body', color, style, ...rest }: Props) {
-  const text = <NativeText style={[styles[variant], color !== undefined && { color }, style]} {...rest} />;
+const NUMBER_AND_UNIT = /(\d) (?=°C|%|(?:mA|A|ms|s|min|h|days?|m|dBm|Hz|bytes|AM|PM)\b)/g;
+
+const isWords = (child: ReactNode) => typeof child === 'string' || typeof child === 'number';
+
+/** Keeps each number on the same line as its unit, also where JSX gives the two as separate children. */
+function unbroken(children: ReactNode): ReactNode {
+  if (typeof children === 'string') return children.replace(NUMBER_AND_UNIT, '$1\u00a0');
+  if (!Array.isArray(children)) return children;
+  const parts: ReactNode[] = [];
+  for (const child of Children.toArray(children)) {
+    parts.push(isWords(child) && isWords(parts.at(-1)) ? `${parts.pop()}${child}` : child);
+  }
+  return parts.map(unbroken);
+}
+
+export function AppText({ variant = 'body', color, style, children, ...rest }: Props) {
+  const text = (
+    <NativeText style={[styles[variant], color !== undefined && { color }, style]} {...rest}>
+      {unbroken(children)}
+    </NativeText>
+  );
   if (rest.role !== 'alert') return text;
-  const words = Children.toArray(rest.children).filter((child) => typeof child !== 'object');
+  const words = Children.toArray(children).filter(isWords);
   return (
     <>
       {text}
