@@ -16,6 +16,8 @@ const Pages = createNativeStackNavigator<StackRoutes>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.teal, background: colors.white } };
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  // From iOS 26 a swipe back can start anywhere, and cancels the press that it starts on. This keeps it to the edge.
+  fullScreenGestureEnabled: false,
   header: ({ options, back, navigation }) => (
     <TitleHeader title={options.title ?? ''} onBack={back && (() => navigation.goBack())} />
   ),

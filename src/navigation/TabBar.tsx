@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppIcon, type IconName } from '../components/common/AppIcon';
 import { AppText } from '../components/common/AppText';
@@ -13,6 +13,9 @@ const ICONS: Record<TabName, IconName> = {
   Diagnostics: 'chart-line',
   Config: 'tune-variant',
 };
+
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface Props {
   layout: Layout;
@@ -29,7 +32,7 @@ const Tab = memo(function Tab({ tab, layout, isSelected, onChoose }: TabProps) {
   const color = isSelected ? colors.tealText : colors.muted;
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={layout === 'twoPanes' && tab === 'Dashboard' ? 'Dashboard and Diagnostics' : tab}
       aria-selected={isSelected}
       onPress={() => onChoose(tab)}

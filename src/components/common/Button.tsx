@@ -25,12 +25,14 @@ interface Props {
   large?: boolean;
   disabled?: boolean;
   busy?: boolean;
+  actsOnTouch?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Paper's button keeps its title to one line, which clips at large font sizes. This one wraps. */
-export function Button({ title, label = title, look = 'text', icon, large, disabled, busy, onPress, style }: Props) {
+export function Button(props: Props) {
+  const { title, label = title, look = 'text', icon, large, disabled, busy, actsOnTouch, onPress, style } = props;
   const { fill, ink } = LOOKS[look];
   const color = disabled ? colors.muted : ink;
   const backgroundColor = disabled && fill !== 'transparent' ? colors.line : fill;
@@ -39,6 +41,7 @@ export function Button({ title, label = title, look = 'text', icon, large, disab
       label={label}
       disabled={disabled}
       aria-busy={busy}
+      actsOnTouch={actsOnTouch}
       onPress={() => onPress()}
       style={[styles.button, large && styles.large, { backgroundColor }, style]}
     >

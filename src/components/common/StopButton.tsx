@@ -2,7 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
-import { isLinkUp, isPending } from '../../services/live/state';
+import { isLinkUp, isPending, mayBeMoving } from '../../services/live/state';
 import { Button } from './Button';
 
 interface Props {
@@ -15,6 +15,8 @@ export function StopButton({ look = 'danger', style }: Props) {
   const actions = useMotorActions();
   const linkUp = useLive(isLinkUp);
   const pending = useLive((state) => isPending(state, 'stop'));
+  // A still motor waits for a whole tap, or a scroll that began on Stop would turn its Auto off unnoticed.
+  const isUrgent = useLive(mayBeMoving);
   return (
     <Button
       title="Stop"
@@ -23,6 +25,7 @@ export function StopButton({ look = 'danger', style }: Props) {
       large
       disabled={!linkUp}
       busy={pending}
+      actsOnTouch={isUrgent}
       onPress={() => actions.stop()}
       style={style}
     />
