@@ -3,16 +3,8 @@ import { AppState } from 'react-native';
 
 import type { Services } from '../services';
 import { keepPerVisit } from '../services/keepPerVisit';
-import { MountQueue } from './MountQueue';
 
-function provide(services: Services) {
-  const { store } = services.motor;
-  return {
-    ...services,
-    ofVisit: keepPerVisit(store),
-    mountQueue: new MountQueue(),
-  };
-}
+const provide = (services: Services) => ({ ...services, ofVisit: keepPerVisit(services.motor.store) });
 
 type Provided = ReturnType<typeof provide>;
 

@@ -5,5 +5,3 @@ import type { LiveState } from '../services/live/state';
 
 /** One value of the live state. The component renders again only when that value changes. */
 export const useLive = <T>(select: (state: LiveState) => T): T => useStore(useServices().motor.store, select);
-
-export const useLiveWhileShown = useLive;
