@@ -9,6 +9,7 @@ const START_WALL_MS = Date.parse('2027-01-06T12:00:00Z');
 export class VirtualClock {
   ms = 0;
   timers = [];
+  watchers = [];
 
   constructor(startWallMs = START_WALL_MS) {
     this.startWallMs = startWallMs;
@@ -26,17 +27,26 @@ export class VirtualClock {
     };
   };
 
+  /** Calls a function whenever everything due at one instant has settled, from now on. */
+  watch(watcher) {
+    this.watchers.push(watcher);
+  }
+
   /** @param afterEach runs whenever everything due at one instant has settled */
   async advance(ms, afterEach) {
     const end = this.ms + ms;
+    const tell = () => {
+      afterEach?.();
+      this.watchers.forEach((watcher) => watcher());
+    };
     await settle();
-    afterEach?.();
+    tell();
     while (this.timers[0]?.at <= end) {
       const { at, action } = this.timers.shift();
       this.ms = at;
       action();
       await settle();
-      afterEach?.();
+      tell();
     }
     this.ms = end;
   }

@@ -55,6 +55,7 @@ export function createRig({
     /** Every operation handed to the radio, as "kind channel". */
     operations: [],
     notices: [],
+    isAway: false,
     interfere: () => undefined,
     get state() {
       return services.motor.store.getState();
@@ -79,6 +80,7 @@ export function createRig({
     tap: (command) => clock.result(command === 'stop' ? rig.actions.stop() : rig.actions.move(command)),
     /** The app goes to the background, where its timers stand still as on Android, or comes back. */
     setAway(isAway) {
+      rig.isAway = isAway;
       if (isAway) timers.suspend();
       services.setForeground(!isAway);
       if (!isAway) timers.resume();
