@@ -4,8 +4,6 @@
  */
 import { Buffer } from 'node:buffer';
 
-import { DeviceEventEmitter, Platform } from 'react-native';
-
 import { MOTOR_SERVICE_UUID } from '../../src/motor/profile';
 import { channelOf } from '../../src/simulator/SimulatedMotor';
 
@@ -37,13 +35,18 @@ export class FakeBleNative {
   DisconnectionEvent = 'DisconnectionEvent';
   RestoreStateEvent = 'RestoreStateEvent';
 
+  /** It is given React Native's parts, so that it can also stand under an exported bundle. */
+  constructor({ os, events }) {
+    this.android = os === 'android';
+    this.events = events;
+  }
+
   /** Starts afresh on a radio. The library keeps hold of this object, so it is reused. */
   attach(radio, clock) {
     this.stopWatching?.();
     Object.assign(this, {
       radio,
       clock,
-      android: Platform.OS === 'android',
       created: 0,
       scanStarts: [],
       stopScan: null,
@@ -73,7 +76,7 @@ export class FakeBleNative {
 
   get listenerCount() {
     const events = ['ScanEvent', 'ReadEvent', 'StateChangeEvent', 'DisconnectionEvent'];
-    return events.reduce((sum, event) => sum + DeviceEventEmitter.listenerCount(event), 0);
+    return events.reduce((sum, event) => sum + this.events.listenerCount(event), 0);
   }
 
   addListener() {}
@@ -81,7 +84,7 @@ export class FakeBleNative {
 
   createClient() {
     this.created++;
-    this.stopWatching = this.radio.watchState((state) => DeviceEventEmitter.emit('StateChangeEvent', STATES[state]));
+    this.stopWatching = this.radio.watchState((state) => this.events.emit('StateChangeEvent', STATES[state]));
   }
 
   async state() {
@@ -97,7 +100,7 @@ export class FakeBleNative {
       (this.android && (!this.permitted ? 101 : !this.locationOn ? 601 : throttled ? 600 : null));
     // A start resolves whatever happens; failures come through the listener.
     if (errorCode) {
-      this.clock.after(1, () => DeviceEventEmitter.emit('ScanEvent', [errorJson({ errorCode }), null]));
+      this.clock.after(1, () => this.events.emit('ScanEvent', [errorJson({ errorCode }), null]));
       return;
     }
     this.scanStarts.push(now);
@@ -115,7 +118,7 @@ export class FakeBleNative {
         mtu: 23,
       };
       reported.add(found.id);
-      DeviceEventEmitter.emit('ScanEvent', [null, device]);
+      this.events.emit('ScanEvent', [null, device]);
     });
   }
 
@@ -163,15 +166,13 @@ export class FakeBleNative {
     link.onLost?.();
     for (const [transaction, monitor] of this.monitors) {
       const errorCode = !this.android && this.radio.state === 'off' ? 102 : DISCONNECTED;
-      DeviceEventEmitter.emit('ReadEvent', [errorJson({ errorCode, ...error }), null, transaction]);
+      this.events.emit('ReadEvent', [errorJson({ errorCode, ...error }), null, transaction]);
       if (this.android) monitor.resolve();
       else monitor.reject(failure({ errorCode: CANCELLED }));
     }
     this.monitors.clear();
     if (this.disconnectEventMs === null) return;
-    this.clock.after(this.disconnectEventMs, () =>
-      DeviceEventEmitter.emit('DisconnectionEvent', [null, { id: link.id }]),
-    );
+    this.clock.after(this.disconnectEventMs, () => this.events.emit('DisconnectionEvent', [null, { id: link.id }]));
   }
 
   async requestConnectionPriorityForDevice(id, priority) {
@@ -248,7 +249,7 @@ export class FakeBleNative {
       const deliver = (packet) => {
         const update = { uuid, value: base64(packet) };
         const read = this.pendingReads.get(uuid);
-        const emit = () => DeviceEventEmitter.emit('ReadEvent', [null, update, transaction]);
+        const emit = () => this.events.emit('ReadEvent', [null, update, transaction]);
         if (this.pendingReads.delete(uuid)) read(update);
         // Android hands values over on another thread: after the write's result, and even after a remove.
         else if (this.android) this.clock.after(0, emit);
