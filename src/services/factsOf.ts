@@ -1,9 +1,14 @@
 import type { Schedule } from '../motor/protocol/messages';
 import { countedOn } from '../motor/rules/clockDrift';
-import type { MotorFacts } from '../motor/rules/motorFacts';
+import { demandOf, type MotorFacts } from '../motor/rules/motorFacts';
+import type { Draft } from './drafts/Drafts';
 import { ambientOf, isAcknowledging, isCurrent, offers, type LiveState } from './live/state';
 
 const NO_SCHEDULE: Schedule = { enabled: false, openTime: null, closeTime: null };
+
+/** Whether Auto is on; null unless the motor has said so on this connection. */
+export const presentAutoMode = (live: LiveState) =>
+  isCurrent(live, 'status') ? (live.status?.autoMode ?? null) : null;
 
 /** The facts that change only with a report or a request. The same state gives the same values, for shallow comparing. */
 export function reportedFacts(live: LiveState): Omit<MotorFacts, 'motorTime'> {
@@ -17,19 +22,31 @@ export function reportedFacts(live: LiveState): Omit<MotorFacts, 'motorTime'> {
     state: status?.state ?? null,
     positionPct: status?.positionPct ?? null,
     maxOpenPct: config?.maxOpenPct ?? null,
-    autoMode: status?.autoMode || (live.tapped === 'autoOn' ? null : (status?.autoMode ?? null)),
+    autoMode: live.tapped === 'autoOn' ? null : presentAutoMode(live),
     ambientC: environment && ambientOf(live),
     setpointC: environment?.setpointC ?? null,
     hysteresisC: environment?.hysteresisC ?? null,
     batteryPct: environment?.batteryPct ?? null,
     lowBatteryPct: config?.lowBatteryPct ?? null,
-    faults: isCurrent(live, 'faults') && !isAckUnderWay ? live.faults : null,
+    faults: isCurrent(live, 'faults') && !isAckUnderWay && live.unreadableFaults === 0 ? live.faults : null,
     schedule: !live.schedule && !offers(live, 'schedule') ? NO_SCHEDULE : schedule,
   };
 }
 
+/** The motor's clock, counted on from its last reading. */
+export function motorTimeAt(live: LiveState, nowMs: number): MotorFacts['motorTime'] {
+  const read = isCurrent(live, 'config') ? live.config?.deviceClock : null;
+  return read ? countedOn(read, nowMs - live.configAtMs) : null;
+}
+
 /** What can be relied on of the open motor at this moment. */
-export function factsOf(live: LiveState, nowMs: number): MotorFacts {
-  const clockRead = isCurrent(live, 'config') ? live.config?.deviceClock : null;
-  return { ...reportedFacts(live), motorTime: clockRead ? countedOn(clockRead, nowMs - live.configAtMs) : null };
+export const factsOf = (live: LiveState, nowMs: number): MotorFacts => ({
+  ...reportedFacts(live),
+  motorTime: motorTimeAt(live, nowMs),
+});
+
+/** Until the motor reports a thermostat save, it may be following either band. Where they differ, neither is relied on. */
+export function allowingForSave<Facts extends MotorFacts>({ isSaving, sent, result }: Draft, facts: Facts): Facts {
+  const isUnreported = isSaving || result?.fields.some(({ fate }) => fate === 'accepted' || fate === 'unconfirmed');
+  return isUnreported && demandOf({ ...facts, ...sent }) !== demandOf(facts) ? { ...facts, setpointC: null } : facts;
 }

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { usePositionDisagrees } from '../../hooks/usePosition';
 import { percent } from '../../motor/wording/format';
 import { PositionBar } from '../common/PositionBar';
 import { Reading } from '../common/Reading';
 import { StatusChip } from './StatusChip';
 
 export function MotionState() {
+  const disagrees = usePositionDisagrees();
   return (
     <View style={styles.state}>
       <View style={styles.line}>
@@ -15,7 +17,7 @@ export function MotionState() {
           testID="position-value"
           channel="status"
           room={5}
-          select={(state) => percent(state.status?.positionPct)}
+          select={(state) => percent(disagrees ? null : state.status?.positionPct)}
         />
       </View>
       <PositionBar />

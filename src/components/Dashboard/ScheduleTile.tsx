@@ -1,21 +1,20 @@
 import { colors } from '../../constants/theme';
-import { describeValue } from '../../hooks/describeSave';
-import { scheduleTime } from '../../hooks/timeOfDay';
 import { useDrafts, useDraftState } from '../../hooks/useDrafts';
 import { useFreshClock } from '../../hooks/useFreshClock';
 import { useLive } from '../../hooks/useLive';
-import { useMotorClock } from '../../hooks/useMotorClock';
-import { useSituation } from '../../hooks/useSituation';
+import { useMotorFacts } from '../../hooks/useMotorFacts';
 import { scheduleError } from '../../motor/rules/limits';
-import { scheduleSaveEffect } from '../../motor/rules/nextMove';
 import { CONTROL_LABELS } from '../../motor/wording/controls';
 import { capitalised } from '../../motor/wording/format';
+import { saveWarning } from '../../motor/wording/startWords';
+import { scheduleClockWarning } from '../../motor/wording/summary';
+import { describeValue } from '../../services/drafts/describeSave';
 import { hasEdits } from '../../services/drafts/Drafts';
 import { isReady, mayBeMoving, offers } from '../../services/live/state';
 import { AppText } from '../common/AppText';
 import { Reading } from '../common/Reading';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
-import { IdleSaveButton, SaveBar } from '../common/SaveBar';
+import { SaveRow } from '../common/SaveBar';
 import { Row, Section } from '../common/Section';
 import { Toggle } from '../common/Toggle';
 import { TimeField } from './TimeField';
@@ -86,37 +85,38 @@ function ScheduleFields() {
         </AppText>
       )}
       {ready && moving && <AppText variant="note">Times can be changed once the motor is at rest.</AppText>}
-      <IdleSaveButton subject="schedule" />
     </>
+  );
+}
+
+function ScheduleSave() {
+  const drafts = useDrafts();
+  const { isRead, draft, values, error } = useEditedSchedule();
+  const facts = useMotorFacts();
+  const { enabled, openTime, closeTime } = values;
+  // A switch that is not reported may be on.
+  const schedule = { enabled: enabled ?? true, openTime: openTime ?? '', closeTime: closeTime ?? '' };
+  return (
+    <SaveRow
+      subject="schedule"
+      caution={saveWarning({ kind: 'schedule', schedule }, facts) ?? scheduleClockWarning({ ...facts, schedule })}
+      problem={!isRead ? "Waiting for the motor's schedule." : error && 'Choose two different times to save.'}
+      onSave={() => drafts.save('schedule', draft.edits)}
+    />
   );
 }
 
 export function ScheduleTile() {
   const offered = useLive((state) => offers(state, 'schedule'));
   const schedule = useLive((state) => state.schedule);
-  const isSwitchingOn = useDraftState((drafts) => drafts.schedule.edits.enabled);
+  const { edits, result } = useDraftState((drafts) => drafts.schedule);
   if (!offered && !schedule) return null;
   return (
     <Section title="Schedule">
       <ReadProblemNotice channel="schedule" subject="schedule" />
       {offered ? <ScheduleFields /> : <FixedSchedule />}
-      {(schedule?.enabled || isSwitchingOn) && <ClockWatch />}
+      {(offered || result) && <ScheduleSave />}
+      {(schedule?.enabled || edits.enabled) && <ClockWatch />}
     </Section>
-  );
-}
-
-export function ScheduleSaveBar() {
-  const drafts = useDrafts();
-  const { isRead, draft, error } = useEditedSchedule();
-  const situation = useSituation();
-  const clock = useMotorClock(hasEdits(draft));
-  return (
-    <SaveBar
-      subject="schedule"
-      title="Schedule"
-      effect={scheduleSaveEffect(situation, draft.edits, clock, scheduleTime)}
-      problem={!isRead ? "Waiting for the motor's schedule." : error && 'Choose two different times to save.'}
-      onSave={() => drafts.save('schedule', draft.edits)}
-    />
   );
 }

@@ -1,20 +1,15 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
-import { useLayout } from '../../hooks/useWidth';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
-import { WithDraft } from '../common/SaveBar';
 import { Section } from '../common/Section';
-import { ToastClearance } from '../common/ToastClearance';
 import { Thermostat } from '../Thermostat';
-import { ThermostatSaveBar } from '../Thermostat/ThermostatSaveBar';
-import { FaultBanner } from './FaultBanner';
 import { MotionButtons } from './MotionButtons';
 import { MotionState } from './MotionState';
 import { Readings } from './Readings';
-import { ScheduleSaveBar, ScheduleTile } from './ScheduleTile';
+import { ScheduleTile } from './ScheduleTile';
 import { Summary } from './Summary';
 import { useInView } from './useInView';
 
@@ -26,8 +21,6 @@ interface Props {
 /** All that comes and goes is below the motion buttons or beside them, so that Stop never shifts. */
 export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
   const { inView, scrollProps, onTargetLayout } = useInView(onButtonsInView);
-  // A phone on its side has no height to spare, so a long summary must not push the battery out of view.
-  const readingsFirst = useLayout() === 'sideTabs';
   return (
     <View style={page.grey}>
       <ScrollView contentContainerStyle={page.scrollEnd} {...scrollProps}>
@@ -40,12 +33,10 @@ export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
           </View>
           <View style={styles.column}>
             <ErrorBoundary>
-              {readingsFirst && <Readings />}
+              <Summary onShowFaults={onShowFaults} />
+              <Readings />
               <ReadProblemNotice channel="status" subject="motor's state" />
               <ReadProblemNotice channel="environment" subject="temperature and battery" />
-              <FaultBanner onPress={onShowFaults} />
-              <Summary />
-              {!readingsFirst && <Readings />}
             </ErrorBoundary>
           </View>
         </View>
@@ -58,16 +49,6 @@ export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
           </ErrorBoundary>
         </View>
       </ScrollView>
-      <ToastClearance place="pane">
-        <ErrorBoundary>
-          <WithDraft subject="thermostat">
-            <ThermostatSaveBar />
-          </WithDraft>
-          <WithDraft subject="schedule">
-            <ScheduleSaveBar />
-          </WithDraft>
-        </ErrorBoundary>
-      </ToastClearance>
     </View>
   );
 }

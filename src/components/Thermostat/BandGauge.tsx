@@ -98,7 +98,7 @@ export function BandGauge(props: Props) {
               y={SAVED_Y + 4}
               textAnchor={savedOnLeft ? 'end' : 'start'}
             >
-              On motor
+              Saved
             </PlotLabel>
           </>
         )}
@@ -109,11 +109,7 @@ export function BandGauge(props: Props) {
 
   return (
     <Greyable channel="environment">
-      <Plot
-        height={(savedBand ? SAVED_Y : THRESHOLDS_Y) + 8}
-        label={`Temperature band. ${describeBand(band)}`}
-        testID="band-gauge"
-      >
+      <Plot height={SAVED_Y + 8} label={`Temperature band. ${describeBand(band)}`} testID="band-gauge">
         {draw}
       </Plot>
     </Greyable>

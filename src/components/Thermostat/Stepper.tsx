@@ -75,9 +75,9 @@ interface Props {
 export function Stepper({ setting, value, color, disabled, onChange }: Props) {
   const label = CONTROL_LABELS[setting];
   const { min, max } = SETTINGS[setting];
-  const canStep = (direction: 1 | -1) => !disabled && value !== null && (direction > 0 ? value < max : value > min);
+  const canStep = (direction: 1 | -1) => !disabled && (value === null || (direction > 0 ? value < max : value > min));
   const step = (direction: 1 | -1) => {
-    if (value !== null && canStep(direction)) onChange(stepSetting(setting, value, direction));
+    if (canStep(direction)) onChange(stepSetting(setting, value, direction));
   };
   const name = label.toLowerCase();
 

@@ -3,8 +3,8 @@ import Animated from 'react-native-reanimated';
 
 import { colors } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
+import { usePosition } from '../../hooks/usePosition';
 import { percent } from '../../motor/wording/format';
-import type { LiveState } from '../../services/live/state';
 import { AppText } from './AppText';
 import { Greyable } from './Reading';
 
@@ -16,10 +16,8 @@ export const TRACK = { height: 14, borderRadius: 7, overflow: 'hidden', backgrou
 /** Slides a track's fill into view, which needs no new layout. */
 export const filledTo = (pct: number) => ({ transform: [{ translateX: `${Math.min(0, pct - 100)}%` as const }] });
 
-const positionOf = ({ status }: LiveState) => status?.positionPct ?? null;
-
 function Fill() {
-  const positionPct = useLive(positionOf);
+  const positionPct = usePosition();
   return (
     <View
       role="progressbar"
@@ -27,18 +25,22 @@ function Fill() {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={positionPct === null ? undefined : Math.round(positionPct)}
-      style={TRACK}
+      aria-valuetext={positionPct === null ? 'Not known' : undefined}
+      // An empty track means closed, so a position that is not known has only an outline.
+      style={[TRACK, positionPct === null && styles.unknown]}
     >
-      <Animated.View
-        style={{
-          flex: 1,
-          backgroundColor: colors.teal,
-          ...filledTo(positionPct ?? 0),
-          transitionProperty: 'transform',
-          transitionDuration: GLIDE_MS,
-          transitionTimingFunction: 'linear',
-        }}
-      />
+      {positionPct !== null && (
+        <Animated.View
+          style={{
+            flex: 1,
+            backgroundColor: colors.teal,
+            ...filledTo(positionPct),
+            transitionProperty: 'transform',
+            transitionDuration: GLIDE_MS,
+            transitionTimingFunction: 'linear',
+          }}
+        />
+      )}
     </View>
   );
 }
@@ -67,6 +69,7 @@ export function PositionBar() {
 }
 
 const styles = StyleSheet.create({
+  unknown: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.muted, backgroundColor: 'transparent' },
   limit: { position: 'absolute', top: -4, bottom: -4, width: 3, marginLeft: -1.5, backgroundColor: colors.red },
   ends: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 4 },
 });

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { useServices } from '../../context/services';
 import { useLive } from '../../hooks/useLive';
+import { useMotorActions } from '../../hooks/useMotorActions';
+import { useFactsAtTap } from '../../hooks/useMotorFacts';
 import type { Request } from '../../motor/protocol/requests';
 import type { MotorFacts } from '../../motor/rules/motorFacts';
 import { startAfter } from '../../motor/rules/startAfter';
 import { describeStart } from '../../motor/wording/startWords';
-import { factsOf } from '../../services/factsOf';
 import { isReady, offers } from '../../services/live/state';
 import { AppDialog } from './AppDialog';
 import { Button } from './Button';
@@ -33,19 +33,20 @@ interface Question {
  * Render `question` beside the control.
  */
 export function useAskFirst() {
-  const { motor, clock } = useServices();
+  const actions = useMotorActions();
+  const factsNow = useFactsAtTap();
+  const canSwitchAuto = useLive((state) => offers(state, 'auto'));
   const ready = useLive(isReady);
   const [asked, setAsked] = useState<Question | null>(null);
 
   function ask(write: Write, justSet?: Partial<MotorFacts>): void {
     const { request, verb, cautions = [] } = write;
-    const live = motor.store.getState();
-    const start = startAfter(request, { ...factsOf(live, clock.now()), ...justSet });
+    const start = startAfter(request, { ...factsNow(), ...justSet });
     // A start that waits for a fault is announced when that fault is acknowledged.
     if (start && start.heldBy !== 'fault') {
       const isByAuto = start.cause === 'auto';
       const detail = [describeStart(isByAuto ? 'Auto' : 'The schedule', start), ...cautions];
-      const offersAutoOff = isByAuto && request.kind === 'acknowledge' && offers(live, 'auto');
+      const offersAutoOff = isByAuto && request.kind === 'acknowledge' && canSwitchAuto;
       setAsked({ write, title: 'Keep clear of the motor', detail, offersAutoOff });
     } else if (cautions.length > 0) setAsked({ write, title: `${verb} these settings?`, detail: cautions });
     else write.send();
@@ -63,7 +64,7 @@ export function useAskFirst() {
   const turnAutoOffFirst = async () => {
     close();
     // The schedule could still start it.
-    if (await motor.actions.move('autoOff')) ask(write, { autoMode: false });
+    if (await actions.move('autoOff')) ask(write, { autoMode: false });
   };
   const question = (
     <AppDialog title={title} detail={detail} stacked onDismiss={close}>

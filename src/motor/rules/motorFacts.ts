@@ -1,6 +1,6 @@
 /** What is known of a motor, and what Auto and the schedule make of it. */
 import { RUN_FAULTS } from '../profile';
-import type { Fault, MotorState, Schedule } from '../protocol/messages';
+import type { Fault, MotorState, Schedule, Status } from '../protocol/messages';
 import type { ZonedTime } from '../protocol/zonedTime';
 import { bandOf, demandAt, type Demand } from './thermostat';
 
@@ -25,7 +25,7 @@ export type End = Exclude<Demand, 'hold'>;
 
 export const hasBlockingFault = ({ faults }: MotorFacts) => !!faults?.some((fault) => !fault.acknowledged);
 
-export const isRunFault = ({ code }: Fault) => RUN_FAULTS.some((runFault) => runFault === code);
+export const isRunFault = ({ code }: Fault) => RUN_FAULTS.includes(code);
 
 /** Null if that is not known. */
 export const isBatteryLow = ({ batteryPct, lowBatteryPct }: MotorFacts) =>
@@ -34,6 +34,15 @@ export const isBatteryLow = ({ batteryPct, lowBatteryPct }: MotorFacts) =>
 /** A motor whose limit was lowered while it stood open. Told to open, it closes to that limit. */
 export const isBeyondLimit = ({ state, positionPct, maxOpenPct }: MotorFacts) =>
   state !== 'closed' && positionPct !== null && maxOpenPct !== null && Math.round(positionPct) > maxOpenPct;
+
+/** A position is often an estimate, and may be this far out on a healthy motor. */
+const NEAR_CLOSED_PCT = 10;
+
+/** "Closed" far from 0 %, or "open" at 0 %. */
+export function contradictsState({ state, positionPct }: Status): boolean {
+  if (positionPct === null) return false;
+  return state === 'closed' ? positionPct > NEAR_CLOSED_PCT : state === 'open' && positionPct === 0;
+}
 
 /** Whether the motor is at this end of its travel, or on its way there. Null if that is not known. */
 export function isAt(end: End, facts: MotorFacts): boolean | null {

@@ -29,9 +29,14 @@ export function bandOf({ setpointC, hysteresisC }: ThermostatSettings): Temperat
 export const describeBand = ({ opensAtC, closesAtC }: TemperatureBand) =>
   `Opens at ${celsius(opensAtC)}, closes at ${celsius(closesAtC)}`;
 
+type KnownSettings = Record<keyof ThermostatSettings, number | null>;
+
+export const bandFrom = ({ setpointC, hysteresisC }: KnownSettings): TemperatureBand | null =>
+  setpointC === null || hysteresisC === null ? null : bandOf({ setpointC, hysteresisC });
+
 /** As describeBand, for a motor that may report only a setpoint, or nothing. */
-export function describeThermostat({ setpointC, hysteresisC }: Record<keyof ThermostatSettings, number | null>) {
-  if (setpointC === null) return 'The motor does not report where it opens and closes';
+export function describeThermostat({ setpointC, hysteresisC }: KnownSettings): string {
+  if (setpointC === null) return 'The motor has not said what it is set to';
   if (hysteresisC === null) return `Opens somewhat above ${celsius(setpointC)}, closes somewhat below`;
   return describeBand(bandOf({ setpointC, hysteresisC }));
 }
@@ -41,10 +46,12 @@ export function demandAt(ambientC: number, { opensAtC, closesAtC }: TemperatureB
   return tenths(ambientC) <= tenths(closesAtC) ? 'close' : 'hold';
 }
 
-export const distanceC = (a: number, b: number) => Math.abs(tenths(a) - tenths(b)) / 10;
+/** Where a stepper starts while the motor has not reported its value. */
+const FIRST_VALUES: ThermostatSettings = { setpointC: 20, hysteresisC: 2 };
 
 /** The next value on the grid. One that is off the grid, or outside the range, lands on it in one step. */
-export function stepSetting(key: keyof ThermostatSettings, value: number, direction: 1 | -1): number {
+export function stepSetting(key: keyof ThermostatSettings, value: number | null, direction: 1 | -1): number {
+  if (value === null) return FIRST_VALUES[key];
   const steps = hundredths(value) / hundredths(SETTINGS[key].step);
   const next = direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1;
   return clamp(next * SETTINGS[key].step, SETTINGS[key]) + 0;

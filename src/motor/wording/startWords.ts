@@ -1,4 +1,6 @@
-import type { Start } from '../rules/startAfter';
+import type { Request } from '../protocol/requests';
+import type { MotorFacts } from '../rules/motorFacts';
+import { startAfter, type Start } from '../rules/startAfter';
 import { percent } from './format';
 
 const WHEN = { fault: 'once the fault is cleared', battery: 'once charged' };
@@ -10,4 +12,10 @@ const WHEN = { fault: 'once the fault is cleared', battery: 'once charged' };
 export function describeStart(subject: string, { move, isCertain, heldBy }: Start, certainly = 'will'): string {
   const action = move && typeof move === 'object' ? `close it to ${percent(move.closeToPct)}` : `${move ?? 'move'} it`;
   return `${subject} ${isCertain ? certainly : 'may'} ${action} ${heldBy ? WHEN[heldBy] : 'now'}.`;
+}
+
+/** For beside a Save button; null if saving starts nothing. */
+export function saveWarning(request: Request, facts: MotorFacts): string | null {
+  const start = startAfter(request, facts);
+  return start && describeStart('Saving', start);
 }

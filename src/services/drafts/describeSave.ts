@@ -1,7 +1,7 @@
 import type { Settings } from '../../motor/protocol/settings';
 import { CONTROL_LABELS, formatSetting, type SettingValue } from '../../motor/wording/controls';
-import { isSettled, type SavedField, type SaveResult } from '../live/saveResult';
 import { scheduleTime } from '../../motor/wording/timeOfDay';
+import { isSettled, type SavedField, type SaveResult } from '../live/saveResult';
 
 /** A setting's value, with a time of day in the phone's habit. */
 export function describeValue(key: keyof Settings, value: SettingValue): string {
@@ -10,28 +10,31 @@ export function describeValue(key: keyof Settings, value: SettingValue): string 
 }
 
 function describeField({ key, fate, reported }: SavedField): string {
+  const label = key === 'enabled' ? CONTROL_LABELS.schedule : CONTROL_LABELS[key];
   const value = describeValue(key, reported);
   const words = {
-    saved: `the motor now holds ${value}`,
-    adjusted: `the motor chose ${value} instead`,
-    kept: `not saved, the motor holds ${value}`,
-    unconfirmed: `not confirmed, the motor last reported ${value}`,
-    unsupported: 'not supported by this motor',
+    saved: `${label} ${value}`,
+    accepted: `${label} will show when the motor next reports`,
+    adjusted: `${label}: the motor chose ${value}`,
+    kept: `${label} is still ${value}`,
+    unconfirmed: reported == null ? `${label} may not have changed` : `${label} may still be ${value}`,
+    unsupported: `${label} cannot be changed on this motor`,
   };
-  return `${CONTROL_LABELS[key]}: ${words[fate]}.`;
+  return `${words[fate]}.`;
 }
 
 function verdict(fields: SavedField[]): { tone: 'good' | 'warning'; title: string } {
   const fates = new Set(fields.map(({ fate }) => fate));
   const all = (...allowed: SavedField['fate'][]) => [...fates].every((fate) => allowed.includes(fate));
   if (all('saved')) return { tone: 'good', title: 'Saved' };
-  if (all('saved', 'adjusted')) return { tone: 'warning', title: 'Adjusted by the motor' };
-  if (fates.has('saved') || fates.has('adjusted')) return { tone: 'warning', title: 'Only part was saved' };
+  if (all('saved', 'accepted')) return { tone: 'good', title: 'Sent' };
+  if (all('saved', 'accepted', 'adjusted')) return { tone: 'warning', title: 'Adjusted by the motor' };
+  if (!all('kept', 'unconfirmed', 'unsupported')) return { tone: 'warning', title: 'Only part was saved' };
   return { tone: 'warning', title: fates.has('unconfirmed') ? 'Not confirmed' : 'Not saved' };
 }
 
 /** What the motor made of a save. Trouble on the way is left out if every field got through. */
 export function describeSave({ fields, trouble }: SaveResult) {
-  const lines = [fields.every(isSettled) ? null : trouble, ...fields.map(describeField)];
-  return { ...verdict(fields), detail: lines.filter(Boolean).join('\n') };
+  const sentences = [fields.every(isSettled) ? null : trouble, ...fields.map(describeField)];
+  return { ...verdict(fields), detail: sentences.filter(Boolean).join(' ') };
 }

@@ -3,11 +3,13 @@ import type { SettingValue } from '../../motor/wording/controls';
 
 export interface SavedField {
   key: keyof Settings;
-  /**
-   * saved: the motor reports the new value. adjusted: it reports a different new value. kept: it reports its old
-   * one. unconfirmed: it has reported nothing since. unsupported: its firmware lacks the setting.
-   */
-  fate: 'saved' | 'adjusted' | 'kept' | 'unconfirmed' | 'unsupported';
+  fate:
+    | 'saved' // The motor reports the new value.
+    | 'accepted' // It has the write, and has not reported since. Some motors report only now and then.
+    | 'adjusted' // It reports a different new value.
+    | 'kept' // It reports its old value.
+    | 'unconfirmed' // The write may not have reached it, and it has not reported since.
+    | 'unsupported'; // Its firmware lacks the setting.
   /** The last value that the motor reported. */
   reported: SettingValue;
 }
@@ -19,4 +21,4 @@ export interface SaveResult {
 }
 
 /** Whether the motor has had the last word on this field, so that the edit to it is over. */
-export const isSettled = ({ fate }: SavedField) => fate !== 'kept' && fate !== 'unconfirmed';
+export const isSettled = ({ fate }: SavedField) => fate === 'saved' || fate === 'adjusted' || fate === 'unsupported';

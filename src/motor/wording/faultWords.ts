@@ -1,0 +1,43 @@
+import { describeFault, FAULT_CODES } from '../profile';
+import type { Fault } from '../protocol/messages';
+import { isRunFault } from '../rules/motorFacts';
+import { capitalised } from './format';
+
+/** A fault as an owner would put it. One that has no row here is given by its description. */
+const OWNERS_WORDS = new Map<number, string>([
+  [FAULT_CODES.runTooLong, 'a run took too long'],
+  [FAULT_CODES.noCurrent, 'no power is reaching the motor'],
+  [FAULT_CODES.overcurrent, 'something may be blocking it'],
+  [FAULT_CODES.batteryCritical, 'the battery is almost flat'],
+  [FAULT_CODES.solarFailed, 'the solar panel is not charging'],
+  [FAULT_CODES.sensorFailed, 'the temperature sensor has failed'],
+  [FAULT_CODES.bothInputs, 'both wired switches are on at once'],
+  [FAULT_CODES.clockNotSet, 'the clock is not set'],
+]);
+
+/** The last list of faults, even if it is old, because it still blocks Open and Close. */
+export interface ListedFaults {
+  listedFaults: readonly Fault[] | null;
+  /** How many more have a code that cannot be read. */
+  unreadableFaults: number;
+  isFaultListCut: boolean;
+}
+
+export const isBlockedByFault = ({ listedFaults, unreadableFaults }: ListedFaults) =>
+  unreadableFaults > 0 || !!listedFaults?.some((fault) => !fault.acknowledged);
+
+function wordsFor(fault: Fault, isMoving: boolean): string {
+  const words = OWNERS_WORDS.get(fault.code) ?? describeFault(fault.code).description;
+  return isRunFault(fault) && !fault.acknowledged && !isMoving ? `Stopped: ${words}` : capitalised(words);
+}
+
+/** The fault that matters most, and how many more there are. Null if there is none. */
+export function faultHeadline(list: ListedFaults, isMoving: boolean): string | null {
+  const { listedFaults, unreadableFaults, isFaultListCut } = list;
+  const others = (listedFaults?.length ?? 0) + unreadableFaults - 1;
+  if (others < 0) return null;
+  const fault = listedFaults?.find((each) => !each.acknowledged) ?? (unreadableFaults > 0 ? null : listedFaults?.[0]);
+  const words = fault ? wordsFor(fault, isMoving) : 'Fault with an unreadable code';
+  if (others === 0) return words;
+  return `${words}, and ${isFaultListCut ? 'at least ' : ''}${others} more ${others > 1 ? 'faults' : 'fault'}`;
+}
