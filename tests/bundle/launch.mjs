@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+
+import { bundleFile } from '../../scripts/phoneScripts.mjs';
+import { Bundle } from './standIn/Bundle.mjs';
+import { Phone } from './standIn/Phone.mjs';
+import { User } from './User.mjs';
+
+const bundles = {};
+
+/** A fresh install, at its Device list. */
+export async function launch(os, options) {
+  const phone = new Phone((bundles[os] ??= new Bundle(os, bundleFile(os))), options);
+  const user = new User(phone);
+  const [motor] = phone.bluetooth.motors;
+  /** The messages that have reached the first motor. */
+  const heard = [];
+  motor.heard.on(({ message }) => heard.push(message));
+  phone.launch();
+  await user.until(() => user.find('Add device'));
+  await user.pass(1000);
+  return { phone, user, controller: motor.controller, heard };
+}
+
+export async function launchConnected(os, options) {
+  const world = await launch(os, options);
+  await world.user.tap('Add device', 2000);
+  await world.user.tap(/^Roof vent/, 3000);
+  return world;
+}
+
+export const assertNone = (faults) => assert.ok(faults.length === 0, `\n${[...new Set(faults)].join('\n')}`);
