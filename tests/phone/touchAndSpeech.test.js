@@ -6,8 +6,8 @@ import { AppText } from '../../src/components/common/AppText';
 import { isAndroid } from '../support/phone';
 import { button, happen, launchConnected, openTab, pass, reading, systemBack, tap } from '../support/phoneApp';
 
-const ON_STOP = { nativeEvent: { pageX: 90, pageY: 300 } };
-const touchStop = () => happen(() => fireEvent(button('Stop'), 'touchStart', ON_STOP));
+const FINGER = { nativeEvent: { pageX: 90, pageY: 300 } };
+const touchStop = () => happen(() => fireEvent(button('Stop'), 'touchStart', FINGER));
 const stopsIn = (heard) => heard.filter(({ cmd }) => cmd === 'stop').length;
 
 test('a moving motor stops as the finger lands, so a slip or a scroll cannot lose the Stop', async () => {
@@ -15,7 +15,7 @@ test('a moving motor stops as the finger lands, so a slip or a scroll cannot los
   await tap('Open', 1000);
   await touchStop();
   expect(controller.state).toBe('stopped');
-  await happen(() => fireEvent.press(button('Stop'), ON_STOP));
+  await happen(() => fireEvent.press(button('Stop'), FINGER));
   expect(stopsIn(heard)).toBe(1);
 
   await tap('Open', 1000);
@@ -29,8 +29,18 @@ test("a scroll that begins on a still motor's Stop leaves Auto on, and a whole t
   await tap(screen.getByLabelText('Auto'), 1000);
   await touchStop();
   expect(controller.autoMode).toBe(true);
-  await happen(() => fireEvent.press(button('Stop'), ON_STOP));
+  await happen(() => fireEvent.press(button('Stop'), FINGER));
   expect(stopsIn(heard)).toBe(1);
+});
+
+test('a switch that the motor flips under the finger does not flip back at release', async () => {
+  const { controller } = await launchConnected();
+  const auto = () => screen.getByLabelText('Auto');
+  await tap(auto(), 1000);
+  fireEvent(auto(), 'touchStart', FINGER);
+  await happen(() => controller.command('stop'), 1000);
+  await happen(() => fireEvent.press(auto(), FINGER), 1000);
+  expect(controller.autoMode).toBe(false);
 });
 
 test('a swipe back starts only at the edge, and the tabs are announced as controls', async () => {

@@ -18,29 +18,36 @@ interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+interface Finger {
+  /** A switch's state when the finger landed. If the motor flips it meanwhile, the tap would do the opposite. */
+  meant: PressableProps['aria-checked'];
+  hasActed: boolean;
+}
+
 /** Anything that can be tapped: named, big enough for a glove, visibly pressed, and safe from a double tap. */
 export function Touchable({ label, actsOnTouch, style, onPress, ...rest }: Props) {
+  const checked = rest['aria-checked'];
   // Stop is known by its name, so that no Stop anywhere can be left without its exemption.
-  const takesTap = useTapGuard(`${label} ${rest['aria-checked']}`, label === 'Stop');
+  const takesTap = useTapGuard(`${label} ${checked}`, label === 'Stop');
   const act = (event: GestureResponderEvent) => takesTap(event) && onPress?.(event);
 
-  const hasTouchActed = useRef(false);
-  const touch = (event: GestureResponderEvent) => {
-    hasTouchActed.current = !!actsOnTouch && !rest.disabled;
-    if (hasTouchActed.current) act(event);
+  const finger = useRef<Finger | null>(null);
+  const land = (event: GestureResponderEvent) => {
+    finger.current = { meant: checked, hasActed: !!actsOnTouch && !rest.disabled };
+    if (finger.current.hasActed) act(event);
   };
-  const press = (event: GestureResponderEvent) => {
-    // A key or a screen reader presses with no touch, perhaps after a touch that slipped and never became a press.
-    const endsThatTouch = hasTouchActed.current && !!event?.nativeEvent?.pageY;
-    hasTouchActed.current = false;
-    if (!endsThatTouch) act(event);
+  const release = (event: GestureResponderEvent) => {
+    // A key or a screen reader presses at no place, so a finger that slipped off earlier has no bearing on it.
+    const landed = event?.nativeEvent?.pageY ? finger.current : null;
+    finger.current = null;
+    if (!landed || (!landed.hasActed && landed.meant === checked)) act(event);
   };
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onTouchStart={touch}
-      onPress={press}
+      onTouchStart={land}
+      onPress={release}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...rest}
     />
