@@ -4,8 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 import type { TabName } from '../constants/routes';
 import { useServices } from '../context/services';
 import type { Services } from '../services';
+import { describeSave } from '../services/drafts/describeSave';
 import { Drafts, hasEdits, SUBJECTS, type DraftsState, type Subject } from '../services/drafts/Drafts';
-import { describeSave } from './describeSave';
 
 export interface UnsavedDraft {
   subject: Subject;
@@ -26,7 +26,8 @@ const draftsByMotor = new WeakMap<Services['motor'], Drafts>();
 
 function draftsFor({ motor, notices }: Services): Drafts {
   const drafts =
-    draftsByMotor.get(motor) ?? new Drafts(motor.store, motor.actions, (result) => notices.emit(describeSave(result)));
+    draftsByMotor.get(motor) ??
+    new Drafts(motor.store, motor.actions, (result, deviceId) => notices.emit({ ...describeSave(result), deviceId }));
   draftsByMotor.set(motor, drafts);
   return drafts;
 }

@@ -27,8 +27,6 @@ async function tour(app, check, { wide = false } = {}) {
   await app.dropLink();
   await check('connection lost');
   await app.tap('Back');
-  await check('leaving');
-  await app.tap('Leave without sharing');
   await check('device list');
   await app.tap('Options for Coop door');
   await app.tap('Rename');

@@ -1,4 +1,7 @@
+import { createStore } from 'zustand/vanilla';
+
 import { Drafts } from '../../src/services/drafts/Drafts';
+import { IDLE } from '../../src/services/live/state';
 import { createRig } from '../support/rig';
 
 async function connected() {
@@ -75,4 +78,44 @@ test('proposed values join the Config draft, except those that the motor already
   drafts.edit('config', { name: 'Ridge' });
   drafts.proposeConfig({ overcurrentMa: 3200, travelTimeS: 30 });
   expect(drafts.store.getState().config.edits).toEqual({ name: 'Ridge', overcurrentMa: '3200' });
+});
+
+test("the Config form keeps what was typed, while its other fields follow the motor's", async () => {
+  const { rig, drafts } = await connected();
+  const submit = jest.fn();
+  drafts.edit('config', { name: ' Ridge ', overcurrentMa: '7000' });
+  Object.assign(rig.motor.controller.settings, { overcurrentMa: 7000, lowBatteryPct: 20 });
+  await rig.clock.result(rig.live.actions.readClock());
+  expect(drafts.store.getState().config.edits).toEqual({ name: ' Ridge ' });
+  await drafts.configForm.handleSubmit(submit)();
+  expect(submit.mock.calls[0][0]).toEqual({ name: 'Ridge' });
+});
+
+describe('a save that is accepted now and reported later', () => {
+  async function accepted() {
+    const live = createStore(() => ({ ...IDLE, deviceId: 'vent', phase: 'ready' }));
+    const result = { fields: [{ key: 'setpointC', fate: 'accepted', reported: undefined }], trouble: null };
+    const told = [];
+    const drafts = new Drafts(live, { saveThermostat: async () => result }, ({ fields }) => told.push(fields[0].fate));
+    drafts.edit('thermostat', { setpointC: 25 });
+    await drafts.save('thermostat', { setpointC: 25 });
+    return { live, drafts, told };
+  }
+
+  test.each([
+    [25, 'saved'],
+    [24, 'kept'],
+  ])('leaves nothing unsaved, and a report of %d is told as %s', async (setpointC, fate) => {
+    const { live, drafts, told } = await accepted();
+    expect(drafts.store.getState().thermostat.edits).toEqual({});
+    live.setState({ environment: { setpointC, hysteresisC: 2 } });
+    expect(told).toEqual(['accepted', fate]);
+  });
+
+  test('is still awaited after another edit', async () => {
+    const { live, drafts, told } = await accepted();
+    drafts.edit('thermostat', { hysteresisC: 3 });
+    live.setState({ environment: { setpointC: 24, hysteresisC: 2 } });
+    expect(told).toEqual(['accepted', 'kept']);
+  });
 });

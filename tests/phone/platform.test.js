@@ -1,5 +1,6 @@
 /** What only the real library, over each system's habits, can show. */
 import { MOTOR_SERVICE_UUID } from '../../src/motor/profile';
+import { TIME_LIMITS } from '../../src/services/timeLimits';
 import { createPhoneRig, isAndroid, native } from '../support/phone';
 import { memoryStorage, MOTOR_ID } from '../support/rig';
 
@@ -85,8 +86,12 @@ test.each([
 
 describe('connecting', () => {
   test.each([
-    ['never settles', () => (native.connectHangs = true), 12_000],
-    ["ends in the system's timeout, which Android calls cancelled", (rig) => (rig.motor.inRange = false), 10_100],
+    ['never settles', () => (native.connectHangs = true), TIME_LIMITS.connect],
+    [
+      "ends in the system's timeout, which Android calls cancelled",
+      (rig) => (rig.motor.inRange = false),
+      TIME_LIMITS.systemConnect + 100,
+    ],
   ])('a connect that %s is a visible failure in bounded time', async (_, hinder, withinMs) => {
     const rig = createPhoneRig();
     hinder(rig);

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
@@ -16,6 +16,7 @@ import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Section } from '../common/Section';
+import { useAskFirst } from '../common/useAskFirst';
 
 const TICK_MS = 500;
 
@@ -42,28 +43,34 @@ function Face({ name, time, amber, outdated }: FaceProps) {
 
 type SyncStep = 'idle' | 'syncing' | 'readBack' | 'synced' | 'notTaken';
 
-const SyncButton = memo(function SyncButton({ step, onStep }: { step: SyncStep; onStep(step: SyncStep): void }) {
+function SyncButton({ step, onStep }: { step: SyncStep; onStep(step: SyncStep): void }) {
+  const { clock } = useServices();
   const actions = useMotorActions();
+  const { askFirst, question } = useAskFirst();
   const ready = useLive(isReady);
   const sync = async () => {
-    if (step === 'syncing') return;
     onStep('syncing');
     onStep((await actions.syncClock()) ? 'readBack' : 'idle');
   };
+  const press = () => {
+    if (step === 'syncing') return;
+    askFirst({ request: { kind: 'setClock', time: phoneTime(clock.wallMs()) }, verb: 'Sync', send: sync });
+  };
   return (
     <>
+      <ButtonRow>
+        <Button title="Sync clock to phone" look="filled" disabled={!ready} busy={step === 'syncing'} onPress={press} />
+      </ButtonRow>
       {step === 'synced' && (
         <Callout role="alert" tone="good" title="Synced: the motor's clock matches the phone's" testID="clock-result" />
       )}
       {step === 'notTaken' && (
         <Callout role="alert" tone="warning" title="The motor did not take the phone's time" testID="clock-result" />
       )}
-      <ButtonRow>
-        <Button title="Sync clock to phone" look="filled" disabled={!ready} busy={step === 'syncing'} onPress={sync} />
-      </ButtonRow>
+      {question}
     </>
   );
-});
+}
 
 export function ClockTile() {
   const { clock } = useServices();
@@ -91,16 +98,17 @@ export function ClockTile() {
         <Face name="Motor" time={motorTime} amber={trouble !== null} outdated={!current} />
         <Face name="Phone" time={now.phone} />
       </View>
-      {read?.offsetAssumed && (
-        <AppText variant="note">
-          {"The motor gives no UTC offset, so it is compared with the phone's local time."}
-        </AppText>
-      )}
-      {trouble && <Callout tone="warning" title={trouble} testID="clock-trouble" />}
+      {/* What comes and goes is below the button, so that it never shifts under a finger. */}
       {canSet ? (
         <SyncButton step={step} onStep={setStep} />
       ) : (
         <AppText variant="note">{"This motor's clock cannot be set from the app."}</AppText>
+      )}
+      {trouble && <Callout tone="warning" title={trouble} testID="clock-trouble" />}
+      {read?.offsetAssumed && (
+        <AppText variant="note">
+          {"The motor gives no UTC offset, so it is compared with the phone's local time."}
+        </AppText>
       )}
     </Section>
   );

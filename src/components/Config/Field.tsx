@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, fonts, sizes } from '../../constants/theme';
-import { useDraftState } from '../../hooks/useDrafts';
+import { useDrafts, useDraftState } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
 import { SETTINGS } from '../../motor/protocol/settings';
 import { describeRange, type ConfigField } from '../../motor/rules/configRules';
@@ -12,37 +12,31 @@ import { DASH } from '../../motor/wording/format';
 import { isCurrent, isReady, offers } from '../../services/live/state';
 import { AlertSpeech } from '../common/Announcement';
 import { AppText } from '../common/AppText';
-import type { ConfigForm } from './useConfigForm';
+import { FieldWarning } from './FieldWarning';
 
-interface Props {
-  field: ConfigField;
-  control: ConfigForm['control'];
-  onTyped(field: ConfigField, text: string): void;
-}
+/** These two are checked against each other, so a key in one can raise or clear the other's error. */
+const CHECKED_WITH: Partial<Record<ConfigField, ConfigField>> = { travelTimeS: 'maxRunS', maxRunS: 'travelTimeS' };
 
 function allowed(field: ConfigField): string {
   if (field === 'name') return `Up to ${SETTINGS.name.max} plain characters`;
   return field === 'maxRunS' ? `From the travel time to ${SETTINGS.maxRunS.max} s` : describeRange(field);
 }
 
-export function Field({ field, control, onTyped }: Props) {
+export function Field({ field }: { field: ConfigField }) {
+  const { control } = useDrafts().configForm;
   const offered = useLive((state) => offers(state, field));
   const current = useLive((state) => state.config !== null && isCurrent(state, 'config'));
   const ready = useLive((state) => state.config !== null && isReady(state));
   const saving = useDraftState((drafts) => drafts.config.isSaving);
   const edited = useDraftState((drafts) => field in drafts.config.edits);
   const [focused, setFocused] = useState(false);
-  const { field: input, fieldState } = useController({ name: field, control });
+  const { field: input, fieldState } = useController({ name: field, control, rules: { deps: CHECKED_WITH[field] } });
   if (!offered) return null;
 
   const label = CONTROL_LABELS[field];
   const error = fieldState.error?.message;
   const isName = field === 'name';
   const disabled = !ready || saving;
-  const change = (text: string) => {
-    input.onChange(text);
-    onTyped(field, text);
-  };
   return (
     <View style={[styles.field, !isName && styles.ruled]}>
       <View style={styles.line}>
@@ -56,7 +50,7 @@ export function Field({ field, control, onTyped }: Props) {
             value={input.value}
             placeholder={DASH}
             placeholderTextColor={colors.muted}
-            onChangeText={change}
+            onChangeText={input.onChange}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             editable={!disabled}
@@ -83,6 +77,7 @@ export function Field({ field, control, onTyped }: Props) {
           {error ?? allowed(field)}
         </AppText>
       </AppText>
+      {edited && !error && <FieldWarning field={field} text={input.value} />}
       {error && <AlertSpeech text={`${label}: ${error}`} />}
     </View>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useKeyboardCover } from '../../hooks/useKeyboardCover';
+import { useIsCramped, useLayout } from '../../hooks/useWidth';
 import { CONFIG_FIELDS } from '../../motor/rules/configRules';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
@@ -12,27 +13,27 @@ import { ToastClearance } from '../common/ToastClearance';
 import { ClockTile } from './ClockTile';
 import { ConfigSaveBar } from './ConfigSaveBar';
 import { Field } from './Field';
-import { useConfigForm } from './useConfigForm';
 
-/** Keeps the message under the focused field in view too. */
-const ROOM_UNDER_FIELD = 44;
+/** Keeps the message and any warning under the focused field in view too, on a screen with room for them. */
+const ROOM_UNDER_FIELD = 80;
 
 export function Config() {
-  const { form, onTyped } = useConfigForm();
   const [barHeight, setBarHeight] = useState(0);
   const keyboardCover = useKeyboardCover();
+  const isCramped = useIsCramped();
+  const isShort = useLayout() === 'sideTabs';
   return (
     <View testID="config" style={[page.grey, { paddingBottom: keyboardCover }]}>
       <KeyboardAwareScrollView
         contentContainerStyle={[page.column, page.scrollEnd]}
         keyboardShouldPersistTaps="handled"
         // The Save bar rides on the keyboard, so the focused field scrolls clear of both.
-        bottomOffset={barHeight + ROOM_UNDER_FIELD}
+        bottomOffset={barHeight + (isCramped || isShort ? 0 : ROOM_UNDER_FIELD)}
       >
         <Section title="Settings">
           <ReadProblemNotice channel="config" subject="settings" />
           {CONFIG_FIELDS.map((field) => (
-            <Field key={field} field={field} control={form.control} onTyped={onTyped} />
+            <Field key={field} field={field} />
           ))}
         </Section>
         <ErrorBoundary>
@@ -41,7 +42,7 @@ export function Config() {
       </KeyboardAwareScrollView>
       <ToastClearance place="pane" onHeight={setBarHeight}>
         <ErrorBoundary>
-          <ConfigSaveBar form={form} />
+          <ConfigSaveBar />
         </ErrorBoundary>
       </ToastClearance>
     </View>

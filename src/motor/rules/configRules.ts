@@ -57,23 +57,16 @@ export function reviewConfig(texts: Partial<ConfigTexts>, config: Config | null)
   return { changes, errors };
 }
 
-/** What an installer should hear before these changes are saved. */
-export function configWarnings(
-  { maxOpenPct, lowBatteryPct }: Partial<ConfigSettings>,
-  now: { positionPct: number | null; batteryPct: number | null },
-): string[] {
-  const warnings: string[] = [];
-  if (maxOpenPct !== undefined && now.positionPct !== null && maxOpenPct < now.positionPct) {
-    warnings.push(
-      `The motor is ${percent(now.positionPct)} open. It will close to the new limit of ${percent(maxOpenPct)} on its next move.`,
-    );
-  }
-  if (lowBatteryPct !== undefined && now.batteryPct !== null && lowBatteryPct > now.batteryPct) {
-    warnings.push(
-      `The battery is at ${percent(now.batteryPct)}. The motor will not open or close until it charges to ${percent(lowBatteryPct)}.`,
-    );
-  }
-  return warnings;
+/** What to say before saving a maximum opening that the motor is already past. */
+export function limitWarning(maxOpenPct: number | undefined, positionPct: number | null | undefined): string | null {
+  if (maxOpenPct === undefined || positionPct == null || maxOpenPct >= positionPct) return null;
+  return `Its next move closes it to ${percent(maxOpenPct)}.`;
+}
+
+/** What to say of a low-battery threshold that would block the motor at once. */
+export function batteryWarning(lowBatteryPct: number | undefined, batteryPct: number | null): string | null {
+  if (lowBatteryPct === undefined || batteryPct === null || lowBatteryPct <= batteryPct) return null;
+  return `The battery is at ${percent(batteryPct)}. The motor will not open or close until it charges to ${percent(lowBatteryPct)}.`;
 }
 
 /** One change a message, ordered so that the maximum run duration covers the travel time after each. */

@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Settings, ConfigSettings, ThermostatSettings, ScheduleSettings } from '../../motor/protocol/settings';
-import { matchesConfig, type ConfigField, type ConfigTexts } from '../../motor/rules/configRules';
+import { CONFIG_FIELDS, matchesConfig, type ConfigField, type ConfigTexts } from '../../motor/rules/configRules';
 import type { SettingValue } from '../../motor/wording/controls';
 import type { MotorActions } from '../live/actions';
 import { isSettled, type SavedField, type SaveResult } from '../live/saveResult';
 import { isCurrent, offers, type LiveState } from '../live/state';
+import { createConfigForm } from './ConfigForm';
 
 /** What can be saved, in the groups that each have one Save button. */
 interface Changes {
@@ -20,7 +21,7 @@ export type Subject = keyof Changes;
 export type Edits = Omit<Changes, 'config'> & { config: Partial<ConfigTexts> };
 
 export interface Draft<S extends Subject = Subject> {
-  /** Only what differs from the motor's values. */
+  /** Only what differs from the motor's values. For Config it is a view of the form, which holds the texts. */
   edits: Edits[S];
   isSaving: boolean;
   /** What the last save sent. */
@@ -53,17 +54,26 @@ function isChange(state: LiveState, subject: Subject, key: Key, value: unknown):
   return value !== reportOf(state, subject)?.[key];
 }
 
+const isAccepted = ({ fate }: SavedField) => fate === 'accepted';
+
 /** What can still be said of a saved field once the motor has reported this value; null if nothing. */
 function afterReport(field: SavedField, reported: SettingValue, sent: SettingValue): SavedField | null {
   if (field.fate === 'unsupported') return field;
   if (isSettled(field)) return reported === field.reported ? field : null;
-  if (reported === sent) return null;
-  return { ...field, fate: reported == null ? 'unconfirmed' : 'kept', reported };
+  const fate = reported === sent ? 'saved' : reported == null ? 'unconfirmed' : 'kept';
+  return { ...field, fate, reported };
+}
+
+/** The result with only these fields. Trouble on the way no longer matters once all of them are settled. */
+function withFields(result: SaveResult | null, fields: SavedField[]): SaveResult | null {
+  if (!result || fields.length === 0) return null;
+  return { fields, trouble: fields.every(isSettled) ? null : result.trouble };
 }
 
 /** Unsaved edits, saves under way and their results. They last for one visit to a motor, across reconnects. */
 export class Drafts {
   readonly store = createStore<DraftsState>(() => NO_DRAFTS);
+  readonly configForm;
   private readonly onScreen = new Set<Subject>();
   private visit = 0;
 
@@ -71,22 +81,26 @@ export class Drafts {
   constructor(
     private readonly live: StoreApi<LiveState>,
     private readonly actions: MotorActions,
-    private readonly tellElsewhere: (result: SaveResult) => void,
+    private readonly tellElsewhere: (result: SaveResult, deviceId?: string) => void,
   ) {
+    this.configForm = createConfigForm(
+      () => live.getState().config,
+      (texts) => this.recordEdits('config', texts),
+    );
     live.subscribe((now, before) => {
-      if (now.deviceId === before.deviceId) return SUBJECTS.forEach((subject) => this.follow(subject, now, before));
-      this.visit++;
-      this.store.setState(NO_DRAFTS);
+      if (now.deviceId !== before.deviceId) return this.endVisit();
+      for (const subject of SUBJECTS) {
+        this.followEdits(subject, now, before);
+        this.followResult(subject, now, before);
+      }
     });
   }
 
   /** Changes nothing, and returns false, while the subject is being saved. */
   edit<S extends Subject>(subject: S, edits: Edits[S]): boolean {
     const draft = this.draftOf(subject);
-    if (draft.isSaving) return false;
-    SUBJECTS.forEach((each) => this.dismissSettledResult(each));
-    this.update(subject, { edits: this.stillToSave(subject, { ...draft.edits, ...edits }), result: null });
-    return true;
+    if (!draft.isSaving) this.setEdits(subject, { ...draft.edits, ...edits });
+    return !draft.isSaving;
   }
 
   /** Puts values into the Config form as if they had been typed. */
@@ -96,28 +110,28 @@ export class Drafts {
 
   /** A save under way cannot be taken back, so its draft is left alone. */
   discard(subject: Subject): void {
-    if (!this.draftOf(subject).isSaving) this.update(subject, NO_DRAFT);
+    if (this.draftOf(subject).isSaving) return;
+    this.setEdits(subject, {});
+    this.dismissResult(subject);
   }
 
-  dismissResult(subject: Subject): void {
-    this.update(subject, { result: null });
-  }
-
-  /** The edits on which the motor has had the last word end; the others stay, to be saved again or discarded. */
+  /** The edits that the motor has taken end. The others stay, to be saved again or discarded. */
   async save<S extends Subject>(subject: S, changes: Changes[S]): Promise<void> {
     if (this.draftOf(subject).isSaving) return;
     const { visit } = this;
+    const deviceId = this.live.getState().deviceId ?? undefined;
     this.update(subject, { isSaving: true, sent: changes, result: null });
     const result = await this.actions[SAVES[subject]](changes as Partial<Settings>);
+    if (visit !== this.visit) {
+      if (result) this.tellElsewhere(result, deviceId);
+      return;
+    }
 
-    const isShown = visit === this.visit && this.onScreen.has(subject);
-    if (result && !isShown) this.tellElsewhere(result);
-    if (visit !== this.visit) return;
-    const settledKeys: string[] = result?.fields.filter(isSettled).map(({ key }) => key) ?? [];
-    const edits = Object.entries(this.draftOf(subject).edits).filter(([key]) => !settledKeys.includes(key));
-    // A result that was told elsewhere is kept only to explain the edits that remain.
-    const kept = isShown || edits.length > 0 ? result : null;
-    this.update(subject, { isSaving: false, edits: Object.fromEntries(edits), result: kept });
+    const taken: string[] = result?.fields.filter((it) => isSettled(it) || isAccepted(it)).map(({ key }) => key) ?? [];
+    const edits = Object.entries(this.draftOf(subject).edits).filter(([key]) => !taken.includes(key));
+    this.setEdits(subject, Object.fromEntries(edits));
+    this.update(subject, { isSaving: false, result });
+    this.tellIfOffScreen(subject);
   }
 
   /** Marks the subject's results as being on screen, until the returned function is called. */
@@ -129,33 +143,80 @@ export class Drafts {
     };
   }
 
+  /** Fields that still await the motor's report stay, so that its answer can be told. */
+  dismissResult(subject: Subject): void {
+    const { result } = this.draftOf(subject);
+    if (result) this.update(subject, { result: withFields(result, result.fields.filter(isAccepted)) });
+  }
+
   /** A result that leaves nothing to do has served once the person has moved on. */
   private dismissSettledResult(subject: Subject): void {
     if (this.draftOf(subject).result?.fields.every(isSettled)) this.dismissResult(subject);
   }
 
-  /** Ends the edits that the motor now holds, and the parts of a result that its reports have made untrue. */
-  private follow(subject: Subject, now: LiveState, before: LiveState): void {
-    const draft = this.draftOf(subject);
-    const edits = this.stillToSave(subject, draft.edits);
-    if (Object.keys(edits).length < Object.keys(draft.edits).length) this.update(subject, { edits });
-    if (!draft.result) return;
+  private tellIfOffScreen(subject: Subject): void {
+    const { result } = this.draftOf(subject);
+    if (!result || this.onScreen.has(subject)) return;
+    this.tellElsewhere(result);
+    this.dismissSettledResult(subject);
+  }
 
+  private setEdits(subject: Subject, edits: Draft['edits']): void {
+    if (subject === 'config') this.configForm.fill(this.stillToSave(subject, edits) as Edits['config']);
+    else this.recordEdits(subject, edits);
+  }
+
+  /** A new edit ends what was said of earlier saves. */
+  private recordEdits(subject: Subject, entered: Draft['edits']): void {
+    const edits = this.stillToSave(subject, entered);
+    const earlier: Partial<Record<string, unknown>> = this.draftOf(subject).edits;
+    this.update(subject, { edits });
+    if (Object.entries(edits).every(([key, value]) => value === earlier[key])) return;
+    SUBJECTS.forEach((each) => this.dismissSettledResult(each));
+    this.dismissResult(subject);
+  }
+
+  /** Ends the edits that the motor now holds or cannot take, and brings its new values into the Config form. */
+  private followEdits(subject: Subject, now: LiveState, before: LiveState): void {
+    const { edits } = this.draftOf(subject);
+    const someEnded = Object.keys(this.stillToSave(subject, edits)).length < Object.keys(edits).length;
+    const hasNewValues =
+      subject === 'config' && CONFIG_FIELDS.some((key) => now.config?.[key] !== before.config?.[key]);
+    if (someEnded || hasNewValues) this.setEdits(subject, edits);
+  }
+
+  /** Keeps a result true to the motor's reports. Once those are out of date, it stops saying what the motor holds. */
+  private followResult(subject: Subject, now: LiveState, before: LiveState): void {
+    const { result, sent } = this.draftOf(subject);
+    if (!result) return;
     const report = reportOf(now, subject);
-    let { fields } = draft.result;
     if (report && report !== reportOf(before, subject)) {
-      fields = fields.flatMap((field) => afterReport(field, report[field.key], draft.sent[field.key]) ?? []);
+      const fields = result.fields.flatMap((field) => afterReport(field, report[field.key], sent[field.key]) ?? []);
+      this.update(subject, { result: withFields(result, fields) });
+      if (result.fields.some(isAccepted)) this.tellIfOffScreen(subject);
     } else if (isCurrent(before, CHANNELS[subject]) && !isCurrent(now, CHANNELS[subject])) {
-      fields = fields.filter((field) => !isSettled(field));
-    } else return;
-    const trouble = fields.every(isSettled) ? null : draft.result.trouble;
-    this.update(subject, { result: fields.length > 0 ? { fields, trouble } : null });
+      const unsettled = result.fields.filter((field) => !isSettled(field));
+      this.update(subject, { result: withFields(result, unsettled) });
+    }
+  }
+
+  private endVisit(): void {
+    this.visit++;
+    this.configForm.fill({});
+    this.store.setState(NO_DRAFTS);
   }
 
   private stillToSave(subject: Subject, edits: Draft['edits']): Draft['edits'] {
     const state = this.live.getState();
-    const entries = Object.entries(edits).filter(([key, value]) => isChange(state, subject, key as Key, value));
-    return Object.fromEntries(entries);
+    // Until an accepted value is reported, the motor's last report says nothing of what it holds.
+    const awaited: string[] =
+      this.draftOf(subject)
+        .result?.fields.filter(isAccepted)
+        .map(({ key }) => key) ?? [];
+    const entries = Object.entries(edits);
+    return Object.fromEntries(
+      entries.filter(([key, value]) => awaited.includes(key) || isChange(state, subject, key as Key, value)),
+    );
   }
 
   private draftOf(subject: Subject): Draft {
