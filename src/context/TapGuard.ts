@@ -2,5 +2,4 @@ import { createContext } from 'react';
 
 import { TapGuard } from '../services/TapGuard';
 
-export { TapGuard };
 export const TapGuardContext = createContext(new TapGuard());

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '../../context/services';
-import { describeSave } from '../../hooks/describeSave';
 import { unsavedDrafts, useDrafts } from '../../hooks/useDrafts';
 import { usePendingExit, type Exit } from '../../hooks/useExits';
+import { describeSave } from '../../services/drafts/describeSave';
 import { AppDialog } from '../common/AppDialog';
 import { Button } from '../common/Button';
 import { leaveQuestion, reasonsToAsk } from './leaveQuestion';
