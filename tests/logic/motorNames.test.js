@@ -28,6 +28,10 @@ test.each([
   ['Serre d’été 🌱', 'Serre d’été 🌱'],
   ['\0', null],
   ['   ', null],
+  ['\u200d\u2060\u00ad', null],
+  ['\u3164 \u2800\ufe0f', null],
+  ['\u{e0041}\u200e', null],
+  ['👩\u200d🌾', '👩\u200d🌾'],
   [null, null],
 ])('a motor that sends the name %j is called %j', (sent, name) => {
   expect(motorName(sent)).toBe(name);

@@ -1,11 +1,17 @@
 /** Line breaks and other control characters. */
 const CONTROLS = /[\u0001-\u001f\u007f-\u009f\u2028\u2029]+/g;
 /** NUL, direction overrides, zero-width spaces, and the mark left by padding or a cut that is not valid UTF-8. */
-const INVISIBLES = /[\u0000\u200b\u202a-\u202e\u2066-\u2069\ufeff\ufffd]/g;
+const INVISIBLES = /[\u0000\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffd]/g;
 const SHORT_ID_LENGTH = 4;
 
-/** Text as one printable line. */
-export const printable = (text: string) => text.replace(INVISIBLES, '').replace(CONTROLS, ' ').trim();
+/** Spaces, and characters that draw nothing by themselves: joiners, fillers, combining marks and the blank Braille cell. */
+const NOTHING_TO_SEE = /^[\s\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]*$/u;
+
+/** Text as one printable line. It is empty if there would be nothing to see. */
+export function printable(text: string): string {
+  const line = text.replace(INVISIBLES, '').replace(CONTROLS, ' ').trim();
+  return NOTHING_TO_SEE.test(line) ? '' : line;
+}
 
 /** A name from a motor, or null if it has none. Firmware ends a name with NUL, and what follows is leftover memory. */
 export const motorName = (sent: string | null | undefined) => printable(sent?.split('\0', 1)[0] ?? '') || null;
