@@ -90,7 +90,7 @@ test('a link lost while moving says so, and three failures lead to the Device li
   await expect(app.id('connection-lost')).toContainText('may still be moving');
   for (let attempt = 0; attempt < 3; attempt++) {
     await expect(app.button('Device list')).toBeHidden();
-    await app.run('Reconnect', 11_000);
+    await app.run('Reconnect', 28_000);
     await expect(app.id('connection-lost')).toContainText('another phone');
   }
   await app.tap('Device list');

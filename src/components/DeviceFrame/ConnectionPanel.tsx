@@ -2,6 +2,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { colors, sizes } from '../../constants/theme';
+import { useHasLasted } from '../../hooks/useHasLasted';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
@@ -19,12 +20,15 @@ import {
   stopDoubtOf,
   type LiveState,
 } from '../../services/live/state';
+import { TIME_LIMITS } from '../../services/timeLimits';
 import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';
 import { page } from '../common/page';
 import { PROBLEMS } from '../common/problems';
 
 const FAILURES_BEFORE_LEAVING = 3;
+
+const STILL_LOOKING = 'Still looking. A motor that is saving its battery can take 20 s to answer.';
 
 const STOP_WARNINGS = {
   waiting: 'Stop is not yet delivered.',
@@ -43,10 +47,11 @@ function motionWarning(state: LiveState): string | null {
   return mayBeMoving(state) ? 'The motor may still be moving.' : null;
 }
 
-function wordsOf({ phase, problem, lacks, waitingForPairing, hadLink }: LiveState) {
+function wordsOf({ phase, problem, lacks, waitingForPairing, hadLink }: LiveState, isSlow: boolean) {
   if (waitingForPairing) return { title: 'Waiting for pairing', detail: 'If the phone asks to pair, accept.' };
   if (phase !== 'down') {
-    const detail = phase === 'connecting' ? 'Looking for the motor.' : 'Reading the motor.';
+    const looking = isSlow ? STILL_LOOKING : 'Looking for the motor.';
+    const detail = phase === 'connecting' ? looking : 'Reading the motor.';
     return { title: hadLink ? 'Reconnecting' : 'Connecting', detail };
   }
   const { title: cause = 'Not connected', remedy = '' } = problem ? PROBLEMS[problem] : {};
@@ -60,9 +65,13 @@ function Panel({ onLeave }: { onLeave(): void }) {
   const openSettings = useOpenSettings();
   const isShort = useLayout() === 'sideTabs';
   const minute = useWallMinute();
+  const isSlow = useHasLasted(
+    useLive((state) => state.phase === 'connecting'),
+    TIME_LIMITS.slowConnect,
+  );
   const { title, detail, warning, isTrying, problem, failures, hadLink, isLost, updatedAtWallMs } = useLive(
     useShallow((state) => ({
-      ...wordsOf(state),
+      ...wordsOf(state, isSlow),
       warning: motionWarning(state),
       isTrying: !isDown(state),
       problem: state.problem,

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/services';
+import { useHasLasted } from '../../hooks/useHasLasted';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 import type { ScanKind } from '../../services/scan/Scanner';
 import { TIME_LIMITS } from '../../services/timeLimits';
@@ -11,12 +11,7 @@ import { Callout } from '../common/Callout';
 import { page } from '../common/page';
 import { PROBLEMS } from '../common/problems';
 
-/** Starting usually takes a moment, which needs no words. */
 function StillStarting() {
-  const { clock } = useServices();
-  const [slow, setSlow] = useState(false);
-  useEffect(() => clock.after(TIME_LIMITS.slowRadioStart, () => setSlow(true)), [clock]);
-  if (!slow) return null;
   return (
     <Callout
       role="alert"
@@ -33,7 +28,8 @@ function Notice({ kind }: { kind: ScanKind }) {
   const phase = useStore(scanner.store, (state) => state.phase);
   const openSettings = useOpenSettings();
 
-  if (phase.kind === 'starting') return <StillStarting />;
+  // Starting usually takes a moment, which needs no words.
+  if (useHasLasted(phase.kind === 'starting', TIME_LIMITS.slowRadioStart)) return <StillStarting />;
   if (phase.kind === 'explainLocation') {
     return (
       <Callout
@@ -48,7 +44,7 @@ function Notice({ kind }: { kind: ScanKind }) {
       </Callout>
     );
   }
-  // Nobody is waiting for the Device list's next look.
+  // Nobody is waiting for the Device list's next scan.
   const isDelayed = phase.kind === 'delayed' && kind === 'search';
   if (phase.kind !== 'blocked' && !isDelayed) return null;
 
