@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import { keepRecords } from './devices/keepRecords';
+import { rememberVisits } from './devices/lastVisits';
 import { SavedDevices, type DeviceStorage } from './devices/SavedDevices';
 import { Emitter } from './Emitter';
 import { MotorLink } from './link/MotorLink';
@@ -22,6 +23,8 @@ export function createServices({ port, clock, storage }: Platform) {
   const isSaved = (id: string) => devices.store.getState().records.some((record) => record.id === id);
   const motor = new LiveMotor(link, clock, notices, isSaved);
   const saveOpenMotor = keepRecords(devices, scanner, motor, clock);
+  const lastVisits = rememberVisits(motor, devices, notices, clock);
+  devices.forgotten.on((id) => motor.history.forget(id));
   void devices.load();
 
   let foreground = true;
@@ -35,7 +38,7 @@ export function createServices({ port, clock, storage }: Platform) {
     if (!foreground) saveOpenMotor();
   }
 
-  return { clock, notices, linkLog: link.log, scanner, motor, devices, setForeground };
+  return { clock, notices, linkLog: link.log, scanner, motor, devices, lastVisits, setForeground };
 }
 
 export type Services = ReturnType<typeof createServices>;

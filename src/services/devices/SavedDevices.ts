@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Clock } from '../clock';
-import type { Emitter } from '../Emitter';
+import { Emitter } from '../Emitter';
 import type { Notice } from '../notices';
 import { TIME_LIMITS } from '../timeLimits';
 import { changesFrom, newRecord, toRecord, type DeviceNews, type DeviceRecord } from './records';
@@ -47,6 +47,8 @@ function parseList(json: string | null): unknown[] | null {
 /** The saved motors. Changes take turns, and each starts from what storage holds, so none can undo another. */
 export class SavedDevices {
   readonly store = createStore<SavedState>(() => ({ condition: 'loading', records: [], skipped: 0 }));
+  /** The id of a motor whose record has been removed. */
+  readonly forgotten = new Emitter<string>();
   private turn: Promise<unknown> = Promise.resolve();
   /** By id, the names that a motor's Config has replaced. It may go on advertising them. */
   private readonly outdatedNames = new Map<string, string[]>();
@@ -89,8 +91,11 @@ export class SavedDevices {
     );
   }
 
-  forget(id: string): Promise<boolean> {
-    return this.change('The motor was not forgotten', (entries) => entries.filter((it) => toRecord(it)?.id !== id));
+  async forget(id: string): Promise<boolean> {
+    const without = (entries: unknown[]) => entries.filter((entry) => toRecord(entry)?.id !== id);
+    const isForgotten = await this.change('The motor was not forgotten', without);
+    if (isForgotten) this.forgotten.emit(id);
+    return isForgotten;
   }
 
   /** Replaces a stored value that is not a list. Only for a person who has agreed to lose it. */
