@@ -11,14 +11,36 @@ async function openWithSaved(app, page, count) {
   await expect(app.button(/^Roof vent, In range/)).toBeVisible();
 }
 
-test('a row that was swiped open still works after scrolling away and back', async ({ app, page }) => {
-  await openWithSaved(app, page, 30);
-  const row = app.button(/^Roof vent, In range/);
+async function swipe(page, row, distance) {
   const { x, y, width } = await row.boundingBox();
   await page.mouse.move(x + width - 10, y + 30);
   await page.mouse.down();
-  await page.mouse.move(x + 40, y + 30, { steps: 12 });
+  await page.mouse.move(x + width - 10 - distance, y + 30, { steps: 12 });
   await page.mouse.up();
+}
+
+test('a swipe opens one row at a time, and a tap closes it without connecting', async ({ app, page }) => {
+  await openWithSaved(app, page, 3);
+  const [vent, door] = [app.button(/^Roof vent, /), app.button(/^Coop door, /)];
+  await swipe(page, vent, 250);
+  await expect(app.button('Rename Roof vent')).toBeVisible();
+  await swipe(page, door, 250);
+  await expect(app.button('Rename Coop door')).toBeVisible();
+  await expect(app.text('Rename')).toHaveCount(1);
+  await expect(vent).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.click(20, (await door.boundingBox()).y + 30);
+  await expect(door).toBeEnabled();
+  expect(await page.evaluate('demo.radio.connectedDevices.length')).toBe(0);
+  await swipe(page, vent, 250);
+  await app.tap('Forget Roof vent');
+  await expect(app.dialog()).toContainText('Forget Roof vent?');
+});
+
+test('a row that was swiped open still works after scrolling away and back', async ({ app, page }) => {
+  await openWithSaved(app, page, 30);
+  const row = app.button(/^Roof vent, In range/);
+  await swipe(page, row, 250);
   await expect(app.button('Rename Roof vent')).toBeVisible();
 
   await page.mouse.wheel(0, 5000);

@@ -6,12 +6,14 @@ import { useStore } from 'zustand';
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { percent, withUnit } from '../../motor/wording/format';
+import { timeWithDay } from '../../motor/wording/timeOfDay';
 import type { DeviceRecord } from '../../services/devices/records';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { listRow } from '../common/listRow';
 import { Touchable } from '../common/Touchable';
 import { SIGNAL_WIDTH, SignalBars } from '../MotorList/SignalBars';
+import { LastVisitLine } from './LastVisitLine';
 import type { RecordTask } from './RecordDialogs';
 import { SwipeActions } from './SwipeActions';
 
@@ -19,10 +21,9 @@ interface Props {
   record: DeviceRecord;
   name: string;
   nowWallMs: number;
-  columns: number;
   isCramped: boolean;
   isSwiped: boolean;
-  onSwiped(id: string | null): void;
+  onSwiped(id: string, isSwiped: boolean): void;
   onChoose(id: string, name: string): void;
   onTask(task: RecordTask): void;
 }
@@ -35,40 +36,46 @@ function lastSeen(iso: string | null, nowWallMs: number): string {
 }
 
 export const SavedRow = memo(function SavedRow(props: Props) {
-  const { record, name, nowWallMs, columns, isCramped, isSwiped, onSwiped, onChoose, onTask } = props;
+  const { record, name, nowWallMs, isCramped, isSwiped, onSwiped, onChoose, onTask } = props;
   const { id } = record;
-  const heard = useStore(useServices().scanner.store, (state) => state.nearby.get(id));
+  const { scanner, lastVisits } = useServices();
+  const heard = useStore(scanner.store, (state) => state.nearby.get(id));
+  const visit = useStore(lastVisits, (visits) => visits.get(id));
   const isReachable = heard?.silent === false;
 
   const presence = isReachable ? 'In range' : lastSeen(record.lastSeenAt, nowWallMs);
   const battery = `Last battery ${percent(record.lastBatteryPct)}`;
   const signal = isReachable && heard.rssi !== null ? withUnit(heard.rssi, 'dBm') : null;
+  const visitTime = visit ? timeWithDay(visit.atWallMs, nowWallMs) : '';
   const start = (kind: RecordTask['kind']) => onTask({ kind, record, name });
 
   return (
-    <SwipeActions id={id} name={name} columns={columns} isSwiped={isSwiped} onSwiped={onSwiped} onAction={start}>
+    <SwipeActions name={name} isSwiped={isSwiped} onSwiped={(is) => onSwiped(id, is)} onAction={start}>
       <Touchable
-        label={`${name}, ${presence}, ${battery}`}
+        label={[name, presence, battery, visit?.words, visitTime].filter(Boolean).join(', ')}
         accessibilityHint={signal ? `Signal ${signal}` : undefined}
         testID={`saved-${id}`}
         // The end of a swipe must not count as a tap.
         disabled={isSwiped}
         onPress={() => onChoose(id, name)}
-        style={[listRow.row, styles.main]}
+        style={styles.main}
       >
-        <View testID="reachable-dot" style={[styles.dot, isReachable && styles.green]} />
-        <View style={[listRow.words, !isReachable && !isCramped && styles.roomForSignal]}>
-          <AppText variant="strong">{name}</AppText>
-          <AppText
-            variant="note"
-            color={isReachable ? colors.greenText : colors.muted}
-            numberOfLines={isCramped ? 2 : 1}
-          >
-            {isCramped && signal ? `${presence}, ${signal}` : presence}
-          </AppText>
-          <AppText variant="note">{battery}</AppText>
+        <View style={[listRow.row, styles.besideOptions]}>
+          <View testID="reachable-dot" style={[styles.dot, isReachable && styles.green]} />
+          <View style={[listRow.words, !isReachable && !isCramped && styles.withoutSignal]}>
+            <AppText variant="strong">{name}</AppText>
+            <AppText
+              variant="note"
+              color={isReachable ? colors.greenText : colors.muted}
+              numberOfLines={isCramped ? 2 : 1}
+            >
+              {isCramped && signal ? `${presence}, ${signal}` : presence}
+            </AppText>
+            <AppText variant="note">{battery}</AppText>
+          </View>
+          {isReachable && !isCramped && <SignalBars rssi={heard.rssi} />}
         </View>
-        {isReachable && !isCramped && <SignalBars rssi={heard.rssi} />}
+        {visit && <LastVisitLine visit={visit} time={visitTime} style={styles.visit} />}
       </Touchable>
       <Touchable label={`Options for ${name}`} disabled={isSwiped} onPress={() => start('menu')} style={styles.more}>
         <AppIcon name="dots-vertical" />
@@ -77,12 +84,27 @@ export const SavedRow = memo(function SavedRow(props: Props) {
   );
 });
 
-const GAP = 12;
+const DOT = 16;
 
 const styles = StyleSheet.create({
-  main: { flex: 1, gap: GAP },
-  dot: { width: 16, height: 16, borderRadius: 8, backgroundColor: colors.faint },
+  main: { flexGrow: 1 },
+  besideOptions: { paddingRight: sizes.target },
+  dot: { width: DOT, height: DOT, borderRadius: DOT / 2, backgroundColor: colors.faint },
   green: { backgroundColor: colors.green },
-  roomForSignal: { marginRight: SIGNAL_WIDTH + GAP },
-  more: { width: sizes.target, alignItems: 'center', justifyContent: 'center' },
+  /** Keeps the signal's room, so that a name wraps the same with and without it. */
+  withoutSignal: { marginRight: SIGNAL_WIDTH + listRow.row.gap },
+  visit: {
+    marginTop: -4,
+    paddingBottom: 10,
+    paddingRight: 8,
+    paddingLeft: listRow.row.paddingLeft + DOT + listRow.row.gap,
+  },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    height: listRow.row.minHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -26,18 +26,20 @@ export function SavedRows({ records, width, onChoose }: Props) {
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const columns = records.length < FEWEST_FOR_COLUMNS ? 1 : columnsIn(width);
 
-  const renderRow = (id: string | null) => {
-    const record = id === null ? undefined : recordsById.get(id);
+  const noteSwipe = (id: string, isSwiped: boolean) =>
+    setSwipedId((before) => (isSwiped ? id : before === id ? null : before));
+
+  const renderRow = (id: string) => {
+    const record = recordsById.get(id);
     if (!record) return null;
     return (
       <SavedRow
         record={record}
         name={names.get(record.id) ?? record.nickname}
         nowWallMs={nowWallMs}
-        columns={columns}
         isCramped={isCramped}
         isSwiped={id === swipedId}
-        onSwiped={setSwipedId}
+        onSwiped={noteSwipe}
         onChoose={onChoose}
         onTask={setTask}
       />
@@ -47,8 +49,7 @@ export function SavedRows({ records, width, onChoose }: Props) {
   return (
     <>
       <SortableList
-        title={`Saved motors: ${records.length}`}
-        kind="presence"
+        title="Saved motors"
         ids={records.map(({ id }) => id)}
         columns={columns}
         renderRow={renderRow}

@@ -22,14 +22,13 @@ const Bars = memo(function Bars({ lit }: { lit: number }) {
   );
 });
 
-/** @param rssi undefined in a skeleton, which has bars and no words */
-export function SignalBars({ rssi, silent = false }: { rssi: number | null | undefined; silent?: boolean }) {
+export function SignalBars({ rssi, silent = false }: { rssi: number | null; silent?: boolean }) {
   const words = silent ? 'Silent' : withUnit(rssi, 'dBm');
   return (
     <View style={styles.signal} testID="signal">
       <Bars lit={STEPS.filter((step) => !silent && (rssi ?? -Infinity) >= step).length} />
       <AppText variant="code" allowFontScaling={false}>
-        {rssi === undefined ? '\u00a0' : words}
+        {words}
       </AppText>
     </View>
   );

@@ -1,41 +1,28 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '../../context/services';
-import type { Cancel } from '../../services/clock';
-import type { ScanKind } from '../../services/scan/Scanner';
 import { nearestFirst } from '../../services/scan/sightings';
 
-/**
- * Sorts once for each request and never by itself, so that no row moves under a finger. Later motors go last.
- * The Device list's signals may be half a minute old, so it listens first.
- */
-export function useNearestFirst(ids: readonly string[], kind: ScanKind, onSorted: () => void) {
-  const { scanner, clock } = useServices();
-  const [sortedIds, setSortedIds] = useState<readonly string[] | null>(null);
+/** Sorts once for each request and never by itself, so that no row moves under a finger. Later motors go last. */
+export function useNearestFirst(ids: readonly string[], onSorted: () => void) {
+  const { scanner } = useServices();
+  const [sortedIds, setSortedIds] = useState<readonly string[]>([]);
   const [isListening, setIsListening] = useState(false);
-  const cancelWait = useRef<Cancel | null>(null);
-  useEffect(() => () => cancelWait.current?.(), []);
 
-  const orderedIds = useMemo(() => {
-    if (!sortedIds) return ids;
-    const present = new Set(ids);
-    return [...new Set([...sortedIds.filter((id) => present.has(id)), ...ids])];
-  }, [ids, sortedIds]);
-
+  const present = new Set(ids);
+  const stillSorted = sortedIds.filter((id) => present.has(id));
   // A motor that left loses its place, or its return would push other rows down.
-  if (sortedIds?.some((id, at) => orderedIds[at] !== id)) setSortedIds(orderedIds);
+  if (stillSorted.length < sortedIds.length) setSortedIds(stillSorted);
+  const orderedIds = [...new Set([...stillSorted, ...ids])];
 
-  const sortNow = () => {
-    setSortedIds(nearestFirst(orderedIds, scanner.store.getState().nearby));
+  const sort = async () => {
+    setIsListening(true);
+    await scanner.renewSignals(ids);
+    const { nearby, foundIds } = scanner.store.getState();
+    // Scan may have found more motors meanwhile. Those that have no row drop out at the next render.
+    setSortedIds(nearestFirst([...new Set([...orderedIds, ...foundIds])], nearby));
     setIsListening(false);
     onSorted();
   };
-  const sort = () => {
-    if (isListening) return;
-    const waitMs = kind === 'presence' ? scanner.refreshSignals() : 0;
-    if (waitMs === 0) return sortNow();
-    setIsListening(true);
-    cancelWait.current = clock.after(waitMs, sortNow);
-  };
-  return { orderedIds, isSorted: sortedIds !== null, isListening, sort };
+  return { orderedIds, isSorted: stillSorted.length > 0, isListening, sort, sortNow: () => scanner.stopRenewing() };
 }

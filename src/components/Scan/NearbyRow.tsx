@@ -11,16 +11,13 @@ import type { NearbyMotor } from '../../services/scan/sightings';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { MOTOR_ICON } from '../common/IconBadge';
-import { listRow, widthAmong } from '../common/listRow';
+import { listRow } from '../common/listRow';
 import { Touchable } from '../common/Touchable';
 import { SignalBars } from '../MotorList/SignalBars';
 
 interface Props {
-  /** Null for a skeleton. */
-  id: string | null;
+  id: string;
   record: DeviceRecord | undefined;
-  /** How many rows stand side by side. */
-  columns: number;
   isCramped: boolean;
   onChoose(id: string, name: string): void;
 }
@@ -44,15 +41,11 @@ function describe({ id, name: advertised, firmware, rssi, silent }: NearbyMotor,
   };
 }
 
-const SKELETON = { name: BLANK, idLine: BLANK, tags: BLANK, ink: colors.band, label: '', hint: undefined };
-
-/**
- * A skeleton has all the views of a motor's row, so that a first advertisement has only to fill in words. The name and
- * tag often arrive later still. Each has its line from the start, so that no row below moves.
- */
-export const NearbyRow = memo(function NearbyRow({ id, record, columns, isCramped, onChoose }: Props) {
-  const motor = useStore(useServices().scanner.store, ({ nearby }) => (id ? nearby.get(id) : undefined));
-  const { name, idLine, tags, ink, label, hint } = motor ? describe(motor, record) : SKELETON;
+/** The name and tag often come after the first advertisement. Each has its line from the start, so that no row moves. */
+export const NearbyRow = memo(function NearbyRow({ id, record, isCramped, onChoose }: Props) {
+  const motor = useStore(useServices().scanner.store, ({ nearby }) => nearby.get(id));
+  if (!motor) return null;
+  const { name, idLine, tags, ink, label, hint } = describe(motor, record);
   // Very large text has to wrap to be read at all.
   const lines = isCramped ? 2 : 1;
 
@@ -60,28 +53,18 @@ export const NearbyRow = memo(function NearbyRow({ id, record, columns, isCrampe
     <Touchable
       label={label}
       accessibilityHint={hint}
-      aria-hidden={!motor}
-      disabled={!motor}
-      testID={motor ? `nearby-${motor.id}` : 'skeleton'}
-      onPress={() => motor && onChoose(motor.id, name)}
-      style={[listRow.row, listRow.ruled, styles.row, widthAmong(columns)]}
+      testID={`nearby-${id}`}
+      onPress={() => onChoose(id, name)}
+      style={[listRow.row, listRow.ruled, styles.row]}
     >
       {!isCramped && <AppIcon name={MOTOR_ICON} color={ink} size={28} />}
       <View style={listRow.words}>
-        <AppText
-          variant="strong"
-          color={ink}
-          numberOfLines={lines}
-          ellipsizeMode={isCramped ? 'tail' : 'middle'}
-          style={!motor && styles.nameToCome}
-        >
+        <AppText variant="strong" color={ink} numberOfLines={lines} ellipsizeMode={isCramped ? 'tail' : 'middle'}>
           {name}
         </AppText>
-        <AppText variant="note" style={!motor && styles.idToCome}>
-          {idLine}
-        </AppText>
+        <AppText variant="note">{idLine}</AppText>
       </View>
-      <SignalBars rssi={motor?.rssi} silent={motor?.silent} />
+      <SignalBars rssi={motor.rssi} silent={motor.silent} />
       {!isCramped && <AppIcon name="chevron-right" color={ink} />}
       <AppText
         variant="note"
@@ -95,12 +78,8 @@ export const NearbyRow = memo(function NearbyRow({ id, record, columns, isCrampe
   );
 });
 
-const toCome = { borderRadius: 8, backgroundColor: colors.band };
-
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', alignContent: 'center', rowGap: 2, columnGap: 10, paddingRight: 8 },
+  row: { flexGrow: 1, flexWrap: 'wrap', alignContent: 'center', rowGap: 2, columnGap: 10, paddingRight: 8 },
   tags: { width: '100%' },
   pastIcon: { paddingLeft: 38 },
-  nameToCome: { ...toCome, width: '45%' },
-  idToCome: { ...toCome, width: '70%' },
 });

@@ -24,8 +24,5 @@ export const listRow = StyleSheet.create({
 
 const NARROWEST_COLUMN = 400;
 
-/** The style of a row that shares its line. */
-export const widthAmong = (columns: number) => ({ width: `${100 / columns}%` }) as const;
-
 /** How many rows fit side by side in a width, given in points at the usual text size. */
 export const columnsIn = (width: number) => Math.max(1, Math.floor(width / NARROWEST_COLUMN));

@@ -23,7 +23,11 @@ export function keepRecords(devices: SavedDevices, scanner: Scanner, motor: Live
 
   motor.store.subscribe((now, before) => {
     const id = now.deviceId;
-    if (id === null || !(isLinkUp(now) || isLinkUp(before))) return;
+    if (isLinkUp(before) && !isLinkUp(now)) {
+      save(before);
+      if (now.problem === null && before.deviceId !== null) scanner.noteInRange(before.deviceId);
+    }
+    if (id === null || !isLinkUp(now)) return;
 
     // The link is up only once the device has proved to be one of the maker's motors.
     if (!isLinkUp(before)) {
@@ -35,7 +39,7 @@ export function keepRecords(devices: SavedDevices, scanner: Scanner, motor: Live
     const name = presentName(now);
     const isNewName = name != null && name !== presentName(before);
     const isFirstBattery = now.heardOn.includes('environment') && !before.heardOn.includes('environment');
-    if (isNewName || isFirstBattery || !isLinkUp(now)) save(now, isNewName ? name : null);
+    if (isNewName || isFirstBattery) save(now, isNewName ? name : null);
   });
 
   return () => isLinkUp(motor.store.getState()) && save(motor.store.getState());

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { MOTOR_SERVICE_UUID } from '../../motor/profile';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import { Emitter } from '../Emitter';
+import { Lifetime } from '../Lifetime';
 import type { MotorLink, Scan } from '../link/MotorLink';
 import { RADIO_PROBLEMS, type Problem, type RadioState } from '../radio/port';
 import { TIME_LIMITS } from '../timeLimits';
@@ -19,15 +20,17 @@ interface ScanState extends Nearby {
   phase: ScanPhase;
 }
 
-/** search: the Scan screen's full scan. presence: the Device list's short, repeated look, which never prompts. */
+/** search: the Scan screen's full scan. presence: the Device list's scans, back to back, which never prompt. */
 export type ScanKind = 'search' | 'presence';
 
 /** Presence scans leave some of Android's starts for scans that a person asks for. */
 const PRESENCE_STARTS_ALLOWED = 3;
+const RENEWAL_CHECK_MS = 250;
+const CAN_LISTEN: readonly ScanPhase['kind'][] = ['scanning', 'delayed', 'done'];
 
 /** Runs the one system scan on behalf of whichever screen wants it, and starts it again when an obstacle clears. */
 export class Scanner {
-  readonly store = createStore<ScanState>(() => ({ phase: { kind: 'idle' }, nearby: new Map(), heardCount: 0 }));
+  readonly store = createStore<ScanState>(() => ({ phase: { kind: 'idle' }, nearby: new Map(), foundIds: [] }));
   /** The motors heard by a scan that has just ended. */
   readonly finished = new Emitter<Sighting[]>();
   private readonly list: NearbyList;
@@ -40,13 +43,17 @@ export class Scanner {
   private stopWatching: Cancel | null = null;
   private scan: Scan | null = null;
   private cancelProof: Cancel | null = null;
-  private listeningSinceMs = 0;
+  /** Lasts while a sort is listening. */
+  private renewal: Lifetime | null = null;
 
   constructor(
     private readonly link: MotorLink,
     private readonly clock: Clock,
   ) {
-    this.list = new NearbyList(clock, (nearby) => this.store.setState(nearby));
+    this.list = new NearbyList(clock, {
+      onChange: (nearby) => this.store.setState(nearby),
+      areSignalsWatched: () => this.wanted?.kind === 'search' || this.renewal?.ended === false,
+    });
     this.rateLimiter = new ScanRateLimiter(clock);
     this.retry = new Alarm(clock, () => this.start({ isRetry: true }));
     this.windDown = new Alarm(clock, () => this.rest());
@@ -56,12 +63,11 @@ export class Scanner {
   want(kind: ScanKind): Cancel {
     const wanted = (this.wanted = { kind });
     this.windDown.clear();
-    // The Device list remembers motors for half a minute, which is too long to offer one as nearby.
-    if (kind === 'search') this.list.startOver(TIME_LIMITS.silentRow);
     void this.rescan();
     return () => {
       if (this.wanted !== wanted) return;
       this.wanted = null;
+      this.stopRenewing();
       // One screen lets go just before the next takes hold, and the running scan is kept for it.
       this.windDown.set(0);
     };
@@ -69,7 +75,7 @@ export class Scanner {
 
   async rescan(): Promise<void> {
     this.retry.clear();
-    this.list.startOver();
+    this.list.beginSearch();
     this.show({ kind: 'starting' });
     const { wanted } = this;
     const granted = await this.link.permissions.isGranted('scan');
@@ -103,15 +109,36 @@ export class Scanner {
     // A suspended app may have missed a change of Bluetooth's state, and a new watch reports the present one.
     this.watchRadio();
     if (wanted.kind === 'search' && this.phase.kind === 'done') return;
-    this.list.startOver();
+    this.list.beginSearch();
     this.start();
   }
 
-  /** Listens now if the Device list is between looks. Gives the wait, in milliseconds, until the signals are current. */
-  refreshSignals(): number {
-    const isResting = this.phase.kind === 'done' || this.phase.kind === 'delayed';
-    if (isResting) this.start({ startsAllowed: STARTS_ALLOWED });
-    return this.scan ? Math.max(0, this.listeningSinceMs + TIME_LIMITS.freshSignal - this.clock.now()) : 0;
+  /**
+   * Forgets every signal and listens, until each of these motors has been heard again or has gone silent. A motor that
+   * advertises rarely makes that a long wait.
+   */
+  async renewSignals(ids: readonly string[]): Promise<void> {
+    if (!CAN_LISTEN.includes(this.phase.kind)) return;
+    this.stopRenewing();
+    const renewal = (this.renewal = new Lifetime(this.clock));
+    const sinceMs = this.clock.now();
+    this.list.forgetSignals();
+    this.start({ startsAllowed: STARTS_ALLOWED });
+
+    await renewal.pause(TIME_LIMITS.freshSignal);
+    const isWaiting = () => this.phase.kind === 'delayed' || ids.some((id) => this.list.isStillAwaited(id, sinceMs));
+    while (!renewal.ended && this.phase.kind !== 'done' && isWaiting()) await renewal.pause(RENEWAL_CHECK_MS);
+    renewal.end();
+  }
+
+  /** Ends the wait of renewSignals early. */
+  stopRenewing(): void {
+    this.renewal?.end();
+  }
+
+  /** A motor that was connected a moment ago is in range, though its next advertisement may be far off. */
+  noteInRange(id: string): void {
+    this.list.hear({ id, serviceUuids: [], localName: null, cachedName: null, manufacturerData: null, rssi: null });
   }
 
   /** Gives what was heard of a motor and drops its row: once connected, it no longer advertises. */
@@ -166,7 +193,6 @@ export class Scanner {
 
     if (this.scan) return this.scan.runFor(durationMs);
     this.rateLimiter.count();
-    this.listeningSinceMs = this.clock.now();
     this.list.scanStarted();
     this.scan = this.link.scan(MOTOR_SERVICE_UUID, durationMs, {
       found: (advertisement) => this.list.hear(advertisement),
@@ -182,11 +208,13 @@ export class Scanner {
     this.stopScan();
     if (problem === 'throttled')
       return this.delay(Math.max(TIME_LIMITS.scanRetry, this.rateLimiter.waitMs(STARTS_ALLOWED)));
+    // Any pause could fall on the one advertisement of a motor that sends few.
+    if (!problem && this.wanted?.kind === 'presence') return this.start();
     if (problem) this.block(problem);
     else this.show({ kind: 'done' });
 
     // Nothing announces that location is on again, so the scan is tried anew.
-    if (this.wanted?.kind === 'presence') this.retry.set(TIME_LIMITS.betweenPresenceScans);
+    if (this.wanted?.kind === 'presence') this.retry.set(TIME_LIMITS.presenceScan);
     else if (problem === 'locationOff' || problem === 'radioOff') this.retry.set(TIME_LIMITS.scanRetry);
   }
 
@@ -196,7 +224,7 @@ export class Scanner {
   }
 
   private block(problem: Problem): void {
-    this.list.startOver(0);
+    this.list.clear();
     this.show({ kind: 'blocked', problem });
   }
 

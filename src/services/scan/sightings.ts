@@ -14,6 +14,11 @@ export interface Sighting {
   rssiWeight: number;
   seenAtMs: number;
   seenAtWallMs: number;
+  /** Since when it has been heard with no long gap. */
+  steadySinceMs: number;
+  /** How long scans have listened since it was last heard. */
+  unheardMs: number;
+  silent: boolean;
 }
 
 /** A sighting as its row shows it. */
@@ -27,6 +32,14 @@ export interface NearbyMotor {
 
 /** Single readings jump by 10 dB with the phone held still, so the signal is a mean over about this long. */
 const SMOOTHING_MS = 1_500;
+
+/** A longer gap between advertisements ends a steady stream of them. */
+const LONG_GAP_MS = 1_500;
+/** A single advertisement can arrive as several packets, which span less than this. */
+const SHORTEST_STREAM_MS = 500;
+
+export const advertisesOften = ({ seenAtMs, steadySinceMs }: Sighting) =>
+  seenAtMs - steadySinceMs >= SHORTEST_STREAM_MS;
 
 /** Readings fade with time, not with their number: motors advertise at any rate, and scans pause. */
 function smoothed(known: Sighting | undefined, rssi: number | null, atMs: number) {
@@ -45,10 +58,13 @@ export function merge(known: Sighting | undefined, heard: Advertisement, atMs: n
     ...smoothed(known, heard.rssi, atMs),
     seenAtMs: atMs,
     seenAtWallMs: atWallMs,
+    steadySinceMs: known && atMs - known.seenAtMs <= LONG_GAP_MS ? known.steadySinceMs : atMs,
+    unheardMs: 0,
+    silent: false,
   };
 }
 
-export const toRow = ({ id, localName, cachedName, firmware, rssi }: Sighting, silent: boolean): NearbyMotor => ({
+export const toRow = ({ id, localName, cachedName, firmware, rssi, silent }: Sighting): NearbyMotor => ({
   id,
   name: localName ?? cachedName,
   firmware,
