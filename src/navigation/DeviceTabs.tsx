@@ -17,6 +17,7 @@ import { DashboardScreen } from '../screens/DashboardScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { TabBar } from './TabBar';
 import { TabPage } from './TabPage';
+import { useDiagnosticsPlace } from './useDiagnosticsPlace';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -41,6 +42,7 @@ interface SurroundProps extends Props {
 function Surround({ tab, navigation, onLeave, children }: SurroundProps) {
   const layout = useLayout();
   const { left, right, bottom } = useSafeAreaInsets();
+  useDiagnosticsPlace(tab, layout === 'twoPanes', navigation);
   const leaveTab = useLeaveTab();
   const stopPlace = useStopPlace();
   useLayoutEffect(() => stopPlace.setState({ isDashboardShown: tab === 'Dashboard' }), [stopPlace, tab]);

@@ -144,7 +144,7 @@ export class Drafts {
   }
 
   /** Fields that still await the motor's report stay, so that its answer can be told. */
-  dismissResult(subject: Subject): void {
+  private dismissResult(subject: Subject): void {
     const { result } = this.draftOf(subject);
     if (result) this.update(subject, { result: withFields(result, result.fields.filter(isAccepted)) });
   }
