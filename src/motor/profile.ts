@@ -1,29 +1,21 @@
 /**
  * Everything that belongs to one maker's firmware: UUIDs, keys, words and fault codes. The app, the simulator and the
- * firmware check all follow this file. Most values are placeholders until the maker puts in the real ones.
+ * firmware check all follow this file. Most values are placeholders until the maker puts in the real ones, as
+ * docs/your-motor.md describes.
  */
+import { typedUuid } from './protocol/uuid';
 
-const uuid = (part: string) => `7c3e${part}-5b1d-4e8a-9f26-d04a6b91c3f5`;
-
-export const MOTOR_SERVICE_UUID = uuid('0001');
-
-export type Ability = 'read' | 'write' | 'notify';
-
-/** Each with what it must be able to do. The link makes use of any more that it finds. */
-export const CHARACTERISTICS = {
-  command: { uuid: uuid('0002'), abilities: ['write'] },
-  status: { uuid: uuid('0003'), abilities: ['notify'] },
-  environment: { uuid: uuid('0004'), abilities: ['notify'] },
-  faults: { uuid: uuid('0005'), abilities: ['read', 'notify'] },
-  counters: { uuid: uuid('0006'), abilities: ['read'] },
-  config: { uuid: uuid('0007'), abilities: ['read', 'write'] },
-  schedule: { uuid: uuid('0008'), abilities: ['read', 'write'] },
-} as const satisfies Record<string, { uuid: string; abilities: readonly Ability[] }>;
-
-export type Channel = keyof typeof CHARACTERISTICS;
-
-/** The channels that hold values to show. */
-export type ReadingChannel = Exclude<Channel, 'command'>;
+/** In either case, and with 16, 32 or 128 bits. */
+const UUIDS = {
+  service: '7c3e0001-5b1d-4e8a-9f26-d04a6b91c3f5',
+  command: '7c3e0002-5b1d-4e8a-9f26-d04a6b91c3f5',
+  status: '7c3e0003-5b1d-4e8a-9f26-d04a6b91c3f5',
+  environment: '7c3e0004-5b1d-4e8a-9f26-d04a6b91c3f5',
+  faults: '7c3e0005-5b1d-4e8a-9f26-d04a6b91c3f5',
+  counters: '7c3e0006-5b1d-4e8a-9f26-d04a6b91c3f5',
+  config: '7c3e0007-5b1d-4e8a-9f26-d04a6b91c3f5',
+  schedule: '7c3e0008-5b1d-4e8a-9f26-d04a6b91c3f5',
+};
 
 /** The JSON keys. On the left is the app's name for a value, and on the right the firmware's. */
 export const KEYS = {
@@ -144,6 +136,26 @@ export const REFUSALS = {
 } as const;
 
 export type RefusalReason = keyof typeof REFUSALS;
+
+export const MOTOR_SERVICE_UUID = typedUuid(UUIDS.service);
+
+export type Ability = 'read' | 'write' | 'notify';
+
+/** Each with what it must be able to do. The link makes use of any more that it finds. */
+export const CHARACTERISTICS = {
+  command: { uuid: typedUuid(UUIDS.command), abilities: ['write'] },
+  status: { uuid: typedUuid(UUIDS.status), abilities: ['notify'] },
+  environment: { uuid: typedUuid(UUIDS.environment), abilities: ['notify'] },
+  faults: { uuid: typedUuid(UUIDS.faults), abilities: ['read', 'notify'] },
+  counters: { uuid: typedUuid(UUIDS.counters), abilities: ['read'] },
+  config: { uuid: typedUuid(UUIDS.config), abilities: ['read', 'write'] },
+  schedule: { uuid: typedUuid(UUIDS.schedule), abilities: ['read', 'write'] },
+} as const satisfies Record<string, { uuid: string; abilities: readonly Ability[] }>;
+
+export type Channel = keyof typeof CHARACTERISTICS;
+
+/** The channels that hold values to show. */
+export type ReadingChannel = Exclude<Channel, 'command'>;
 
 /** The version in an advertisement's manufacturer data, or null when that data is something else. */
 export function firmwareTag(data: Uint8Array | null): string | null {

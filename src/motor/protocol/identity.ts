@@ -1,12 +1,13 @@
 import { CHARACTERISTICS, type Ability, type Channel } from '../profile';
 import { capitalised } from '../wording/format';
+import { fullUuid } from './uuid';
 
 export interface DiscoveredCharacteristic {
   uuid: string;
   abilities: readonly Ability[];
 }
 
-const sameUuid = (a: string, b: string) => a.toLowerCase() === b.toLowerCase();
+const sameUuid = (a: string, b: string) => fullUuid(a) === fullUuid(b);
 
 export function advertisesService(serviceUuids: readonly string[], wanted: string): boolean {
   return serviceUuids.some((uuid) => sameUuid(uuid, wanted));
