@@ -1,10 +1,12 @@
 import path from 'node:path';
 
-import { packageAll } from './packageAll.mjs';
+import { exportDemo } from './exportDemo.mjs';
+import { bundleFile, compile, exportPhones, HAS_COMPILER, PHONES } from './phoneBundles.mjs';
 import { installPackages, ROOT } from './toolbox.mjs';
 
 installPackages();
-const { phones, demo } = packageAll();
-console.log();
-for (const { platform, file } of phones) console.log(`${platform}: ${path.relative(ROOT, file)}`);
-console.log(`demo: ${path.relative(ROOT, demo)}`);
+exportPhones(PHONES, { quiet: true });
+for (const platform of PHONES) {
+  console.log(`${platform}: ${path.relative(ROOT, HAS_COMPILER ? compile(platform) : bundleFile(platform))}`);
+}
+console.log(`demo: ${path.relative(ROOT, exportDemo({ quiet: true }))}`);

@@ -42,9 +42,7 @@ export function exportApp(name, platforms, args = [], options) {
   const folder = path.join(BUILD, name);
   rmSync(folder, { recursive: true, force: true });
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
-  // The Hermes compiler is not published for Linux on Arm.
-  const noCompiler = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  const command = ['export', ...targets, '--output-dir', path.relative(ROOT, folder), ...noCompiler, ...args];
+  const command = ['export', ...targets, '--output-dir', path.relative(ROOT, folder), ...args];
   tool('expo', command, { MOTOR_DEMO: '' }, options);
   return folder;
 }

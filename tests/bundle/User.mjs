@@ -98,13 +98,14 @@ export class User {
     return view;
   }
 
-  /** Finds a view that a long list builds only when it comes near. */
+  /** Reaches a view, by its name or its testID, that a long list builds only when it comes near. */
   async scrollUntil(name) {
+    const find = () => this.byId(name) ?? this.find(name);
     for (const scroller of this.views.filter(({ scrollAxis }) => scrollAxis === 'y')) {
-      if (!this.find(name)) await this.scroll(scroller, -Infinity);
-      while (!this.find(name) && (await this.scroll(scroller, this.phone.window.height / 2)));
+      if (!find()) await this.scroll(scroller, -Infinity);
+      while (!find() && (await this.scroll(scroller, this.phone.window.height / 2)));
     }
-    return this.reach(name);
+    return this.reach(find() ?? name);
   }
 
   /** Gives whether it moved. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { bundleFile } from '../../scripts/phoneScripts.mjs';
+import { bundleFile } from '../../scripts/phoneBundles.mjs';
 import { Bundle } from './standIn/Bundle.mjs';
 import { Phone } from './standIn/Phone.mjs';
 import { User } from './User.mjs';

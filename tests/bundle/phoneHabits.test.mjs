@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { PHONES } from '../../scripts/phoneScripts.mjs';
+import { PHONES } from '../../scripts/phoneBundles.mjs';
 import { assertNone, launchConnected } from './launch.mjs';
 import { layoutFaults } from './layoutFaults.mjs';
 import { PHONE, WINDOWS } from './standIn/Phone.mjs';

@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 
-import { PHONES } from '../../scripts/phoneScripts.mjs';
+import { PHONES } from '../../scripts/phoneBundles.mjs';
 import { assertNone, launch } from './launch.mjs';
 import { WINDOWS } from './standIn/Phone.mjs';
 import { walk } from './walk.mjs';
