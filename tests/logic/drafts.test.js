@@ -92,8 +92,8 @@ test("the Config form keeps what was typed, while its other fields follow the mo
 });
 
 describe('a save that is accepted now and reported later', () => {
-  async function accepted() {
-    const live = createStore(() => ({ ...IDLE, deviceId: 'vent', phase: 'ready' }));
+  async function accepted(environment = null) {
+    const live = createStore(() => ({ ...IDLE, deviceId: 'vent', phase: 'ready', environment }));
     const result = { fields: [{ key: 'setpointC', fate: 'accepted', reported: undefined }], trouble: null };
     const told = [];
     const drafts = new Drafts(live, { saveThermostat: async () => result }, ({ fields }) => told.push(fields[0].fate));
@@ -110,6 +110,14 @@ describe('a save that is accepted now and reported later', () => {
     expect(drafts.store.getState().thermostat.edits).toEqual({});
     live.setState({ environment: { setpointC, hysteresisC: 2 } });
     expect(told).toEqual(['accepted', fate]);
+  });
+
+  test('is what further edits are compared with', async () => {
+    const { drafts } = await accepted({ setpointC: 24, hysteresisC: 2 });
+    drafts.edit('thermostat', { setpointC: 24 });
+    expect(drafts.store.getState().thermostat.edits).toEqual({ setpointC: 24 });
+    drafts.edit('thermostat', { setpointC: 25 });
+    expect(drafts.store.getState().thermostat.edits).toEqual({});
   });
 
   test('is still awaited after another edit', async () => {

@@ -24,7 +24,7 @@ export interface Draft<S extends Subject = Subject> {
   /** Only what differs from the motor's values. For Config it is a view of the form, which holds the texts. */
   edits: Edits[S];
   isSaving: boolean;
-  /** What the last save sent. */
+  /** What the last save sent, and any earlier values that still await their report. */
   sent: Partial<Settings>;
   /** The part of the last save's result that is still true. */
   result: SaveResult | null;
@@ -55,6 +55,12 @@ function isChange(state: LiveState, subject: Subject, key: Key, value: unknown):
 }
 
 const isAccepted = ({ fate }: SavedField) => fate === 'accepted';
+
+const acceptedFields = ({ result }: Draft) => result?.fields.filter(isAccepted) ?? [];
+
+/** The values that the motor has taken and not yet reported. They outlast further edits and saves. */
+export const acceptedValues = (draft: Draft): Partial<Settings> =>
+  Object.fromEntries(acceptedFields(draft).map(({ key }) => [key, draft.sent[key]]));
 
 /** What can still be said of a saved field once the motor has reported this value; null if nothing. */
 function afterReport(field: SavedField, reported: SettingValue, sent: SettingValue): SavedField | null {
@@ -120,7 +126,8 @@ export class Drafts {
     if (this.draftOf(subject).isSaving) return;
     const { visit } = this;
     const deviceId = this.live.getState().deviceId ?? undefined;
-    this.update(subject, { isSaving: true, sent: changes, result: null });
+    this.dismissResult(subject);
+    this.update(subject, { isSaving: true, sent: { ...acceptedValues(this.draftOf(subject)), ...changes } });
     const result = await this.actions[SAVES[subject]](changes as Partial<Settings>);
     if (visit !== this.visit) {
       if (result) this.tellElsewhere(result, deviceId);
@@ -130,7 +137,8 @@ export class Drafts {
     const taken: string[] = result?.fields.filter((it) => isSettled(it) || isAccepted(it)).map(({ key }) => key) ?? [];
     const edits = Object.entries(this.draftOf(subject).edits).filter(([key]) => !taken.includes(key));
     this.setEdits(subject, Object.fromEntries(edits));
-    this.update(subject, { isSaving: false, result });
+    const earlier = acceptedFields(this.draftOf(subject)).filter(({ key }) => !(key in changes));
+    this.update(subject, { isSaving: false, result: result && { ...result, fields: [...earlier, ...result.fields] } });
     this.tellIfOffScreen(subject);
   }
 
@@ -145,8 +153,8 @@ export class Drafts {
 
   /** Fields that still await the motor's report stay, so that its answer can be told. */
   private dismissResult(subject: Subject): void {
-    const { result } = this.draftOf(subject);
-    if (result) this.update(subject, { result: withFields(result, result.fields.filter(isAccepted)) });
+    const draft = this.draftOf(subject);
+    if (draft.result) this.update(subject, { result: withFields(draft.result, acceptedFields(draft)) });
   }
 
   /** A result that leaves nothing to do has served once the person has moved on. */
@@ -208,15 +216,12 @@ export class Drafts {
 
   private stillToSave(subject: Subject, edits: Draft['edits']): Draft['edits'] {
     const state = this.live.getState();
+    const accepted = acceptedValues(this.draftOf(subject));
+    const entries = Object.entries(edits) as [Key, unknown][];
     // Until an accepted value is reported, the motor's last report says nothing of what it holds.
-    const awaited: string[] =
-      this.draftOf(subject)
-        .result?.fields.filter(isAccepted)
-        .map(({ key }) => key) ?? [];
-    const entries = Object.entries(edits);
-    return Object.fromEntries(
-      entries.filter(([key, value]) => awaited.includes(key) || isChange(state, subject, key as Key, value)),
-    );
+    const isToSave = ([key, value]: [Key, unknown]) =>
+      key in accepted ? String(value) !== String(accepted[key]) : isChange(state, subject, key, value);
+    return Object.fromEntries(entries.filter(isToSave));
   }
 
   private draftOf(subject: Subject): Draft {
