@@ -28,7 +28,7 @@ export class Worklets {
 
     this.turboModule = {
       installTurboModule() {
-        phone.app.global.__workletsModuleProxy = proxy;
+        Object.assign(phone.app.global, { __workletsModuleProxy: proxy, _WORKLET: false });
         return true;
       },
       start: () => true,
