@@ -55,7 +55,7 @@ export function isAt(end: End, facts: MotorFacts): boolean | null {
   if (positionPct === null || endPct === null) return null;
   if (Math.round(positionPct) !== endPct) return false;
   // Positions are rounded, so a run that was cut short may have a little way to go.
-  const wasCutShort = state === 'stopped' || faults?.some(isRunFault);
+  const wasCutShort = state === 'stopped' || (faults?.some(isRunFault) ?? true);
   return wasCutShort ? null : true;
 }
 
