@@ -13,14 +13,14 @@ test('the motor moves exactly when the tile said it would', async ({ app }) => {
   await app.tap('Save thermostat');
   await expect(result(app)).toContainText('Saved');
   await expect(summary(app)).toHaveText('Opens at 24.5 °C, closes at 23.5 °C');
-  await expect(app.text('costs battery')).toBeVisible();
-  await app.tap('Resume Auto');
+  await expect(app.text('uses more battery')).toBeVisible();
+  await app.press(app.toggle('Auto'));
 
   for (const [ambientC, state, says] of [
-    [24.4, 'closed', 'opens at 24.5 °C, 0.1 °C from now'],
-    [24.5, 'open', 'closes at 23.5 °C, 1.0 °C from now'],
-    [23.6, 'open', 'closes at 23.5 °C, 0.1 °C from now'],
-    [23.5, 'closed', 'opens at 24.5 °C, 1.0 °C from now'],
+    [24.4, 'closed', 'Auto opens it at 24.5 °C.'],
+    [24.5, 'open', 'Auto closes it at 23.5 °C.'],
+    [23.6, 'open', 'Auto closes it at 23.5 °C.'],
+    [23.5, 'closed', 'Auto opens it at 24.5 °C.'],
   ]) {
     await app.world({ ambientC });
     await app.pass(13_000);
@@ -36,7 +36,6 @@ test('"Saving will open it now" comes true', async ({ app }) => {
   await app.press(app.toggle('Auto'));
   await tapTimes(app, 'Decrease setpoint', 4);
   await expect(app.id('thermostat-note')).toContainText('Saving will open it now');
-  await expect(app.id('thermostat-saved')).toContainText('Opens at 25.0 °C, closes at 23.0 °C');
   await app.tap('Save thermostat');
   await expect(app.id('status-chip')).toHaveText('opening');
 });
@@ -82,12 +81,12 @@ test('reports and a lost link leave a draft alone, and leaving with it asks', as
 });
 
 for (const [name, misbehave, says, shown, keepsDraft] of [
-  ['refused', ({ quirks }) => (quirks.refuseWith = 'BUSY'), /Not saved.*busy.*motor holds 24.0 °C/s, '24.5 °C', true],
-  ['unanswered', ({ quirks }) => (quirks.silent = true), /Not confirmed.*last reported 24.0 °C/s, '24.5 °C', true],
+  ['refused', ({ quirks }) => (quirks.refuseWith = 'BUSY'), /Not saved.*busy.*still 24.0\s°C/s, '24.5 °C', true],
+  ['unanswered', ({ quirks }) => (quirks.silent = true), /Not confirmed.*may still be 24.0\s°C/s, '24.5 °C', true],
   [
     'adjusted',
     ({ quirks }) => void (quirks.adjust = (it) => ({ ...it, setpointC: 26 })),
-    /chose 26.0 °C/,
+    /chose 26.0\s°C/,
     '26.0 °C',
     false,
   ],

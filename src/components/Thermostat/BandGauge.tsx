@@ -98,7 +98,7 @@ export function BandGauge(props: Props) {
               y={SAVED_Y + 4}
               textAnchor={savedOnLeft ? 'end' : 'start'}
             >
-              Saved
+              On motor
             </PlotLabel>
           </>
         )}

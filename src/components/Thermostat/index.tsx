@@ -2,7 +2,7 @@ import { colors } from '../../constants/theme';
 import { useDrafts, useDraftState } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
 import { bandFrom, describeThermostat, NARROW_HYSTERESIS_C, THERMOSTAT_KEYS } from '../../motor/rules/thermostat';
-import { hasEdits } from '../../services/drafts/Drafts';
+import { acceptedValues } from '../../services/drafts/Drafts';
 import { isCurrent, isReady, offers } from '../../services/live/state';
 import { AppText } from '../common/AppText';
 import { BandGauge } from './BandGauge';
@@ -24,8 +24,10 @@ export function Thermostat() {
   const current = useLive((state) => isCurrent(state, 'environment'));
   const ready = useLive(isReady);
 
-  const isEdited = hasEdits(draft);
-  const values = { ...saved, ...draft.edits };
+  // Blue is what the motor has not reported: an edit, or a saved value that it has yet to confirm.
+  const unreported = { ...acceptedValues(draft), ...draft.edits };
+  const isEdited = Object.keys(unreported).length > 0;
+  const values = { ...saved, ...unreported };
   const band = bandFrom(values);
   const savedBand = bandFrom(saved);
   const steppers = THERMOSTAT_KEYS.filter((key) => offered[key]);
@@ -38,7 +40,7 @@ export function Thermostat() {
           key={key}
           setting={key}
           value={values[key]}
-          color={key in draft.edits ? colors.blue : savedInk}
+          color={key in unreported ? colors.blue : savedInk}
           disabled={!ready || draft.isSaving}
           onChange={(value) => drafts.edit('thermostat', { [key]: value })}
         />

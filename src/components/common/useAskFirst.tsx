@@ -16,7 +16,7 @@ interface Write {
   /** The control's own word, such as "Acknowledge". */
   verb: string;
   send(): unknown;
-  /** Other reasons to ask, a sentence each. They share the one question. */
+  /** What else to say of the motor's next move. A start that is certain says it all, and replaces this. */
   cautions?: readonly string[];
 }
 
@@ -45,7 +45,7 @@ export function useAskFirst() {
     // A start that waits for a fault is announced when that fault is acknowledged.
     if (start && start.heldBy !== 'fault') {
       const isByAuto = start.cause === 'auto';
-      const detail = [describeStart(isByAuto ? 'Auto' : 'The schedule', start), ...cautions];
+      const detail = [describeStart(isByAuto ? 'Auto' : 'The schedule', start), ...(start.isCertain ? [] : cautions)];
       const offersAutoOff = isByAuto && request.kind === 'acknowledge' && canSwitchAuto;
       setAsked({ write, title: 'Keep clear of the motor', detail, offersAutoOff });
     } else if (cautions.length > 0) setAsked({ write, title: `${verb} these settings?`, detail: cautions });

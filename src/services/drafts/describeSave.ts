@@ -14,7 +14,7 @@ function describeField({ key, fate, reported }: SavedField): string {
   const value = describeValue(key, reported);
   const words = {
     saved: `${label} ${value}`,
-    accepted: `${label} will show when the motor next reports`,
+    accepted: `${label} is sent, but not yet reported`,
     adjusted: `${label}: the motor chose ${value}`,
     kept: `${label} is still ${value}`,
     unconfirmed: reported == null ? `${label} may not have changed` : `${label} may still be ${value}`,
@@ -27,7 +27,7 @@ function verdict(fields: SavedField[]): { tone: 'good' | 'warning'; title: strin
   const fates = new Set(fields.map(({ fate }) => fate));
   const all = (...allowed: SavedField['fate'][]) => [...fates].every((fate) => allowed.includes(fate));
   if (all('saved')) return { tone: 'good', title: 'Saved' };
-  if (all('saved', 'accepted')) return { tone: 'good', title: 'Sent' };
+  if (all('saved', 'accepted')) return { tone: 'good', title: 'Sent to the motor' };
   if (all('saved', 'accepted', 'adjusted')) return { tone: 'warning', title: 'Adjusted by the motor' };
   if (!all('kept', 'unconfirmed', 'unsupported')) return { tone: 'warning', title: 'Only part was saved' };
   return { tone: 'warning', title: fates.has('unconfirmed') ? 'Not confirmed' : 'Not saved' };
