@@ -33,7 +33,7 @@ test('3. Add a device', async ({ app, page }) => {
     expect((await control.boundingBox()).height).toBeGreaterThanOrEqual(64);
   }
   await app.tap('Back');
-  await expect(app.button('Roof vent, In range, Last battery 87 %')).toBeVisible();
+  await expect(app.button(/^Roof vent, In range, Last battery 87\s%/)).toBeVisible();
   await page.reload();
   await expect(app.button(/^Roof vent,/)).toBeVisible();
 });
@@ -106,7 +106,7 @@ test('8. Acknowledge a fault', async ({ app }) => {
 test('9. Low battery blocks motion', async ({ app }) => {
   await app.connect();
   await app.panel('Drain to 8 %');
-  await expect(app.id('disabled-reason')).toHaveText('Battery 8 %, needs 10 %');
+  await expect(app.id('disabled-reason')).toHaveText('Battery 8 %, needs 10 % to start.');
   await expect(app.id('disabled-reason')).toBeInViewport();
   await expect(app.button('Open')).toBeDisabled();
   await expect(app.button('Close')).toBeDisabled();

@@ -69,7 +69,7 @@ describe.each([
     expect(reading('connection-state').props.children).toBe('Connected');
     expect(radio.activeScans).toBe(0);
     await tap('Back', 1000);
-    expect(button('Roof vent, In range, Last battery 87 %')).toBeOnTheScreen();
+    expect(button(/^Roof vent, In range, Last battery 87\s%/)).toBeOnTheScreen();
     expect(radio.connectedDevices).toEqual([]);
   });
 
@@ -134,7 +134,7 @@ describe.each([
     expect(button('Open')).toBeDisabled();
     expect(button('Close')).toBeDisabled();
     expect(button('Stop')).toBeEnabled();
-    expect(reading('disabled-reason')).toHaveTextContent('Battery 8 %, needs 10 %');
+    expect(reading('disabled-reason')).toHaveTextContent('Battery 8 %, needs 10 % to start.');
   });
 
   test('10. Connection lost', async () => {

@@ -1,60 +1,70 @@
-import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
-import { useFactsAtTap } from '../../hooks/useMotorFacts';
-import { startAfter } from '../../motor/rules/startAfter';
 import { DASH } from '../../motor/wording/format';
-import { describeStart } from '../../motor/wording/startWords';
-import { presentAutoMode } from '../../services/factsOf';
-import { isPending, isReady, offers } from '../../services/live/state';
-import { AppDialog } from '../common/AppDialog';
+import { isCurrent, isPending, isReady, offers, presentStatus } from '../../services/live/state';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Touchable } from '../common/Touchable';
 import { motionRow } from './OpenCloseButtons';
 
 const SWITCH_SIZE = 36;
 
-/** A switch cannot be flipped from a state that is not known, so the person chooses. */
-function OnOrOffQuestion({ onClose }: { onClose(): void }) {
+/** A switch cannot be flipped from a state that is not known, so each state gets a half of it. */
+function OnOrOff() {
   const actions = useMotorActions();
-  const factsNow = useFactsAtTap();
-  const ready = useLive(isReady);
-  const [start] = useState(() => startAfter({ kind: 'autoOn' }, factsNow()));
-  const choose = (command: 'autoOn' | 'autoOff') => {
-    onClose();
-    void actions.move(command);
-  };
-  const detail = `The motor has not said which. ${start ? describeStart('Auto', start, 'would') : ''}`;
+  const tapped = useLive((state) => state.tapped);
+  const face = (word: string, isBusy: boolean) => (
+    <>
+      <AppText variant="note">Auto</AppText>
+      {isBusy ? (
+        <ActivityIndicator color={colors.text} size={22} aria-hidden />
+      ) : (
+        <AppText variant="title">{word}</AppText>
+      )}
+    </>
+  );
   return (
-    <AppDialog title="Auto on or off?" detail={detail.trim()} stacked onDismiss={onClose}>
-      <Button title="Turn Auto on" look="tinted" disabled={!ready} onPress={() => choose('autoOn')} />
-      <Button title="Turn Auto off" look="tinted" disabled={!ready} onPress={() => choose('autoOff')} />
-      <Button title="Cancel" onPress={onClose} />
-    </AppDialog>
+    <View style={[styles.outline, styles.halves]}>
+      <Touchable
+        label="Auto"
+        role="switch"
+        aria-checked={false}
+        accessibilityHint="The motor has not said whether it is on. Turns it on."
+        onPress={() => actions.move('autoOn')}
+        style={styles.half}
+      >
+        {face('On', tapped === 'autoOn')}
+      </Touchable>
+      <View style={styles.divider} />
+      <Touchable label="Turn Auto off" onPress={() => actions.move('autoOff')} style={styles.half}>
+        {face('Off', tapped === 'autoOff')}
+      </Touchable>
+    </View>
   );
 }
 
-/** Drawn as a switch in an outline, because it is a mode where its neighbours are commands. */
+/**
+ * Drawn as a switch in an outline, because it is a mode where its neighbours are commands.
+ * It takes one tap: the summary, just below, has said what turning it on will start.
+ */
 export function AutoSwitch() {
   const actions = useMotorActions();
-  const lastReported = useLive((state) => state.status?.autoMode ?? null);
-  const autoMode = useLive(presentAutoMode);
+  const autoMode = useLive((state) => state.status?.autoMode ?? null);
+  const isKnown = useLive((state) => presentStatus(state)?.autoMode != null);
   const ready = useLive(isReady);
+  const current = useLive((state) => isCurrent(state, 'status')) && ready;
   const offered = useLive((state) => offers(state, 'auto'));
   const pending = useLive((state) => isPending(state, 'auto'));
-  const [isAsking, setAsking] = useState(false);
-  const word = lastReported === null ? DASH : lastReported ? 'on' : 'off';
-  const isLit = ready && autoMode;
-  const ink = isLit ? colors.tealText : ready && autoMode !== null ? colors.text : colors.muted;
+  const word = autoMode === null ? DASH : autoMode ? 'on' : 'off';
+  const isLit = autoMode && current;
+  const ink = isLit ? colors.tealText : current ? colors.text : colors.muted;
 
   if (!offered) {
     return (
-      <View accessible style={[motionRow.button, styles.fixed]} testID="auto-state">
+      <View accessible style={[motionRow.button, styles.half]} testID="auto-state">
         <AppText variant="strong" color={ink}>
           Auto {word}
         </AppText>
@@ -62,50 +72,37 @@ export function AutoSwitch() {
       </View>
     );
   }
-
-  // The summary, just below, has said what turning Auto on will start.
-  const flip = () => (autoMode === null ? setAsking(true) : actions.move(autoMode ? 'autoOff' : 'autoOn'));
-  const icon = lastReported ? 'toggle-switch' : 'toggle-switch-off-outline';
+  if (ready && !isKnown) return <OnOrOff />;
   return (
-    <>
-      <Touchable
-        label="Auto"
-        role="switch"
-        aria-checked={lastReported === true}
-        aria-busy={pending}
-        disabled={!ready}
-        onPress={() => pending || flip()}
-        style={[motionRow.button, styles.auto, isLit && styles.lit, !ready && styles.disabled]}
-      >
-        {pending ? (
-          <ActivityIndicator color={ink} size={24} style={styles.spinner} aria-hidden />
-        ) : (
-          lastReported !== null && <AppIcon name={icon} size={SWITCH_SIZE} color={ink} />
-        )}
-        <AppText variant="title" color={ink}>
-          Auto
-        </AppText>
-        <AppText color={ink}>{word}</AppText>
-      </Touchable>
-      {isAsking && <OnOrOffQuestion onClose={() => setAsking(false)} />}
-    </>
+    <Touchable
+      label="Auto"
+      role="switch"
+      aria-checked={autoMode === true}
+      aria-busy={pending}
+      disabled={!ready}
+      onPress={() => actions.move(autoMode ? 'autoOff' : 'autoOn')}
+      style={[motionRow.button, styles.outline, styles.whole, isLit && styles.lit, !ready && styles.disabled]}
+    >
+      {pending ? (
+        <ActivityIndicator color={ink} size={24} style={styles.spinner} aria-hidden />
+      ) : (
+        <AppIcon name={autoMode ? 'toggle-switch' : 'toggle-switch-off-outline'} size={SWITCH_SIZE} color={ink} />
+      )}
+      <AppText variant="title" color={ink}>
+        Auto
+      </AppText>
+      <AppText color={ink}>{word}</AppText>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  auto: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: 6,
-    borderWidth: 2,
-    borderColor: colors.muted,
-    borderRadius: sizes.corner,
-  },
+  outline: { flexDirection: 'row', borderWidth: 2, borderColor: colors.muted, borderRadius: sizes.corner },
+  whole: { flexWrap: 'wrap', alignContent: 'center', alignItems: 'center', justifyContent: 'center', columnGap: 6 },
+  halves: { flex: 1 },
+  half: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  divider: { width: 2, backgroundColor: colors.muted },
   lit: { borderColor: colors.teal, backgroundColor: colors.tealTint },
   disabled: { borderColor: colors.line, backgroundColor: colors.line },
-  fixed: { alignItems: 'center', justifyContent: 'center' },
   spinner: { width: SWITCH_SIZE },
 });

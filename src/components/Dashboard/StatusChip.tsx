@@ -3,6 +3,7 @@ import Animated from 'react-native-reanimated';
 
 import { colors, tones, type Tone } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
+import { usePositionDisagrees } from '../../hooks/usePosition';
 import type { MotorState } from '../../motor/protocol/messages';
 import { DASH } from '../../motor/wording/format';
 import { isCurrent, isLinkUp } from '../../services/live/state';
@@ -22,17 +23,26 @@ const LOOKS: Record<MotorState, { icon: IconName; tone: Tone }> = {
 const FADE = { transitionProperty: 'backgroundColor', transitionDuration: 250 } as const;
 
 /** The state that the motor last reported, never the last tap. */
-export function StatusChip({ testID = 'status-chip' }: { testID?: string }) {
+export function StatusChip() {
   const state = useLive(({ status }) => status?.state);
   const stale = useLive((live) => isLinkUp(live) && live.status !== null && !isCurrent(live, 'status'));
   const current = useLive((live) => isCurrent(live, 'status'));
+  const disagrees = usePositionDisagrees();
   const look = state && LOOKS[state];
-  const { ink, tint } = current ? tones[look?.tone ?? 'plain'] : { ink: colors.outdated, tint: colors.band };
+  const tone = disagrees && state !== 'fault' ? 'warning' : (look?.tone ?? 'plain');
+  const { ink, tint } = current ? tones[tone] : { ink: colors.outdated, tint: colors.band };
 
   return (
     <Animated.View style={[styles.chip, FADE, { backgroundColor: tint }]}>
       {look && <AppIcon name={look.icon} color={ink} size={20} />}
-      <AppText variant="title" color={ink} testID={testID} numberOfLines={1} adjustsFontSizeToFit style={styles.word}>
+      <AppText
+        variant="title"
+        color={ink}
+        testID="status-chip"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.word}
+      >
         {state ?? DASH}
       </AppText>
       {stale && (

@@ -34,8 +34,8 @@ export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
           <View style={styles.column}>
             <ErrorBoundary>
               <Summary onShowFaults={onShowFaults} />
-              <Readings />
               <ReadProblemNotice channel="status" subject="motor's state" />
+              <Readings />
               <ReadProblemNotice channel="environment" subject="temperature and battery" />
             </ErrorBoundary>
           </View>

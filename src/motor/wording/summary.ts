@@ -45,7 +45,7 @@ function warningOf(facts: SummaryFacts): Summary['warning'] {
   // A fault is said once, by itself.
   if (isBlockedByFault(facts)) return null;
   if (block) return { kind: 'blocked', text: `${block} to start${isMoving(state ?? undefined) ? ' again' : ''}.` };
-  if (facts.positionDisagrees) return { kind: 'position', text: 'Position and state disagree. Check it by eye.' };
+  if (facts.positionDisagrees) return { kind: 'position', text: 'Position and state disagree: check by eye.' };
   if (autoMode && facts.isTemperatureUnread) {
     return { kind: 'noTemperature', text: 'Auto has no temperature to follow.' };
   }
@@ -83,7 +83,7 @@ function autoOffLine(facts: MotorFacts): string {
 
 /** Auto is switched on with one tap, so what that would start is said beforehand. */
 function autoOnWarning(facts: MotorFacts): string | null {
-  const start = facts.autoMode === false ? startAfter({ kind: 'autoOn' }, facts) : null;
+  const start = facts.autoMode ? null : startAfter({ kind: 'autoOn' }, facts);
   return start && describeStart('Turning Auto on', start, 'would');
 }
 
@@ -99,7 +99,8 @@ function outlookOf(facts: SummaryFacts, warning: Summary['warning']): (string | 
   const auto = autoMode === null ? 'Auto may be on or off.' : autoMode ? autoOnLine(facts) : autoOffLine(facts);
   if (warning) return [ifTurnedOn ?? auto];
   const run = state !== null && isMoving(state) ? `${capitalised(state)}.` : null;
-  return [run, scheduleLine(facts), ifTurnedOn ? `Auto is off. ${ifTurnedOn}` : auto];
+  const isOff = ifTurnedOn && autoMode === false ? 'Auto is off.' : null;
+  return [run, scheduleLine(facts), isOff, ifTurnedOn ?? auto];
 }
 
 export function summarise(facts: SummaryFacts): Summary {
