@@ -12,8 +12,13 @@ import { motionRow } from './OpenCloseButtons';
 
 const SWITCH_SIZE = 36;
 
+interface Props {
+  /** What turning Auto on would start. A screen reader has not reached the summary yet, so it is told here. */
+  warning: string | null;
+}
+
 /** A switch cannot be flipped from a state that is not known, so each state gets a half of it. */
-function OnOrOff() {
+function OnOrOff({ warning }: Props) {
   const actions = useMotorActions();
   const tapped = useLive((state) => state.tapped);
   const face = (word: string, isBusy: boolean) => (
@@ -32,7 +37,7 @@ function OnOrOff() {
         label="Auto"
         role="switch"
         aria-checked={false}
-        accessibilityHint="The motor has not said whether it is on. Turns it on."
+        accessibilityHint={`The motor has not said whether it is on. ${warning ?? 'Turns it on.'}`}
         onPress={() => actions.move('autoOn')}
         style={styles.half}
       >
@@ -50,7 +55,7 @@ function OnOrOff() {
  * Drawn as a switch in an outline, because it is a mode where its neighbours are commands.
  * It takes one tap: the summary, just below, has said what turning it on will start.
  */
-export function AutoSwitch() {
+export function AutoSwitch({ warning }: Props) {
   const actions = useMotorActions();
   const autoMode = useLive((state) => state.status?.autoMode ?? null);
   const isKnown = useLive((state) => presentStatus(state)?.autoMode != null);
@@ -72,13 +77,14 @@ export function AutoSwitch() {
       </View>
     );
   }
-  if (ready && !isKnown) return <OnOrOff />;
+  if (ready && !isKnown) return <OnOrOff warning={warning} />;
   return (
     <Touchable
       label="Auto"
       role="switch"
       aria-checked={autoMode === true}
       aria-busy={pending}
+      accessibilityHint={warning ?? undefined}
       disabled={!ready}
       onPress={() => actions.move(autoMode ? 'autoOff' : 'autoOn')}
       style={[motionRow.button, styles.outline, styles.whole, isLit && styles.lit, !ready && styles.disabled]}

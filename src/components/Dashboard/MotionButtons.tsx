@@ -8,12 +8,13 @@ import { motionRow, OpenCloseButtons } from './OpenCloseButtons';
 const UNSEEN = Platform.select<object>({ web: { visibility: 'hidden' }, default: { opacity: 0 } });
 
 interface Props {
+  autoOnWarning: string | null;
   /** False while the header shows a Stop instead. This one keeps its place, and a press already begun on it counts. */
   showsStop: boolean;
   onStopLayout: ViewProps['onLayout'];
 }
 
-export function MotionButtons({ showsStop, onStopLayout }: Props) {
+export function MotionButtons({ autoOnWarning, showsStop, onStopLayout }: Props) {
   return (
     <>
       <OpenCloseButtons />
@@ -22,7 +23,7 @@ export function MotionButtons({ showsStop, onStopLayout }: Props) {
           <StopButton style={styles.stop} />
         </View>
         <View style={styles.half}>
-          <AutoSwitch />
+          <AutoSwitch warning={autoOnWarning} />
         </View>
       </View>
     </>

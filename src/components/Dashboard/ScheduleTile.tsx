@@ -2,12 +2,11 @@ import { colors } from '../../constants/theme';
 import { useDrafts, useDraftState } from '../../hooks/useDrafts';
 import { useFreshClock } from '../../hooks/useFreshClock';
 import { useLive } from '../../hooks/useLive';
-import { useMotorFacts } from '../../hooks/useMotorFacts';
 import { scheduleError } from '../../motor/rules/limits';
 import { CONTROL_LABELS } from '../../motor/wording/controls';
 import { capitalised } from '../../motor/wording/format';
 import { saveWarning } from '../../motor/wording/startWords';
-import { scheduleClockWarning } from '../../motor/wording/summary';
+import { scheduleClockWarning, type SummaryFacts } from '../../motor/wording/summary';
 import { describeValue } from '../../services/drafts/describeSave';
 import { hasEdits } from '../../services/drafts/Drafts';
 import { isReady, mayBeMoving, offers } from '../../services/live/state';
@@ -89,10 +88,9 @@ function ScheduleFields() {
   );
 }
 
-function ScheduleSave() {
+function ScheduleSave({ facts }: { facts: SummaryFacts }) {
   const drafts = useDrafts();
   const { isRead, draft, values, error } = useEditedSchedule();
-  const facts = useMotorFacts();
   const { enabled, openTime, closeTime } = values;
   // A switch that is not reported may be on.
   const schedule = { enabled: enabled ?? true, openTime: openTime ?? '', closeTime: closeTime ?? '' };
@@ -106,7 +104,7 @@ function ScheduleSave() {
   );
 }
 
-export function ScheduleTile() {
+export function ScheduleTile({ facts }: { facts: SummaryFacts }) {
   const offered = useLive((state) => offers(state, 'schedule'));
   const schedule = useLive((state) => state.schedule);
   const { edits, result } = useDraftState((drafts) => drafts.schedule);
@@ -115,7 +113,7 @@ export function ScheduleTile() {
     <Section title="Schedule">
       <ReadProblemNotice channel="schedule" subject="schedule" />
       {offered ? <ScheduleFields /> : <FixedSchedule />}
-      {(offered || result) && <ScheduleSave />}
+      {(offered || result) && <ScheduleSave facts={facts} />}
       {(schedule?.enabled || edits.enabled) && <ClockWatch />}
     </Section>
   );

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes, tones, type Tone } from '../../constants/theme';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
-import { useMotorFacts } from '../../hooks/useMotorFacts';
 import type { ZonedTime } from '../../motor/protocol/zonedTime';
 import { isBlockedByFault } from '../../motor/wording/faultWords';
-import { summarise } from '../../motor/wording/summary';
+import { summarise, type SummaryFacts } from '../../motor/wording/summary';
 import { presentAutoMode } from '../../services/factsOf';
 import { isReady, offers } from '../../services/live/state';
 import { AppIcon } from '../common/AppIcon';
@@ -39,8 +38,7 @@ function SyncClockButton({ phoneTime }: { phoneTime: ZonedTime }) {
 }
 
 /** What is wrong, and what the motor will do by itself. With a fault it is also the banner that leads to Diagnostics. */
-export function Summary({ onShowFaults }: { onShowFaults(): void }) {
-  const facts = useMotorFacts();
+export function Summary({ facts, onShowFaults }: { facts: SummaryFacts; onShowFaults(): void }) {
   const ready = useLive(isReady);
   const autoMode = useLive(presentAutoMode);
   const { fault, warning, outlook } = summarise({ ...facts, autoMode });
@@ -54,7 +52,7 @@ export function Summary({ onShowFaults }: { onShowFaults(): void }) {
         {fault && (
           <AppText
             variant="strong"
-            color={ink}
+            color={ready ? ink : colors.outdated}
             testID={ready && isBlockedByFault(facts) ? 'disabled-reason' : undefined}
           >
             {fault}

@@ -1,6 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
+import { useMotorFacts } from '../../hooks/useMotorFacts';
+import { autoOnWarning } from '../../motor/wording/summary';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
@@ -21,6 +23,7 @@ interface Props {
 /** All that comes and goes is below the motion buttons or beside them, so that Stop never shifts. */
 export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
   const { inView, scrollProps, onTargetLayout } = useInView(onButtonsInView);
+  const facts = useMotorFacts();
   return (
     <View style={page.grey}>
       <ScrollView contentContainerStyle={page.scrollEnd} {...scrollProps}>
@@ -29,11 +32,11 @@ export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
             <ErrorBoundary>
               <MotionState />
             </ErrorBoundary>
-            <MotionButtons showsStop={inView} onStopLayout={onTargetLayout} />
+            <MotionButtons autoOnWarning={autoOnWarning(facts)} showsStop={inView} onStopLayout={onTargetLayout} />
           </View>
           <View style={styles.column}>
             <ErrorBoundary>
-              <Summary onShowFaults={onShowFaults} />
+              <Summary facts={facts} onShowFaults={onShowFaults} />
               <ReadProblemNotice channel="status" subject="motor's state" />
               <Readings />
               <ReadProblemNotice channel="environment" subject="temperature and battery" />
@@ -42,10 +45,10 @@ export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
         </View>
         <View style={page.column}>
           <Section title="Thermostat">
-            <Thermostat />
+            <Thermostat facts={facts} />
           </Section>
           <ErrorBoundary>
-            <ScheduleTile />
+            <ScheduleTile facts={facts} />
           </ErrorBoundary>
         </View>
       </ScrollView>

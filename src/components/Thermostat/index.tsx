@@ -1,16 +1,18 @@
 import { colors } from '../../constants/theme';
 import { useDrafts, useDraftState } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
+import type { MotorFacts } from '../../motor/rules/motorFacts';
 import { bandFrom, describeThermostat, NARROW_HYSTERESIS_C, THERMOSTAT_KEYS } from '../../motor/rules/thermostat';
+import { saveWarning } from '../../motor/wording/startWords';
 import { acceptedValues } from '../../services/drafts/Drafts';
 import { isCurrent, isReady, offers } from '../../services/live/state';
 import { AppText } from '../common/AppText';
+import { SaveRow } from '../common/SaveBar';
 import { BandGauge } from './BandGauge';
 import { Stepper } from './Stepper';
 import { TemperatureTrace } from './TemperatureTrace';
-import { ThermostatSave } from './ThermostatSave';
 
-export function Thermostat() {
+export function Thermostat({ facts }: { facts: MotorFacts }) {
   const drafts = useDrafts();
   const draft = useDraftState((all) => all.thermostat);
   const saved = {
@@ -50,7 +52,13 @@ export function Thermostat() {
       <AppText variant="strong" color={isEdited ? colors.blue : savedInk} testID="thermostat-summary">
         {describeThermostat(values)}
       </AppText>
-      {(steppers.length > 0 || draft.result) && <ThermostatSave />}
+      {(steppers.length > 0 || draft.result) && (
+        <SaveRow
+          subject="thermostat"
+          caution={saveWarning({ kind: 'thermostat', changes: draft.edits }, facts)}
+          onSave={() => drafts.save('thermostat', draft.edits)}
+        />
+      )}
       {band && <BandGauge band={band} setpointC={values.setpointC} savedBand={isEdited ? savedBand : null} />}
       {(values.hysteresisC ?? Infinity) <= NARROW_HYSTERESIS_C && (
         <AppText variant="note">A gap this small runs the motor often, which uses more battery.</AppText>

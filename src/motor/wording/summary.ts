@@ -82,7 +82,7 @@ function autoOffLine(facts: MotorFacts): string {
 }
 
 /** Auto is switched on with one tap, so what that would start is said beforehand. */
-function autoOnWarning(facts: MotorFacts): string | null {
+export function autoOnWarning(facts: MotorFacts): string | null {
   const start = facts.autoMode ? null : startAfter({ kind: 'autoOn' }, facts);
   return start && describeStart('Turning Auto on', start, 'would');
 }
@@ -99,8 +99,9 @@ function outlookOf(facts: SummaryFacts, warning: Summary['warning']): (string | 
   const auto = autoMode === null ? 'Auto may be on or off.' : autoMode ? autoOnLine(facts) : autoOffLine(facts);
   if (warning) return [ifTurnedOn ?? auto];
   const run = state !== null && isMoving(state) ? `${capitalised(state)}.` : null;
-  const isOff = ifTurnedOn && autoMode === false ? 'Auto is off.' : null;
-  return [run, scheduleLine(facts), isOff, ifTurnedOn ?? auto];
+  if (!ifTurnedOn) return [run, scheduleLine(facts), auto];
+  // With large text only the first lines are in view beside the switch, so what it would start comes first.
+  return [run, autoMode === false ? 'Auto is off.' : null, ifTurnedOn, scheduleLine(facts)];
 }
 
 export function summarise(facts: SummaryFacts): Summary {
