@@ -21,7 +21,8 @@ import { useDiagnosticsPlace } from './useDiagnosticsPlace';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const SCREEN_OPTIONS = { headerShown: false, lazy: true, freezeOnBlur: true };
+/** Hidden tabs stop listening to the stores. Freezing them as well would make each switch three times as slow. */
+const SCREEN_OPTIONS = { headerShown: false, lazy: true };
 const inTabPage = ({ children }: { children: ReactNode }) => <TabPage>{children}</TabPage>;
 const noTabBar = () => null;
 

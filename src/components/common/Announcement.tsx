@@ -1,11 +1,15 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Speaks the text each time it changes. */
+import { useWhileShown } from '../../hooks/useWhileShown';
+
+/** Speaks the text each time it changes. On a hidden screen it waits until that is shown. */
 export function Announcement({ text }: { text: string }) {
+  const whileShown = useWhileShown();
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
-  }, [text]);
+    if (!text) return;
+    return whileShown(() => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }));
+  }, [text, whileShown]);
   return null;
 }
 

@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { toastSpace } from '../../hooks/useToastSpace';
+import { useWhileShown } from '../../hooks/useWhileShown';
 
 interface Props extends Omit<ViewProps, 'onLayout'> {
   place: 'frame' | 'pane';
@@ -12,12 +12,15 @@ interface Props extends Omit<ViewProps, 'onLayout'> {
 /** A view at the foot of the screen, which toasts stay above while its screen is shown. */
 export function ToastClearance({ place, onHeight, ...view }: Props) {
   const [height, setHeight] = useState(0);
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) return;
-    toastSpace.setState({ [place]: height });
-    return () => toastSpace.setState({ [place]: null });
-  }, [place, height, isFocused]);
+  const whileShown = useWhileShown();
+  useEffect(
+    () =>
+      whileShown(() => {
+        toastSpace.setState({ [place]: height });
+        return () => toastSpace.setState({ [place]: null });
+      }),
+    [place, height, whileShown],
+  );
 
   return (
     <View
