@@ -17,7 +17,9 @@ export class Bundle {
   /** The source file and line of a place in the bundle, whose line and column count from 0. */
   sourceOf(line, column) {
     this.#map ??= new SourceMap(JSON.parse(readFileSync(`${this.file}.map`, 'utf8')));
-    const { originalSource = '', originalLine } = this.#map.findEntry(line, column);
+    const found = this.#map.findEntry(line, column);
+    // The line that opens a module belongs to no source, so it takes the next line's.
+    const { originalSource = '', originalLine = 0 } = found.originalSource ? found : this.#map.findEntry(line + 1, Infinity);
     return `${originalSource.replace(/^.*node_modules\/|^\//, '')}:${originalLine + 1}`;
   }
 
