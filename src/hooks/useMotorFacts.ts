@@ -6,7 +6,7 @@ import { phoneTime } from '../motor/protocol/zonedTime';
 import type { MotorFacts } from '../motor/rules/motorFacts';
 import type { SummaryFacts } from '../motor/wording/summary';
 import { allowingForSave, factsOf, motorTimeAt, reportedFacts } from '../services/factsOf';
-import { ambientOf, blockOf, isCurrent, type LiveState } from '../services/live/state';
+import { ambientOf, blockOf, isCurrent, offers, type LiveState } from '../services/live/state';
 import { useDrafts, useDraftState } from './useDrafts';
 import { useLive } from './useLive';
 import { usePositionDisagrees } from './usePosition';
@@ -24,6 +24,7 @@ function selectFacts(live: LiveState) {
     unreadableFaults: live.unreadableFaults,
     isFaultListCut: live.isFaultListCut,
     block: blockOf(live),
+    canSwitchAuto: offers(live, 'auto'),
     isTemperatureUnread: isCurrent(live, 'environment') && ambientOf(live) === null,
     isClockUnread: isCurrent(live, 'config') && live.config?.deviceClock === null,
   };

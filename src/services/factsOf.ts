@@ -23,6 +23,7 @@ export function reportedFacts(live: LiveState): Omit<MotorFacts, 'motorTime'> {
     positionPct: status?.positionPct ?? null,
     maxOpenPct: config?.maxOpenPct ?? null,
     autoMode: live.tapped === 'autoOn' ? null : presentAutoMode(live),
+    wiredEnd: status?.inputOpen ? 'open' : status?.inputClose ? 'close' : null,
     ambientC: environment && ambientOf(live),
     setpointC: environment?.setpointC ?? null,
     hysteresisC: environment?.hysteresisC ?? null,

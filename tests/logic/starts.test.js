@@ -126,3 +126,13 @@ test('an ordinary clock sync starts nothing, but one that skips a scheduled time
   expect(startAfter(setClock(1), facts)).toBeNull();
   expect(startAfter(setClock(10), facts)).toMatchObject({ cause: 'schedule', move: 'close', isCertain: false });
 });
+
+test('a wired switch that is still held may start it once the fault has gone', async () => {
+  const mix = { autoMode: false, schedule: 'off', block: 'jam', ambientC: 23.4, position: { at: 40 } };
+  const facts = await knownOf(mix, async (rig) => {
+    rig.motor.controller.changeWorld({ inputOpen: true });
+    await rig.clock.advance(500);
+    return factsOf(rig.state, rig.clock.now());
+  });
+  expect(startAfter({ kind: 'acknowledge', code: 12 }, facts)).toMatchObject({ cause: 'wiredSwitch', move: 'open' });
+});

@@ -15,7 +15,7 @@ const USUAL = {
   ...{ ambientC: 23.4, setpointC: 24, hysteresisC: 2, batteryPct: 87, lowBatteryPct: 10 },
   ...{ faults: [], listedFaults: [], unreadableFaults: 0, isFaultListCut: false, block: null },
   ...{ schedule: { ...ON, enabled: false }, motorTime: phoneTime(NOON_MS), phoneTime: phoneTime(NOON_MS) },
-  ...{ isTemperatureUnread: false, isClockUnread: false, positionDisagrees: false },
+  ...{ isTemperatureUnread: false, isClockUnread: false, positionDisagrees: false, canSwitchAuto: true },
 };
 const OFF = { autoMode: false };
 const OPEN = { state: 'open', positionPct: 100 };
@@ -45,6 +45,7 @@ test.each([
   ['Auto may be on or off.', { autoMode: null }],
   ['Auto is off, so temperature will not open it.', OFF],
   ['Opens at 07:00. Auto is off, so temperature will not open it.', { ...OFF, schedule: ON }],
+  ['Auto is off, so temperature will not open it.', { ...OFF, ambientC: 25, canSwitchAuto: false }],
   ['Auto is off. Turning Auto on would open it now.', { ...OFF, ambientC: 25 }],
   ['Auto is off. Turning Auto on would close it to 60 % now.', { ...OFF, ...BEYOND_LIMIT, ambientC: 25 }],
   ['Opens at 07:00, closes at 20:30. Auto can move it between the scheduled times.', { schedule: ON }],

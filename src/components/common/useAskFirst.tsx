@@ -11,6 +11,8 @@ import { isReady, offers } from '../../services/live/state';
 import { AppDialog } from './AppDialog';
 import { Button } from './Button';
 
+const CAUSES = { command: 'This', auto: 'Auto', schedule: 'The schedule', wiredSwitch: 'The wired switch' };
+
 interface Write {
   request: Request;
   /** The control's own word, such as "Acknowledge". */
@@ -44,9 +46,8 @@ export function useAskFirst() {
     const start = startAfter(request, { ...factsNow(), ...justSet });
     // A start that waits for a fault is announced when that fault is acknowledged.
     if (start && start.heldBy !== 'fault') {
-      const isByAuto = start.cause === 'auto';
-      const detail = [describeStart(isByAuto ? 'Auto' : 'The schedule', start), ...(start.isCertain ? [] : cautions)];
-      const offersAutoOff = isByAuto && request.kind === 'acknowledge' && canSwitchAuto;
+      const detail = [describeStart(CAUSES[start.cause], start), ...(start.isCertain ? [] : cautions)];
+      const offersAutoOff = start.cause === 'auto' && request.kind === 'acknowledge' && canSwitchAuto;
       setAsked({ write, title: 'Keep clear of the motor', detail, offersAutoOff });
     } else if (cautions.length > 0) setAsked({ write, title: `${verb} these settings?`, detail: cautions });
     else write.send();

@@ -10,6 +10,8 @@ export interface MotorFacts {
   positionPct: number | null;
   maxOpenPct: number | null;
   autoMode: boolean | null;
+  /** The end that a wired switch is being held at. */
+  wiredEnd: End | null;
   ambientC: number | null;
   setpointC: number | null;
   hysteresisC: number | null;

@@ -9,7 +9,7 @@ import { demandOf, hasBlockingFault, isAt, isBatteryLow, isBeyondLimit, type End
 import { endsDue, isScheduleDue, lastScheduledEnd } from './scheduleTiming';
 
 export interface Start {
-  cause: 'command' | 'auto' | 'schedule';
+  cause: 'command' | 'auto' | 'schedule' | 'wiredSwitch';
   /** Null if it could go either way. */
   move: End | { closeToPct: number } | null;
   isCertain: boolean;
@@ -47,10 +47,11 @@ export function autoStart(facts: MotorFacts): Start | null {
 const scheduleStart = (facts: MotorFacts, ends = endsDue(facts.schedule, facts.motorTime)) =>
   startTowards(ends, 'schedule', facts, false);
 
-/** What happens once a block has gone. */
+/** What happens once a block has gone. A firmware may then also obey a wired switch that is still held. */
 function startWhenFreed(facts: MotorFacts): Start | null {
-  const [byAuto, bySchedule] = [autoStart(facts), scheduleStart(facts)];
-  return byAuto && bySchedule ? { ...byAuto, move: null } : (byAuto ?? bySchedule);
+  const byWire = facts.wiredEnd && startTowards([facts.wiredEnd], 'wiredSwitch', facts, false);
+  const [start, rival] = [autoStart(facts), scheduleStart(facts), byWire].filter((each) => !!each);
+  return start && rival ? { ...start, move: null, isCertain: false } : (start ?? null);
 }
 
 function withAcknowledged(code: number, facts: MotorFacts): MotorFacts {

@@ -17,6 +17,7 @@ export interface SummaryFacts extends MotorFacts, ListedFaults {
   isTemperatureUnread: boolean;
   isClockUnread: boolean;
   positionDisagrees: boolean;
+  canSwitchAuto: boolean;
   phoneTime: ZonedTime;
 }
 
@@ -28,6 +29,8 @@ export interface Summary {
 }
 
 const DRIFT_ALLOWED_MIN = 1;
+
+const isRunning = ({ state }: MotorFacts) => state !== null && isMoving(state);
 
 /** How a wrong clock will make the schedule fail; null if it will not. */
 export function scheduleClockWarning({ schedule, motorTime, phoneTime, isClockUnread }: SummaryFacts): string | null {
@@ -41,10 +44,10 @@ export function scheduleClockWarning({ schedule, motorTime, phoneTime, isClockUn
 }
 
 function warningOf(facts: SummaryFacts): Summary['warning'] {
-  const { block, state, autoMode } = facts;
+  const { block, autoMode } = facts;
   // A fault is said once, by itself.
   if (isBlockedByFault(facts)) return null;
-  if (block) return { kind: 'blocked', text: `${block} to start${isMoving(state ?? undefined) ? ' again' : ''}.` };
+  if (block) return { kind: 'blocked', text: `${block} to start${isRunning(facts) ? ' again' : ''}.` };
   if (facts.positionDisagrees) return { kind: 'position', text: 'Position and state disagree: check by eye.' };
   if (autoMode && facts.isTemperatureUnread) {
     return { kind: 'noTemperature', text: 'Auto has no temperature to follow.' };
@@ -68,7 +71,7 @@ function scheduleLine(facts: MotorFacts): string | null {
 function autoOnLine(facts: MotorFacts): string {
   if (facts.schedule?.enabled) return 'Auto can move it between the scheduled times.';
   const start = autoStart(facts);
-  if (start?.isCertain && !isMoving(facts.state ?? undefined)) return describeStart('Auto', start);
+  if (start?.isCertain && !isRunning(facts)) return describeStart('Auto', start);
   const band = bandFrom(facts);
   if (!band) return facts.setpointC === null ? 'Auto is on.' : `Auto aims for ${celsius(facts.setpointC)}.`;
   if (isAt('close', facts) && !start) return `Auto opens it at ${celsius(band.opensAtC)}.`;
@@ -82,8 +85,8 @@ function autoOffLine(facts: MotorFacts): string {
 }
 
 /** Auto is switched on with one tap, so what that would start is said beforehand. */
-export function autoOnWarning(facts: MotorFacts): string | null {
-  const start = facts.autoMode ? null : startAfter({ kind: 'autoOn' }, facts);
+export function autoOnWarning(facts: SummaryFacts): string | null {
+  const start = facts.autoMode || !facts.canSwitchAuto ? null : startAfter({ kind: 'autoOn' }, facts);
   return start && describeStart('Turning Auto on', start, 'would');
 }
 
@@ -98,18 +101,17 @@ function outlookOf(facts: SummaryFacts, warning: Summary['warning']): (string | 
   if (warning?.kind === 'noTemperature') return [scheduleLine(facts)];
   const auto = autoMode === null ? 'Auto may be on or off.' : autoMode ? autoOnLine(facts) : autoOffLine(facts);
   if (warning) return [ifTurnedOn ?? auto];
-  const run = state !== null && isMoving(state) ? `${capitalised(state)}.` : null;
+  const run = state && isRunning(facts) ? `${capitalised(state)}.` : null;
   if (!ifTurnedOn) return [run, scheduleLine(facts), auto];
   // With large text only the first lines are in view beside the switch, so what it would start comes first.
   return [run, autoMode === false ? 'Auto is off.' : null, ifTurnedOn, scheduleLine(facts)];
 }
 
 export function summarise(facts: SummaryFacts): Summary {
-  const { state } = facts;
-  const unlisted = state === 'fault' ? 'The motor reports a fault' : null;
+  const unlisted = facts.state === 'fault' ? 'The motor reports a fault' : null;
   const warning = warningOf(facts);
   return {
-    fault: faultHeadline(facts, isMoving(state ?? undefined)) ?? unlisted,
+    fault: faultHeadline(facts, isRunning(facts)) ?? unlisted,
     warning,
     outlook: outlookOf(facts, warning).filter(Boolean).join(' '),
   };
