@@ -7,6 +7,7 @@ export function useHasLasted(condition: boolean, ms: number): boolean {
   const { clock } = useServices();
   const [hasLasted, setHasLasted] = useState(false);
   if (hasLasted && !condition) setHasLasted(false);
-  useEffect(() => (condition ? clock.after(ms, () => setHasLasted(true)) : undefined), [clock, condition, ms]);
+  const isWaiting = condition && !hasLasted;
+  useEffect(() => (isWaiting ? clock.after(ms, () => setHasLasted(true)) : undefined), [clock, isWaiting, ms]);
   return hasLasted;
 }

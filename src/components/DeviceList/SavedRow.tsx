@@ -1,10 +1,12 @@
 import moment from 'moment';
-import { memo } from 'react';
+import { memo, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useStore } from 'zustand';
 
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
+import { useHasLasted } from '../../hooks/useHasLasted';
 import { percent, withUnit } from '../../motor/wording/format';
 import { timeWithDay } from '../../motor/wording/timeOfDay';
 import type { DeviceRecord } from '../../services/devices/records';
@@ -17,26 +19,33 @@ import { LastVisitLine } from './LastVisitLine';
 import type { RecordTask } from './RecordDialogs';
 import { SwipeActions } from './SwipeActions';
 
-interface Props {
+interface FaceProps {
   record: DeviceRecord;
   name: string;
   nowWallMs: number;
   isCramped: boolean;
-  isSwiped: boolean;
-  onSwiped(id: string, isSwiped: boolean): void;
   onChoose(id: string, name: string): void;
   onTask(task: RecordTask): void;
 }
+
+interface Props extends FaceProps {
+  index: number;
+  openRowRef: RefObject<SwipeableMethods | null>;
+}
+
+/** A swipe costs more to mount than its row. So that launch does not wait, the rows get theirs one after another. */
+const SWIPE_TURN_MS = 20;
+const TURNS = 20;
 
 const MINUTE_MS = 60_000;
 
 function lastSeen(iso: string | null, nowWallMs: number): string {
   if (!iso) return 'Not seen yet';
-  return `Last seen ${nowWallMs - Date.parse(iso) < MINUTE_MS ? 'just now' : moment(iso).from(nowWallMs)}`;
+  const wallMs = Date.parse(iso);
+  return `Last seen ${nowWallMs - wallMs < MINUTE_MS ? 'just now' : moment(wallMs).from(nowWallMs)}`;
 }
 
-export const SavedRow = memo(function SavedRow(props: Props) {
-  const { record, name, nowWallMs, isCramped, isSwiped, onSwiped, onChoose, onTask } = props;
+function Face({ record, name, nowWallMs, isCramped, onChoose, onTask }: FaceProps) {
   const { id } = record;
   const { scanner, lastVisits } = useServices();
   const heard = useStore(scanner.store, (state) => state.nearby.get(id));
@@ -47,18 +56,15 @@ export const SavedRow = memo(function SavedRow(props: Props) {
   const battery = `Last battery ${percent(record.lastBatteryPct)}`;
   const signal = isReachable && heard.rssi !== null ? withUnit(heard.rssi, 'dBm') : null;
   const visitTime = visit ? timeWithDay(visit.atWallMs, nowWallMs) : '';
-  const start = (kind: RecordTask['kind']) => onTask({ kind, record, name });
 
   return (
-    <SwipeActions name={name} isSwiped={isSwiped} onSwiped={(is) => onSwiped(id, is)} onAction={start}>
+    <View style={[listRow.cell, listRow.ruled]}>
       <Touchable
         label={[name, presence, battery, visit?.words, visitTime].filter(Boolean).join(', ')}
         accessibilityHint={signal ? `Signal ${signal}` : undefined}
         testID={`saved-${id}`}
-        // The end of a swipe must not count as a tap.
-        disabled={isSwiped}
         onPress={() => onChoose(id, name)}
-        style={styles.main}
+        style={listRow.cell}
       >
         <View style={[listRow.row, styles.besideOptions]}>
           <View testID="reachable-dot" style={[styles.dot, isReachable && styles.green]} />
@@ -77,9 +83,24 @@ export const SavedRow = memo(function SavedRow(props: Props) {
         </View>
         {visit && <LastVisitLine visit={visit} time={visitTime} style={styles.visit} />}
       </Touchable>
-      <Touchable label={`Options for ${name}`} disabled={isSwiped} onPress={() => start('menu')} style={styles.more}>
+      <Touchable
+        label={`Options for ${name}`}
+        onPress={() => onTask({ kind: 'menu', record, name })}
+        style={styles.more}
+      >
         <AppIcon name="dots-vertical" />
       </Touchable>
+    </View>
+  );
+}
+
+export const SavedRow = memo(function SavedRow({ index, openRowRef, ...faceProps }: Props) {
+  const { record, name, onTask } = faceProps;
+  const canSwipe = useHasLasted(true, ((index % TURNS) + 1) * SWIPE_TURN_MS);
+  if (!canSwipe) return <Face {...faceProps} />;
+  return (
+    <SwipeActions name={name} openRowRef={openRowRef} onAction={(kind) => onTask({ kind, record, name })}>
+      <Face {...faceProps} />
     </SwipeActions>
   );
 });
@@ -87,7 +108,6 @@ export const SavedRow = memo(function SavedRow(props: Props) {
 const DOT = 16;
 
 const styles = StyleSheet.create({
-  main: { flexGrow: 1 },
   besideOptions: { paddingRight: sizes.target },
   dot: { width: DOT, height: DOT, borderRadius: DOT / 2, backgroundColor: colors.faint },
   green: { backgroundColor: colors.green },

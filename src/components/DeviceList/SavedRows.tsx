@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useWallMinute } from '../../hooks/useWallMinute';
 import { useIsCramped } from '../../hooks/useWidth';
@@ -19,27 +20,24 @@ const FEWEST_FOR_COLUMNS = 6;
 
 export function SavedRows({ records, width, onChoose }: Props) {
   const [task, setTask] = useState<RecordTask | null>(null);
-  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const openRowRef = useRef<SwipeableMethods>(null);
   const nowWallMs = useWallMinute();
   const isCramped = useIsCramped();
   const names = distinctNames(records);
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const columns = records.length < FEWEST_FOR_COLUMNS ? 1 : columnsIn(width);
 
-  const noteSwipe = (id: string, isSwiped: boolean) =>
-    setSwipedId((before) => (isSwiped ? id : before === id ? null : before));
-
-  const renderRow = (id: string) => {
+  const renderRow = (id: string, index: number) => {
     const record = recordsById.get(id);
     if (!record) return null;
     return (
       <SavedRow
         record={record}
-        name={names.get(record.id) ?? record.nickname}
+        name={names.get(id) ?? record.nickname}
+        index={index}
         nowWallMs={nowWallMs}
         isCramped={isCramped}
-        isSwiped={id === swipedId}
-        onSwiped={noteSwipe}
+        openRowRef={openRowRef}
         onChoose={onChoose}
         onTask={setTask}
       />
@@ -53,7 +51,7 @@ export function SavedRows({ records, width, onChoose }: Props) {
         ids={records.map(({ id }) => id)}
         columns={columns}
         renderRow={renderRow}
-        onScroll={() => setSwipedId(null)}
+        onScroll={() => openRowRef.current?.close()}
       />
       {task && <RecordDialogs task={task} onTask={setTask} />}
     </>

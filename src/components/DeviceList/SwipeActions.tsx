@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -7,62 +7,67 @@ import { listRow } from '../common/listRow';
 
 interface Props {
   name: string;
-  /** The list owns this, so that only one row is open, and a recycled row cannot stay open for another motor. */
-  isSwiped: boolean;
-  onSwiped(isSwiped: boolean): void;
+  /** The one row of the list that is open. */
+  openRowRef: RefObject<SwipeableMethods | null>;
   onAction(kind: 'rename' | 'forget'): void;
   children: ReactNode;
 }
 
 /** Rename and Forget behind a row. */
-export function SwipeActions({ name, isSwiped, onSwiped, onAction, children }: Props) {
-  const swipeable = useRef<SwipeableMethods>(null);
-  useEffect(() => (isSwiped ? swipeable.current?.close : undefined), [isSwiped]);
+export function SwipeActions({ name, openRowRef, onAction, children }: Props) {
+  const row = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  // The list hands a row's views to another motor after a sort or a scroll, and it must not arrive open.
+  useEffect(() => (isOpen ? row.current?.close : undefined), [isOpen, name]);
 
-  const act = (kind: 'rename' | 'forget') => {
-    onSwiped(false);
-    onAction(kind);
+  // These two depend on no motor, since the library copies its gestures to the UI thread whenever one changes.
+  const opening = () => {
+    if (openRowRef.current !== row.current) openRowRef.current?.close();
+    openRowRef.current = row.current;
+    setIsOpen(true);
   };
+  const closed = () => {
+    if (openRowRef.current === row.current) openRowRef.current = null;
+    setIsOpen(false);
+  };
+
+  const action = (kind: 'rename' | 'forget', title: string, look: 'filled' | 'danger') => (
+    <Button
+      title={title}
+      label={`${title} ${name}`}
+      look={look}
+      onPress={() => {
+        row.current?.close();
+        onAction(kind);
+      }}
+      style={styles.action}
+    />
+  );
   // The library measures this view as a swipe starts, so it is always there. A screen reader must not find its buttons.
   const renderActions = () => (
     <View style={styles.actions}>
-      {isSwiped && (
-        <>
-          <Button
-            title="Rename"
-            label={`Rename ${name}`}
-            look="filled"
-            onPress={() => act('rename')}
-            style={styles.action}
-          />
-          <Button
-            title="Forget"
-            label={`Forget ${name}`}
-            look="danger"
-            onPress={() => act('forget')}
-            style={styles.action}
-          />
-        </>
-      )}
+      {isOpen && action('rename', 'Rename', 'filled')}
+      {isOpen && action('forget', 'Forget', 'danger')}
     </View>
   );
   return (
     <Swipeable
-      ref={swipeable}
+      ref={row}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => onSwiped(true)}
-      onSwipeableClose={() => onSwiped(false)}
-      containerStyle={styles.cell}
-      childrenContainerStyle={[styles.cell, listRow.ruled]}
+      onSwipeableOpenStartDrag={opening}
+      onSwipeableClose={closed}
+      containerStyle={listRow.cell}
+      childrenContainerStyle={listRow.cell}
     >
-      {children}
+      {/* The end of a swipe must not count as a tap. */}
+      <View style={[listRow.cell, isOpen && styles.untouchable]}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1 },
+  untouchable: { pointerEvents: 'none' },
   actions: { flexDirection: 'row', width: 220 },
   action: { flexGrow: 1, borderRadius: 0, paddingHorizontal: 0 },
 });

@@ -13,9 +13,11 @@ interface Props extends Pick<FlashListProps<string>, 'ListFooterComponent' | 'on
   title: string;
   ids: readonly string[];
   columns: number;
-  renderRow(id: string): ReactElement | null;
+  renderRow(id: string, index: number): ReactElement | null;
 }
 
+/** About a row. More makes a long task just after launch. */
+const DRAW_AHEAD_PT = 100;
 /** The list would otherwise follow its top row down as a sort moves it. */
 const STAY_PUT = { disabled: true };
 
@@ -45,7 +47,8 @@ export function SortableList({ title, ids, columns, renderRow, ...listProps }: P
           ref={list}
           data={orderedIds}
           numColumns={columns}
-          renderItem={({ item }) => renderRow(item)}
+          drawDistance={DRAW_AHEAD_PT}
+          renderItem={({ item, index }) => renderRow(item, index)}
           maintainVisibleContentPosition={STAY_PUT}
           testID="motor-list"
         />

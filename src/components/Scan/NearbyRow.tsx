@@ -55,7 +55,7 @@ export const NearbyRow = memo(function NearbyRow({ id, record, isCramped, onChoo
       accessibilityHint={hint}
       testID={`nearby-${id}`}
       onPress={() => onChoose(id, name)}
-      style={[listRow.row, listRow.ruled, styles.row]}
+      style={[listRow.cell, listRow.row, listRow.ruled, styles.row]}
     >
       {!isCramped && <AppIcon name={MOTOR_ICON} color={ink} size={28} />}
       <View style={listRow.words}>
@@ -79,7 +79,7 @@ export const NearbyRow = memo(function NearbyRow({ id, record, isCramped, onChoo
 });
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexWrap: 'wrap', alignContent: 'center', rowGap: 2, columnGap: 10, paddingRight: 8 },
+  row: { flexWrap: 'wrap', alignContent: 'center', rowGap: 2, columnGap: 10, paddingRight: 8 },
   tags: { width: '100%' },
   pastIcon: { paddingLeft: 38 },
 });

@@ -12,6 +12,8 @@ export const listRow = StyleSheet.create({
     paddingVertical: 10,
     paddingLeft: 16,
   },
+  /** Fills its place, which is as tall as the tallest row beside it. */
+  cell: { flexGrow: 1 },
   words: { flex: 1, gap: 2 },
   /** The rule on the right shows where rows stand side by side. */
   ruled: {
