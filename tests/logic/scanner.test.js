@@ -155,6 +155,7 @@ describe.each([2000, 8000, 10_000, 10_240])(
 
     test('is waited for by a sort', async () => {
       const { rig } = await startListening('presence');
+      await rig.clock.advance(500);
       rig.motor.rssi = -20;
       const ids = [...rig.scan.nearby.keys()];
       await rig.clock.result(rig.services.scanner.renewSignals(ids), 23_000);

@@ -122,7 +122,7 @@ export class NearbyList {
   }
 
   /** What has not changed stays the same object, so that it is not drawn again. */
-  private publish(): void {
+  publish(): void {
     this.hasUnpublished = false;
     const before = this.published;
     const nearby = new Map<string, NearbyMotor>();

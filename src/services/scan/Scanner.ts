@@ -129,6 +129,7 @@ export class Scanner {
     const isWaiting = () => this.phase.kind === 'delayed' || ids.some((id) => this.list.isStillAwaited(id, sinceMs));
     while (!renewal.ended && this.phase.kind !== 'done' && isWaiting()) await renewal.pause(RENEWAL_CHECK_MS);
     renewal.end();
+    this.list.publish();
   }
 
   /** Ends the wait of renewSignals early. */
