@@ -24,6 +24,11 @@ test.each([
   ['moving', 'Closing when you left, Auto off', (rig) => run(rig, 'close', 1000)],
   ['moving', 'Told to close, Auto off', (rig) => void rig.actions.move('close')],
   ['open', '34 % open', (rig) => void rig.actions.move('autoOn')],
+  [
+    'trouble',
+    'Position and state disagree, Auto off',
+    (rig) => rig.report('status', '{"st":"closed","pos":100,"auto":false}\n'),
+  ],
   ['trouble', 'Stop not confirmed', (rig) => void rig.actions.stop()],
   [
     'moving',

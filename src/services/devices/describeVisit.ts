@@ -1,4 +1,5 @@
 import { isMoving, type Status } from '../../motor/protocol/messages';
+import { contradictsState } from '../../motor/rules/motorFacts';
 import { capitalised, percent } from '../../motor/wording/format';
 import { blockOf, isCurrent, isStopOwed, wasLastSeenMoving, type LiveState } from '../live/state';
 
@@ -12,6 +13,7 @@ const join = (...parts: (string | null)[]) => capitalised(parts.filter(Boolean).
 
 function place(status: Status | null): VisitWords {
   const positionPct = status?.positionPct ?? null;
+  if (status && contradictsState(status)) return { kind: 'trouble', words: 'position and state disagree' };
   if (status?.state === 'closed' || status?.state === 'open') return { kind: status.state, words: status.state };
   if (positionPct === null) return { kind: 'unknown', words: 'position not reported' };
   return { kind: 'open', words: `${percent(positionPct)} open` };
