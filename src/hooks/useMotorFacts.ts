@@ -5,6 +5,7 @@ import { isMoving } from '../motor/protocol/messages';
 import { phoneTime } from '../motor/protocol/zonedTime';
 import type { MotorFacts } from '../motor/rules/motorFacts';
 import type { SummaryFacts } from '../motor/wording/summary';
+import { hasEdits } from '../services/drafts/Drafts';
 import { allowingForSave, factsOf, motorTimeAt, reportedFacts } from '../services/factsOf';
 import { ambientOf, blockOf, isCurrent, offers, type LiveState } from '../services/live/state';
 import { useDrafts, useDraftState } from './useDrafts';
@@ -34,7 +35,8 @@ function selectFacts(live: LiveState) {
 export function useMotorFacts(): SummaryFacts {
   const { clock } = useServices();
   const reported = useLive(useShallow(selectFacts));
-  const now = useSampled((nowMs) => ({ nowMs, phone: phoneTime(clock.wallMs()) }), CLOCK_SAMPLE_MS);
+  const needsClock = useDraftState((drafts) => hasEdits(drafts.schedule)) || reported.schedule?.enabled !== false;
+  const now = useSampled((nowMs) => ({ nowMs, phone: phoneTime(clock.wallMs()) }), CLOCK_SAMPLE_MS, needsClock);
   const motorTime = useLive(useShallow((live) => motorTimeAt(live, now.nowMs)));
   const positionDisagrees = usePositionDisagrees();
   const thermostat = useDraftState((drafts) => drafts.thermostat);

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
 import { useDrafts, useDraftState } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
+import { useWhileShown } from '../../hooks/useWhileShown';
 import { describeSave } from '../../services/drafts/describeSave';
 import { hasEdits, type Subject } from '../../services/drafts/Drafts';
 import { isReady } from '../../services/live/state';
@@ -31,8 +31,8 @@ const labelFor = (verb: string, subject: Subject) => (subject === 'config' ? ver
 /** What the motor made of the last save. A save that ends while its screen is hidden is told by a toast instead. */
 function useResult(subject: Subject) {
   const drafts = useDrafts();
-  const isShown = useIsFocused();
-  useEffect(() => (isShown ? drafts.showResults(subject) : undefined), [drafts, isShown, subject]);
+  const whileShown = useWhileShown();
+  useEffect(() => whileShown(() => drafts.showResults(subject)), [drafts, subject, whileShown]);
   const result = useDraftState((all) => all[subject].result);
   return result && { ...describeSave(result), testID: `${subject}-result` };
 }
