@@ -16,14 +16,13 @@ import { ConfigScreen } from '../screens/ConfigScreen';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { TabBar } from './TabBar';
-import { TabPage } from './TabPage';
+import { tabLayout } from './tabLayout';
 import { useDiagnosticsPlace } from './useDiagnosticsPlace';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 /** Hidden tabs stop listening to the stores. Freezing them as well would make each switch three times as slow. */
 const SCREEN_OPTIONS = { headerShown: false, lazy: true };
-const inTabPage = ({ children }: { children: ReactNode }) => <TabPage>{children}</TabPage>;
 const noTabBar = () => null;
 
 const currentTab = ({ routeNames, index }: { routeNames: string[]; index: number }) => routeNames[index] as TabName;
@@ -81,7 +80,7 @@ export const DeviceTabs = memo(function DeviceTabs(props: Props) {
       backBehavior="none"
       tabBar={noTabBar}
       screenOptions={SCREEN_OPTIONS}
-      screenLayout={inTabPage}
+      screenLayout={tabLayout}
       layout={({ state, navigation, children }) => (
         <Surround {...props} tab={currentTab(state)} navigation={navigation}>
           {children}

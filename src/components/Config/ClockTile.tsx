@@ -18,7 +18,7 @@ import { Callout } from '../common/Callout';
 import { Section } from '../common/Section';
 import { useAskFirst } from '../common/useAskFirst';
 
-const TICK_MS = 500;
+const TICK_MS = 1_000;
 
 interface FaceProps {
   name: string;
