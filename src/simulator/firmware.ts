@@ -11,6 +11,8 @@ export type WritableChannel = keyof typeof FIELDS;
 
 const FIELDS = { command: settingsIn('thermostat'), config: settingsIn('config'), schedule: settingsIn('schedule') };
 
+const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/;
+
 const pick = (motor: MotorController, channel: keyof typeof FIELDS) =>
   Object.fromEntries(FIELDS[channel].map((key) => [key, motor.settings[key]]));
 
@@ -54,7 +56,7 @@ function isAllowed(name: SettingName, value: unknown): boolean {
   const setting = SETTINGS[name];
   if (setting.kind === 'number') return typeof value === 'number' && within(value, setting);
   if (setting.kind === 'switch') return typeof value === 'boolean';
-  return typeof value === 'string' && (setting.kind === 'text' ? !readName(value).error : /^\d\d:\d\d$/.test(value));
+  return typeof value === 'string' && (setting.kind === 'text' ? !readName(value).error : TIME_OF_DAY.test(value));
 }
 
 function writeSettings(motor: MotorController, channel: WritableChannel, message: Json): string | null {

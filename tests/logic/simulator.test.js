@@ -82,6 +82,7 @@ test('a write is applied whole or not at all', () => {
   const { motor } = bench({ world: { batteryPct: 8 } });
   expect(obey(motor, 'config', { maxOpenPct: 50, travelTimeS: 61 })).toBe('RANGE');
   expect(obey(motor, 'config', { maxOpenPct: 50, colour: 'red' })).toBe('UNSUPPORTED');
+  expect(obey(motor, 'schedule', { enabled: true, openTime: '25:00' })).toBe('RANGE');
   expect(obey(motor, 'command', { cmd: 'stop', id: 1 })).toBe('UNSUPPORTED');
   expect(obey(motor, 'command', { cmd: 'open' })).toBe('LOW_BATT');
   expect(motor.settings.maxOpenPct).toBe(100);
