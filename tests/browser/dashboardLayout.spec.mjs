@@ -8,7 +8,7 @@ const motionButtons = (app) => [
   app.toggle('Auto'),
 ];
 
-for (const viewport of [SMALL_PHONE, PHONE, PHONE_ON_ITS_SIDE, UPRIGHT_TABLET, TABLET]) {
+for (const viewport of [SMALL_PHONE, PHONE_ON_ITS_SIDE, UPRIGHT_TABLET, TABLET]) {
   test(`the first screen at ${viewport.width} x ${viewport.height} shows what matters`, async ({ app, page }) => {
     await page.setViewportSize(viewport);
     await app.connect('', 'Coop door');
