@@ -1,10 +1,9 @@
 /** Every time limit of the app, in milliseconds. */
 export const TIME_LIMITS = {
   scan: 15_000,
-  /** The Device list's look for saved motors, and how often it looks again. */
+  /** One of the Device list's scans, which run back to back. Each one's end is stored, before a motor can go grey. */
   presenceScan: 20_000,
-  betweenPresenceScans: 25_000,
-  /** A motor not heard for this long during a scan is greyed. */
+  /** While signals are compared, a motor that advertises often is greyed after this long. */
   silentRow: 4_000,
   /** A motor may advertise as rarely as every 10.24 s, and one advertisement may be missed. */
   rareAdvertiser: 22_000,
@@ -15,7 +14,7 @@ export const TIME_LIMITS = {
   scanProof: 500,
   /** Android's 30 s for five scans. The extra second covers the gap between its stopwatch and ours. */
   scanRateWindow: 31_000,
-  /** Listening before the Device list sorts by signal. */
+  /** The least that a sort listens for. */
   freshSignal: 2_000,
   /** Before Scan says that Bluetooth is still starting. */
   slowRadioStart: 2_000,
@@ -43,42 +42,49 @@ export const TIME_LIMITS = {
   /** How far past its usual time such an operation is before a failure is put down to pairing, and before the screen says so. */
   pairingSuspected: 700,
   pairingShown: 2_000,
-  /** What a round trip is taken to last until one has been timed, and the longest that is believed. */
-  assumedRoundTrip: 50,
+  /** The longest round trip that is believed. */
   longestRoundTrip: 2_000,
   /** Beyond its round trips, for a subscription to take effect. */
   subscription: 100,
 
   reply: 3_000,
-  /** For a reply on a report's characteristic, before that may be turned off to ask for the report. */
-  promptReply: 1_000,
-  /** Silence after which replies that were out of step are given up. */
+  /** Silence after which replies that are still owed are taken as lost. */
   quiet: 3_000,
-  /** Beyond two round trips, for the true reply to follow a refusal that may be the last one sent twice. */
-  repeatedReply: 300,
+  /** For a reply that was not promised, or a second one to the same message. */
+  strayReply: 600,
+  /** For commands that were tapped just before leaving the motor. */
+  lastCommands: 4_000,
 
-  /** For the report of a request's effect, or the one after a damaged report, before the motor is asked for it. */
-  effect: 600,
-  /** For the rest of a message, and beyond its round trips for one asked for. */
-  report: 1_000,
-  /** For a value in doubt to be confirmed before it goes grey. */
-  doubtedValue: 2_000,
-  /** Between askings of a motor that does not answer: the most in the first minute or so, and after that. */
-  retryPause: 4_000,
-  longRetryPause: 30_000,
-  /** Silence from a motor that is said to be moving, before it is asked and before its values go grey. */
-  silence: 1_400,
-  stale: 2_000,
-  /** Silence from a motor that cannot be asked, after which it is no longer said to be moving. */
-  presumedStill: 20_000,
+  /** From a request's delivery until the motor is asked what came of it. */
+  effect: 5_000,
+  /** The same for a run: the motor may first coast, then stand, and then report on a slow tick. */
+  longestStart: 8_000,
+  /** The same for Environment, which some motors send only once a minute. */
+  environmentReport: 65_000,
+  /** For a saved value that the motor does not notify: between reads, and from the last of them to one more. */
+  betweenReadBacks: 1_000,
+  lateEffect: 15_000,
+  /** How long a motor may go on moving after it has taken a Stop. */
+  coasting: 2_500,
   /** A rest this long ends the wait for a Stop. One part of the way needs longer, as it may be the pause before reversing. */
   lastingRest: 1_500,
   lastingRestPartWay: 4_000,
-  /** The longest that a motor is taken to stand before a run that it has been asked for. */
-  longestStart: 8_000,
+  /** Between two tries of a condition that depends on the time. */
+  betweenTests: 250,
 
-  /** A link that drops this soon after the app returns was lost in the background. */
-  afterBackground: 3_000,
+  /** Beyond a round trip: for the rest of a message, and for a report that was asked for. */
+  report: 1_000,
+  /** For a value in doubt to be confirmed before it goes grey. */
+  doubtedValue: 2_000,
+  /** Before a value that is missing is asked for again. The pause grows with each failure. */
+  firstRetry: 600,
+  longestRetry: 300_000,
+  /** The least silence from a moving motor that is a fault. A motor with a slow rhythm gets twice that rhythm. */
+  movingSilence: 2_500,
+  slowestRhythm: 3_000,
+  /** Silence on every channel before the motor is asked, so that its values are true or grey within a minute. */
+  restingSilence: 54_000,
+
   /** For a link that was let go in the background to be made again before the overlay shows. */
   quietReconnect: 5_000,
 

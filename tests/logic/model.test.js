@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
-import { Outbox } from '../../src/services/link/Outbox';
+import { RANK } from '../../src/services/link/OperationQueue';
 import { ReplyLedger } from '../../src/services/link/ReplyLedger';
 import { ChannelWatch } from '../../src/services/live/ChannelWatch';
+import { commandFor } from '../../src/services/live/commands';
 import { Session } from '../../src/services/live/Session';
-import { StopTracker } from '../../src/services/live/StopTracker';
+import { isKnownMoving } from '../../src/services/live/state';
 import { TIME_LIMITS } from '../../src/services/timeLimits';
 import { play, scenarios } from '../support/linkModel';
 
@@ -27,29 +28,19 @@ test(
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {
-  const { view } = StopTracker.prototype;
-  stub(StopTracker, 'view', function () {
-    const motor = view.call(this);
-    return { ...motor, isRunAwaited: false, hasSettled: !motor.isMoving };
-  });
+  jest.spyOn(commandFor({ kind: 'stop' }), 'isConfirmed').mockImplementation(({ state }) => !isKnownMoving(state));
 }
 
 function giveRepliesToTheLatest() {
-  stub(ReplyLedger, 'count', function (reply) {
-    this.latest?.replied(reply);
+  stub(ReplyLedger, 'receive', function (reply) {
+    this.tellLatest?.(reply);
   });
 }
 
-function makeStopWaitForReplies() {
-  stub(Outbox, 'rank', function () {
-    return this.isAwaitingReply ? null : 4;
-  });
-}
+const makeStopWaitForReplies = () => jest.replaceProperty(RANK, 'stop', RANK.request);
 
 function keepQueuedTapsOnStop() {
-  stub(Session, 'sendStop', function (onProgress) {
-    return this.send({ kind: 'stop' }, { onProgress });
-  });
+  jest.spyOn(commandFor({ kind: 'open' }), 'mayStartMotor').mockReturnValue(false);
 }
 
 function letEndedSessionsWrite() {
@@ -66,7 +57,7 @@ describe('the model notices', () => {
     [4, 'a late reply going to the next request', giveRepliesToTheLatest],
     [5, 'an ended connection still writing to the screen', letEndedSessionsWrite],
     [6, 'any rest confirming a Stop', believeAnyRest],
-    [7, 'a damaged report being neither asked for again nor marked', () => stub(ChannelWatch, 'lose', () => {})],
+    [7, 'a damaged report being neither asked for again nor marked', () => stub(ChannelWatch, 'lost', () => {})],
   ])('rule %i broken by %s', async (rule, _, sabotage) => {
     sabotage();
     let found;

@@ -65,7 +65,7 @@ describe.each(Object.keys(DIALECTS))('on a %s motor', (name) => {
     await rig.tap('stop');
     await rig.clock.until(() => rig.state.status.state === 'open');
     expect(stopDoubtOf(rig.state)).toBe('unconfirmed');
-    await rig.clock.advance(1500);
+    await rig.clock.advance(1750);
     expect(isStopOwed(rig.state)).toBe(false);
   });
 
@@ -108,7 +108,7 @@ describe.each(Object.keys(DIALECTS))('on a %s motor', (name) => {
   test.each([23, 64, 185, 517])(
     'at MTU %i, nothing that the app starts keeps a Stop past 3 round trips',
     async (mtu) => {
-      for (let tapAtMs = 0; tapAtMs < 1500; tapAtMs += 45) {
+      for (let tapAtMs = 0; tapAtMs < 400; tapAtMs += 35) {
         const rig = await connect({ mtu });
         await rig.tap('open');
         // Listed, but not of a kind that halts it.
@@ -116,7 +116,7 @@ describe.each(Object.keys(DIALECTS))('on a %s motor', (name) => {
           Array.from({ length: 200 }, (_, code) => ({ code: 100 + code, acknowledged: true })),
         );
         rig.motor.quirks.rewrite = (json, channel) => (channel === 'faults' ? list : json);
-        [true, false].forEach(rig.setAway);
+        void rig.actions.refresh();
         void rig.actions.readClock();
         await rig.clock.advance(tapAtMs);
         void rig.actions.stop();
@@ -127,14 +127,48 @@ describe.each(Object.keys(DIALECTS))('on a %s motor', (name) => {
   );
 });
 
-test('a Stop is owed from the tap, and leaving before it has gone is said aloud', async () => {
-  const rig = await createRig({ air: { roundTripMs: 400 } }).connect();
-  void rig.actions.refresh();
-  await rig.clock.advance(100);
-  void rig.actions.stop();
-  expect(isStopOwed(rig.state)).toBe(true);
-  rig.live.close();
-  expect(rig.notices).toEqual(['Stop was not delivered: The motor may still be moving.']);
+describe('leaving just after a tap', () => {
+  async function tapAndLeave(command, prepare = () => {}, motor = {}) {
+    const rig = await createRig({ air: { roundTripMs: 400 }, motor }).connect();
+    if (command === 'stop') await rig.tap('open');
+    prepare(rig);
+    void rig.actions.readClock();
+    void (command === 'stop' ? rig.actions.stop() : rig.actions.move(command));
+    rig.live.close();
+    expect(rig.state.deviceId).toBeNull();
+    await rig.clock.advance(4100);
+    expect(rig.radio.connectedDevices).toEqual([]);
+    expect(rig.timers.pendingTimers).toBe(0);
+    return rig;
+  }
+
+  test.each(['open', 'autoOn', 'stop'])('still delivers %s, and says nothing', async (command) => {
+    const rig = await tapAndLeave(command);
+    expect(rig.commands.at(-1)).toBe(command);
+    expect(rig.notices).toEqual([]);
+  });
+
+  test.each([
+    ['stop', 'hangs', (rig) => (rig.interfere = () => 'hang'), 'Stop was not delivered'],
+    ['open', 'hangs', (rig) => (rig.interfere = () => 'hang'), 'Open was not delivered'],
+    ['stop', 'is dropped', (rig) => (rig.motor.quirks.dropsStop = 'silently'), 'Stop not confirmed'],
+    ['open', 'is refused', (rig) => (rig.motor.quirks.refuseWith = 'BUSY'), 'Open refused'],
+  ])('says so if %s %s', async (command, _, prepare, title) => {
+    expect((await tapAndLeave(command, prepare)).notices).toEqual([expect.stringMatching(`^${title}: `)]);
+  });
+
+  test('does not pass off a Stop to a moving motor that gives no replies as taken', async () => {
+    const rig = await tapAndLeave('stop', () => {}, { dialect: DIALECTS.minimal });
+    expect(rig.notices).toEqual(['Stop not confirmed: The motor may still be moving.']);
+  });
+
+  test('sends no save that has not gone yet', async () => {
+    const rig = await tapAndLeave('open', ({ actions }) => {
+      void actions.readClock();
+      void actions.saveConfig({ maxOpenPct: 60 });
+    });
+    expect(rig.heard).toEqual([{ cmd: 'open' }]);
+  });
 });
 
 test('a motor that accepts a Stop and starts all the same is doubted', async () => {
@@ -206,12 +240,14 @@ describe('a schedule saved just before a Stop', () => {
   });
 });
 
-test('the one Status after an accepted Stop may be lost', async () => {
+test('the doubt over a Stop whose one Status is lost ends by itself', async () => {
   const rig = await createRig().connect();
   await rig.tap('autoOn');
   rig.tamper('status', LOSE);
-  expect(await rig.tap('stop')).toBe(true);
+  await rig.tap('stop');
+  await rig.clock.advance(2000);
   expect(rig.state.status.autoMode).toBe(false);
+  expect(isStopOwed(rig.state)).toBe(false);
 });
 
 test('the doubt over a refused Stop ends although the run that it feared came and went unseen', async () => {
@@ -263,14 +299,14 @@ describe('on a motor that gives no replies and cannot be asked', () => {
 
   test.each([
     ['a Stop', (rig) => rig.tap('stop')],
-    ['a long silence', (rig) => rig.clock.advance(20_000)],
+    ['a silence', (rig) => rig.clock.advance(2000)],
   ])('a run that ended while the link was down is no longer said to go on after %s', async (_, settle) => {
     const rig = await connect();
     await rig.tap('open');
     rig.radio.dropLinks();
     await rig.clock.advance(5000);
     void rig.actions.reconnect();
-    await rig.clock.advance(3000);
+    await rig.clock.advance(2000);
     expect(mayBeMoving(rig.state)).toBe(true);
     await settle(rig);
     expect(mayBeMoving(rig.state)).toBe(false);

@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { isReady } from '../../src/services/live/state';
+import { DIALECTS } from '../../src/simulator/dialect';
 import { createPhoneRig, isAndroid, native } from '../support/phone';
 import { happen, launchConnected, openTab, pass, reading, tap } from '../support/phoneApp';
-import { LOSE, MOTOR_ID } from '../support/rig';
+import { MOTOR_ID } from '../support/rig';
 
 afterEach(() => expect(native.misuses).toEqual([]));
 
@@ -28,23 +29,48 @@ describe('going to the background', () => {
   });
 
   test.each([
-    ['the motor moves', (rig) => rig.tap('open')],
-    ['an Open is on its way', (rig) => void rig.actions.move('open')],
-    ['a Stop is on its way', (rig) => void rig.actions.stop()],
-    ['a save is on its way', (rig) => void rig.actions.saveConfig({ maxOpenPct: 60 })],
-  ])('keeps the link while %s, and reads afresh on return', async (_, begin) => {
+    ['a Stop', (rig) => rig.actions.stop(), true],
+    ['a save', (rig) => rig.actions.saveConfig({ maxOpenPct: 60 }), { fields: [{ fate: 'saved' }], trouble: null }],
+  ])('finishes %s that is on its way, and then lets go', async (_, begin, expected) => {
     const rig = await createPhoneRig().connect();
-    await begin(rig);
+    const result = begin(rig);
     rig.setAway(true);
-    await rig.clock.advance(1000);
-    rig.tamper('environment', LOSE);
-    rig.motor.controller.changeWorld({ ambientC: 31 });
-    await rig.clock.advance(1000);
-    rig.setAway(false);
-    await rig.clock.advance(1500);
-    expect(rig.count('connect')).toBe(1);
-    expect(rig.state.environment.ambientTempC).toBe(31);
-    expect(native.priorities).toEqual(isAndroid ? ['high', 'balanced', 'high'] : []);
+    await rig.clock.advance(500);
+    expect(rig.radio.connectedDevices).toEqual([]);
+    expect({ result: await result }).toMatchObject({ result: expected });
+    expect(rig.notices).toEqual([]);
+  });
+
+  test('delivers an Open, and holds the motor for the run only where the app goes on hearing it', async () => {
+    const rig = await createPhoneRig({ motor: { delays: { startMs: 1000 } } }).connect();
+    void rig.actions.move('open');
+    rig.setAway(true);
+    await rig.clock.advance(5000);
+    expect(rig.motor.controller.state).toBe('opening');
+    expect(rig.radio.connectedDevices).toHaveLength(isAndroid ? 1 : 0);
+    expect(native.priorities).toEqual(isAndroid ? ['high', 'balanced'] : []);
+    await rig.clock.advance(27_000);
+    expect(rig.radio.connectedDevices).toEqual([]);
+  });
+
+  test('does not wait there for a setpoint that is reported only now and then', async () => {
+    const rig = await createPhoneRig({ motor: { quirks: { environmentEveryMs: 60_000 } } }).connect();
+    void rig.actions.saveThermostat({ setpointC: 26 });
+    rig.setAway(true);
+    await rig.clock.advance(500);
+    expect(rig.motor.controller.settings.setpointC).toBe(26);
+    expect(rig.radio.connectedDevices).toEqual([]);
+  });
+
+  test('lets go of a quiet motor at any moment of its loading', async () => {
+    for (let awayAtMs = 0; awayAtMs < 900; awayAtMs += 50) {
+      const rig = createPhoneRig({ motor: { dialect: DIALECTS.quiet } });
+      void rig.live.open(MOTOR_ID);
+      await rig.clock.advance(awayAtMs);
+      rig.setAway(true);
+      await rig.clock.advance(2000);
+      expect({ awayAtMs, held: rig.radio.connectedDevices.length }).toEqual({ awayAtMs, held: 0 });
+    }
   });
 
   test('keeps an attempt to connect', async () => {
@@ -80,17 +106,14 @@ describe('going to the background', () => {
     expect(JSON.parse(rig.storage.json)).toMatchObject([{ lastBatteryPct: 8 }]);
   });
 
-  test.each(['while away', 'just after returning'])('makes a kept link again that is found lost %s', async (when) => {
+  test('makes a link again that was lost while away', async () => {
     const rig = await createPhoneRig().connect();
     await rig.tap('open');
     rig.setAway(true);
-    if (when === 'while away') rig.radio.dropLinks();
+    rig.radio.dropLinks();
     await rig.clock.advance(100);
     rig.setAway(false);
-    await rig.clock.advance(300);
-    if (when !== 'while away') rig.radio.dropLinks();
     await rig.clock.advance(2000);
-    expect(rig.count('connect')).toBe(2);
     expect(rig.state.phase).toBe('ready');
   });
 });

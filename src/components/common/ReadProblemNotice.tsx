@@ -12,6 +12,8 @@ interface Props {
   subject: string;
 }
 
+const COMMAND_LABELS = { open: 'Open', close: 'Close', stop: 'Stop', autoOn: 'Auto on', autoOff: 'Auto off' };
+
 /** One line does for both reports that only the motor can send. */
 const repeatsStatus = ({ freshness }: LiveState, channel: ReadingChannel) =>
   channel === 'environment' &&
@@ -22,9 +24,12 @@ function Notice({ channel, subject }: Props) {
   const actions = useMotorActions();
   const freshness = useLive((state) => state.freshness[channel]);
   const unread = useLive((state) => state.unreadValues[channel]);
+  const sent = useLive((state) => state.sentUnreported);
   const busy = useLive((state) => state.refreshing);
 
   if (freshness.kind === 'waiting') {
+    if (channel === 'status' && sent)
+      return <AppText variant="note">{`${COMMAND_LABELS[sent]} sent. The motor has not reported yet`}</AppText>;
     const ofWhat = channel === 'status' ? '' : ` of the ${subject}`;
     return <AppText variant="note">{`Waiting for the motor's first report${ofWhat}`}</AppText>;
   }

@@ -131,18 +131,24 @@ function readStatus(json: unknown, unread: string[]): Status | null {
   };
 }
 
+type FaultEntry = Omit<Fault, 'code'> & { code: number | null };
+
+const hasCode = (entry: FaultEntry): entry is Fault => entry.code !== null;
+
 /** An entry is an object, or only its code. */
-function readFault(entry: unknown, unread: string[]): Fault | null {
+function readFault(entry: unknown, unread: string[]): FaultEntry {
   const fault = readFields(isJsonObject(entry) ? entry : { [KEYS.code]: entry }, FAULT, unread);
-  return fault.code === null ? null : { ...fault, acknowledged: fault.acknowledged ?? false };
+  return { ...fault, acknowledged: fault.acknowledged ?? false };
 }
 
 function readFaults(json: unknown, unread: string[]): Reports['faults'] | null {
   const isLoneEntry = isJsonObject(json) && KEYS.code in json;
   const list = isLoneEntry ? [json] : isJsonObject(json) ? json[KEYS.faults] : json;
   if (!Array.isArray(list)) return null;
-  const entries = list.flatMap((entry) => readFault(entry, unread) ?? []);
-  return { entries, complete: !isLoneEntry && entries.length === list.length };
+  const all = list.map((entry) => readFault(entry, unread));
+  const entries = all.filter(hasCode);
+  const unreadable = all.filter((entry) => entry.code === null && !entry.acknowledged).length;
+  return { entries, complete: !isLoneEntry && entries.length === list.length, ...(unreadable > 0 && { unreadable }) };
 }
 
 const readerOf =
@@ -190,7 +196,7 @@ export function decode<C extends ReadingChannel>(channel: C | 'command', json: u
 export function decodeFaultsSoFar(start: string): Fault[] {
   const hasObjects = /\[\s*\{/.test(start);
   const entries = start.match(hasObjects ? /\{[^{}]*\}/g : /\d+(?=\s*,)/g) ?? [];
-  return entries.flatMap((entry) => readFault(parseJson(entry), []) ?? []);
+  return entries.map((entry) => readFault(parseJson(entry), [])).filter(hasCode);
 }
 
 function toWire(request: Request): [Channel, Json] {

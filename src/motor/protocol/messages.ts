@@ -31,8 +31,12 @@ export interface Fault {
 
 export interface FaultList {
   entries: Fault[];
-  /** False when part of the list is unreadable or still to come, so that absence from it proves nothing. */
+  /** False when this is not the whole list, or part of it is unreadable, so that absence from it proves nothing. */
   complete: boolean;
+  /** The motor gave only the start of its list. */
+  isCut?: boolean;
+  /** How many unacknowledged entries have a code that cannot be read. */
+  unreadable?: number;
 }
 
 export interface Counters {

@@ -4,14 +4,16 @@ import { percent } from '../wording/format';
 
 interface Conditions {
   faults: readonly Fault[] | null;
+  unreadableFaults: number;
   batteryPct: number | null;
   lowBatteryPct: number | null;
 }
 
 /** Why Open and Close may not run, or null if nothing that is known stands in the way. */
-export function motionBlock({ faults, batteryPct, lowBatteryPct }: Conditions): string | null {
+export function motionBlock({ faults, unreadableFaults, batteryPct, lowBatteryPct }: Conditions): string | null {
   const fault = faults?.find((each) => !each.acknowledged);
   if (fault) return `Fault ${fault.code} needs acknowledging`;
+  if (unreadableFaults > 0) return 'The motor lists a fault whose code cannot be read';
   if (batteryPct !== null && lowBatteryPct !== null && batteryPct < lowBatteryPct) {
     return `Battery ${percent(Math.floor(batteryPct))}, needs ${percent(lowBatteryPct)}`;
   }

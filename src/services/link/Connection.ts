@@ -1,146 +1,108 @@
 import { CHARACTERISTICS, type Ability, type Channel, type ReadingChannel } from '../../motor/profile';
-import { DEFAULT_MTU } from '../../motor/protocol/framing';
 import type { Abilities } from '../../motor/protocol/identity';
-import type { Cancel } from '../clock';
-import type { Lifetime } from '../Lifetime';
-import { problemOf, type Gatt, type LinkError, type Problem } from '../radio/port';
+import type { Request } from '../../motor/protocol/requests';
 import { ChannelReader, type ReadKind } from './ChannelReader';
-import { Inbox } from './Inbox';
+import type { Delivery } from './delivery';
+import { Inbox, type Listener } from './Inbox';
 import type { LinkLog } from './LinkLog';
-import { OperationQueue, RANK } from './OperationQueue';
-import type { Operation, OperationWatchdog } from './OperationWatchdog';
-import { Outbox } from './Outbox';
+import { RANK } from './OperationQueue';
+import { Outbox, STOP_CHANNEL, type WriteOptions } from './Outbox';
 import { Subscription } from './Subscription';
+import type { Transport } from './Transport';
 
-export interface ConnectionParts {
-  gatt: Gatt;
-  abilities: Abilities;
-  life: Lifetime;
-  watchdog: OperationWatchdog;
-  log: LinkLog;
-  isReady(): boolean;
-  end(problem: Problem): void;
-}
+/** The channels on which the motor sends reports unasked. */
+export const NOTIFIED: readonly ReadingChannel[] = ['status', 'environment', 'faults'];
 
-/** A link that is up to a checked motor: its queue, and the timed operations that the queue's jobs are made of. */
+const SCHEDULE_BYTES = 60;
+
+/** A link that is up to a checked motor: what can be written, read and subscribed to until it ends. */
 export class Connection {
-  readonly life: Lifetime;
-  readonly watchdog: OperationWatchdog;
-  readonly log: LinkLog;
-  readonly queue: OperationQueue;
-  readonly outbox: Outbox;
-  readonly inbox: Inbox;
-  mtu = DEFAULT_MTU;
-  isMoving = false;
-  isNegotiatingMtu = false;
-  private readonly readers = new Map<Channel, ChannelReader>();
-  private readonly subscriptions = new Map<Channel, Subscription>();
+  private readonly outbox: Outbox;
+  private readonly inbox: Inbox;
+  private readonly subscriptions = {} as Record<Channel, Subscription>;
+  private readonly readers = {} as Record<ReadingChannel, ChannelReader>;
 
-  constructor(private readonly parts: ConnectionParts) {
-    ({ life: this.life, watchdog: this.watchdog, log: this.log } = parts);
-    this.queue = new OperationQueue(this.life);
-    this.outbox = new Outbox(this);
-    this.inbox = new Inbox(this);
-    this.log.negotiated(this.mtu);
+  constructor(
+    readonly transport: Transport,
+    private readonly abilities: Abilities,
+    private readonly log: LinkLog,
+  ) {
+    this.outbox = new Outbox(transport, log, this.can(STOP_CHANNEL, 'notify') ? 'promised' : 'none');
+    this.inbox = new Inbox(transport.life, log, (reply) => this.outbox.receive(reply));
+    for (const channel of Object.keys(CHARACTERISTICS) as Channel[]) {
+      const subscription = new Subscription(channel, transport, this.inbox, () => this.readShortValue());
+      this.subscriptions[channel] = subscription;
+      if (channel !== 'command')
+        this.readers[channel] = new ChannelReader(channel, transport, this.inbox, subscription);
+    }
   }
 
-  get isReady(): boolean {
-    return this.parts.isReady();
+  get roundTripMs(): number {
+    return this.transport.watchdog.roundTripMs;
+  }
+
+  get lastNotifiedAtMs(): number {
+    return Math.max(...Object.values(this.subscriptions).map(({ packetAtMs }) => packetAtMs));
+  }
+
+  /** All three must have been answered, since one report just after subscribing may be chance. */
+  get answersSubscriptions(): boolean {
+    return NOTIFIED.every((channel) => this.subscriptions[channel].wasAnswered);
   }
 
   can(channel: Channel, ability: Ability): boolean {
-    return this.parts.abilities[channel]?.includes(ability) ?? false;
+    return this.abilities[channel]?.includes(ability) ?? false;
   }
 
-  negotiateMtu(): void {
-    const step = async () => {
-      this.isNegotiatingMtu = true;
-      const mtu = await this.perform({ key: 'mtu', roundTrips: 1, run: () => this.parts.gatt.negotiateMtu() });
-      this.isNegotiatingMtu = false;
-      if (mtu !== null) this.log.negotiated((this.mtu = Math.max(DEFAULT_MTU, mtu)));
-      return true;
-    };
-    this.queue.add({ rank: () => RANK.reading, step });
+  isMidMessage(channel: Channel): boolean {
+    return this.subscriptions[channel].isMidMessage;
   }
 
-  requestRead(channel: ReadingChannel, kind: ReadKind): Promise<boolean> {
-    const reader = this.readers.get(channel) ?? new ChannelReader(this, channel);
-    this.readers.set(channel, reader);
-    return reader.request(kind);
+  /** What Open and Close need. Stop can go between any two of its steps. */
+  async setUp({ negotiatesMtu }: { negotiatesMtu: boolean }): Promise<void> {
+    const { transport } = this;
+    const negotiate = () => transport.negotiateMtu();
+    if (negotiatesMtu) await transport.queue.run(() => RANK.readOrSubscribe, negotiate);
+    this.log.negotiated(transport.mtu);
+    // A read goes first, because Android gives a refused pairing an error code only on a read or a write.
+    await this.read('faults', 'start');
+    await this.subscribe('command');
+    await this.subscribe('status');
+    transport.isReady = true;
+    transport.queue.wake();
   }
 
-  renewSubscription(channel: Channel) {
-    const subscription = this.subscriptions.get(channel) ?? new Subscription(this, channel);
-    this.subscriptions.set(channel, subscription);
-    return subscription.renew();
+  listen(listener: Listener | null): void {
+    this.inbox.listener = listener;
   }
 
-  subscriptionTo(channel: Channel): Subscription | undefined {
-    return this.subscriptions.get(channel);
+  write(makeRequest: () => Request, options: WriteOptions): Delivery {
+    return this.outbox.send(makeRequest, options);
   }
 
-  isReading(channel: Channel): boolean {
-    return this.readers.get(channel)?.isUnderWay ?? false;
+  /** What it yields goes to the listener. */
+  read(channel: ReadingChannel, kind: ReadKind, isNeeded?: () => boolean): Promise<void> {
+    return this.readers[channel].read(kind, isNeeded);
   }
 
-  outdateRead(channel: Channel): void {
-    this.readers.get(channel)?.outdate();
+  /** Replies are taken from every channel, so one that cannot notify is passed over. */
+  async subscribe(channel: Channel, isReportDue?: () => boolean): Promise<void> {
+    if (this.can(channel, 'notify')) await this.subscriptions[channel].subscribe(isReportDue);
   }
 
-  /**
-   * Waits until the system has finished what it was handed, by reading the shortest value. A new subscription may be
-   * held up by pairing, and an Open handed over behind it would run late. A moving motor's Stop matters more.
-   */
-  async barrier(): Promise<void> {
-    if (this.isMoving) this.watchdog.endExposure();
-    else await this.requestRead('schedule', 'barrier');
+  /** While the motor moves, long reads that nobody asked for wait, so that they cannot hold up a Stop. */
+  setMoving(isMoving: boolean): void {
+    if (this.transport.isMotorMoving === isMoving) return;
+    this.transport.isMotorMoving = isMoving;
+    this.transport.queue.wake();
   }
 
-  /** A long value takes a further round trip for every full response. */
-  roundTripsToRead(bytes: number): number {
-    return Math.floor(bytes / (this.mtu - 1)) + 1;
+  /** Android runs no timers in the background, so a wait for one would never end. */
+  wentToBackground(): void {
+    Object.values(this.subscriptions).forEach(({ stopWaiting }) => stopWaiting());
   }
 
-  /** Null if it failed. */
-  read(channel: Channel, roundTrips: number): Promise<Uint8Array | null> {
-    const run = () => this.parts.gatt.read(CHARACTERISTICS[channel].uuid);
-    return this.perform({
-      key: `read ${channel}`,
-      roundTrips,
-      run,
-      took: ({ length }) => this.roundTripsToRead(length),
-    });
-  }
-
-  async write(channel: Channel, packet: Uint8Array): Promise<boolean> {
-    const run = () => this.parts.gatt.write(CHARACTERISTICS[channel].uuid, packet);
-    return (await this.perform({ key: `write ${channel}`, roundTrips: 1, run, took: () => 1 })) !== null;
-  }
-
-  monitor(channel: Channel, onPacket: (packet: Uint8Array) => void, onError: (error: LinkError) => void): Cancel {
-    return this.parts.gatt.monitor(
-      CHARACTERISTICS[channel].uuid,
-      (packet) => this.life.ended || onPacket(packet),
-      (error) => this.life.ended || onError(error),
-    );
-  }
-
-  /** Ends the connection if the error is more than one operation's own, or if trying again would prompt again. */
-  failed(error: unknown, { wasRefused = false } = {}): void {
-    const problem = problemOf(error);
-    const mayHaveBeenRefused = wasRefused || (this.watchdog.isPairingLikely && !this.isNegotiatingMtu);
-    if (problem !== 'failed') this.parts.end(problem);
-    else if (mayHaveBeenRefused) this.parts.end('pairingUnfinished');
-    else this.watchdog.endExposure();
-  }
-
-  private async perform<T>(operation: Operation<T>): Promise<T | null> {
-    try {
-      const result = await this.watchdog.watch(operation);
-      return this.life.ended ? null : result;
-    } catch (error) {
-      this.failed(error);
-      return null;
-    }
+  private readShortValue(): Promise<void> {
+    return this.read((this.readers.faults.longestPieceBytes ?? 0) < SCHEDULE_BYTES ? 'faults' : 'schedule', 'start');
   }
 }

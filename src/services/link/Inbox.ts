@@ -1,66 +1,62 @@
 import type { Channel, ReadingChannel } from '../../motor/profile';
 import { decode, decodeFaultsSoFar } from '../../motor/protocol/codec';
 import type { Assembled, MessageAssembler } from '../../motor/protocol/framing';
-import type { Reports } from '../../motor/protocol/messages';
-import type { Connection } from './Connection';
+import type { Fault, Reply, Reports } from '../../motor/protocol/messages';
+import type { Clock } from '../clock';
+import type { LinkLog } from './LinkLog';
 
-/** Takes all that one channel yields, notified or read. */
-export interface ChannelHandler<Report> {
+/** Takes all that the motor's channels yield, notified or read. */
+export interface Listener {
   /** @param takenAtMs when the motor took the values, which for a long read is well before it ends */
-  report(report: Report, unread: string[], takenAtMs: number): void;
-  /** The start of a report that is still arriving. */
-  preview(report: Report): void;
-  /** A report was lost: it was damaged, or with no cause, the subscription broke. */
-  lost(cause: string | null): void;
+  report<C extends ReadingChannel>(channel: C, report: Reports[C], unread: string[], takenAtMs: number): void;
+  /** The start of a list that is still arriving. */
+  firstFaults(faults: Fault[]): void;
+  /** A report was damaged or, with no cause, the subscription broke. */
+  lost(channel: ReadingChannel, cause: string | null): void;
 }
 
 /** About one fault. A list is looked into again each time it has doubled. */
-const FIRST_PREVIEW_BYTES = 64;
+const FIRST_LOOK_BYTES = 64;
 
 /** Decodes and logs what arrives on one connection, and hands each message to whoever it is for. */
 export class Inbox {
-  private readonly handlers: { [C in ReadingChannel]?: ChannelHandler<Reports[C]> } = {};
-  private previewedBytes = 0;
+  listener: Listener | null = null;
+  private lookedAtBytes = 0;
 
-  constructor(private readonly connection: Connection) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly log: LinkLog,
+    private readonly onReply: (reply: Reply) => void,
+  ) {}
 
-  listen<C extends ReadingChannel>(channel: C, handler: ChannelHandler<Reports[C]>): void {
-    Object.assign(this.handlers, { [channel]: handler });
-  }
-
-  /**
-   * @param readAtMs when the read began; null for a notification
-   * @returns whether it was a report
-   */
-  take(channel: Channel, assembled: Assembled, readAtMs: number | null = null): boolean {
-    const { life, log, outbox } = this.connection;
-    const handler: ChannelHandler<unknown> | undefined = channel === 'command' ? undefined : this.handlers[channel];
+  /** @param readAtMs when the read began; null for a notification */
+  take(channel: Channel, assembled: Assembled, readAtMs: number | null = null): void {
     const decoded = assembled.kind === 'json' ? decode(channel, assembled.json) : assembled;
-    if (channel === 'faults') this.previewedBytes = 0;
+    if (channel === 'faults') this.lookedAtBytes = 0;
+    if (decoded.kind === 'damaged') this.log.damaged(channel, assembled.text, decoded.cause);
+    else this.log.received(channel, assembled.text, decoded.kind === 'reply');
 
-    if (decoded.kind === 'damaged') {
-      log.damaged(channel, assembled.text, decoded.cause);
-      if (readAtMs === null) outbox.receiveDamage(channel);
-      handler?.lost(decoded.cause);
-      return false;
-    }
-    log.received(channel, assembled.text, decoded.kind === 'reply');
-    if (decoded.kind === 'report') handler?.report(decoded.report, decoded.unread, readAtMs ?? life.now());
     // A reply that is read is only the characteristic's last value, from who knows when.
-    else if (readAtMs === null) outbox.receive(channel, decoded.reply);
-    return decoded.kind === 'report';
-  }
-
-  interrupted(channel: Channel): void {
-    if (channel !== 'command') this.handlers[channel]?.lost(null);
+    if (decoded.kind === 'reply' && readAtMs === null) this.onReply(decoded.reply);
+    if (channel === 'command') return;
+    if (decoded.kind === 'damaged') this.listener?.lost(channel, decoded.cause);
+    if (decoded.kind === 'report')
+      this.listener?.report(channel, decoded.report, decoded.unread, readAtMs ?? this.clock.now());
   }
 
   /** A long fault list can take many seconds, and its first fault must block the motor at once. */
-  takePartial(channel: Channel, assembler: MessageAssembler): void {
-    if (channel !== 'faults' || assembler.bufferedBytes < Math.max(FIRST_PREVIEW_BYTES, 2 * this.previewedBytes))
-      return;
-    this.previewedBytes = assembler.bufferedBytes;
-    const entries = decodeFaultsSoFar(assembler.textSoFar);
-    if (entries.length > 0) this.handlers.faults?.preview({ entries, complete: false });
+  takeStart(channel: Channel, assembler: MessageAssembler): void {
+    if (channel !== 'faults' || assembler.bufferedBytes < Math.max(FIRST_LOOK_BYTES, 2 * this.lookedAtBytes)) return;
+    this.lookedAtBytes = assembler.bufferedBytes;
+    this.listener?.firstFaults(decodeFaultsSoFar(assembler.textSoFar));
+  }
+
+  /** For a value of which no read gives more than the start. That is of use only in a list of faults. */
+  takeCutValue(channel: ReadingChannel, text: string, readAtMs: number): void {
+    const entries = channel === 'faults' ? decodeFaultsSoFar(text) : [];
+    if (entries.length === 0)
+      return this.take(channel, { kind: 'damaged', cause: 'it is cut short or not JSON', text });
+    this.log.received(channel, text);
+    this.listener?.report('faults', { entries, complete: false, isCut: true }, [], readAtMs);
   }
 }

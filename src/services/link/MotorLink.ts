@@ -1,18 +1,16 @@
-import type { Ability, ReadingChannel } from '../../motor/profile';
-import { advertisesService } from '../../motor/protocol/identity';
-import type { Reports } from '../../motor/protocol/messages';
-import type { Request } from '../../motor/protocol/requests';
+import { abilitiesOf, advertisesService, whatItLacks } from '../../motor/protocol/identity';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import { Emitter } from '../Emitter';
 import { Lifetime } from '../Lifetime';
-import type { Advertisement, Problem, RadioPort, RadioState } from '../radio/port';
-import type { ReadKind } from './ChannelReader';
-import type { ConnectionState } from './connectionState';
-import { Connector, type ConnectOptions } from './Connector';
-import type { ChannelHandler } from './Inbox';
+import { problemOf, type Advertisement, type Gatt, type Problem, type RadioPort, type RadioState } from '../radio/port';
+import { TIME_LIMITS } from '../timeLimits';
+import { Connection } from './Connection';
+import { blameFor, type ConnectionState } from './connectionState';
+import { connectToDevice } from './connectToDevice';
 import { LinkLog } from './LinkLog';
-import type { WriteOptions } from './Outbox';
-import type { Renewal } from './Subscription';
+import { RANK } from './OperationQueue';
+import { OperationWatchdog } from './OperationWatchdog';
+import { Transport } from './Transport';
 
 export interface ScanHandlers {
   found(advertisement: Advertisement): void;
@@ -26,18 +24,46 @@ export interface Scan {
   stop: Cancel;
 }
 
+interface ConnectOptions {
+  /** Whether the system may ask for permission. */
+  mayPrompt: boolean;
+  /** It has proved to be a motor before, so a missing characteristic is more likely the phone's stale memory. */
+  isKnownMotor: boolean;
+}
+
+interface Attempt extends ConnectOptions {
+  id: string;
+  life: Lifetime;
+  watchdog: OperationWatchdog;
+  connection: Connection | null;
+}
+
+/** Discovery on a phone that has not met the device takes a round trip for every few attributes. */
+const DISCOVERY_ROUND_TRIPS = 20;
+
 /** The app's one way to a motor, the same over the real radio and the simulated one. One motor at a time. */
 export class MotorLink {
   readonly connectionState = new Emitter<ConnectionState>();
+  readonly waitingForPairing = new Emitter<boolean>();
   readonly log: LinkLog;
-  private readonly connector: Connector;
+  private attempt: Attempt | null = null;
+  private gatt: Gatt | null = null;
+  private isForeground = true;
+  /** The previous connection's last commands, and then its letting go of the radio. */
+  private lastCommands: Promise<unknown> = Promise.resolve();
+  private released: Promise<unknown> = Promise.resolve();
+  /** Devices whose MTU request has failed to settle. They work at the smallest size. */
+  private readonly withoutMtu = new Set<string>();
 
   constructor(
     private readonly port: RadioPort,
     private readonly clock: Clock,
   ) {
     this.log = new LinkLog(clock);
-    this.connector = new Connector(port, clock, this.log, (state) => this.connectionState.emit(state));
+  }
+
+  get hearsInBackground(): boolean {
+    return this.port.hearsInBackground ?? true;
   }
 
   get permissions() {
@@ -71,79 +97,95 @@ export class MotorLink {
     return { runFor: (ms) => timeUp.set(ms), stop: () => life.end() };
   }
 
-  /** Replaces any connection or attempt. Progress and failure come through connectionState. */
-  connect(id: string, options: ConnectOptions): Promise<void> {
-    return this.connector.connect(id, options);
+  /** Replaces any connection or attempt. Progress, failure and the connection itself come through connectionState. */
+  async connect(id: string, options: ConnectOptions, refreshServices = false): Promise<void> {
+    const { port } = this;
+    const attempt = this.begin(id, options);
+    const { life, watchdog } = attempt;
+    const end = (problem: Problem) => this.end(attempt, problem);
+
+    const { permissions } = port;
+    const answer = await (options.mayPrompt ? permissions.request('connect') : permissions.isGranted('connect'));
+    if (answer !== true && answer !== 'granted') return end('denied');
+    await this.lastCommands;
+    if (life.ended) return;
+
+    const startMs = life.now();
+    const opened = (gatt: Gatt) => void life.own(() => (this.released = gatt.close()));
+    const gatt = await connectToDevice({ port, id, life, refreshServices, released: this.released, opened, end });
+    if (!gatt || life.ended) return;
+    // Connecting takes at least one round trip, so a slow link's discovery is not taken for pairing.
+    watchdog.timeRoundTrip(life.now() - startMs);
+    this.gatt = gatt;
+    gatt.setFastRate?.(this.isForeground);
+
+    const discovery = watchdog.watch('discover', DISCOVERY_ROUND_TRIPS, () => gatt.discover());
+    const found = await discovery.catch((error: unknown) => end(problemOf(error)));
+    if (!found || life.ended) return;
+    const abilities = abilitiesOf(found);
+    const lacks = whatItLacks(abilities);
+    const mayBeStale = options.isKnownMotor && !refreshServices;
+    if (lacks && mayBeStale && port.canRefreshServices) return this.connect(id, options, true);
+    if (lacks) return this.end(attempt, mayBeStale ? 'staleServices' : 'notAMotor', lacks);
+
+    const connection = new Connection(new Transport(life, gatt, watchdog, end), abilities, this.log);
+    attempt.connection = connection;
+    void connection.setUp({ negotiatesMtu: !this.withoutMtu.has(id) }).then(() => {
+      if (this.attempt === attempt) this.connectionState.emit({ phase: 'ready' });
+    });
+    this.connectionState.emit({ phase: 'up', connection });
   }
 
-  /** Ends the phase in which only Stop may be sent. */
-  finishSetUp(): void {
-    this.connector.finishSetUp();
-  }
-
-  disconnect(): void {
-    this.connector.end(null);
+  /** @param lastCommands the radio is kept until this settles, though the link is down at once for everybody else */
+  disconnect(lastCommands?: Promise<unknown>): void {
+    const { attempt } = this;
+    if (!attempt) return;
+    if (!lastCommands) return this.end(attempt, null);
+    const { life, connection } = attempt;
+    connection?.transport.queue.hold(RANK.readOrSubscribe);
+    this.lastCommands = Promise.race([lastCommands, life.pause(TIME_LIMITS.lastCommands)]).then(() => life.end());
+    this.attempt = this.gatt = null;
+    this.connectionState.emit({ phase: 'down', problem: null, lacks: null });
   }
 
   setForeground(isForeground: boolean): void {
-    this.connector.setForeground(isForeground);
+    this.isForeground = isForeground;
+    this.gatt?.setFastRate?.(isForeground);
+    if (isForeground) return;
+    this.attempt?.watchdog.wentToBackground();
+    this.attempt?.connection?.wentToBackground();
   }
 
-  /** While the motor moves, long reads that nobody asked for wait, so that they cannot hold up a Stop. */
-  setMoving(isMoving: boolean): void {
-    const { connection } = this.connector;
-    if (!connection || connection.isMoving === isMoving) return;
-    connection.isMoving = isMoving;
-    connection.queue.wake();
+  private begin(id: string, { mayPrompt, isKnownMotor }: ConnectOptions): Attempt {
+    const life = new Lifetime(this.clock);
+    const watchdog = new OperationWatchdog(life, {
+      overdue: (problem) => this.end(attempt, problem),
+      waitingForPairing: (isWaiting) => this.attempt === attempt && this.waitingForPairing.emit(isWaiting),
+    });
+    const attempt: Attempt = { id, mayPrompt, isKnownMotor, life, watchdog, connection: null };
+    this.replaceAttempt(attempt, { phase: 'connecting' });
+    return attempt;
   }
 
-  reportsHaveStopped(): void {
-    this.connector.connection?.watchdog.reportsHaveStopped();
+  /** @param problem null when the app asked for it */
+  private end(attempt: Attempt, problem: Problem | null, lacks: string | null = null): void {
+    if (this.attempt !== attempt) return attempt.life.end();
+    const { id, connection, watchdog } = attempt;
+    const { isPairingLikely } = watchdog;
+    // An MTU request that never settles looks like pairing until the end, however that comes.
+    if (connection?.transport.isNegotiatingMtu && isPairingLikely) {
+      this.withoutMtu.add(id);
+      if (problem === 'stuck' || problem === 'pairingTimedOut') return void this.connect(id, attempt);
+    }
+    const blamed = problem && blameFor(problem, { wasUp: connection !== null, isPairingLikely });
+    this.replaceAttempt(null, { phase: 'down', problem: blamed, lacks });
   }
 
-  /** What this connection has shown of the motor and the link. */
-  get traits() {
-    const { connection } = this.connector;
-    return {
-      can: (channel: ReadingChannel, ability: Ability) => connection?.can(channel, ability) ?? false,
-      isMidMessage: (channel: ReadingChannel) => connection?.subscriptionTo(channel)?.isMidMessage ?? false,
-      motorReplies: connection?.outbox.motorReplies ?? false,
-      roundTripMs: connection?.watchdog.roundTripMs ?? 0,
-      hasWaitedForPairing: connection?.watchdog.hasWaitedForPairing ?? false,
-      mayBePairing: connection?.watchdog.mayBePairing ?? false,
-    };
-  }
-
-  /**
-   * Nothing is queued while the link is down.
-   * @param request or a function that makes it at the moment of sending
-   * @returns withdraws the request, unless it has been sent
-   */
-  write(request: Request | (() => Request), options: WriteOptions): Cancel {
-    const { connection } = this.connector;
-    if (connection) return connection.outbox.send(request, options);
-    options.onProgress({ stage: 'queued', replyDue: false, outcome: { result: 'disconnected' } });
-    return () => {};
-  }
-
-  /** The handler takes all that the channel yields, notified or read, for as long as the connection lasts. */
-  listen<C extends ReadingChannel>(channel: C, handler: ChannelHandler<Reports[C]>): void {
-    this.connector.connection?.inbox.listen(channel, handler);
-  }
-
-  /** Resolves true once the channel's handler has had the report. */
-  async read(channel: ReadingChannel, kind: ReadKind): Promise<boolean> {
-    return this.connector.connection?.requestRead(channel, kind) ?? false;
-  }
-
-  /** Subscribes, again if it has before, which makes most motors send a report. */
-  async subscribe(channel: ReadingChannel): Promise<Renewal> {
-    return this.connector.connection?.renewSubscription(channel) ?? 'failed';
-  }
-
-  /** Replies are taken from every subscribed channel. This adds the one that carries nothing else, if it can notify. */
-  subscribeToReplies(): void {
-    const { connection } = this.connector;
-    if (connection?.can('command', 'notify')) void connection.renewSubscription('command');
+  private replaceAttempt(next: Attempt | null, state: ConnectionState): void {
+    const { attempt } = this;
+    this.attempt = next;
+    this.gatt = null;
+    attempt?.life.end();
+    this.connectionState.emit(state);
   }
 }

@@ -1,19 +1,15 @@
 import type { Cancel } from '../clock';
 import type { Lifetime } from '../Lifetime';
 
-/** Lower goes first; equals take turns. */
+/** Lower goes first; equals go in the order in which they came. */
 export const RANK = {
   /** No packet may come between two packets of a message on Stop's characteristic, not even Stop. */
   restOfCommand: 0,
   stop: 1,
   /** The read that shows a new subscription to have got through. */
   barrier: 2,
-  /** Subscribing again after a read, so that no request's reply or report is missed. */
-  resubscribe: 3,
-  request: 4,
-  /** It may be what confirms a Stop. */
-  status: 5,
-  reading: 6,
+  request: 3,
+  readOrSubscribe: 4,
 } as const;
 
 export interface Job {
@@ -29,12 +25,11 @@ export interface Job {
  */
 export class OperationQueue {
   private readonly jobs = new Set<Job>();
+  private readonly holds = new Set<{ fromRank: number }>();
   private isBusy = false;
-  private holds = 0;
 
   constructor(private readonly life: Lifetime) {}
 
-  /** Adding a job that is there already only wakes the queue. */
   add(job: Job): void {
     this.jobs.add(job);
     this.wake();
@@ -44,13 +39,24 @@ export class OperationQueue {
     this.jobs.delete(job);
   }
 
-  /** Keeps all but Stop and a barrier waiting behind an operation whose end the system does not signal. */
-  hold(): Cancel {
-    this.holds++;
-    return this.life.own(() => {
-      this.holds--;
-      this.wake();
+  /** Does one operation in its turn. Resolves null if the connection ends first. */
+  run<T>(rank: Job['rank'], operation: () => Promise<T>): Promise<T | null> {
+    return new Promise((resolve) => {
+      const finish = this.life.own(() => resolve(null));
+      const step = async () => {
+        resolve(await operation());
+        finish();
+        return true;
+      };
+      this.add({ rank, step });
     });
+  }
+
+  /** Keeps this rank and all after it waiting, until the returned function is called. */
+  hold(fromRank: number): Cancel {
+    const hold = { fromRank };
+    this.holds.add(hold);
+    return () => this.holds.delete(hold) && this.wake();
   }
 
   /** Call when a waiting job may have become able to run. */
@@ -58,19 +64,16 @@ export class OperationQueue {
     const job = this.isBusy || this.life.ended ? null : this.next();
     if (!job) return;
     this.isBusy = true;
-    const isReading = job.rank() === RANK.reading;
-    void job.step().then((finished) => {
+    void job.step().then((isFinished) => {
       this.isBusy = false;
-      // A long read goes to the back after each piece. Requests keep their order.
-      const isQueued = finished || isReading ? this.jobs.delete(job) : false;
-      if (isQueued && !finished) this.jobs.add(job);
+      if (isFinished) this.jobs.delete(job);
       this.wake();
     });
   }
 
   private next(): Job | null {
     let best: Job | null = null;
-    let bestRank: number = this.holds > 0 ? RANK.barrier + 1 : Infinity;
+    let bestRank = Math.min(...[...this.holds].map(({ fromRank }) => fromRank));
     for (const job of this.jobs) {
       const rank = job.rank();
       if (rank !== null && rank < bestRank) [best, bestRank] = [job, rank];

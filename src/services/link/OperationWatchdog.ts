@@ -3,124 +3,93 @@ import type { Lifetime } from '../Lifetime';
 import type { Problem } from '../radio/port';
 import { TIME_LIMITS } from '../timeLimits';
 
-const ROUND_TRIPS_REMEMBERED = 5;
-
 interface Events {
   overdue(problem: Problem): void;
   waitingForPairing(isWaiting: boolean): void;
 }
 
-export interface Operation<T> {
-  /** Names the kind and the characteristic. One that has worked before on this connection cannot need pairing. */
-  key: string;
-  /** The most that it can take. */
-  roundTrips: number;
-  run(): Promise<T>;
-  /** How many it did take, if its time says how fast the link is. */
-  took?(result: T): number;
-}
-
 /**
- * Times one connection's operations: how fast the link is, when one is stuck, and whether the system's pairing
- * prompt is the likely reason. Neither system tells an app of that prompt.
+ * Limits the time of one connection's operations. The first operation of each name may raise the system's pairing
+ * prompt, of which neither system tells an app, so it is given longer and a long wait is put down to that.
  */
 export class OperationWatchdog {
-  /** Whether an operation has got through after a wait that looked like pairing. */
-  hasWaitedForPairing = false;
+  /** As last timed. */
+  roundTripMs = 0;
   private readonly proven = new Set<string>();
-  private roundTripsMs: number[] = [];
-  /** Since the first operation that may have raised the prompt, until any operation gets through. */
-  private exposure: { suspectedAtMs: number; keys: string[]; wentToBackground?: true } | null = null;
+  /** The operations that are being done for the first time, and are not known to have got through. */
+  private firstTries: { names: string[]; lateAtMs: number; wentToBackground?: true } | null = null;
   private usualLimitAtMs = 0;
   private readonly limit: Alarm;
-  private readonly prompt: Alarm;
+  private readonly pairingNotice: Alarm;
 
   constructor(
     private readonly life: Lifetime,
     private readonly events: Events,
   ) {
-    this.limit = new Alarm(life, () => events.overdue(this.exposure ? 'pairingTimedOut' : 'stuck'));
-    this.prompt = new Alarm(life, () => events.waitingForPairing(true));
-  }
-
-  /** The middle of the latest few, so that one operation held up by pairing does not count. */
-  get roundTripMs(): number {
-    const sorted = [...this.roundTripsMs].sort((a, b) => a - b);
-    return sorted[Math.floor((sorted.length - 1) / 2)] ?? TIME_LIMITS.assumedRoundTrip;
-  }
-
-  get mayBePairing(): boolean {
-    return this.exposure !== null;
+    this.limit = new Alarm(life, () => events.overdue(this.firstTries ? 'pairingTimedOut' : 'stuck'));
+    this.pairingNotice = new Alarm(life, () => events.waitingForPairing(true));
   }
 
   /** By the clock and not by a timer, since Android runs none while its prompt is up. */
   get isPairingLikely(): boolean {
-    const { exposure } = this;
+    if (!this.firstTries) return false;
+    const { names, lateAtMs, wentToBackground } = this.firstTries;
     // A refused write has an error code, so a first write that only hangs is more often a phone out of range.
-    const isWrite = exposure?.keys.every((key) => key.startsWith('write'));
-    return exposure !== null && (exposure.wentToBackground ?? (!isWrite && this.life.now() >= exposure.suspectedAtMs));
+    return wentToBackground ?? (this.life.now() >= lateAtMs && !names.every((name) => name.startsWith('write')));
   }
 
-  async watch<T>({ key, roundTrips, run, took }: Operation<T>): Promise<T> {
-    const startMs = this.life.now();
+  timeRoundTrip(ms: number): void {
+    this.roundTripMs = Math.min(ms, TIME_LIMITS.longestRoundTrip);
+  }
+
+  /** @param roundTrips the most that it can take */
+  async watch<T>(name: string, roundTrips: number, run: () => Promise<T>): Promise<T> {
     const furtherMs = (roundTrips - 1) * Math.max(TIME_LIMITS.furtherRoundTrip, 2 * this.roundTripMs);
-    this.begin(key, roundTrips);
-    this.usualLimitAtMs = startMs + TIME_LIMITS.operation + furtherMs;
-    this.limit.set(this.exposure ? TIME_LIMITS.pairing : this.usualLimitAtMs - startMs);
-    try {
-      const result = await run();
-      if (took) this.timeRoundTrip((this.life.now() - startMs) / took(result));
-      this.gotThrough();
-      return result;
-    } finally {
-      this.limit.clear();
-    }
+    this.begin(name, roundTrips);
+    this.usualLimitAtMs = this.life.now() + TIME_LIMITS.operation + furtherMs;
+    this.limit.set(this.firstTries ? TIME_LIMITS.pairing : TIME_LIMITS.operation + furtherMs);
+    const result = await run().finally(() => this.limit.clear());
+    this.gotThrough();
+    return result;
   }
 
-  /** For an operation whose end the system does not signal. The time limit falls on the next one. */
-  begin(key: string, roundTrips: number): void {
-    if (this.proven.has(key)) return;
-    if (!this.exposure) {
-      const slowestMs = 2 * roundTrips * this.roundTripMs;
-      this.exposure = { suspectedAtMs: this.life.now() + slowestMs + TIME_LIMITS.pairingSuspected, keys: [] };
-      this.prompt.set(slowestMs + TIME_LIMITS.pairingShown);
+  /** Call this alone for a subscription, whose end the system does not signal. */
+  begin(name: string, roundTrips: number): void {
+    if (this.proven.has(name)) return;
+    if (!this.firstTries) {
+      const usualMs = 2 * roundTrips * this.roundTripMs;
+      this.firstTries = { names: [], lateAtMs: this.life.now() + usualMs + TIME_LIMITS.pairingSuspected };
+      this.pairingNotice.set(usualMs + TIME_LIMITS.pairingShown);
     }
-    this.exposure.keys.push(key);
+    this.firstTries.names.push(name);
+  }
+
+  isLatestFirstTry(name: string): boolean {
+    return this.firstTries?.names.at(-1) === name;
   }
 
   /** The system runs operations in order, so all that were begun before have got through too. */
   gotThrough(): void {
-    this.exposure?.keys.forEach((key) => this.proven.add(key));
-    this.hasWaitedForPairing ||= this.life.now() >= (this.exposure?.suspectedAtMs ?? Infinity);
-    this.endExposure();
+    this.firstTries?.names.forEach((name) => this.proven.add(name));
+    this.ruleOutPairing();
   }
 
-  isWaitingOnlyFor(key: string): boolean {
-    return this.exposure?.keys.at(-1) === key;
-  }
-
-  endExposure(): void {
-    if (!this.exposure) return;
-    this.exposure = null;
-    this.prompt.clear();
+  ruleOutPairing(): void {
+    if (!this.firstTries) return;
+    this.firstTries = null;
+    this.pairingNotice.clear();
     this.events.waitingForPairing(false);
   }
 
   /** Android's prompt sends the app to the background. */
   wentToBackground(): void {
-    if (this.exposure) this.exposure.wentToBackground = true;
+    if (this.firstTries) this.firstTries.wentToBackground = true;
   }
 
-  /** Pairing holds up operations, not reports. So a wait that began with those stopping is not for pairing. */
+  /** Pairing holds up operations and not reports, so a wait during which both have stopped is a failing link. */
   reportsHaveStopped(): void {
-    if (!this.exposure || this.exposure.wentToBackground || !this.limit.isSet) return;
-    this.endExposure();
+    if (!this.firstTries || !this.limit.isSet) return;
+    this.ruleOutPairing();
     this.limit.set(Math.max(0, this.usualLimitAtMs - this.life.now()));
-  }
-
-  private timeRoundTrip(ms: number): void {
-    this.roundTripsMs = [...this.roundTripsMs, Math.min(ms, TIME_LIMITS.longestRoundTrip)].slice(
-      -ROUND_TRIPS_REMEMBERED,
-    );
   }
 }

@@ -3,28 +3,29 @@ import { createStore } from 'zustand/vanilla';
 import { Alarm, type Cancel, type Clock } from '../clock';
 import type { Emitter } from '../Emitter';
 import { Lifetime } from '../Lifetime';
+import type { Connection } from '../link/Connection';
 import type { ConnectionState } from '../link/connectionState';
 import type { MotorLink } from '../link/MotorLink';
 import type { Notice } from '../notices';
 import type { Problem } from '../radio/port';
 import { TIME_LIMITS } from '../timeLimits';
 import type { MotorActions } from './actions';
-import { FaultAcknowledger } from './FaultAcknowledger';
+import { afterLinkChange } from './connectionMachine';
 import { History } from './History';
 import { Motion } from './Motion';
 import { Readings } from './Readings';
+import { RequestTracker } from './RequestTracker';
 import { Session } from './Session';
 import { SettingsWriter } from './SettingsWriter';
-import { ALL_WAITING, IDLE, isDown, isKnownMoving, isReady, isStopOwed, NO_ACTIVITY, type LiveState } from './state';
+import { IDLE, isDown, isKnownMoving, isReady, type LiveState } from './state';
 
 /** The parts of one connection. */
 interface Controls {
   session: Session;
   readings: Readings;
+  requests: RequestTracker;
   motion: Motion;
   settings: SettingsWriter;
-  faults: FaultAcknowledger;
-  requestsUnderWay: number;
 }
 
 /** Trying these again unasked would only bring back the prompt or the refusal that the person just saw. */
@@ -44,24 +45,21 @@ export class LiveMotor {
   readonly store = createStore<LiveState>(() => IDLE);
   readonly history: History;
   readonly actions: MotorActions = {
-    move: (command) => this.ask(({ motion }) => motion.move(command), false),
-    stop: () => this.ask(({ motion }) => motion.stop(), false),
-    acknowledge: (code) => this.ask(({ faults }) => faults.acknowledge(code), undefined),
-    refresh: () => this.ask(({ readings }) => readings.refresh(), undefined),
-    readClock: async () => void (isReady(this.state) && (await this.controls?.readings.config.ask())),
-    syncClock: () => this.ask(({ settings }) => settings.syncClock(), false),
-    saveThermostat: (changes) => this.ask(({ settings }) => settings.saveThermostat(changes), null),
-    saveConfig: (changes) => this.ask(({ settings }) => settings.saveConfig(changes), null),
-    saveSchedule: (changes) => this.ask(({ settings }) => settings.saveSchedule(changes), null),
+    move: async (command) => this.controls?.motion.move(command) ?? false,
+    stop: async () => this.controls?.motion.stop() ?? false,
+    refresh: async () => this.controls?.readings.refresh(),
+    readClock: async () => this.controls?.readings.recover('clockOnShow'),
+    acknowledge: (code) => this.save((settings) => settings.acknowledge(code), undefined),
+    syncClock: () => this.save((settings) => settings.syncClock(), false),
+    saveThermostat: (changes) => this.save((settings) => settings.save('thermostat', changes), null),
+    saveConfig: (changes) => this.save((settings) => settings.save('config', changes), null),
+    saveSchedule: (changes) => this.save((settings) => settings.saveSchedule(changes), null),
     reconnect: () => this.reconnect(),
     cancelConnecting: () => this.link.disconnect(),
   };
   /** Null while the link is down, so nothing can be queued for later. */
   private controls: Controls | null = null;
-  private isForeground = true;
-  /** The app went to the background during an operation that might have raised Android's pairing prompt. */
-  private isKeptOnlyToConnect = false;
-  private retryDropUntilMs = -Infinity;
+  private savesUnderWay = 0;
   private stopWatchingRadio: Cancel | null = null;
   private readonly quietLimit: Alarm;
 
@@ -75,11 +73,7 @@ export class LiveMotor {
     this.history = new History(clock);
     this.quietLimit = new Alarm(clock, () => this.store.setState({ isPaused: false }));
     link.connectionState.on((state) => this.follow(state));
-    this.store.subscribe((state) => link.setMoving(isKnownMoving(state) || (isReady(state) && state.isRunAwaited)));
-    this.store.subscribe(() => {
-      if (this.isKeptOnlyToConnect && !link.traits.hasWaitedForPairing)
-        void Promise.resolve().then(() => this.pauseIfIdle());
-    });
+    link.waitingForPairing.on((waitingForPairing) => this.store.setState({ waitingForPairing }));
   }
 
   async open(deviceId: string): Promise<void> {
@@ -90,18 +84,19 @@ export class LiveMotor {
     await this.reconnect();
   }
 
+  /** The visit ends at once, but a command that was tapped just before is still delivered, or else that is said. */
   close(): void {
-    const { stop } = this.state;
-    this.link.disconnect();
+    const { deviceId, isInBackground } = this.state;
+    if (deviceId === null) return;
+    const lastWords = this.controls?.motion.lastWords() ?? [];
+    lastWords.forEach((words) => void words.then((notice) => notice && this.notices.emit({ ...notice, deviceId })));
+    this.endSession();
     this.stopWatchingRadio?.();
     this.quietLimit.clear();
     this.history.close();
-    this.store.setState(IDLE);
+    this.store.setState({ ...IDLE, isInBackground });
+    this.link.disconnect(lastWords.length > 0 ? Promise.all(lastWords) : undefined);
     this.link.log.clear();
-    if (stop.kind === 'sending' || stop.kind === 'delivered') {
-      const title = stop.kind === 'sending' ? 'Stop was not delivered' : 'Stop not confirmed';
-      this.notices.emit({ title, detail: 'The motor may still be moving.' });
-    }
   }
 
   async reconnect({ mayPrompt = true } = {}): Promise<void> {
@@ -110,20 +105,12 @@ export class LiveMotor {
     await this.link.connect(deviceId, { mayPrompt, isKnownMotor: hadLink || this.isSaved(deviceId) });
   }
 
-  /** Android runs no timers in the background, so whether to let go of the motor is decided at this moment. */
   setForeground(isForeground: boolean): void {
-    const { state, controls } = this;
-    this.isForeground = isForeground;
-    this.isKeptOnlyToConnect = !isForeground && !this.isInUse;
-    if (!isForeground) this.pauseIfIdle();
+    const { state } = this;
     this.link.setForeground(isForeground);
+    this.store.setState({ isInBackground: !isForeground });
     if (!isForeground) return;
-
-    if (isReady(state)) {
-      this.retryDropUntilMs = this.clock.now() + TIME_LIMITS.afterBackground;
-      // A suspended app misses reports, and a motor at rest does not repeat them.
-      controls?.readings.verifyAll();
-    } else if (state.problem === 'denied') void this.reconnectIfGranted();
+    if (state.problem === 'denied') void this.reconnectIfGranted();
     else if (!NEEDS_A_PERSON.includes(state.problem)) {
       if (state.isPaused) this.quietLimit.set(TIME_LIMITS.quietReconnect);
       void this.reconnect({ mayPrompt: false });
@@ -134,85 +121,62 @@ export class LiveMotor {
     return this.store.getState();
   }
 
-  private get isInUse(): boolean {
-    const { state } = this;
-    return isKnownMoving(state) || state.isRunAwaited || isStopOwed(state) || !!this.controls?.requestsUnderWay;
-  }
-
-  private pauseIfIdle(): void {
-    if (this.isForeground || !isReady(this.state) || this.isInUse || this.link.traits.mayBePairing) return;
-    this.store.setState({ isPaused: true });
-    this.link.disconnect();
+  /** Decided at each change and never by a timer, since Android runs none in the background. */
+  private letGoIfIdle(): void {
+    const { state, controls } = this;
+    if (!controls || !state.isInBackground || this.savesUnderWay > 0) return;
+    const isSending = [...controls.requests.underWay].some(({ delivery }) => !delivery.isFinished);
+    // Android's pairing prompt sends the app to the background too.
+    const mayBePairing = controls.session.connection.transport.watchdog.isPairingLikely;
+    // A suspended app could not let go when the run ends. It has a few seconds first, enough to see a Stop taken.
+    const isWatching = this.link.hearsInBackground
+      ? isKnownMoving(state) || state.isRunAwaited
+      : state.stop.kind === 'awaitingRest';
+    if (!isSending && !mayBePairing && !isWatching) this.link.disconnect();
   }
 
   private async reconnectIfGranted(): Promise<void> {
     if (await this.link.permissions.isGranted('connect')) await this.reconnect({ mayPrompt: false });
   }
 
-  private async ask<T>(request: (controls: Controls) => Promise<T>, withoutLink: T): Promise<T> {
-    const { controls } = this;
-    if (!controls) return withoutLink;
-    controls.requestsUnderWay++;
-    return request(controls).finally(() => controls.requestsUnderWay--);
+  private async save<T>(work: (settings: SettingsWriter) => Promise<T>, withoutLink: T): Promise<T> {
+    if (!this.controls) return withoutLink;
+    this.savesUnderWay++;
+    const result = await work(this.controls.settings);
+    this.savesUnderWay--;
+    this.letGoIfIdle();
+    return result;
   }
 
-  private follow(connection: ConnectionState): void {
-    const before = this.state;
+  private follow(link: ConnectionState): void {
+    if (this.state.deviceId === null) return;
     this.stopWatchingRadio?.();
-    if (connection.phase === 'down' || connection.phase === 'connecting') this.endSession();
-    if (connection.phase === 'down') return this.wentDown(connection, before);
-
-    const { phase, waitingForPairing } = connection;
-    const changes: Partial<LiveState> = { phase, waitingForPairing, problem: null, lacks: null };
-    if (phase === 'ready') Object.assign(changes, { failures: 0, hadLink: true, isPaused: false });
-    if (phase === 'up' && !this.controls) this.beginSession(changes);
-    else this.store.setState(changes);
+    if (link.phase !== 'ready') this.endSession();
+    if (link.phase === 'up') this.beginSession(link.connection);
+    this.store.setState(afterLinkChange(this.state, link));
+    if (link.phase === 'ready') void this.controls?.readings.loadTheRest();
+    if (link.phase === 'down' && LINK_LOSSES.includes(link.problem)) this.reconnectWhenRadioReturns();
   }
 
-  private beginSession(changes: Partial<LiveState>): void {
-    const session = new Session(new Lifetime(this.clock), this.link, this.store, this.notices);
+  private beginSession(connection: Connection): void {
+    const session = new Session(new Lifetime(this.clock), connection, this.store, this.notices);
     const readings = new Readings(session, this.history);
-    this.controls = {
-      session,
-      readings,
-      motion: new Motion(session, readings),
-      settings: new SettingsWriter(session, readings),
-      faults: new FaultAcknowledger(session, readings),
-      requestsUnderWay: 0,
-    };
-    // The firmware may have been updated, but hardly while the app was in a pocket.
-    const unsupported = this.state.isPaused ? this.state.unsupported : [];
-    this.store.setState({ ...changes, unsupported, freshness: ALL_WAITING, heardOn: [], unreadValues: {} });
-    void readings.loadForControl().then(() => {
-      session.openLink?.finishSetUp();
-      readings.loadTheRest();
+    const requests = new RequestTracker(session, readings);
+    const motion = new Motion(session, readings, requests);
+    this.controls = { session, readings, requests, motion, settings: new SettingsWriter(session, readings, requests) };
+    session.changed.on(() => {
+      const { state } = session;
+      connection.setMoving(isKnownMoving(state) || (isReady(state) && state.isRunAwaited));
+      // Later, so that whatever else follows from this change is known first.
+      if (state.isInBackground) void Promise.resolve().then(() => this.letGoIfIdle());
     });
   }
 
   private endSession(): void {
-    const { controls } = this;
-    if (!controls) return;
+    if (!this.controls) return;
+    this.controls.session.life.end();
     this.controls = null;
-    controls.motion.stops.linkLost();
-    controls.session.life.end();
     this.history.recordLinkLost();
-    this.store.setState(NO_ACTIVITY);
-  }
-
-  private wentDown({ phase, problem, lacks }: ConnectionState & { phase: 'down' }, before: LiveState): void {
-    this.store.setState({
-      phase,
-      problem,
-      lacks,
-      waitingForPairing: false,
-      failures: before.failures + Number(problem !== null && !isReady(before)),
-      isPaused: before.isPaused && problem === null && !this.isForeground,
-    });
-    const wasLostWhileAway = this.clock.now() <= this.retryDropUntilMs;
-    this.retryDropUntilMs = -Infinity;
-    if (!LINK_LOSSES.includes(problem)) return;
-    if (wasLostWhileAway) void this.reconnect({ mayPrompt: false });
-    else this.reconnectWhenRadioReturns();
   }
 
   private reconnectWhenRadioReturns(): void {
@@ -220,7 +184,7 @@ export class LiveMotor {
     const stop = this.link.watchRadio((radio) => {
       if (radio === 'off') this.store.setState({ problem: 'radioOff' });
       if (radio !== 'on') wasOff = true;
-      else if (wasOff && this.isForeground) void this.reconnect({ mayPrompt: false });
+      else if (wasOff && !this.state.isInBackground) void this.reconnect({ mayPrompt: false });
       else if (this.state.problem === 'radioOff') this.store.setState({ problem: 'dropped' });
     });
     this.stopWatchingRadio = () => {

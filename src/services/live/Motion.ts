@@ -1,175 +1,179 @@
 import type { MotionCommand, MoveCommand } from '../../motor/protocol/requests';
 import { CONTROL_LABELS } from '../../motor/wording/controls';
+import type { Notice } from '../notices';
 import { TIME_LIMITS } from '../timeLimits';
 import type { Readings } from './Readings';
-import { isUnsupported, type Sent, type Session } from './Session';
-import { blockOf, buttonOf, isCurrent, isKnownMoving, isReady, presentStatus, type LiveState } from './state';
-import { StopTracker } from './StopTracker';
+import type { Attempt, RequestTracker, Result } from './RequestTracker';
+import type { Session } from './Session';
+import { buttonOf, isCurrent, isKnownMoving, isPending, isReady, mayBeMoving, presentStatus } from './state';
+import { nextStopState, type StopEvent } from './stopMachine';
+import { isUnsupported, troubleNotice, unsupportedNotice } from './trouble';
 
-const isRun = (command: MoveCommand) => command === 'open' || command === 'close';
+const labelOf = (command: MotionCommand) => CONTROL_LABELS[command === 'stop' ? command : buttonOf(command)];
 
-/** Whether the motor is doing, or has done, what the command asks. */
-function shows(command: MoveCommand, live: LiveState): boolean {
-  const { state, positionPct = null, autoMode } = presentStatus(live) ?? {};
-  if (!isRun(command)) return autoMode === (command === 'autoOn');
-  if (live.isMovingInUnknownState) return true;
-  if (command === 'close')
-    return state === 'closing' || state === 'closed' || (state === 'stopped' && positionPct === 0);
-  // Above a lowered limit, Open closes to it.
-  const pastLimitPct = (positionPct ?? -1) - (live.config?.maxOpenPct ?? 100);
-  return (
-    state === 'opening' ||
-    state === 'open' ||
-    (state === 'closing' ? pastLimitPct > 0 : state === 'stopped' && pastLimitPct === 0)
-  );
-}
+const MAY_BE_MOVING = 'The motor may still be moving.';
 
-interface Tap {
-  command: MoveCommand;
-  sent: Sent;
-}
-
-/** The four motion buttons: which tap wins, and whether the motor did what it asked. */
+/** The four motion buttons: which is pending, whether a Stop is owed, and what to say when a tap comes to nothing. */
 export class Motion {
-  readonly stops: StopTracker;
-  /** Oldest first: the taps whose effect has not been seen and may still come. */
-  private taps: Tap[] = [];
-  private latest: Tap | 'stop' | null = null;
+  private latestTap: Attempt | null = null;
+  /** The Stop that the stop state is about. */
+  private stopTap: Attempt | null = null;
+  private stopResult = Promise.resolve(false);
 
   constructor(
     private readonly session: Session,
     private readonly readings: Readings,
+    private readonly requests: RequestTracker,
   ) {
-    this.stops = new StopTracker(session, readings, () =>
-      this.keepTaps(({ command, sent }) => !(isRun(command) && sent.isOlderThanStop)),
-    );
-    // A run that the last connection asked for would have started by then.
-    if (session.state.isRunAwaited) {
-      void session.until(isReady).then(() => session.life.after(TIME_LIMITS.reply, () => this.keepTaps(() => true)));
-    }
-  }
-
-  stop(): Promise<boolean> {
-    const isRepeat = this.latest === 'stop';
-    this.latest = 'stop';
-    const result = this.stops.stop(isRepeat);
-    this.session.set({ tapped: null, autoWasOn: this.willTurnAutoOff('stop') });
-    return result;
+    if (session.state.stop.kind === 'doubted') void this.endDoubtAtLastingRest();
   }
 
   async move(command: MoveCommand): Promise<boolean> {
-    const { session } = this;
-    const { state } = session;
-    if (!isReady(state) || state.tapped === command || (isRun(command) && blockOf(state))) return false;
-
-    // The last tap wins over any that it would undo and that has not gone yet.
-    this.taps.filter((tap) => isRun(command) || !isRun(tap.command)).forEach(({ sent }) => sent.withdraw());
-    const sent = session.send({ kind: command }, { expires: true, mayStartMotor: command !== 'autoOff' });
-    const tap = (this.latest = { command, sent });
-    this.taps.push(tap);
-    session.set({ tapped: command, isRunAwaited: this.isRunAwaited, autoWasOn: this.willTurnAutoOff(command) });
-
-    const isTaken = await this.follow(tap);
-    // Once it has taken this run, an earlier one will not start.
-    const overtaken = isTaken && isRun(command) ? this.taps.slice(0, this.taps.indexOf(tap)) : [];
-    if (isTaken && command !== 'autoOff' && !sent.isOlderThanStop) this.stops.overtaken();
-    if (this.latest === tap) session.set({ tapped: null });
-    if (isRun(command) && sent.progress.stage === 'sending' && sent.progress.outcome?.result === 'timeout') {
-      void this.awaitLateDelivery(tap);
-      return isTaken;
+    const { session, stopTap } = this;
+    const tap = isReady(session.state) && session.state.tapped !== command && this.tap(command);
+    if (!tap) return false;
+    const result = await this.requests.follow(tap);
+    if (result.isConfirmed && tap.mayStartMotor && this.stopTap === stopTap) {
+      this.replaceStop(null);
+      this.dispatch('settled');
     }
-    this.keepTaps((each) => each !== tap && !(isRun(each.command) && overtaken.includes(each)));
-    return isTaken;
+    if (this.latestTap === tap) session.set({ tapped: null });
+    const complaint = result.isConfirmed ? undefined : this.complaintAbout(command, tap, result);
+    if (complaint) session.notify({ ...complaint, command });
+    return result.isConfirmed || !(complaint || tap.isReplaced || session.life.ended);
   }
 
-  /** The system still has it, behind pairing perhaps, and it cannot be called back. Its run may yet start. */
-  private async awaitLateDelivery(tap: Tap): Promise<void> {
+  stop(): Promise<boolean> {
+    const isRepeat = this.latestTap === this.stopTap && isPending(this.session.state, 'stop');
+    const tap = !isRepeat && this.tap('stop');
+    if (tap) this.stopResult = this.followStop(tap);
+    return this.stopResult;
+  }
+
+  /** Ends the visit's saves, and gives what there is to say of each tap under way, once the link has done with it. */
+  lastWords(): Promise<Notice | undefined>[] {
+    const wasMoving = mayBeMoving(this.session.state);
+    this.requests.underWay.forEach((each) => each.command.confirmedOn === 'status' || each.delivery.withdraw());
+    const taps = [...this.requests.underWay].filter(
+      (each) => each.command.confirmedOn === 'status' && !each.isReplaced,
+    );
+    return taps.map(async ({ request, delivery, finished }) => {
+      await finished;
+      const command = request.kind as MotionCommand;
+      const label = labelOf(command);
+      const detail = command === 'stop' ? MAY_BE_MOVING : 'Open the motor again to see what it is doing.';
+      const isStopUnseen = command === 'stop' && wasMoving && delivery.outcome?.result !== 'ok';
+      const notice = troubleNotice(label, delivery.outcome);
+      if (delivery.outcome?.result === 'rejected') return notice && { ...notice, command };
+      if (!notice && !isStopUnseen) return undefined;
+      const verb = delivery.deliveredAtMs === null ? 'was not delivered' : 'not confirmed';
+      return { title: `${label} ${verb}`, detail, command };
+    });
+  }
+
+  private tap(command: MotionCommand): Attempt | null {
     const { session } = this;
-    await session.until(() => tap.sent.progress.stage === 'delivered', TIME_LIMITS.pairing);
-    await session.until((state) => shows(tap.command, state), TIME_LIMITS.reply);
-    this.keepTaps((each) => each !== tap);
+    const tap = this.requests.send(() => ({ kind: command }));
+    if (!tap) return null;
+    this.latestTap = tap;
+    session.set({ tapped: command === 'stop' ? null : command });
+    void tap.finished.then(() => {
+      if (tap.delivery.deliveredAtMs !== null && !presentStatus(session.state))
+        session.set({ sentUnreported: command });
+    });
+    return tap;
   }
 
-  private willTurnAutoOff(command: MotionCommand): boolean {
-    const { state } = this.session;
-    const mayBeOn = presentStatus(state)?.autoMode ?? (isReady(state) && !presentStatus(state));
-    return state.autoWasOn || (command !== 'autoOn' && mayBeOn);
-  }
-
-  private get isRunAwaited(): boolean {
-    return this.taps.some(({ command }) => isRun(command));
-  }
-
-  private keepTaps(isKept: (tap: Tap) => boolean): void {
-    this.taps = this.taps.filter(isKept);
-    this.session.set({ isRunAwaited: this.isRunAwaited });
-  }
-
-  /** Only a report makes a command done. Resolves false, having said why, if none shows it within 3 s of sending. */
-  private async follow(tap: Tap): Promise<boolean> {
-    const { session, readings } = this;
-    const { command, sent } = tap;
-    const label = CONTROL_LABELS[buttonOf(command)];
-    await session.until(() => sent.progress.stage !== 'queued' || sent.progress.outcome !== null);
-    if (sent.sentAtMs === null) return session.explain(label, sent.progress.outcome);
-
-    const hasNewReport = readings.status.newReportTest();
-    const wasMoving = isKnownMoving(session.state);
-    const result = () => sent.progress.outcome?.result;
-    let isShown = false;
-    const isOver = (state: LiveState) => {
-      // Until the radio has delivered it, a report may be from before an earlier tap.
-      const hasArrived = sent.progress.stage === 'delivered' || sent.progress.outcome !== null;
-      const oldReportStands = isCurrent(state, 'status') && (result() === 'ok' || readings.silenceMeansNoChange(false));
-      isShown ||= hasArrived && shows(command, state) && (hasNewReport() || oldReportStands);
-      return (isShown && !sent.progress.replyDue) || result() === 'rejected' || !this.taps.includes(tap);
-    };
-
-    const deadlineMs = sent.sentAtMs + TIME_LIMITS.reply;
-    const leftMs = () => (session.life.ended ? 0 : deadlineMs - session.life.now());
-    while (!(await session.until(isOver, Math.min(leftMs(), TIME_LIMITS.effect))) && leftMs() > 0) {
-      if (!isShown && this.latest === tap) void readings.status.ask();
-    }
-    // A motor that has halted to reverse has begun to obey, and one that gives no replies may yet answer an asking.
-    const isReversing = () => isRun(command) && wasMoving && session.state.status?.state === 'stopped';
-    const isUndecided = () =>
-      isReversing() || ((result() ?? 'unanswered') === 'unanswered' && readings.status.isAnswering);
-    await session.until((state) => isOver(state) || !isUndecided(), TIME_LIMITS.longestStart - TIME_LIMITS.reply);
-
-    const { outcome } = sent.progress;
-    if (outcome?.result === 'rejected') {
-      // Open, Close and Stop also turn Auto off, so Auto still works on a firmware that lacks that command.
-      if (!isUnsupported(outcome) || command === 'autoOff') return session.explain(label, outcome);
-      const workedAnyway = !isShown && (await session.until((state) => shows(command, state), TIME_LIMITS.effect));
-      if (!workedAnyway) session.hide(buttonOf(command));
-      return workedAnyway;
-    }
-    if (isShown) this.checkAutoWentOff(command, hasNewReport);
-    else if (this.latest === tap) this.sayNothingHappened(label, tap, hasNewReport());
-    return isShown;
-  }
-
-  /** Close on a closed motor changes only Auto, and that one report can be lost. */
-  private checkAutoWentOff(command: MoveCommand, hasNewReport: () => boolean): void {
-    if (!isRun(command) || hasNewReport() || this.session.state.status?.autoMode !== true) return;
-    this.session.life.after(TIME_LIMITS.effect, () => hasNewReport() || this.readings.status.verify());
-  }
-
-  private sayNothingHappened(label: string, { command, sent }: Tap, hasNewReport: boolean): void {
+  private complaintAbout(command: MoveCommand, tap: Attempt, { isChecked }: Result): Notice | undefined {
     const { session } = this;
-    const { outcome } = sent.progress;
+    const { outcome } = tap.delivery;
+    const label = labelOf(command);
+    // Open, Close and Stop also turn Auto off, so Auto still works on a firmware that lacks only that command.
+    if (isUnsupported(outcome) && command !== 'autoOff') {
+      session.hide(buttonOf(command));
+      return unsupportedNotice(label);
+    }
+    const trouble = troubleNotice(label, outcome);
+    if (tap.isReplaced) return outcome?.result === 'rejected' ? trouble : undefined;
+    if (trouble) return trouble;
+
     const status = presentStatus(session.state);
-    if (outcome?.result === 'failed') session.explain(label, outcome);
-    else if (hasNewReport && outcome?.result !== 'timeout') {
-      const found = isRun(command) ? status?.state : `Auto ${status?.autoMode ? 'on' : 'off'}`;
+    if (status && isChecked) {
+      const found = tap.command.isRun ? status.state : `Auto ${status.autoMode ? 'on' : 'off'}`;
       const accepted = outcome?.result === 'ok' ? 'accepted it, but ' : '';
-      session.notify({ title: `${label} had no effect`, detail: `The motor ${accepted}reports ${found}.` });
-    } else if (
-      outcome?.result === 'ok' ||
-      (!isCurrent(session.state, 'status') && !session.traits.motorReplies && !this.readings.status.canAsk)
-    ) {
-      session.notify({ title: `${label} not confirmed`, detail: 'The motor has reported nothing since. Look at it.' });
-    } else session.explain(label, { result: 'timeout' });
-    if (!hasNewReport) this.readings.verifyAll();
+      return { title: `${label} had no effect`, detail: `The motor ${accepted}reports ${found}.` };
+    }
+    // A motor that reports only changes, and has had none yet, may have been as asked already.
+    if (!status && (outcome?.result === 'ok' || !tap.command.isRun)) return undefined;
+    return { title: `${label} not confirmed`, detail: 'The motor has reported nothing since. Look at it.' };
+  }
+
+  private async followStop(tap: Attempt): Promise<boolean> {
+    const { session } = this;
+    const { delivery } = tap;
+    const step = (event: StopEvent, notice?: Notice) => {
+      if (tap.isReplaced) return;
+      this.dispatch(event);
+      if (notice) session.notify({ ...notice, command: 'stop' });
+    };
+    const unconfirmed = { title: 'Stop not confirmed', detail: MAY_BE_MOVING };
+    this.replaceStop(tap);
+    step('tapped');
+    const hasLeft = () => delivery.deliveredAtMs !== null || delivery.isFinished;
+    if (!(await session.until(hasLeft, TIME_LIMITS.reply))) {
+      step('late', {
+        title: 'Stop timed out',
+        detail: 'It has not reached the motor yet, and is still waiting to go.',
+      });
+      await session.until(hasLeft);
+    }
+    step('delivered');
+    await tap.finished;
+    step('answered');
+    const { isConfirmed } = await this.requests.follow(tap);
+    if (!isConfirmed) {
+      step('unconfirmed', troubleNotice('Stop', delivery.outcome) ?? unconfirmed);
+      return false;
+    }
+    step('settled');
+    if (tap.earlierRuns.length > 0)
+      void this.startsAllTheSame(tap).then((does) => does && step('unconfirmed', unconfirmed));
+    // A motor that has reached its end or tripped would have done so without the Stop.
+    const hasRunItsCourse = isKnownMoving(tap.stateAtTap) && session.state.status?.state !== 'stopped';
+    return delivery.outcome?.result === 'ok' || !hasRunItsCourse;
+  }
+
+  /** A motor may accept a Stop while it stands before a run, and yet begin that run. */
+  private async startsAllTheSame(tap: Attempt): Promise<boolean> {
+    const { session } = this;
+    const hasOtherCause = () =>
+      this.latestTap !== tap || !!session.state.status?.inputOpen || !!session.state.status?.inputClose;
+    await session.until(() => hasOtherCause() || this.requests.isDefied(tap), TIME_LIMITS.longestStart);
+    return !hasOtherCause() && this.requests.isDefied(tap);
+  }
+
+  private async endDoubtAtLastingRest(): Promise<void> {
+    const { session } = this;
+    const [doubt, doubtedAtMs] = [session.state.stop, session.life.now()];
+    await session.until((state) => {
+      const { status, stillSinceMs, isRunAwaited, stop } = state;
+      if (stop !== doubt) return true;
+      if (!isCurrent(state, 'status') || this.readings.watches.status.isBeingChecked) return false;
+      if (stillSinceMs === null || isRunAwaited || status?.autoMode) return false;
+      // A rest part of the way may be the pause before reversing.
+      const restMs = status?.state === 'stopped' ? TIME_LIMITS.lastingRestPartWay : TIME_LIMITS.lastingRest;
+      return session.life.now() - Math.max(stillSinceMs, doubtedAtMs) >= restMs;
+    });
+    if (session.state.stop === doubt) this.dispatch('settled');
+  }
+
+  private replaceStop(tap: Attempt | null): void {
+    if (this.stopTap) this.stopTap.isReplaced = true;
+    this.stopTap = tap;
+  }
+
+  private dispatch(event: StopEvent): void {
+    this.session.set({ stop: nextStopState(this.session.state.stop, event) });
+    if (event === 'unconfirmed') void this.endDoubtAtLastingRest();
   }
 }

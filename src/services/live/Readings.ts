@@ -1,193 +1,146 @@
 import type { ReadingChannel } from '../../motor/profile';
-import type { Config, Environment, FaultList, Reports } from '../../motor/protocol/messages';
+import type { Reports } from '../../motor/protocol/messages';
+import { SETTINGS, type Settings } from '../../motor/protocol/settings';
 import { Alarm } from '../clock';
-import type { Outcome } from '../link/outcome';
 import { TIME_LIMITS } from '../timeLimits';
+import { APPLY, applyFirstFaults } from './applyReport';
 import { ChannelWatch } from './ChannelWatch';
 import type { History } from './History';
+import { RECOVERY, type Occasion } from './recovery';
 import type { Session } from './Session';
-import { ambientOf, isReady, presentStatus, type LiveState } from './state';
-import { StatusFollower } from './StatusFollower';
+import { ambientOf, isKnownMoving, isReady, presentStatus, type LiveState } from './state';
 
-/** A setting that an earlier message offered is still there when a later one leaves it out: it has no reading. */
-function keepingOffers<T extends object>(earlier: T | null, later: T): T {
-  return { ...Object.fromEntries(Object.keys(earlier ?? {}).map((key) => [key, null])), ...later };
-}
-
-/** Brings one connection's reports and reads into the live state, and has them asked for again after any loss. */
+/** Brings one connection's reports into the live state, and notices when they stop or disagree. */
 export class Readings {
-  readonly status: ChannelWatch<'status'>;
-  readonly environment: ChannelWatch<'environment'>;
-  readonly faults: ChannelWatch<'faults'>;
-  readonly config: ChannelWatch<'config'>;
-  readonly schedule: ChannelWatch<'schedule'>;
-  readonly counters: ChannelWatch<'counters'>;
-  private readonly follower: StatusFollower;
-  private readonly faultCheck: Alarm;
-  /** Some motors do differ for good, so each difference is asked about once. */
-  private lastDifference: string | null = null;
+  readonly watches = {} as Record<ReadingChannel, ChannelWatch>;
+  /** Some stacks give back the last write as a characteristic's value, even one that the motor refused. */
+  readonly refusedWrites: Partial<Record<ReadingChannel, Partial<Settings>>> = {};
+  private longestMovingGapMs = 0;
+  private sleptMs = 0;
+  private readonly movingSilence: Alarm;
 
   constructor(
     private readonly session: Session,
     private readonly history: History,
   ) {
-    this.follower = new StatusFollower(session, this, history);
-    this.status = this.watch(
-      'status',
-      (status) => this.follower.apply(status),
-      () => this.verifyAllButStatus(),
-    );
-    this.environment = this.watch('environment', (environment) => this.applyEnvironment(environment));
-    this.faults = this.watch('faults', (list) => this.applyFaults(list));
-    this.config = this.watch('config', (config, takenAtMs) => this.applyConfig(config, takenAtMs));
-    this.schedule = this.watch('schedule', (schedule) => ({ schedule }));
-    this.counters = this.watch('counters', (counters) => ({ counters }));
-    this.faultCheck = new Alarm(session.life, () => this.compareFaultsWithStatus());
-    session.outcomes.on((outcome) => this.learnFrom(outcome));
+    for (const channel of Object.keys(APPLY) as ReadingChannel[])
+      this.watches[channel] = new ChannelWatch(session, channel);
+    this.movingSilence = new Alarm(session.life, () => this.checkMovingSilence());
+    session.connection.listen({
+      report: (channel, report, unread, takenAtMs) => this.take(channel, report, unread.join('\n'), takenAtMs),
+      firstFaults: (faults) => session.set(applyFirstFaults(session.state, faults)),
+      lost: (channel, damage) => this.watches[channel].lost(damage),
+    });
+    session.life.own(() => session.connection.listen(null));
   }
 
-  /** When the motor last moved, as far as this connection knows. */
-  get stillSinceMs(): number {
-    return this.follower.stillSinceMs;
-  }
-
-  /**
-   * What Open and Close need. A read goes first, because Android gives a refused pairing an error code only on a
-   * read, and Faults is the shortest there is on a motor that is able to move.
-   */
-  async loadForControl(): Promise<void> {
+  /** Call once Status has been subscribed. */
+  async loadTheRest(): Promise<void> {
     const { session } = this;
-    await session.openLink?.read('faults', 'start');
-    session.openLink?.subscribeToReplies();
-    await this.subscribeFirst(this.status);
-    if (this.status.reports === 0) this.follower.beganListening();
+    if (!presentStatus(session.state) && session.connection.can('status', 'read')) void this.watches.status.check();
+    void this.recover('connected');
+    this.checkRestingSilence(session.life.now());
+    // A moving motor reports, so one that has sent no Status by then is at rest.
+    const stillSinceMs = session.life.now();
+    const isHeard = await session.until((state) => !!presentStatus(state), this.silenceLimitMs(0));
+    if (!isHeard) session.set({ isPresumedStill: true, stillSinceMs });
   }
 
-  loadTheRest(): void {
-    void this.subscribeFirst(this.environment);
-    void this.subscribeFirst(this.faults);
-    [this.config, this.schedule, this.counters].forEach((watch) => void watch.ask());
+  async recover(occasion: Occasion): Promise<void> {
+    const { channels, ...options } = RECOVERY[occasion];
+    const { connection, state } = this.session;
+    if (!isReady(state)) return;
+    await Promise.all(
+      channels.map((channel) =>
+        channel === 'command' ? connection.subscribe(channel) : this.watches[channel].check(options),
+      ),
+    );
   }
 
   async refresh(): Promise<void> {
     const { session } = this;
-    if (session.state.refreshing || !isReady(session.state)) return;
+    if (session.state.refreshing) return;
     session.set({ refreshing: true });
-    session.openLink?.subscribeToReplies();
-    const asked = this.all.map(
-      async (watch) => (await watch.ask({ byPerson: true, resubscribe: true })) || !watch.canAsk,
-    );
-    const answers = await Promise.all(asked);
+    const checks = this.recover(isKnownMoving(session.state) ? 'refreshWhileMoving' : 'refresh');
+    // Long reads may have to wait for a run to end, and the button does not wait with them.
+    await Promise.race([checks, session.until((state) => !state.refreshing || isKnownMoving(state))]);
     session.set({ refreshing: false });
-    if (answers.includes(false)) {
+    if (Object.values(session.state.freshness).some(({ kind }) => kind === 'overdue')) {
       session.notify({ title: 'Refresh incomplete', detail: 'The motor did not send every reading. Try again.' });
     }
   }
 
-  /** For any sign that the motor has restarted or that its reports have gone unheard. */
-  verifyAll(): void {
-    if (!isReady(this.session.state)) return;
-    this.follower.beganListening();
-    this.status.verify();
-    this.verifyAllButStatus();
-  }
-
-  verifyAllButStatus(): void {
-    if (!isReady(this.session.state)) return;
-    this.session.openLink?.subscribeToReplies();
-    this.all.slice(1).forEach((watch) => watch.verify());
-  }
-
-  /** Whether hearing nothing new is all that can be had of a request which changes nothing. */
-  silenceMeansNoChange(hasReplied: boolean): boolean {
-    return !this.status.canAsk && !this.status.hasHeardPart && (hasReplied || !this.session.traits.motorReplies);
-  }
-
-  /** Status and Faults tell of the same thing, so a lasting difference after either changes means a lost report. */
-  checkFaultsSoon(): void {
-    this.faultCheck.set(TIME_LIMITS.report);
-  }
-
-  private get all() {
-    return [this.status, this.environment, this.faults, this.config, this.schedule, this.counters];
-  }
-
-  private async subscribeFirst(watch: Readings['status' | 'environment' | 'faults']): Promise<void> {
-    const { answer } = await watch.subscribe();
-    void answer.then((isAnswered) => (isAnswered ? undefined : watch.recoverFirst()));
-  }
-
-  private watch<C extends ReadingChannel>(
-    channel: C,
-    apply: (report: Reports[C], takenAtMs: number) => Partial<LiveState>,
-    onBreak?: () => void,
-  ) {
+  private take<C extends ReadingChannel>(channel: C, report: Reports[C], unread: string, takenAtMs: number): void {
     const { session } = this;
-    return new ChannelWatch(session, channel, {
-      onBreak,
-      answersLate: () => this.status.hasAnsweredLate && this.environment.hasAnsweredLate,
-      expectsAnswers: () => session.traits.motorReplies || this.all.some((it) => it.answersSubscription === 'yes'),
-      apply: (report, takenAtMs) => {
-        // While an earlier connection's Status is on show, that is how old the screen is.
-        const isStatusOld = channel !== 'status' && session.state.status !== null && this.status.reports === 0;
-        return { ...apply(report, takenAtMs), ...(!isStatusOld && { updatedAtWallMs: session.life.wallMs() }) };
-      },
+    const before = session.state;
+    const { heardOn, unreadValues } = before;
+    const refused: Record<string, unknown> | undefined = this.refusedWrites[channel];
+    const isEcho = refused && Object.entries(report).every(([key, value]) => refused[key] === value);
+    // While an earlier connection's Status is on show, that is how old the screen is.
+    const isStatusOld = channel !== 'status' && before.status !== null && !presentStatus(before);
+    session.set({
+      ...this.watches[channel].reported(takenAtMs),
+      ...(!isEcho && APPLY[channel](before, report, takenAtMs)),
+      ...(!heardOn.includes(channel) && { heardOn: [...heardOn, channel] }),
+      ...((unreadValues[channel] ?? '') !== unread && { unreadValues: { ...unreadValues, [channel]: unread } }),
+      ...(!isStatusOld && { updatedAtWallMs: session.life.wallMs() }),
     });
+    if (channel === 'status') this.followStatus(before, session.state);
+    else if (channel === 'environment' || (channel === 'faults' && heardOn.includes('environment')))
+      this.history.recordAmbient(ambientOf(session.state));
   }
 
-  private applyEnvironment(report: Environment): Partial<LiveState> {
-    const { state } = this.session;
-    const environment = keepingOffers(this.environment.reports > 0 ? state.environment : null, report);
-    this.history.recordAmbient(ambientOf({ ...state, environment }));
-    const before = this.environment.reports > 0 ? state.environment : environment;
-    const isNews = environment.setpointC !== before?.setpointC || environment.hysteresisC !== before?.hysteresisC;
-    // A saved value that came only on asking was not notified, and then nothing else may be.
-    if (isNews && this.environment.isAnswering) void Promise.resolve().then(() => this.verifyAll());
-    return { environment, knownBatteryPct: report.batteryPct ?? state.knownBatteryPct };
-  }
+  private followStatus(before: LiveState, now: LiveState): void {
+    const { life, connection } = this.session;
+    const [last, status] = [presentStatus(before), now.status];
+    const [wasMoving, moves] = [isKnownMoving(before), isKnownMoving(now)];
+    if (!status) return;
+    // Nothing is known of a run while the phone sleeps, least of all that it stood still.
+    if (wasMoving && life.sleptMs() - this.sleptMs > TIME_LIMITS.movingSilence) this.history.recordLinkLost();
+    this.sleptMs = life.sleptMs();
+    this.history.recordStatus(status, now.config);
 
-  private applyConfig(report: Config, configAtMs: number): Partial<LiveState> {
-    const { config, knownLowBatteryPct } = this.session.state;
-    return {
-      config: keepingOffers(this.config.reports > 0 ? config : null, report),
-      configAtMs,
-      knownLowBatteryPct: report.lowBatteryPct ?? knownLowBatteryPct,
-    };
-  }
-
-  private applyFaults({ entries, complete }: FaultList): Partial<LiveState> {
-    const { state } = this.session;
-    if (!complete && entries.length === 0) return {};
-    const listed = new Set(entries.map(({ code }) => code));
-    const faults = [...entries, ...(complete ? [] : (state.faults ?? []).filter(({ code }) => !listed.has(code)))];
-    if (this.environment.reports > 0) this.history.recordAmbient(ambientOf({ ...state, faults }));
-    this.checkFaultsSoon();
-    return { faults };
+    const wasOverdue = before.freshness.status.kind === 'overdue';
+    if (wasMoving) this.longestMovingGapMs = Math.max(this.longestMovingGapMs, now.statusAtMs - before.statusAtMs);
+    if (moves && !this.movingSilence.isSet) this.movingSilence.set(TIME_LIMITS.movingSilence);
+    // On a slow tick, a short run shows only as one state of rest after another.
+    if (!moves && last && (wasMoving || status.state !== last.state)) void this.recover('runEnded');
+    const hasChanged = last !== null && (status.state !== last.state || status.autoMode !== last.autoMode);
+    if (wasOverdue || (hasChanged && this.watches.status.isBeingChecked)) void this.recover('statusWasMissed');
+    if ((status.state === 'fault') !== (last?.state === 'fault'))
+      life.after(TIME_LIMITS.report + connection.roundTripMs, () => this.compareFaultsWithStatus());
   }
 
   private compareFaultsWithStatus(): void {
-    const { state } = this.session;
-    const [status, faults] = [presentStatus(state), state.faults];
-    const isInFault = status?.state === 'fault';
-    const differ = status !== null && isInFault !== !!faults?.some(({ acknowledged }) => !acknowledged);
-    const difference = differ ? `${isInFault} ${faults?.map(({ code }) => code)}` : null;
-    if (difference === this.lastDifference) return;
-    this.lastDifference = difference;
-    if (!differ) return;
-    this.faults.verify();
-    if (faults?.length === 0) this.status.verify();
-    else void this.status.ask();
+    const { status, faults } = this.session.state;
+    const isBlocked = !!faults?.some(({ acknowledged }) => !acknowledged);
+    if (isBlocked !== (status?.state === 'fault')) void this.recover('faultsDisagreeWithStatus');
   }
 
-  private learnFrom(outcome: Outcome): void {
-    // A missing reply alone puts no value in doubt, but the motor may have forgotten its subscriptions.
-    if (outcome.result === 'timeout') {
-      this.session.openLink?.subscribeToReplies();
-      this.all.forEach((watch) => void watch.ask({ resubscribe: true }));
-    }
-    // The app does not send what it knows to be blocked, so such a refusal means that it has missed something.
-    const reason = outcome.result === 'rejected' && outcome.refusal.reason;
-    if (reason === 'fault') this.faults.verify();
-    if (reason === 'lowBattery') [this.environment, this.config].forEach((watch) => void watch.ask());
+  private silenceLimitMs(rhythmMs: number): number {
+    const slowRhythmMs = Math.min(rhythmMs, TIME_LIMITS.slowestRhythm);
+    return Math.max(TIME_LIMITS.movingSilence, 2 * slowRhythmMs) + this.session.connection.roundTripMs;
+  }
+
+  private checkMovingSilence(): void {
+    const { state, life, connection } = this.session;
+    if (!isKnownMoving(state)) return;
+    // A motor may report only each new position.
+    const onePercentMs = ((state.config?.travelTimeS ?? SETTINGS.travelTimeS.max) * 1000) / 100;
+    const leftMs = state.statusAtMs + this.silenceLimitMs(Math.max(this.longestMovingGapMs, onePercentMs)) - life.now();
+    if (leftMs > 0) return this.movingSilence.set(Math.ceil(leftMs));
+    this.watches.status.markOverdue();
+    connection.transport.watchdog.reportsHaveStopped();
+    void this.recover('silentWhileMoving');
+  }
+
+  /** Any notification shows that the motor is alive and has its subscriptions. */
+  private checkRestingSilence(sinceMs: number): void {
+    const { life, connection } = this.session;
+    life.after(sinceMs + TIME_LIMITS.restingSilence - life.now(), async () => {
+      if (connection.lastNotifiedAtMs > sinceMs) return this.checkRestingSilence(connection.lastNotifiedAtMs);
+      await this.recover('silentAtRest');
+      this.checkRestingSilence(life.now());
+    });
   }
 }

@@ -1,46 +1,62 @@
 import type { Request } from '../../motor/protocol/requests';
-import type { Settings, ConfigSettings, ThermostatSettings, ScheduleSettings } from '../../motor/protocol/settings';
+import { GROUP_CHANNELS, type ScheduleSettings, type SettingGroup, type Settings } from '../../motor/protocol/settings';
 import { phoneTime } from '../../motor/protocol/zonedTime';
-import { clockTrouble, countedOn } from '../../motor/rules/clockDrift';
-import { singly } from '../../motor/rules/configRules';
 import { runTimeFits, scheduleError } from '../../motor/rules/limits';
-import { isScheduleDue } from '../../motor/rules/scheduleTiming';
-import type { SettingValue } from '../../motor/wording/controls';
-import { readBack, type ReadBack } from './readBack';
+import { CONTROL_LABELS, type Control, type SettingValue } from '../../motor/wording/controls';
+import type { Outcome } from '../link/delivery';
+import { commandFor } from './commands';
 import type { Readings } from './Readings';
+import type { RequestTracker } from './RequestTracker';
 import type { SavedField, SaveResult } from './saveResult';
-import { isUnsupported, troubleWith, type Session } from './Session';
+import type { Session } from './Session';
 import type { LiveState } from './state';
+import { cannotTakeEffect, isUnsupported, troubleNotice, troubleWith, unsupportedNotice } from './trouble';
 
 type Key = keyof Settings;
-type Source = 'environment' | 'config' | 'schedule';
 
 const keysOf = (changes: Partial<Settings>) => Object.keys(changes) as Key[];
-const valueOf = (state: LiveState, source: Source, key: Key) =>
-  (state[source] as Partial<Record<Key, SettingValue>> | null)?.[key];
+const valueOf = (state: LiveState, group: SettingGroup, key: Key) =>
+  (state[GROUP_CHANNELS[group]] as Partial<Record<Key, SettingValue>> | null)?.[key];
 
 const STOP_CAME_FIRST = 'It would have moved the motor after your Stop, so it was not sent.';
 
-/** Saves settings, and says of each what the motor made of it. */
+/** Saves settings, sets the clock and acknowledges faults, and says what the motor made of each. */
 export class SettingsWriter {
+  /** One at a time, since the motor sends its whole list after each. */
+  private lastAcknowledgement: Promise<void> = Promise.resolve();
+
   constructor(
     private readonly session: Session,
     private readonly readings: Readings,
+    private readonly requests: RequestTracker,
   ) {}
 
-  saveThermostat(changes: Partial<ThermostatSettings>): Promise<SaveResult> {
-    return this.saveFields('environment', changes, (some) => ({ kind: 'thermostat', changes: some }));
-  }
+  /** A refusal as unsupported does not name the field, so several are then sent one by one to find it. */
+  async save(kind: 'thermostat' | 'config', changes: Partial<Settings>): Promise<SaveResult> {
+    const together = await this.write(kind, changes, { kind, changes });
+    if (!together.hasUnknownField) return together;
 
-  saveConfig(changes: Partial<ConfigSettings>): Promise<SaveResult> {
-    return this.saveFields('config', changes, (some) => ({ kind: 'config', changes: some }));
+    // In this order the maximum run duration covers the travel time after each write.
+    const raisesTravelTime = (changes.travelTimeS ?? 0) > (this.session.state.config?.travelTimeS ?? 0);
+    const first = raisesTravelTime ? 'maxRunS' : 'travelTimeS';
+    const results = new Map<Key, SaveResult>();
+    for (const key of keysOf(changes).sort((a, b) => Number(b === first) - Number(a === first))) {
+      const one = { [key]: changes[key] };
+      const fits =
+        (key !== 'travelTimeS' && key !== 'maxRunS') || runTimeFits({ ...this.session.state.config, ...one });
+      if (fits) results.set(key, await this.write(kind, one, { kind, changes: one }));
+    }
+    return {
+      fields: together.fields.map((field) => results.get(field.key)?.fields[0] ?? field),
+      trouble: [...results.values()].find(({ trouble }) => trouble)?.trouble ?? null,
+    };
   }
 
   /** The motor takes only a whole schedule, so the fields that were not edited are read afresh first. */
   async saveSchedule(changes: Partial<ScheduleSettings>): Promise<SaveResult> {
     const { session } = this;
-    const stopsBefore = session.stopsTapped;
-    const isFresh = await this.readings.schedule.ask({ byPerson: true });
+    const stopsBefore = this.requests.stopsSent;
+    const isFresh = await this.readings.watches.schedule.check({ isUrgent: true });
     const notSent = (trouble: string) => ({ fields: this.fieldsOf('schedule', changes, () => 'kept'), trouble });
     if (!isFresh) return notSent("The motor's schedule could not be read, so nothing was sent.");
 
@@ -49,95 +65,77 @@ export class SettingsWriter {
     const error = scheduleError(openTime, closeTime);
     if (error || openTime === null || closeTime === null) return notSent(error ?? '');
 
-    const schedule = { enabled, openTime, closeTime };
-    const mayStartMotor = isScheduleDue(schedule, this.motorTime);
-    if (mayStartMotor && session.stopsTapped > stopsBefore) return notSent(STOP_CAME_FIRST);
-    return this.write('schedule', changes, { kind: 'schedule', schedule }, mayStartMotor);
+    const request: Request = { kind: 'schedule', schedule: { enabled, openTime, closeTime } };
+    const mayStartMotor = commandFor(request).mayStartMotor(request, session.state, session.life.now());
+    if (mayStartMotor && this.requests.stopsSent > stopsBefore) return notSent(STOP_CAME_FIRST);
+    return this.write('schedule', changes, request);
   }
 
   async syncClock(): Promise<boolean> {
     const { session } = this;
-    const now = () => phoneTime(session.life.wallMs());
-    const { outcome, hasEffect, isKnown } = await readBack(session, {
-      sent: session.send(() => ({ kind: 'setClock', time: now() }), {
-        mayStartMotor: isScheduleDue(session.state.schedule, now()),
-      }),
-      watch: this.readings.config,
-      hasEffect: () => !!this.motorTime && !clockTrouble(this.motorTime, now()),
-    });
-    if (isUnsupported(outcome) && isKnown) session.hide('deviceClock');
-    else if (outcome?.result === 'withdrawn') session.notify({ title: 'Clock not set', detail: STOP_CAME_FIRST });
-    else if (troubleWith(outcome) && !hasEffect) session.explain('Clock sync', outcome);
-    else if (!isKnown) {
+    const sent = await this.requests.carryOut(() => ({ kind: 'setClock', time: phoneTime(session.life.wallMs()) }));
+    const { outcome } = sent;
+    if (sent.isConfirmed) return true;
+    if (outcome?.result === 'withdrawn') session.notify({ title: 'Clock not set', detail: STOP_CAME_FIRST });
+    else if (!this.tellTrouble('deviceClock', outcome) && !sent.isChecked) {
       session.notify({ title: 'Clock not confirmed', detail: "The motor's clock could not be read back. Try again." });
     }
-    return isKnown;
+    return sent.isChecked;
   }
 
-  private get motorTime() {
-    const { config, configAtMs } = this.session.state;
-    return config?.deviceClock ? countedOn(config.deviceClock, this.session.life.now() - configAtMs) : null;
+  acknowledge(code: number): Promise<void> {
+    const { session } = this;
+    if (session.state.acknowledging.includes(code)) return this.lastAcknowledgement;
+    session.set({ acknowledging: [...session.state.acknowledging, code] });
+    return (this.lastAcknowledgement = this.lastAcknowledgement.then(async () => {
+      const { outcome, isConfirmed, isChecked } = await this.requests.carryOut(() => ({ kind: 'acknowledge', code }));
+      const isTaken = isConfirmed || (!this.tellTrouble('ackFault', outcome) && isChecked);
+      const { acknowledging, acknowledged } = session.state;
+      session.set({
+        acknowledging: acknowledging.filter((each) => each !== code),
+        acknowledged: isTaken ? [...acknowledged, code] : acknowledged,
+      });
+    }));
   }
 
-  /** A refusal as unsupported does not name the field, so several are then sent one by one to find it. */
-  private async saveFields<T extends Partial<Settings>>(
-    source: Source,
-    changes: T,
-    toRequest: (some: T) => Request,
-  ): Promise<SaveResult> {
-    const together = await this.write(source, changes, toRequest(changes));
-    if (!together.hasUnknownField) return together;
-
-    const results = new Map<Key, SaveResult>();
-    const raisesTravelTime = (changes.travelTimeS ?? 0) > (this.session.state.config?.travelTimeS ?? 0);
-    for (const key of singly(keysOf(changes), raisesTravelTime)) {
-      const one = { [key]: changes[key] } as T;
-      const fits =
-        (key !== 'travelTimeS' && key !== 'maxRunS') || runTimeFits({ ...this.session.state.config, ...one });
-      if (fits) results.set(key, await this.write(source, one, toRequest(one)));
-    }
-    return {
-      fields: together.fields.map((field) => results.get(field.key)?.fields[0] ?? field),
-      trouble: [...results.values()].find(({ trouble }) => trouble)?.trouble ?? null,
-    };
+  /** @returns whether there was any */
+  private tellTrouble(control: Control, outcome: Outcome | null): boolean {
+    const label = CONTROL_LABELS[control];
+    const notice = isUnsupported(outcome) ? unsupportedNotice(label) : troubleNotice(label, outcome);
+    if (isUnsupported(outcome)) this.session.hide(control);
+    if (notice) this.session.notify(notice);
+    return !!notice;
   }
 
-  private async write(source: Source, changes: Partial<Settings>, request: Request, mayStartMotor = false) {
+  private async write(group: SettingGroup, changes: Partial<Settings>, request: Request) {
     const { session } = this;
     const before = session.state;
-    const keys = keysOf(changes);
-    const isWanted = (state: LiveState, key: Key) => valueOf(state, source, key) === changes[key];
-    const hasChanged = (state: LiveState, key: Key) => valueOf(state, source, key) !== valueOf(before, source, key);
-    const result: ReadBack = await readBack(session, {
-      sent: session.send(request, { mayStartMotor }),
-      watch: this.readings[source],
-      hasEffect: (state) => keys.every((key) => isWanted(state, key) || hasChanged(state, key)),
-    });
+    const { outcome, isConfirmed, isChecked } = await this.requests.carryOut(() => request);
+    const [firstKey, ...otherKeys] = keysOf(changes);
+    const control = group === 'schedule' ? group : otherKeys.length === 0 && firstKey;
+    if (isUnsupported(outcome) && control) session.hide(control);
 
-    const { outcome, hasEffect, isKnown } = result;
-    const isRefusedAsUnknown = isUnsupported(outcome) && isKnown && !hasEffect;
-    const control = source === 'schedule' ? source : keys.length === 1 ? keys[0] : undefined;
-    if (isRefusedAsUnknown && control) session.hide(control, { quietly: true });
-
-    const fateOf = (key: Key): SavedField['fate'] => {
-      if (isRefusedAsUnknown && control) return 'unsupported';
-      if (!isKnown || valueOf(session.state, source, key) == null) return 'unconfirmed';
-      if (isWanted(session.state, key)) return 'saved';
-      return hasChanged(session.state, key) ? 'adjusted' : 'kept';
-    };
     const trouble = outcome?.result === 'withdrawn' ? STOP_CAME_FIRST : troubleWith(outcome)?.detail;
+    const fateOf = (key: Key): SavedField['fate'] => {
+      const [was, is] = [valueOf(before, group, key), valueOf(session.state, group, key)];
+      if (cannotTakeEffect(outcome)) return isUnsupported(outcome) && control ? 'unsupported' : 'kept';
+      if (is === changes[key]) return 'saved';
+      if (is != null && was != null && is !== was) return 'adjusted';
+      if (is != null && isChecked) return 'kept';
+      return trouble || session.state.freshness[GROUP_CHANNELS[group]].kind === 'overdue' ? 'unconfirmed' : 'accepted';
+    };
     return {
-      fields: this.fieldsOf(source, changes, fateOf),
-      trouble: hasEffect || isRefusedAsUnknown ? null : (trouble ?? null),
-      hasUnknownField: isRefusedAsUnknown && !control,
+      fields: this.fieldsOf(group, changes, fateOf),
+      trouble: isConfirmed || isUnsupported(outcome) ? null : (trouble ?? null),
+      hasUnknownField: isUnsupported(outcome) && !control,
     };
   }
 
-  private fieldsOf(source: Source, changes: Partial<Settings>, fateOf: (key: Key) => SavedField['fate']): SavedField[] {
+  private fieldsOf(group: SettingGroup, changes: Partial<Settings>, fateOf: (key: Key) => SavedField['fate']) {
     return keysOf(changes).map((key) => ({
       key,
       fate: fateOf(key),
-      reported: valueOf(this.session.state, source, key),
+      reported: valueOf(this.session.state, group, key),
     }));
   }
 }

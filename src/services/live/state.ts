@@ -10,22 +10,22 @@ import {
 } from '../../motor/protocol/messages';
 import type { MotionCommand, MoveCommand } from '../../motor/protocol/requests';
 import { isSetting, SETTINGS } from '../../motor/protocol/settings';
+import { countedOn } from '../../motor/rules/clockDrift';
 import { motionBlock, trustedAmbientC } from '../../motor/rules/interlocks';
 import type { Control } from '../../motor/wording/controls';
 import type { ConnectionState } from '../link/connectionState';
 import type { Problem } from '../radio/port';
+import type { Freshness } from './freshness';
 import { NO_STOP, type StopState } from './stopMachine';
 
 export type MotionButton = 'open' | 'close' | 'stop' | 'auto';
 
-/** How far one channel's values can be believed. All but current ones are grey. */
-export type Freshness =
-  /** waiting: this connection has had no report yet. checking: one may have been missed. overdue: one is missing. */
-  { kind: 'waiting' | 'current' | 'checking' | 'overdue' } | { kind: 'unreadable'; cause: string };
-
 /** What the visit has learnt. It stays on show across a reconnect, until newer values come. */
 interface Values {
   status: Status | null;
+  statusAtMs: number;
+  /** Null while it moves, or until this connection knows that it does not. */
+  stillSinceMs: number | null;
   environment: Environment | null;
   faults: readonly Fault[] | null;
   /** How many more faults the motor lists, unacknowledged, with a code that cannot be read. */
@@ -48,11 +48,11 @@ interface Values {
   knownLowBatteryPct: number | null;
   /** Its state is a word that the app does not know, and its position is changing. */
   isMovingInUnknownState: boolean;
-  /** Its last Status says that it moves, but it cannot be asked, and has since taken a Stop or long been silent. */
+  /** This connection has heard no Status in the time within which a moving motor would have sent one. */
   isPresumedStill: boolean;
   /** Controls that the firmware refused as unsupported. */
   unsupported: readonly Control[];
-  /** Fault codes that the motor has taken an acknowledgement for since its last healthy run. */
+  /** Fault codes that the motor has taken an acknowledgement for since its last run began. */
   acknowledged: readonly number[];
 }
 
@@ -82,8 +82,7 @@ export interface LiveState extends Values, Activity {
   sentUnreported: MotionCommand | null;
   /** An Open or Close has gone out, and its run has not been seen to start. */
   isRunAwaited: boolean;
-  /** Auto was on, or not reported, when this visit sent a command that turns it off. */
-  autoWasOn: boolean;
+  isInBackground: boolean;
 }
 
 const WAITING: Freshness = { kind: 'waiting' };
@@ -102,6 +101,8 @@ export const NO_ACTIVITY: Activity = { tapped: null, acknowledging: [], refreshi
 export const IDLE: LiveState = {
   ...NO_ACTIVITY,
   status: null,
+  statusAtMs: 0,
+  stillSinceMs: null,
   environment: null,
   faults: null,
   unreadableFaults: 0,
@@ -131,7 +132,7 @@ export const IDLE: LiveState = {
   stop: NO_STOP,
   sentUnreported: null,
   isRunAwaited: false,
-  autoWasOn: false,
+  isInBackground: false,
 };
 
 export const isLinkUp = ({ phase }: LiveState) => phase === 'up' || phase === 'ready';
@@ -161,26 +162,22 @@ export const mayBeMoving = (state: LiveState) =>
 export const buttonOf = (command: MoveCommand) => (command === 'open' || command === 'close' ? command : 'auto');
 
 export function isPending({ tapped, stop }: LiveState, button: MotionButton): boolean {
-  if (button === 'stop') return stop.kind === 'sending' || (stop.kind === 'delivered' && stop.reply !== 'ok');
+  if (button === 'stop') return stop.kind === 'sending' || stop.kind === 'awaitingReply';
   return tapped !== null && buttonOf(tapped) === button;
 }
 
 /** A Stop has been tapped, and the motor has not yet shown that it took it. This outlasts the link. */
-export const isStopOwed = ({ stop }: LiveState) => stop.kind !== 'none' && stop.kind !== 'watching';
+export const isStopOwed = ({ stop }: LiveState) => stop.kind !== 'none';
 
 /** What to say of an owed Stop once it is overdue, refused or cut off. */
 export function stopDoubtOf({ stop }: LiveState): 'undelivered' | 'unconfirmed' | null {
   if (stop.kind === 'doubted') return stop.why;
-  if (stop.kind === 'none' || stop.kind === 'watching' || !stop.isLate) return null;
-  return stop.kind === 'sending' ? 'undelivered' : 'unconfirmed';
+  return stop.kind === 'sending' && stop.isLate ? 'undelivered' : null;
 }
-
-/** Auto is off because of something that was tapped during this visit. */
-export const turnedAutoOff = ({ autoWasOn, status }: LiveState) => autoWasOn && status?.autoMode === false;
 
 export const isAcknowledging = ({ acknowledging }: LiveState, code: number) => acknowledging.includes(code);
 
-/** The fault stayed or came back after the motor took its acknowledgement, with no healthy run since. */
+/** The fault stayed or came back after the motor took its acknowledgement, with no run since. */
 export const isStillPresent = ({ acknowledged, faults }: LiveState, code: number) =>
   acknowledged.includes(code) && !!faults?.some((fault) => fault.code === code && !fault.acknowledged);
 
@@ -202,7 +199,8 @@ export function blockOf(state: LiveState) {
   // A battery may have charged since an earlier connection, and a motor that reports only changes may never say so.
   const isBatteryOld = isReady(state) && !state.heardOn.includes('environment');
   const batteryPct = isBatteryOld ? null : state.knownBatteryPct;
-  return motionBlock({ faults: state.faults, batteryPct, lowBatteryPct: state.knownLowBatteryPct });
+  const { faults, unreadableFaults, knownLowBatteryPct: lowBatteryPct } = state;
+  return motionBlock({ faults, unreadableFaults, batteryPct, lowBatteryPct });
 }
 
 export const ambientOf = (state: LiveState) => trustedAmbientC(state.environment?.ambientTempC, state.faults);
@@ -216,8 +214,6 @@ export function offers({ unsupported, environment, config }: LiveState, control:
   return !report || control in report;
 }
 
-/** The list with the item in it or out of it; the same list if it already is. */
-export function including<T>(list: readonly T[], item: T, wanted = true): readonly T[] {
-  if (list.includes(item) === wanted) return list;
-  return wanted ? [...list, item] : list.filter((each) => each !== item);
-}
+/** The motor's clock, counted on from its last reading. */
+export const motorTimeOf = ({ config, configAtMs }: LiveState, nowMs: number) =>
+  config?.deviceClock ? countedOn(config.deviceClock, nowMs - configAtMs) : null;

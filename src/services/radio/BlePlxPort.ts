@@ -123,6 +123,7 @@ export class BlePlxPort implements RadioPort {
   readonly permissions = phonePermissions;
   readonly limitsScanRate = Platform.OS === 'android';
   readonly canRefreshServices = Platform.OS === 'android';
+  readonly hearsInBackground = Platform.OS === 'android';
   private madeManager: BleManager | null = null;
   private newest: BlePlxGatt | null = null;
 

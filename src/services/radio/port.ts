@@ -87,6 +87,8 @@ export interface RadioPort {
   /** Android refuses a sixth scan within 30 s. */
   readonly limitsScanRate: boolean;
   readonly canRefreshServices?: boolean;
+  /** False on iOS, which suspends the app a few seconds after it leaves the screen. */
+  readonly hearsInBackground?: boolean;
   /** Gives the present state soon after the call, then each change. On iOS the first call raises the prompt. */
   watchState(listener: (state: RadioState) => void): Cancel;
   scan(serviceUuid: string, onFound: (found: Advertisement) => void, onError: (error: LinkError) => void): Cancel;

@@ -1,5 +1,6 @@
 /** Rules 1, 2, 3 and 5 as they show at the port: what is handed to the radio, and when. */
 import { LinkError } from '../../../src/services/radio/port';
+import { TIME_LIMITS } from '../../../src/services/timeLimits';
 import { channelOf } from '../../../src/simulator/SimulatedMotor';
 import { bytes, textOf } from '../rig';
 
@@ -22,6 +23,8 @@ export class PortWatch {
   proven = new Set();
   unprovenMonitors = [];
   lastWords = [];
+  /** The app allows for a link as slow as it has seen this one to be. */
+  slowestRoundTripMs = 0;
 
   constructor(gatt, onDrop, { clock, echoes, violate }) {
     Object.assign(this, { gatt, clock, echoes, violate });
@@ -56,12 +59,15 @@ export class PortWatch {
     this.inFlight = {
       atMs: this.clock.now(),
       key,
+      isStop: text.includes('"stop"'),
       isRepeat: this.proven.has(key) && this.unprovenMonitors.length === 0,
     };
     try {
       const value = await this.gatt[kind](uuid, packet);
       [key, ...this.unprovenMonitors.splice(0)].forEach((each) => this.proven.add(each));
-      if (text.includes('"stop"')) this.stopsDelivered++;
+      if (this.inFlight.isStop) this.stopsDelivered++;
+      const tookMs = Math.min(this.clock.now() - this.inFlight.atMs, TIME_LIMITS.longestRoundTrip);
+      this.slowestRoundTripMs = Math.max(this.slowestRoundTripMs, tookMs);
       return value;
     } catch (error) {
       if (channel === 'command') this.isMidCommand = false;

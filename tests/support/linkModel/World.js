@@ -25,7 +25,7 @@ export const PACKET_MISHAPS = {
 export class World {
   violations = [];
   echoes = [];
-  mishaps = { operations: [], replies: [], reports: [], refusals: [] };
+  mishaps = { operations: [], replies: [], reports: [], refusals: [], droppedStops: [] };
   /** The watch on the latest connection. */
   port = null;
   isSuspended = false;
@@ -36,7 +36,7 @@ export class World {
 
   violate = (rule, what) => this.violations.push(`rule ${rule} at ${Math.round(this.rig.clock.now())} ms: ${what}`);
 
-  constructor({ dialect, mtu, roundTripMs, startMs }) {
+  constructor({ dialect, mtu, roundTripMs, startMs, coastMs }) {
     this.dialect = DIALECTS[dialect];
     const options = (name) => ({
       dialect: this.dialect,
@@ -59,7 +59,7 @@ export class World {
         },
       }),
     });
-    this.rig.radio.devices.forEach(({ controller }) => (controller.delays.startMs = startMs));
+    this.rig.radio.devices.forEach(({ controller }) => Object.assign(controller.delays, { startMs, coastMs }));
     this.rig.interfere = (name) => this.interfere(name);
     this.rig.radio.air.tamper = (uuid, packets) => this.tamper(channelOf(uuid), packets);
   }

@@ -74,6 +74,7 @@ function playerOf(world, everStored) {
     nextReply: (how) => mishaps.replies.push(PACKET_MISHAPS[how]),
     nextReport: (how) => mishaps.reports.push(PACKET_MISHAPS[how]),
     refuseNext: (err) => mishaps.refusals.push(err),
+    dropNextStop: () => mishaps.droppedStops.push('silently'),
     warm(mishap) {
       if (mishap) player.nextReport(mishap);
       const { controller } = world.motor;
@@ -142,7 +143,7 @@ function playerOf(world, everStored) {
       // On the slowest link, one piece of a long fault list takes longer than a Stop is given.
       await untilQuiet();
       player.stop();
-      await wait(3000);
+      await wait(5000);
       const canTell = rig.freshness.status === 'current' && !world.unnoticeable.has('status');
       if (isStopOwed(rig.state) && canTell) violate(4, 'the last Stop was not confirmed');
       live.close();

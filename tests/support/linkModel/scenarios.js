@@ -11,6 +11,7 @@ export const scenarios = fc.record({
   mtu: oneOf(23, 185),
   roundTripMs: oneOf(30, 150, 400),
   startMs: oneOf(0, 0, 1000),
+  coastMs: oneOf(0, 0, 1500),
   steps: fc.array(
     fc.oneof(
       step(12, 'move', oneOf('open', 'close', 'autoOn', 'autoOff')),
@@ -22,6 +23,7 @@ export const scenarios = fc.record({
       step(4, 'nextReply', oneOf('lost', 'late', 'veryLate', 'torn')),
       step(4, 'nextReport', oneOf('lost', 'torn')),
       step(4, 'refuseNext', oneOf('BUSY', 'UNSUPPORTED')),
+      step(3, 'dropNextStop'),
       step(3, 'warm', oneOf(null, 'torn', 'lost')),
       step(1, 'restart'),
       step(1, 'faults', oneOf(1, 12, 30)),

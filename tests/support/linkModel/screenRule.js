@@ -2,7 +2,7 @@
 import { isCurrent, isLinkUp, isStopOwed } from '../../../src/services/live/state';
 import { NAMES } from './World';
 
-const MAY_CHANGE_WITH_NO_LINK = /^(phase|problem|lacks|failures|waitingForPairing|isPaused)$/;
+const MAY_CHANGE_WITH_NO_LINK = /^(phase|problem|lacks|failures|waitingForPairing|isPaused|isInBackground)$/;
 
 export function watchForThePast({ rig, violate }) {
   rig.live.store.subscribe((state, before) => {

@@ -1,7 +1,10 @@
 /** Rules 1 and 6: a Stop goes at once, and is owed until the motor has taken it or has nothing left to stop. */
-import { isLinkUp, isStopOwed, stopDoubtOf } from '../../../src/services/live/state';
+import { isLinkUp, isReady, isStopOwed, stopDoubtOf } from '../../../src/services/live/state';
 
 const STUCK_AFTER_MS = 5000;
+const LAST_COMMANDS_MS = 4000;
+/** A motor may coast, and its reports take a while, so it is known to defy a Stop only this long after delivery. */
+const DEFIANCE_SHOWS_MS = 3500;
 
 export class StopRule {
   /** The latest Stop, while no later command has reached the motor. */
@@ -15,13 +18,23 @@ export class StopRule {
     };
     world.rig.live.store.subscribe((state, before) => {
       const { stopsAsked, stopsDelivered, stopsWaiting } = world.port ?? {};
-      const isCutOff = isLinkUp(before) && !isLinkUp(state) && stopsWaiting > 0 && stopsDelivered < stopsAsked;
+      const isCutOff =
+        state.deviceId !== null &&
+        isLinkUp(before) &&
+        !isLinkUp(state) &&
+        stopsWaiting > 0 &&
+        stopsDelivered < stopsAsked;
       if (isCutOff && stopDoubtOf(state) !== 'undelivered') world.violate(1, 'an undelivered Stop went unsaid');
     });
   }
 
   tapped() {
-    this.stop = { atMs: this.world.rig.clock.now(), isTaken: false, laterTaps: [] };
+    this.stop = {
+      atMs: this.world.rig.clock.now(),
+      sinceMs: this.world.rig.clock.now(),
+      isTaken: false,
+      laterTaps: [],
+    };
   }
 
   tappedMove(command) {
@@ -55,19 +68,28 @@ export class StopRule {
 
     if (port.stopsWaiting > 0 && !port.inFlight) violate(1, 'Stop is waiting while the radio is idle');
     if (isSuspended) return;
-    const isOverdue = this.isDefied && rig.clock.now() - this.stop.atMs > 3001;
+    if (this.stop && (port.inFlight?.isStop || port.stopsWaiting > 0 || !isReady(state)))
+      this.stop.sinceMs = rig.clock.now();
+    const isUndelivered = port.stopsDelivered < port.stopsAsked && port.stopsWaiting > 0;
+    const [sinceMs, allowedMs] = isUndelivered
+      ? [this.stop?.atMs, 3001]
+      : [this.stop?.sinceMs, DEFIANCE_SHOWS_MS + 2 * port.slowestRoundTripMs];
+    const isOverdue = this.isDefied && rig.clock.now() - sinceMs > allowedMs;
     if (isOverdue && !stopDoubtOf(state) && !this.isBlind) violate(1, 'an unconfirmed Stop went unsaid');
     const isShortRepeat = port.inFlight?.isRepeat && port.inFlight.key.startsWith('write');
     if (isShortRepeat && rig.clock.now() - port.inFlight.atMs > STUCK_AFTER_MS) violate(1, 'a stuck write was let be');
   }
 
-  /** Leaves the motor, by a way that asks no question. */
-  leave(act) {
-    const { rig, violate } = this.world;
-    const [isOwed, wasShown] = [this.isDefied && !this.isBlind, stopDoubtOf(rig.state) !== null];
+  /** Leaves the motor, by a way that asks no question. By the time that the next one is reached, all has been said. */
+  async leave(act) {
+    const { rig, violate, motor, port } = this.world;
+    const { stop } = this;
+    const isUnsaid = this.isDefied && !this.isBlind && stopDoubtOf(rig.state) === null;
     const noticesBefore = rig.notices.length;
-    this.stop = null;
     act();
-    if (isOwed && !wasShown && rig.notices.length === noticesBefore) violate(6, 'leaving dropped a Stop silently');
+    await rig.clock.until(() => port.isClosed, LAST_COMMANDS_MS);
+    const isStillDefied = isUnsaid && this.stop && !stop.isTaken && motor.controller.isUnderWay;
+    if (isStillDefied && rig.notices.length === noticesBefore) violate(6, 'leaving dropped a Stop silently');
+    this.stop = null;
   }
 }

@@ -7,7 +7,7 @@ export type Outcome =
   | { result: 'rejected'; refusal: Refusal }
   /** Sent, and the reply that was due did not come in 3 s. */
   | { result: 'timeout' }
-  /** Sent to a motor that gives no replies, or while replies were out of step. */
+  /** Sent to a motor that gives no replies, or while an earlier reply was still owed. */
   | { result: 'unanswered' }
   /** The write failed, perhaps after reaching the motor. */
   | { result: 'failed' }
@@ -15,10 +15,15 @@ export type Outcome =
   | { result: 'expired' | 'withdrawn' }
   | { result: 'disconnected' };
 
-export interface Progress {
-  /** sending: its last packet is with the radio and cannot be called back. delivered: the motor's radio has it. */
-  stage: 'queued' | 'sending' | 'delivered';
-  /** Whether a reply is worth waiting for. One may come all the same. */
-  replyDue: boolean;
+/** A request on its way. The outbox keeps these fields up to date. */
+export interface Delivery {
+  /** When its last packet went to the radio, after which it cannot be called back. */
+  sentAtMs: number | null;
+  /** When the motor's radio acknowledged that packet. */
+  deliveredAtMs: number | null;
   outcome: Outcome | null;
+  /** It has an outcome, or has been delivered with no reply worth waiting for. One may come all the same. */
+  isFinished: boolean;
+  /** Does nothing once it has been sent. */
+  withdraw(): void;
 }

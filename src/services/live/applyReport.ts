@@ -1,0 +1,61 @@
+/** What each kind of report changes in the live state. Pure. */
+import type { ReadingChannel } from '../../motor/profile';
+import { isMoving, type Fault, type FaultList, type Reports, type Status } from '../../motor/protocol/messages';
+import { isKnownMoving, presentStatus, type LiveState } from './state';
+
+type Changes = Partial<LiveState>;
+
+/** Under this the motor is not being driven; its electronics alone draw a little. */
+const IDLE_MA = 50;
+
+function applyStatus(state: LiveState, status: Status, atMs: number): Changes {
+  const wasMoving = isKnownMoving(state);
+  const lastPct = presentStatus(state)?.positionPct ?? status.positionPct;
+  // A slow motor shows one position for several reports, and only its current says that it is still moving.
+  const seemsToMove = status.positionPct !== lastPct || (wasMoving && (status.currentMa ?? 0) >= IDLE_MA);
+  const isMovingInUnknownState = status.state === 'unknown' && seemsToMove;
+  const moves = isMoving(status.state) || isMovingInUnknownState;
+  return {
+    status,
+    statusAtMs: atMs,
+    stillSinceMs: moves ? null : (state.stillSinceMs ?? atMs),
+    isMovingInUnknownState,
+    isPresumedStill: false,
+    sentUnreported: null,
+    ...(moves && !wasMoving && { acknowledged: [] }),
+  };
+}
+
+const lacking = (faults: readonly Fault[], others: readonly Fault[]) =>
+  faults.filter((fault) => !others.some(({ code }) => code === fault.code));
+
+/** The first faults of a list that is still arriving are added to the last whole one. */
+export function applyFirstFaults(state: LiveState, first: Fault[]): Changes {
+  const added = lacking(first, state.faults ?? []);
+  return added.length === 0 ? {} : { faults: [...(state.faults ?? []), ...added], isFaultListCut: true };
+}
+
+function applyFaults(state: LiveState, { entries, complete, isCut = false, unreadable = 0 }: FaultList): Changes {
+  const earlier = state.faults ?? [];
+  // A read that is cut off, and holds nothing new, spoils no list that came whole.
+  if (isCut && lacking(entries, earlier).length === 0) return {};
+  const faults = complete || isCut ? entries : [...entries, ...lacking(earlier, entries)];
+  return { faults, isFaultListCut: isCut, unreadableFaults: unreadable };
+}
+
+/** A setting that a message leaves out keeps its earlier value. */
+export const APPLY: { [C in ReadingChannel]: (state: LiveState, report: Reports[C], atMs: number) => Changes } = {
+  status: applyStatus,
+  faults: applyFaults,
+  environment: (state, report) => ({
+    environment: { ...state.environment, ...report },
+    knownBatteryPct: report.batteryPct ?? state.knownBatteryPct,
+  }),
+  config: (state, report, atMs) => ({
+    config: { ...state.config, ...report },
+    configAtMs: 'deviceClock' in report ? atMs : state.configAtMs,
+    knownLowBatteryPct: report.lowBatteryPct ?? state.knownLowBatteryPct,
+  }),
+  schedule: (_, schedule) => ({ schedule }),
+  counters: (_, counters) => ({ counters }),
+};

@@ -1,0 +1,33 @@
+import type { Channel } from '../../motor/profile';
+import { NOTIFIED } from '../link/Connection';
+import type { CheckOptions } from './ChannelWatch';
+
+const STORED = ['config', 'schedule', 'counters'] as const;
+const SUBSCRIBED = ['command', ...NOTIFIED] as const;
+
+/**
+ * What puts which values in doubt, besides a damaged report, which puts its own. Each channel is then checked by
+ * ChannelWatch. Command has no values: its subscription, which carries the replies, is only renewed.
+ */
+export const RECOVERY = {
+  connected: { channels: ['environment', 'faults', ...STORED], subscribes: true },
+  refresh: { channels: [...SUBSCRIBED, ...STORED], subscribes: true },
+  /** The stream of Status shows that the subscriptions stand. */
+  refreshWhileMoving: { channels: ['faults', ...STORED] },
+  clockOnShow: { channels: ['config'] },
+  runEnded: { channels: ['counters'] },
+
+  // A motor that restarts may keep the link and forget its subscriptions.
+  silentWhileMoving: { channels: SUBSCRIBED, subscribes: true, isUrgent: true },
+  silentAtRest: { channels: NOTIFIED, subscribes: true },
+  noEffect: { channels: SUBSCRIBED, subscribes: true },
+  noReply: { channels: ['command'] },
+  statusWasMissed: { channels: ['faults', 'command', 'environment', ...STORED], subscribes: true },
+
+  // The app does not send what it knows to be blocked, so such a refusal means that it has missed something.
+  refusedForFault: { channels: ['faults'] },
+  refusedForBattery: { channels: ['environment', 'config'] },
+  faultsDisagreeWithStatus: { channels: ['faults'] },
+} as const satisfies Record<string, CheckOptions & { channels: readonly Channel[] }>;
+
+export type Occasion = keyof typeof RECOVERY;
