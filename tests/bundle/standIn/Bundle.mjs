@@ -19,7 +19,9 @@ export class Bundle {
     this.#map ??= new SourceMap(JSON.parse(readFileSync(`${this.file}.map`, 'utf8')));
     const found = this.#map.findEntry(line, column);
     // The line that opens a module belongs to no source, so it takes the next line's.
-    const { originalSource = '', originalLine = 0 } = found.originalSource ? found : this.#map.findEntry(line + 1, Infinity);
+    const { originalSource = '', originalLine = 0 } = found.originalSource
+      ? found
+      : this.#map.findEntry(line + 1, Infinity);
     return `${originalSource.replace(/^.*node_modules\/|^\//, '')}:${originalLine + 1}`;
   }
 

@@ -119,6 +119,8 @@ export class View {
   update(node, surface) {
     if (node === this.node) return;
     const isNew = !this.node;
+    // A prop that React changes is React's again.
+    for (const key in this.directProps) if (node.props[key] !== this.node?.props[key]) delete this.directProps[key];
     this.node = node;
     this.yoga ??= createYogaNode();
     this.applyProps(surface);
