@@ -7,8 +7,8 @@ import { exportApp } from './toolbox.mjs';
  * Exports the web demo so that it runs from any folder of any static server. Expo writes addresses from the server's
  * root, and puts fonts under a folder called node_modules, which some hosts refuse to serve.
  */
-export function exportDemo(options) {
-  const folder = exportApp('demo', ['web'], [], options);
+export function exportDemo() {
+  const folder = exportApp('demo', ['web']);
   renameSync(path.join(folder, 'assets', 'node_modules'), path.join(folder, 'assets', 'packages'));
   for (const file of readdirSync(folder, { recursive: true }).filter((each) => /\.(html|js)$/.test(each))) {
     const text = readFileSync(path.join(folder, file), 'utf8')

@@ -5,8 +5,8 @@ import { bundleFile, compile, exportPhones, HAS_COMPILER, PHONES } from './phone
 import { installPackages, ROOT } from './toolbox.mjs';
 
 installPackages();
-exportPhones(PHONES, { quiet: true });
+exportPhones();
 for (const platform of PHONES) {
   console.log(`${platform}: ${path.relative(ROOT, HAS_COMPILER ? compile(platform) : bundleFile(platform))}`);
 }
-console.log(`demo: ${path.relative(ROOT, exportDemo({ quiet: true }))}`);
+console.log(`demo: ${path.relative(ROOT, exportDemo())}`);

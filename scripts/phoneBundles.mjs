@@ -19,7 +19,7 @@ export function bundleFile(platform, folder = path.join(BUILD, 'phones')) {
 }
 
 /** Writes build/phones. */
-export const exportPhones = (phones = PHONES, options) => exportApp('phones', phones, AS_JAVASCRIPT, options);
+export const exportPhones = (phones = PHONES) => exportApp('phones', phones, AS_JAVASCRIPT);
 
 /** Compiles an exported bundle, and gives the path of its bytecode. */
 export function compile(platform) {

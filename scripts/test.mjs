@@ -1,21 +1,44 @@
+/** Everything that CI runs. Two lines of stages run side by side, and each stage prints its output when it ends. */
 import { readdirSync } from 'node:fs';
+import path from 'node:path';
 
 import { findBrowser } from './browser.mjs';
-import { exportDemo } from './exportDemo.mjs';
-import { exportPhones } from './phoneBundles.mjs';
-import { installPackages, run, tool } from './toolbox.mjs';
+import { installPackages, ROOT, start } from './toolbox.mjs';
+
+const failed = [];
+
+async function stage(name, command, ...args) {
+  const startMs = performance.now();
+  const { isSuccess, output } = await start(command, args);
+  const seconds = Math.round((performance.now() - startMs) / 1000);
+  console.log(`\n=== ${name}: ${isSuccess ? 'passed' : 'FAILED'} in ${seconds} s\n${output}`.trimEnd());
+  if (!isSuccess) failed.push(name);
+  return isSuccess;
+}
+
+const script = (name, file, ...args) => stage(name, 'node', `scripts/${file}`, ...args);
+const tool = (name, ...args) => stage(name, 'npx', '--no', '--', ...args);
 
 installPackages();
 await findBrowser();
-run('node', ['scripts/lint.mjs']);
-run('node', ['scripts/typecheck.mjs']);
-tool('jest', []);
-exportPhones();
-exportDemo();
-run('node', [
-  '--test',
-  ...readdirSync('tests/bundle')
-    .filter((it) => it.endsWith('.test.mjs'))
-    .map((it) => `tests/bundle/${it}`),
-]);
-tool('playwright', ['test']);
+const bundleTests = readdirSync(path.join(ROOT, 'tests', 'bundle'))
+  .filter((file) => file.endsWith('.test.mjs'))
+  .map((file) => `tests/bundle/${file}`);
+
+console.log('Running the checks and tests. This takes a few minutes.');
+const exported = script('Export', 'export.mjs');
+
+async function bundlesThenChecks() {
+  if (await exported) await stage('Phone bundles', 'node', '--test', '--test-reporter=spec', ...bundleTests);
+  await script('Types', 'typecheck.mjs');
+  await script('Lint', 'lint.mjs');
+}
+
+async function jestThenBrowser() {
+  await tool('Jest', 'jest');
+  if (await exported) await tool('Browser', 'playwright', 'test');
+}
+
+await Promise.all([bundlesThenChecks(), jestThenBrowser()]);
+console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}` : '\nAll passed.');
+process.exitCode = failed.length > 0 ? 1 : 0;

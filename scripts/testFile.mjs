@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 
 import { exportDemo } from './exportDemo.mjs';
-import { exportPhones, PHONES } from './phoneBundles.mjs';
+import { exportPhones } from './phoneBundles.mjs';
 import { installPackages, ROOT, run, tool } from './toolbox.mjs';
 
 const [given = '', ...runnerOptions] = process.argv.slice(2);
@@ -21,10 +21,10 @@ installPackages();
 const relative = path.relative(ROOT, file).replaceAll(path.sep, '/');
 // Browser and bundle tests run on an export, which has to hold the latest edits.
 if (file.endsWith('.spec.mjs')) {
-  exportDemo({ quiet: true });
+  exportDemo();
   tool('playwright', ['test', relative, ...runnerOptions]);
 } else if (file.endsWith('.test.mjs')) {
-  exportPhones(PHONES, { quiet: true });
+  exportPhones();
   run('node', ['--test-reporter=spec', ...runnerOptions, relative]);
 } else {
   tool('jest', ['--runTestsByPath', relative, ...runnerOptions]);

@@ -1,5 +1,5 @@
 /** What the scripts share. It uses only Node's own modules, so that it runs before anything is installed. */
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
@@ -10,13 +10,27 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = path.resolve(path.dirname(fileURLToPath(import.meta.url)), '..');
 export const BUILD = path.join(ROOT, 'build');
 
+const inProject = (env) => ({
+  cwd: ROOT,
+  shell: process.platform === 'win32',
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+});
+
+/** Starts a command in the project's folder, and gives how it ended and all that it printed. */
+export function start(command, args) {
+  const child = spawn(command, args, { ...inProject(), stdio: ['ignore', 'pipe', 'pipe'] });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
+  return new Promise((resolve, reject) => {
+    child.on('error', reject).on('close', (status) => resolve({ isSuccess: status === 0, output }));
+  });
+}
+
 /** Runs a command in the project's folder, and ends the script if it fails. A quiet one shows its output only then. */
 export function run(command, args, env = {}, { quiet = false } = {}) {
   const { status, error, stdout, stderr } = spawnSync(command, args, {
-    cwd: ROOT,
+    ...inProject(env),
     stdio: quiet ? 'pipe' : 'inherit',
-    shell: process.platform === 'win32',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
   if (status === 0) return;
   if (quiet) console.error(`${stdout}${stderr}`);
@@ -37,13 +51,14 @@ export function installPackages() {
   writeFileSync(stamp, wanted);
 }
 
-/** Exports production bundles into a folder under build/, and gives that folder. */
-export function exportApp(name, platforms, args = [], options) {
+/** Exports production bundles into a folder under build/, and gives that folder. Expo's chatter is shown only if it fails. */
+export function exportApp(name, platforms, args = []) {
   const folder = path.join(BUILD, name);
+  console.error(`Exporting build/${name}.`);
   rmSync(folder, { recursive: true, force: true });
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
   const command = ['export', ...targets, '--output-dir', path.relative(ROOT, folder), ...args];
-  tool('expo', command, { MOTOR_DEMO: '' }, options);
+  tool('expo', command, { MOTOR_DEMO: '' }, { quiet: true });
   return folder;
 }
 
