@@ -2,6 +2,7 @@ import type { Bleno, Characteristic, ConnectionHandle } from '@stoprocent/bleno'
 
 import type { ControlledRadio } from '../../src/demo/demoControls';
 import type { DiscoveredCharacteristic } from '../../src/motor/protocol/identity';
+import { shortUuid } from '../../src/motor/protocol/uuid';
 import type { Clock } from '../../src/services/clock';
 import { Emitter } from '../../src/services/Emitter';
 import type { RadioState } from '../../src/services/radio/port';
@@ -49,7 +50,7 @@ export class BlenoMotor implements ControlledRadio {
       this.forgetClient();
     });
     const characteristics = motor.characteristics.map((each) => this.serve(each));
-    await bleno.setServicesAsync([new bleno.PrimaryService({ uuid: motor.serviceUuid, characteristics })]);
+    await bleno.setServicesAsync([new bleno.PrimaryService({ uuid: shortUuid(motor.serviceUuid), characteristics })]);
     this.updateAdvertising();
   }
 
@@ -81,14 +82,14 @@ export class BlenoMotor implements ControlledRadio {
     // Built anew each time, so that a rename shows in the next scan.
     const { advertisement, scanResponse } = advertisingData(motor);
     if (this.ownsLink) bleno.startAdvertisingWithEIRData(advertisement, scanResponse, started);
-    else bleno.startAdvertising(motor.name ?? '', [motor.serviceUuid], started);
+    else bleno.startAdvertising(motor.name ?? '', [shortUuid(motor.serviceUuid)], started);
   }
 
   private serve({ uuid, abilities }: DiscoveredCharacteristic): Characteristic {
     const { bleno, motor } = this;
     const { RESULT_SUCCESS, RESULT_INVALID_OFFSET, RESULT_ATTR_NOT_LONG } = bleno.Characteristic;
     return new bleno.Characteristic({
-      uuid,
+      uuid: shortUuid(uuid),
       properties: abilities,
       onReadRequest: (handle, offset, respond) => {
         const { valuesBeingRead } = this.clientFor(handle);

@@ -1,12 +1,10 @@
+import { KEYS } from '../../src/motor/profile';
 import { Alarm, type Clock } from '../../src/services/clock';
 
 /** About what a phone takes from one characteristic at a 30 ms connection interval. */
 const PACE = { packets: 3, everyMs: 30 };
 
-const isStatusReport = ([first]: Uint8Array[]) =>
-  Buffer.from(first ?? [])
-    .toString()
-    .startsWith('{"st"');
+const isStatusReport = (packets: Uint8Array[]) => Buffer.concat(packets).toString().startsWith(`{"${KEYS.state}"`);
 
 /**
  * Paces one subscription's packets. bleno never says that the radio is behind, and its own queue has no limit, so an
