@@ -3,7 +3,6 @@ import { isCurrent, isDown, isReady, isStopOwed } from '../../src/services/live/
 import { DIALECTS } from '../../src/simulator/dialect';
 import { memoryStorage } from '../support/rig';
 import { createBluetoothRig } from './support/bluetoothRig';
-import { withFaults } from './support/departures';
 
 const ATT = { exchangeMtu: 0x02, readBlob: 0x0c, discoverServices: 0x10, notification: 0x1b };
 
@@ -71,7 +70,10 @@ describe.each([23, 517])('the app over bleno and noble, asking for MTU %i', (mtu
   });
 
   test('loads a fault list that takes several long reads', async () => {
-    const { state, controller } = await openApp({ mtu, prepare: withFaults(40) });
+    const prepare = (motor) => {
+      for (let code = 100; code < 140; code++) motor.controller.raiseFault(code);
+    };
+    const { state, controller } = await openApp({ mtu, prepare });
     expect(state().faults).toHaveLength(40);
     expect(controller.attOpcodes).toContain(ATT.readBlob);
   });

@@ -2,11 +2,18 @@ import { printable } from '../printable';
 import { namesOf, RULES, type RuleName } from './rules';
 import type { Traffic } from './traffic';
 
-export type Verdict =
-  { kind: 'kept' } | { kind: 'broken'; why: string; traffic: Traffic[] } | { kind: 'unchecked'; why: string };
+export type Verdict = 'kept' | 'broken' | 'unchecked';
 
-const WEIGHT = { unchecked: 0, kept: 1, broken: 2 };
-const SHOWN = { lines: 8, characters: 600 };
+interface Finding {
+  isKept: boolean;
+  problems: Set<string>;
+  /** What crossed the air when the first problem was seen. */
+  evidence: Traffic[];
+  /** Why some or all of the rule's cases were not tried. */
+  gaps: Set<string>;
+}
+
+const SHOWN = { problems: 6, lines: 8, characters: 600 };
 
 function trafficLines(traffic: Traffic[]): string[] {
   const lines = traffic.map(({ direction, channel, bytes }) => {
@@ -19,25 +26,51 @@ function trafficLines(traffic: Traffic[]): string[] {
   return traffic.at(-1)?.direction === 'sent' ? [...lines, 'received nothing'] : lines;
 }
 
-/** The verdict on each rule. A rule that is broken once stays broken, with its first evidence. */
+/** What has been seen of each rule. A rule that is broken once stays broken. */
 export class Findings {
-  private readonly verdicts = new Map<RuleName, Verdict>();
+  private readonly findings = new Map<RuleName, Finding>();
 
-  /** @param problem what is wrong, or nothing if the rule was kept */
-  judge(rule: RuleName, problem: string | false | null | undefined, traffic: Traffic[] = []): void {
-    this.record(rule, problem ? { kind: 'broken', why: problem, traffic } : { kind: 'kept' });
+  /**
+   * @param problem what is wrong, or nothing if the rule was kept
+   * @returns whether it was kept
+   */
+  judge(rule: RuleName, problem: string | false | null | undefined, evidence?: { traffic(): Traffic[] }): boolean {
+    const finding = this.of(rule);
+    if (!problem) finding.isKept = true;
+    else {
+      if (finding.problems.size === 0) finding.evidence = evidence?.traffic() ?? [];
+      finding.problems.add(problem);
+    }
+    return !problem;
   }
 
-  skip(rules: RuleName[], why: string): void {
-    rules.forEach((rule) => this.record(rule, { kind: 'unchecked', why }));
+  /** Notes a case that could not be tried. It is shown even if the rule's other cases are kept. */
+  skip(rule: RuleName, why: string): void {
+    this.of(rule).gaps.add(why);
   }
 
-  isKept(rule: RuleName): boolean {
-    return this.verdicts.get(rule)?.kind === 'kept';
+  /** Gives a reason for each of these rules that has nothing to show yet. */
+  skipUntouched(rules: RuleName[], why: string): void {
+    rules.filter((rule) => !this.findings.has(rule)).forEach((rule) => this.skip(rule, why));
   }
 
-  named(kind: Verdict['kind']): RuleName[] {
-    return namesOf(RULES).filter((rule) => this.verdicts.get(rule)?.kind === kind);
+  /** A rule whose cases were cut short has not been seen to hold. */
+  abandon(rules: RuleName[]): void {
+    for (const finding of rules.map((rule) => this.of(rule))) {
+      if (finding.isKept) finding.gaps = new Set(['the check ended before its last case']);
+      else if (finding.gaps.size === 0) finding.gaps.add('the check ended early');
+      finding.isKept = false;
+    }
+  }
+
+  verdictOn(rule: RuleName): Verdict {
+    const finding = this.findings.get(rule);
+    if (finding?.problems.size) return 'broken';
+    return finding?.isKept ? 'kept' : 'unchecked';
+  }
+
+  named(verdict: Verdict): RuleName[] {
+    return namesOf(RULES).filter((rule) => this.verdictOn(rule) === verdict);
   }
 
   broken(source: 'spec' | 'assumed'): RuleName[] {
@@ -55,23 +88,29 @@ export class Findings {
     ].join('\n');
   }
 
-  private record(rule: RuleName, verdict: Verdict): void {
-    const earlier = this.verdicts.get(rule);
-    if (!earlier || WEIGHT[verdict.kind] > WEIGHT[earlier.kind]) this.verdicts.set(rule, verdict);
+  private of(rule: RuleName): Finding {
+    const finding = this.findings.get(rule) ?? { isKept: false, problems: new Set(), evidence: [], gaps: new Set() };
+    this.findings.set(rule, finding);
+    return finding;
   }
 
   private linesFor(rule: RuleName): string[] {
     const { source, says, appCopes } = RULES[rule];
-    const verdict = this.verdicts.get(rule);
-    const line = (mark: string, text: string) => `${mark.padEnd(8)}${source.padEnd(9)}${rule.padEnd(26)}${text}`;
-    if (!verdict) return [];
-    if (verdict.kind === 'kept') return [line('ok', says)];
-    if (verdict.kind === 'unchecked') return [line('skipped', `Not checked: ${printable(verdict.why)}`)];
-    const details = [
-      printable(verdict.why),
-      ...trafficLines(verdict.traffic),
-      ...(appCopes ? [`The app ${appCopes}.`] : []),
+    const { isKept, problems, evidence, gaps } = this.of(rule);
+    const lines = (mark: string, text: string, details: string[] = []) => [
+      `${mark.padEnd(8)}${source.padEnd(9)}${rule.padEnd(26)}${text}`,
+      ...details.map((detail) => `          ${detail}`),
     ];
-    return [line(source === 'spec' ? 'FAIL' : 'DIFFERS', says), ...details.map((detail) => `          ${detail}`)];
+    const notChecked = `Not checked: ${printable([...gaps].join('; '))}`;
+    if (problems.size === 0)
+      return isKept ? lines('ok', says, gaps.size ? [notChecked] : []) : lines('skipped', notChecked);
+
+    const [first = '', ...others] = [...problems].slice(0, SHOWN.problems).map(printable);
+    return lines(source === 'spec' ? 'FAIL' : 'DIFFERS', says, [
+      first,
+      ...trafficLines(evidence),
+      ...others.map((other) => `Also: ${other}`),
+      ...(appCopes ? [`The app ${appCopes}.`] : []),
+    ]);
   }
 }

@@ -1,67 +1,68 @@
 import { CHARACTERISTICS, MOTOR_SERVICE_UUID, type Ability, type Channel } from '../../src/motor/profile';
-import type { DiscoveredCharacteristic } from '../../src/motor/protocol/identity';
+import { abilitiesOf } from '../../src/motor/protocol/identity';
 import type { Cancel, Clock } from '../../src/services/clock';
-import type { Gatt, RadioPort } from '../../src/services/radio/port';
-import { fieldsOf, isReply, MessageJoiner, type Json, type Received, type Traffic } from './traffic';
+import type { Gatt } from '../../src/services/radio/port';
+import type { NoblePort } from '../bluetooth/NoblePort';
+import { MessageJoiner } from './MessageJoiner';
+import { isReply, statusOf, type Json, type Received, type Sent, type Status, type Traffic } from './traffic';
+import { CheckEnded, explain, limited, NeedsPairing, Rejected, Stuck, WAIT_MS } from './waiting';
 
-export const WAIT_MS = {
-  connect: 12_000,
-  /** For whatever may raise the system's pairing prompt. */
-  pairing: 60_000,
-  operation: 5_000,
-  /** For a report that is due, and for a written value to read back. */
-  report: 3_000,
-  latestReply: 6_000,
-  /** For anything more that a message may bring. */
-  settle: 300,
-  poll: 20,
-};
-
-const LONGEST_PACKET_BYTES = 512;
+export const LONGEST_PACKET_BYTES = 512;
 const LONGEST_MESSAGE_BYTES = 16 * 1024;
+/** A wait looks at its condition when a message comes, and at least this often. */
+const LOOK_EVERY_MS = 1_000;
 
-/** The check cannot go on: it was interrupted, the link is gone, or the motor is not safe to move. */
-export class CheckEnded extends Error {}
-
-/** One read or write came to nothing, though the link is up. */
-export class OperationFailed extends Error {}
+export const NOTIFYING_CHANNELS = ['command', 'status', 'environment', 'faults'] as const;
 
 /** A connection to the motor under check, which keeps every message in both directions. */
 export class Probe {
   readonly traffic: Traffic[] = [];
+  readonly sent: Sent[] = [];
   readonly received: Received[] = [];
-  characteristics: DiscoveredCharacteristic[] = [];
+  readonly statuses: Status[] = [];
+  abilities = abilitiesOf([]);
   mtu = 23;
+  /** Called throughout every wait. It throws to end the check. */
+  guard: (() => void) | null = null;
+  /** The channels that have shown that they answer a subscription with a report. */
+  readonly reportsOnSubscription = new Set<Channel>();
   private gatt: Gatt | null = null;
-  private hasRead = false;
+  private subscriptionError: Error | null = null;
+  private wake: (() => void) | null = null;
+  private readonly latestReports = new Map<string, Received>();
   private readonly subscriptions = new Map<Channel, { joiner: MessageJoiner; cancel: Cancel }>();
+  /** Each operation that has worked once, and so will raise no pairing prompt. */
+  private readonly proven = new Set<string>();
 
   /** @param signal ends any wait, and refuses new operations. A message that has begun is still sent to its end. */
   constructor(
-    private readonly port: RadioPort,
+    private readonly port: NoblePort,
     readonly clock: Clock,
     private readonly id: string,
     public signal: AbortSignal | null,
-  ) {}
+  ) {
+    signal?.addEventListener('abort', () => this.wake?.());
+  }
 
   get isConnected(): boolean {
     return this.gatt !== null;
   }
 
-  get isSubscribed(): boolean {
-    return this.subscriptions.size > 0;
-  }
-
-  async connect(): Promise<void> {
-    const gatt = this.port.device(this.id, MOTOR_SERVICE_UUID, () => {
+  /** Ends any earlier connection first. */
+  async connect(wantedMtu?: number): Promise<void> {
+    await this.disconnect();
+    const onDrop = () => {
       if (this.gatt === gatt) this.gatt = null;
-    });
+      this.wake?.();
+    };
+    const gatt = this.port.device(this.id, MOTOR_SERVICE_UUID, onDrop, wantedMtu);
     this.gatt = gatt;
+    this.subscriptionError = null;
     this.subscriptions.clear();
     try {
-      await this.limited(gatt.connect(WAIT_MS.connect), 'connecting', WAIT_MS.connect, true);
-      this.characteristics = await this.limited(gatt.discover(), 'discovery', this.readLimitMs, true);
-      this.mtu = await this.limited(gatt.negotiateMtu(), 'the MTU exchange');
+      await this.operate('connecting', () => gatt.connect(WAIT_MS.connect), this.signal, WAIT_MS.pairing);
+      this.abilities = abilitiesOf(await this.operate('discovery', () => gatt.discover()));
+      this.mtu = await this.operate('the MTU exchange', () => gatt.negotiateMtu());
     } catch (error) {
       await this.disconnect();
       throw error;
@@ -69,131 +70,136 @@ export class Probe {
   }
 
   async disconnect(): Promise<void> {
-    const { gatt } = this;
+    const { gatt, clock } = this;
     this.gatt = null;
-    if (gatt) await this.limited(gatt.close(), 'disconnecting').catch(() => undefined);
-  }
-
-  abilitiesOf(channel: Channel): readonly Ability[] | undefined {
-    return this.characteristics.find(({ uuid }) => uuid === CHARACTERISTICS[channel].uuid)?.abilities;
+    if (gatt) await limited(gatt.close(), 'disconnecting', { clock, limitMs: WAIT_MS.operation }).catch(() => {});
   }
 
   can(channel: Channel, ability: Ability): boolean {
-    return this.abilitiesOf(channel)?.includes(ability) ?? false;
+    return this.abilities[channel]?.includes(ability) ?? false;
   }
 
-  /** Subscribes, or subscribes again, if the characteristic can notify. */
+  /** Does nothing if the characteristic cannot notify. */
   subscribe(channel: Channel): void {
     if (!this.can(channel, 'notify')) return;
-    const gatt = this.usableGatt();
-    this.subscriptions.get(channel)?.cancel();
     const joiner = new MessageJoiner(channel, (message) => this.keep(message));
-    const onPacket = (packet: Uint8Array) => joiner.push(packet, this.clock.now());
-    // A subscription that fails shows as reports that never come.
-    const cancel = gatt.monitor(CHARACTERISTICS[channel].uuid, onPacket, () => undefined);
+    // Subscribing again can fall in the middle of a report, whose remainder is no fault of the motor's.
+    let awaitsStart = this.subscriptions.has(channel);
+    const onPacket = (packet: Uint8Array) => {
+      awaitsStart &&= !/^\s*(\{|\[\s*[{\]])/.test(Buffer.from(packet).toString());
+      if (!awaitsStart) joiner.push(packet, this.clock.now());
+    };
+    const cancel = this.usableGatt().monitor(CHARACTERISTICS[channel].uuid, onPacket, (error) => {
+      this.subscriptionError ??= explain(error, `subscribing to ${channel}`);
+      this.wake?.();
+    });
     this.subscriptions.set(channel, { joiner, cancel });
+  }
+
+  /** A subscribed characteristic is never read, because macOS cannot tell the result from a notification. */
+  async resubscribe(channel: Channel, meanwhile?: () => Promise<unknown>): Promise<void> {
+    await this.until(() => !this.subscriptions.get(channel)?.joiner.isMidMessage, WAIT_MS.settle);
+    this.subscriptions.get(channel)?.cancel();
+    await meanwhile?.();
+    this.subscribe(channel);
+  }
+
+  /** Asks for a fresh report in whichever way this motor offers. @returns whether one came */
+  async refresh(channel: 'status' | 'environment' | 'faults'): Promise<boolean> {
+    const seen = this.watch();
+    const hasCome = () => seen.reports(channel).length > 0;
+    if (this.reportsOnSubscription.has(channel)) {
+      await this.resubscribe(channel);
+      await this.until(hasCome);
+    } else if (this.can(channel, 'read')) await this.resubscribe(channel, () => this.read(channel));
+    return hasCome();
   }
 
   /** Whether the packets of some notification are still coming. */
   get isReceiving(): boolean {
-    const isRecent = (atMs: number) => this.clock.now() - atMs < WAIT_MS.settle;
-    return [...this.subscriptions.values()].some(
-      ({ joiner }) => joiner.isMidMessage && isRecent(joiner.lastPacketAtMs),
-    );
+    return this.joiners.some((joiner) => joiner.isMidMessage && !this.hasGoneQuiet(joiner));
   }
 
   /** Counts what was begun and never finished as a message, so that it is judged. */
   flushAbandoned(): void {
-    for (const { joiner } of this.subscriptions.values()) {
-      if (this.clock.now() - joiner.lastPacketAtMs >= WAIT_MS.settle) joiner.flush();
-    }
+    this.joiners.filter((joiner) => this.hasGoneQuiet(joiner)).forEach((joiner) => joiner.flush());
   }
 
-  /** Reads to the end of one message. `isCutShort` means that the motor would not give the rest of a long one. */
-  async read(channel: Channel): Promise<{ message?: Received; isCutShort: boolean }> {
-    const messages: Received[] = [];
-    const joiner = new MessageJoiner(channel, (message) => messages.push(message));
-    const packets: Buffer[] = [];
-    let isStuck = false;
-    do {
-      const reading = this.usableGatt().read(CHARACTERISTICS[channel].uuid);
-      const packet = Buffer.from(await this.limited(reading, `reading ${channel}`, this.readLimitMs, !this.hasRead));
-      this.hasRead = true;
-      const startsOver = packets[0]?.equals(packet) ?? false;
-      isStuck = packet.length === 0 || startsOver || Buffer.concat(packets).length > LONGEST_MESSAGE_BYTES;
-      if (!isStuck) joiner.push(packet, this.clock.now());
-      packets.push(packet);
-    } while (!isStuck && joiner.isMidMessage);
-
-    const isCutShort = messages.length === 0 && (packets[0]?.length ?? 0) >= LONGEST_PACKET_BYTES;
-    joiner.flush();
-    // The start of a long value is evidence, but not a message whose JSON can be judged.
-    messages.forEach((message) => (isCutShort ? this.traffic.push(message) : this.keep(message)));
-    return { message: messages[0], isCutShort };
-  }
-
-  async readFields(channel: Channel): Promise<Json> {
-    return fieldsOf((await this.read(channel)).message);
+  /** Reads one message. `isCut` means that it is longer than one read, and that the motor gives only its start. */
+  async read(channel: Channel): Promise<{ message?: Received; isCut: boolean }> {
+    let result = await this.readOnce(channel);
+    // A value is fetched in pieces, and can change between them.
+    if (!result.isCut && result.message?.value === undefined) result = await this.readOnce(channel);
+    if (result.message && !result.isCut) this.keep(result.message);
+    return result;
   }
 
   /** Sends one message with its newline. */
-  send(channel: Channel, message: Json): Promise<void> {
-    return this.sendText(channel, `${JSON.stringify(message)}\n`);
+  send(channel: Channel, message: Json, packetBytes?: number): Promise<Sent> {
+    const last = this.sent.findLast((each) => each.channel === channel);
+    const leftFragment = last && (last.wasRejected ? last.bytes.length > this.packetBytes : last.bytes.at(-1) !== 0x0a);
+    return this.sendText(channel, `${leftFragment ? '\n' : ''}${JSON.stringify(message)}\n`, packetBytes);
   }
 
-  async sendText(
-    channel: Channel,
-    text: string,
-    packetBytes = Math.min(this.mtu - 3, LONGEST_PACKET_BYTES),
-  ): Promise<void> {
+  async sendText(channel: Channel, text: string, packetBytes = this.packetBytes): Promise<Sent> {
     const gatt = this.usableGatt();
     const bytes = Buffer.from(text);
-    this.traffic.push({ direction: 'sent', channel, bytes, atMs: this.clock.now() });
-    for (let start = 0; start < bytes.length; start += packetBytes) {
-      const writing = gatt.write(CHARACTERISTICS[channel].uuid, bytes.subarray(start, start + packetBytes));
-      await this.limited(writing, `writing to ${channel}`);
+    const sent: Sent = { direction: 'sent', channel, bytes, atMs: this.clock.now(), wasRejected: false };
+    this.traffic.push(sent);
+    this.sent.push(sent);
+    try {
+      for (let start = 0; start < bytes.length; start += packetBytes) {
+        sent.atMs = this.clock.now();
+        const write = () => gatt.write(CHARACTERISTICS[channel].uuid, bytes.subarray(start, start + packetBytes));
+        await this.operate(`writing to ${channel}`, write, null);
+      }
+    } catch (error) {
+      sent.wasRejected = error instanceof Rejected || error instanceof NeedsPairing;
+      if (!(error instanceof Rejected)) throw error;
     }
-  }
-
-  lastSent(channel: Channel): Traffic | undefined {
-    return this.traffic.findLast((each) => each.direction === 'sent' && each.channel === channel);
+    return sent;
   }
 
   /** Starts a stretch of the traffic, which grows until it is looked at. */
   watch() {
-    const from = { traffic: this.traffic.length, received: this.received.length };
-    const received = () => this.received.slice(from.received);
+    const [traffic, sent, received, statuses] = [this.traffic, this.sent, this.received, this.statuses].map(
+      ({ length }) => length,
+    );
     return {
-      traffic: () => this.traffic.slice(from.traffic),
-      replies: () => received().filter(isReply),
-      reports: (channel: Channel) => received().filter((each) => each.channel === channel && !isReply(each)),
+      fromMs: this.clock.now(),
+      traffic: () => this.traffic.slice(traffic),
+      sent: () => this.sent.slice(sent),
+      statuses: () => this.statuses.slice(statuses),
+      replies: () => this.received.slice(received).filter(isReply),
+      reports: (channel: Channel) =>
+        this.received.slice(received).filter((each) => each.channel === channel && !isReply(each)),
     };
   }
 
+  /** The last report that was JSON. */
   latest(channel: Channel): Received | undefined {
-    return this.received.findLast((each) => each.channel === channel && !isReply(each));
+    return this.latestReports.get(channel);
   }
 
-  get status(): Json {
-    return fieldsOf(this.latest('status'));
-  }
-
-  get isMoving(): boolean {
-    return this.status.st === 'opening' || this.status.st === 'closing';
+  get status(): Status {
+    return this.statuses.at(-1) ?? statusOf();
   }
 
   /** @returns whether the condition came true in time */
-  async until(
-    isTrue: () => boolean | Promise<boolean>,
-    limitMs = WAIT_MS.report,
-    everyMs = WAIT_MS.poll,
-  ): Promise<boolean> {
+  async until(isTrue: () => boolean, limitMs = WAIT_MS.report): Promise<boolean> {
     const endMs = this.clock.now() + limitMs;
     for (;;) {
       this.usableGatt();
-      if (await isTrue()) return true;
-      if (this.clock.now() >= endMs) return false;
-      await new Promise<void>((resolve) => this.clock.after(everyMs, resolve));
+      this.guard?.();
+      if (isTrue()) return true;
+      const leftMs = endMs - this.clock.now();
+      if (leftMs <= 0) return false;
+      let cancel: Cancel | undefined;
+      await new Promise<void>((resolve) => {
+        this.wake = resolve;
+        cancel = this.clock.after(Math.min(leftMs, LOOK_EVERY_MS), resolve);
+      });
+      cancel?.();
     }
   }
 
@@ -201,38 +207,67 @@ export class Probe {
     await this.until(() => false, ms);
   }
 
-  private get readLimitMs(): number {
-    return this.hasRead ? WAIT_MS.operation : WAIT_MS.pairing;
+  private get packetBytes(): number {
+    return Math.min(this.mtu - 3, LONGEST_PACKET_BYTES);
+  }
+
+  private get joiners(): MessageJoiner[] {
+    return [...this.subscriptions.values()].map(({ joiner }) => joiner);
+  }
+
+  private hasGoneQuiet({ lastPacketAtMs }: MessageJoiner): boolean {
+    return this.clock.now() - lastPacketAtMs >= 1_000;
+  }
+
+  private async readOnce(channel: Channel): Promise<{ message?: Received; isCut: boolean }> {
+    const messages: Received[] = [];
+    const joiner = new MessageJoiner(channel, (message) => messages.push(message));
+    const packets: Buffer[] = [];
+    let isStuck = false;
+    do {
+      const gatt = this.usableGatt();
+      const packet = Buffer.from(
+        await this.operate(`reading ${channel}`, () => gatt.read(CHARACTERISTICS[channel].uuid)),
+      );
+      const startsOver = packets[0]?.equals(packet) ?? false;
+      isStuck = packet.length === 0 || startsOver || Buffer.concat(packets).length > LONGEST_MESSAGE_BYTES;
+      if (!isStuck) joiner.push(packet, this.clock.now());
+      packets.push(packet);
+    } while (!isStuck && joiner.isMidMessage);
+
+    const isCut = messages.length === 0 && (packets[0]?.length ?? 0) >= LONGEST_PACKET_BYTES;
+    joiner.flush();
+    return { message: messages[0], isCut };
   }
 
   private keep(message: Received): void {
     this.traffic.push(message);
     this.received.push(message);
+    if (message.value !== undefined && !isReply(message)) {
+      this.latestReports.set(message.channel, message);
+      if (message.channel === 'status') this.statuses.push(statusOf(message));
+    }
+    this.wake?.();
   }
 
   private usableGatt(): Gatt {
     if (this.signal?.aborted) throw new CheckEnded('interrupted');
+    if (this.subscriptionError) throw new CheckEnded(this.subscriptionError.message);
     if (!this.gatt) throw new CheckEnded('the link dropped');
     return this.gatt;
   }
 
-  /** noble never settles a write that the motor answers with a Bluetooth error, so a time limit stands for both. */
-  private limited<T>(
-    operation: Promise<T>,
-    what: string,
-    limitMs = WAIT_MS.operation,
-    interruptible = false,
-  ): Promise<T> {
-    const signal = interruptible ? this.signal : null;
-    return new Promise((resolve, reject) => {
-      const interrupt = () => reject(new CheckEnded('interrupted'));
-      const fail = () => reject(this.gatt ? new OperationFailed(`${what} failed`) : new CheckEnded('the link dropped'));
-      const cancelLimit = this.clock.after(limitMs, fail);
-      signal?.addEventListener('abort', interrupt);
-      void operation.then(resolve, fail).finally(() => {
-        cancelLimit();
-        signal?.removeEventListener('abort', interrupt);
-      });
-    });
+  private async operate<T>(what: string, start: () => Promise<T>, signal = this.signal, limit?: number): Promise<T> {
+    const limitMs = limit ?? (this.proven.has(what) ? WAIT_MS.operation : WAIT_MS.pairing);
+    try {
+      const result = await limited(start(), what, { clock: this.clock, limitMs, signal });
+      this.proven.add(what);
+      return result;
+    } catch (error) {
+      if (error instanceof Stuck) await this.disconnect();
+      throw error;
+    }
   }
 }
+
+export type Stretch = ReturnType<Probe['watch']>;

@@ -1,17 +1,25 @@
-import type { Channel } from '../../src/motor/profile';
+import { KEYS, STATE_WORDS, type Channel } from '../../src/motor/profile';
 
 export type Json = Record<string, unknown>;
 
 /** One message, as it crossed the air. */
 export interface Traffic {
   direction: 'sent' | 'received';
-  channel: Channel | 'advertisement';
+  /** A channel of the motor's, or whatever else it came from. */
+  channel: string;
   bytes: Buffer;
   atMs: number;
 }
 
-export interface Received extends Traffic {
+export interface Sent extends Traffic {
   channel: Channel;
+  /** The motor answered the write with a Bluetooth error. */
+  wasRejected: boolean;
+  /** Filled in once it is certain which reply is this message's. */
+  reply?: Received;
+}
+
+export interface Received extends Traffic {
   /** Undefined if the bytes are not UTF-8 JSON. */
   value: unknown;
   wasSplit: boolean;
@@ -24,77 +32,61 @@ export const isObject = (value: unknown): value is Json =>
 
 export const fieldsOf = (message?: Received): Json => (isObject(message?.value) ? message.value : {});
 
-export const isReply = (message: Received) => message.channel === 'command' || 'ok' in fieldsOf(message);
+const REPORT_KEYS = [KEYS.state, KEYS.positionPct, KEYS.ambientTempC, KEYS.batteryPct, KEYS.faults];
+
+export function isReply(message: Received): boolean {
+  const fields = fieldsOf(message);
+  return message.channel === 'command' || (KEYS.accepted in fields && !REPORT_KEYS.some((key) => key in fields));
+}
+
+/** The error word of a reply that refuses. */
+export function refusalOf(reply?: Received): string | null {
+  const fields = fieldsOf(reply);
+  return fields[KEYS.accepted] === false ? String(fields[KEYS.error]) : null;
+}
 
 /** The entries of a Faults message, wrapped or bare. */
 export function faultsOf(message?: Received): unknown[] | null {
-  const list = Array.isArray(message?.value) ? message.value : fieldsOf(message).faults;
+  const list = Array.isArray(message?.value) ? message.value : fieldsOf(message)[KEYS.faults];
   return Array.isArray(list) ? list : null;
 }
 
-const NEWLINE = 0x0a;
-const strictDecoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
+/** The codes of the faults that are not acknowledged. */
+export const activeFaultsOf = (message?: Received) =>
+  (faultsOf(message) ?? [])
+    .filter((fault) => !isObject(fault) || fault[KEYS.acknowledged] !== true)
+    .map((fault) => numberOr(isObject(fault) ? fault[KEYS.code] : fault));
 
-/** NULs have a rule of their own, so they do not also count as broken JSON. */
-const visibleText = (bytes: Buffer) => bytes.toString().replaceAll('\0', '').trim();
+/** NaN, for anything but a number, makes every comparison false. */
+export const numberOr = (value: unknown, otherwise = NaN) => (typeof value === 'number' ? value : otherwise);
 
-function parse(bytes: Buffer): unknown {
-  try {
-    return JSON.parse(strictDecoder.decode(bytes).replace(/^[\0\s]+|[\0\s]+$/g, ''));
-  } catch {
-    return undefined;
-  }
+export type State = keyof typeof STATE_WORDS;
+
+/** What the check steers by. A value that is missing or of another type is undefined, or NaN for a number. */
+export interface Status {
+  state?: State;
+  positionPct: number;
+  autoMode?: boolean;
+  currentMa: number;
+  hasActiveInput: boolean;
+  atMs: number;
 }
 
-/** Joins one characteristic's packets into messages. Unlike the app's reader it repairs nothing and keeps every byte. */
-export class MessageJoiner {
-  private pieces: Buffer[] = [];
-  private last: Received | null = null;
-  lastPacketAtMs = 0;
-
-  constructor(
-    private readonly channel: Channel,
-    private readonly onMessage: (message: Received) => void,
-  ) {}
-
-  /** Whether the rest of a message, or its newline, is still to come. */
-  get isMidMessage(): boolean {
-    return this.pieces.length > 0 || this.last?.lacksNewline === true;
-  }
-
-  push(packet: Uint8Array, atMs: number): void {
-    this.lastPacketAtMs = atMs;
-    for (let rest = Buffer.from(packet); rest.length > 0;) {
-      const end = rest.indexOf(NEWLINE) + 1 || rest.length;
-      this.add(rest.subarray(0, end));
-      rest = rest.subarray(end);
-    }
-  }
-
-  /** Ends the message under way, whole or not. */
-  flush(): void {
-    if (this.pieces.length === 0) return;
-    const bytes = Buffer.concat(this.pieces);
-    const { channel, lastPacketAtMs: atMs } = this;
-    const wasSplit = this.pieces.length > 1;
-    const lacksNewline = wasSplit && bytes.at(-1) !== NEWLINE;
-    this.pieces = [];
-    this.last = { direction: 'received', channel, bytes, atMs, value: parse(bytes), wasSplit, lacksNewline };
-    this.onMessage(this.last);
-  }
-
-  private add(piece: Buffer): void {
-    const endsLine = piece.at(-1) === NEWLINE;
-    const text = visibleText(piece);
-    if (this.pieces.length === 0 && text === '') {
-      // A terminator that comes alone belongs to the message before it.
-      if (this.last) this.last.bytes = Buffer.concat([this.last.bytes, piece]);
-      if (this.last && endsLine) this.last.lacksNewline = false;
-      return;
-    }
-    // JSON has no `}{` in it, so a broken message that came without a newline ends there.
-    if (text.startsWith('{"') && visibleText(Buffer.concat(this.pieces)).endsWith('}')) this.flush();
-    this.pieces.push(piece);
-    if (endsLine || (/[}\]]$/.test(text) && parse(Buffer.concat(this.pieces)) !== undefined)) this.flush();
-  }
+export function statusOf(message?: Received): Status {
+  const fields = fieldsOf(message);
+  const [autoMode, inputs] = [fields[KEYS.autoMode], fields[KEYS.inputs]];
+  return {
+    state: (Object.keys(STATE_WORDS) as State[]).find((state) => STATE_WORDS[state] === fields[KEYS.state]),
+    positionPct: numberOr(fields[KEYS.positionPct]),
+    autoMode: typeof autoMode === 'boolean' ? autoMode : undefined,
+    currentMa: numberOr(fields[KEYS.currentMa]),
+    hasActiveInput: Array.isArray(inputs) && inputs.includes(1),
+    atMs: message?.atMs ?? -Infinity,
+  };
 }
+
+export const isMoving = ({ state }: Status) => state === 'opening' || state === 'closing';
+
+export const isReadable = ({ state, positionPct }: Status) => state !== undefined && !Number.isNaN(positionPct);
+
+export const describeStatus = ({ state, positionPct }: Status) => `${state} at ${positionPct} %`;

@@ -1,10 +1,17 @@
 /**
  * The Bluetooth controllers of several hosts and the air between them, as far as the host controller interface (HCI)
- * shows it. Everything above that, from L2CAP to GATT, is bleno's and noble's own.
+ * shows it. Everything above that, from L2CAP to GATT, is each host stack's own.
  */
 const PACKET = { command: 1, data: 2, event: 4 };
-const EVENT = { disconnected: 0x05, commandComplete: 0x0e, commandStatus: 0x0f, packetsCompleted: 0x13, le: 0x3e };
-const LE_EVENT = { connected: 0x01, advertisement: 0x02 };
+const EVENT = {
+  disconnected: 0x05,
+  encrypted: 0x08,
+  commandComplete: 0x0e,
+  commandStatus: 0x0f,
+  packetsCompleted: 0x13,
+  le: 0x3e,
+};
+const LE_EVENT = { connected: 0x01, advertisement: 0x02, keyWanted: 0x05 };
 const COMMAND = {
   disconnect: 0x0406,
   readHostSupport: 0x0c6c,
@@ -18,6 +25,10 @@ const COMMAND = {
   setScanning: 0x200c,
   connect: 0x200d,
   cancelConnect: 0x200e,
+  readFilterListSize: 0x200f,
+  startEncryption: 0x2019,
+  giveKey: 0x201a,
+  readStates: 0x201c,
 };
 const STATUS = { ok: 0, unknownConnection: 0x02, timeout: 0x08, endedByPeer: 0x13 };
 const REPORT = { connectable: 0, scanResponse: 4 };
@@ -109,6 +120,18 @@ export class VirtualController {
       case COMMAND.disconnect:
         begun();
         return this.disconnect(host, STATUS.endedByPeer);
+      case COMMAND.readFilterListSize:
+        return complete(8);
+      case COMMAND.readStates:
+        return complete(...Array(8).fill(0xff));
+      case COMMAND.startEncryption:
+        begun();
+        return host.link?.peer.event(EVENT.le, LE_EVENT.keyWanted, ...given.subarray(0, 12));
+      case COMMAND.giveKey:
+        complete(...given.subarray(0, 2));
+        return [host, host.link.peer].forEach((each) =>
+          each.event(EVENT.encrypted, STATUS.ok, ...given.subarray(0, 2), 1),
+        );
       default:
         return complete();
     }

@@ -1,8 +1,11 @@
 import { SimulatedMotor } from '../../../src/simulator/SimulatedMotor';
 import { NoblePort } from '../../../tools/bluetooth/NoblePort';
-import { checkMotor } from '../../../tools/check/checkMotor';
+
 import { BlenoMotor } from '../../../tools/motor/BlenoMotor';
 import { VirtualClock } from '../../support/VirtualClock';
+import { Firmware } from '../firmware/Firmware';
+import { onBleHost } from '../firmware/onBleHost';
+import { runCheck, surroundingsOf } from './runCheck';
 import { VirtualController } from './VirtualController';
 
 jest.mock(
@@ -25,12 +28,8 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-/**
- * A simulated motor behind bleno and a port on noble, joined by a virtual controller on a virtual clock.
- * It ends any earlier rig.
- * @param prepare may change the motor before it goes on the air
- */
-export async function createBluetoothRig({ motor: options, mtu, prepare, ownsLink = true } = {}) {
+/** A virtual controller on a virtual clock, with a port on noble. It ends any earlier one. */
+async function createAir(mtu) {
   stopStacks();
   const clock = new VirtualClock();
   const controller = new VirtualController(clock);
@@ -41,29 +40,37 @@ export async function createBluetoothRig({ motor: options, mtu, prepare, ownsLin
     await clock.until(() => stack.state === 'poweredOn', 1_000);
     return stack;
   }
-  async function addMotor(motorOptions, prepareMotor) {
-    const motor = new SimulatedMotor(clock, { id: 'unused', ...motorOptions });
-    prepareMotor?.(motor, clock);
-    const bleno = await powerOn('bleno');
-    const radio = new BlenoMotor(bleno, motor, clock, ownsLink);
-    await radio.start();
-    return { motor, radio, bleno };
+  const noble = await powerOn('noble');
+  const port = new NoblePort(noble, clock, mtu);
+  const tools = surroundingsOf(port, clock);
+  return {
+    ...{ clock, controller, noble, port, powerOn, ...tools },
+    settled: (promise) => clock.result(promise, 600_000),
+    check: (may, options) => runCheck(tools, may, options),
+  };
+}
+
+/**
+ * A simulated motor behind bleno.
+ * @param prepare may change the motor before it goes on the air
+ */
+export async function createBluetoothRig({ motor: options, mtu, prepare, ownsLink = true } = {}) {
+  const air = await createAir(mtu);
+  const motor = new SimulatedMotor(air.clock, { id: 'unused', ...options });
+  prepare?.(motor);
+  const radio = new BlenoMotor(await air.powerOn('bleno'), motor, air.clock, ownsLink);
+  await radio.start();
+  return { ...air, motor, radio };
+}
+
+/** The tests' own firmware behind ble-host. */
+export async function createBleHostRig({ mtu, security, ...variant } = {}) {
+  const air = await createAir(mtu);
+  async function addMotor({ change, ...options }) {
+    const firmware = new Firmware(air.clock, options);
+    change?.(firmware);
+    await onBleHost(firmware, air.controller, security);
+    return firmware;
   }
-
-  const first = await addMotor(options, prepare);
-  const port = new NoblePort(await powerOn('noble'), clock, mtu);
-  const heard = [];
-  first.motor.heard.on(({ message }) => heard.push(message));
-
-  const settled = (promise) => clock.result(promise, 600_000);
-
-  async function check(may, checkOptions) {
-    const lines = [];
-    const { signal } = new AbortController();
-    const print = (text) => lines.push(text);
-    const { findings, exitCode } = await settled(checkMotor({ port, clock, signal, print, may, ...checkOptions }));
-    return { findings, exitCode, broken: findings.named('broken'), output: lines.join('\n') };
-  }
-
-  return { ...first, clock, controller, port, heard, addMotor, settled, check };
+  return { ...air, addMotor, firmware: await addMotor(variant) };
 }

@@ -1,0 +1,127 @@
+/** What keeps a motor from moving. Each block is brought on by setting its threshold past the present reading. */
+import { FAULT_CODES, KEYS, REFUSALS } from '../../../src/motor/profile';
+import { SETTINGS } from '../../../src/motor/protocol/settings';
+import { commandOf } from '../Replies';
+import { clearProvokedFaults } from '../restore';
+import type { RuleName } from '../rules';
+import { batteryPctOf, newFaults, type Session } from '../session';
+import { isMoving, refusalOf } from '../traffic';
+import { CheckEnded, seconds, WAIT_MS } from '../waiting';
+import { checkWrite } from '../write/settingChecks';
+import { UNUSED_FAULT_CODE } from '../write/writeChecks';
+import { WAYS, type Direction, type Driver } from './Driver';
+
+/** A firmware may overlook a high current for this long, as it starts. */
+const INRUSH_MS = 3_000;
+/** So that a battery which is charging does not pass the threshold meanwhile. */
+const BATTERY_MARGIN_PCT = 3;
+
+/** @returns the motor's reason for refusing, if it gave one */
+async function checkBlocked(driver: Driver, rule: RuleName, direction: Direction): Promise<string | null> {
+  const { probe, findings, replies } = driver.session;
+  const seen = probe.watch();
+  const hasMoved = await driver.tryToStart(direction, WAIT_MS.report);
+  findings.judge(rule, hasMoved && `it obeyed ${WAYS[direction].command}`, seen);
+  if (!hasMoved) await replies.settle();
+  const refusal = refusalOf(seen.sent().at(-1)?.reply);
+  await driver.halt();
+  return refusal;
+}
+
+async function endProvoking(session: Session): Promise<void> {
+  await clearProvokedFaults(session);
+  if (session.isProvokingFault) throw new CheckEnded('a fault that the check brought on did not clear');
+}
+
+export async function checkLowBattery(driver: Driver): Promise<void> {
+  const { session } = driver;
+  const { probe, findings, settings } = session;
+  const lowBatteryPct = SETTINGS.lowBatteryPct.max;
+  const isInReach = batteryPctOf(session) <= lowBatteryPct - BATTERY_MARGIN_PCT;
+  const obstacle =
+    settings.obstacleTo('lowBatteryPct') ??
+    (!isInReach && `needs a battery at ${lowBatteryPct - BATTERY_MARGIN_PCT} % or less`);
+  if (obstacle) return findings.skip('low-battery-blocks', obstacle);
+
+  // Only Open is tried: a firmware may well let a door close on its last charge.
+  await driver.makeRoom('opening');
+  session.isProvokingFault = true;
+  if (await checkWrite(session, { lowBatteryPct })) {
+    const seen = probe.watch();
+    const refusal = await checkBlocked(driver, 'low-battery-blocks', 'opening');
+    const isForItsFault = refusal === REFUSALS.fault && newFaults(session).length > 0;
+    const isOtherWord = refusal !== null && refusal !== REFUSALS.lowBattery && !isForItsFault;
+    findings.judge('low-battery-blocks', isOtherWord && `it was refused with ${refusal}`, seen);
+  } else findings.skip('low-battery-blocks', 'the motor did not take a higher threshold');
+  await settings.require({ lowBatteryPct: settings.found.lowBatteryPct });
+  await endProvoking(session);
+}
+
+/** @returns whether the motor now has a fault */
+async function checkTrip(driver: Driver, overcurrentMa: number): Promise<boolean> {
+  const { session } = driver;
+  const { probe, findings } = session;
+  const seen = probe.watch();
+  const hasFault = () => newFaults(session).length > 0;
+  const over = () =>
+    seen.statuses().filter((status) => isMoving(status) && Math.abs(status.currentMa) > overcurrentMa * 1.2);
+  const overMs = () => (over().at(-1)?.atMs ?? 0) - (over()[0]?.atMs ?? 0);
+  await driver.command('open', () => hasFault() || isMoving(driver.status), WAIT_MS.store);
+  await probe.until(() => !isMoving(driver.status) || overMs() > INRUSH_MS, INRUSH_MS * 2);
+  const ranOn = overMs() > INRUSH_MS;
+  const endedEarly = !isMoving(driver.status) && !driver.isAtEnd('opening');
+  await driver.halt();
+  const wasNotified = await probe.until(hasFault);
+  if (!wasNotified) await probe.refresh('faults');
+
+  if (ranOn) findings.judge('overcurrent-trips', `it ran on for ${seconds(overMs())} above ${overcurrentMa} mA`, seen);
+  else if (endedEarly || hasFault()) {
+    const problem = hasFault()
+      ? !wasNotified && 'the fault was listed only when asked for'
+      : 'it stopped, but lists no fault';
+    findings.judge('overcurrent-trips', problem, seen);
+  } else findings.skip('overcurrent-trips', 'a run is too short, or draws too little');
+  return hasFault();
+}
+
+async function checkAcknowledging(session: Session): Promise<void> {
+  const { probe, findings, replies } = session;
+  const seen = probe.watch();
+  await replies.ask('command', commandOf('acknowledge', { [KEYS.code]: UNUSED_FAULT_CODE }));
+  const isGone = await probe.until(() => newFaults(session).length === 0, 1_000);
+  findings.judge('fault-acknowledged', isGone && `acknowledging code ${UNUSED_FAULT_CODE} cleared it`, seen);
+  await clearProvokedFaults(session);
+  findings.judge(
+    'fault-acknowledged',
+    session.isProvokingFault && 'it stayed listed, although its cause had gone',
+    seen,
+  );
+}
+
+export async function checkOvercurrent(driver: Driver): Promise<void> {
+  const { session } = driver;
+  const { probe, findings, settings } = session;
+  const rules: RuleName[] = ['overcurrent-trips', 'overcurrent-code', 'fault-blocks', 'fault-acknowledged'];
+  const obstacle = settings.obstacleTo('overcurrentMa');
+  if (obstacle) return findings.skipUntouched(rules, obstacle);
+
+  await driver.runToEnd('closing');
+  session.isProvokingFault = true;
+  const { isInPlace } = await settings.put({ overcurrentMa: SETTINGS.overcurrentMa.min });
+  const hasTripped = isInPlace && (await checkTrip(driver, SETTINGS.overcurrentMa.min));
+  await settings.require({ overcurrentMa: settings.found.overcurrentMa });
+
+  if (hasTripped) {
+    const codes = newFaults(session);
+    const otherCode = !codes.includes(FAULT_CODES.overcurrent) && codes.length > 0;
+    findings.judge('overcurrent-code', otherCode && `it is ${codes.join(', ')}, and not ${FAULT_CODES.overcurrent}`);
+    // A firmware may clear a fault by itself once its cause has gone.
+    const stays = async () => !(await probe.until(() => newFaults(session).length === 0, 1_000));
+    for (const direction of ['opening', 'closing'] as const) {
+      if (driver.leftPct(direction) > 0 && (await stays())) await checkBlocked(driver, 'fault-blocks', direction);
+    }
+    if (await stays()) await checkAcknowledging(session);
+  }
+  findings.skipUntouched(rules, hasTripped ? 'the fault cleared by itself' : 'no fault could be brought on');
+  await endProvoking(session);
+}
