@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { isReady } from '../../src/services/live/state';
+import { isReady, isStopOwed } from '../../src/services/live/state';
 import { DIALECTS } from '../../src/simulator/dialect';
 import { createPhoneRig, isAndroid, native } from '../support/phone';
 import { happen, launchConnected, openTab, pass, reading, tap } from '../support/phoneApp';
@@ -39,6 +39,16 @@ describe('going to the background', () => {
     expect(rig.radio.connectedDevices).toEqual([]);
     expect({ result: await result }).toMatchObject({ result: expected });
     expect(rig.notices).toEqual([]);
+  });
+
+  test('sees a Stop taken by a motor that coasts', async () => {
+    const rig = await createPhoneRig({ motor: { delays: { coastMs: 1000 } } }).connect();
+    await rig.tap('open');
+    void rig.actions.stop();
+    rig.setAway(true);
+    await rig.clock.advance(2000);
+    expect(rig.radio.connectedDevices).toEqual([]);
+    expect(isStopOwed(rig.state)).toBe(false);
   });
 
   test('delivers an Open, and holds the motor for the run only where the app goes on hearing it', async () => {

@@ -17,7 +17,7 @@ import { Readings } from './Readings';
 import { RequestTracker } from './RequestTracker';
 import { Session } from './Session';
 import { SettingsWriter } from './SettingsWriter';
-import { IDLE, isDown, isKnownMoving, isReady, type LiveState } from './state';
+import { IDLE, isDown, isKnownMoving, isReady, isStopOwed, type LiveState } from './state';
 
 /** The parts of one connection. */
 interface Controls {
@@ -128,11 +128,10 @@ export class LiveMotor {
     const isSending = [...controls.requests.underWay].some(({ delivery }) => !delivery.isFinished);
     // Android's pairing prompt sends the app to the background too.
     const mayBePairing = controls.session.connection.transport.watchdog.isPairingLikely;
-    // A suspended app could not let go when the run ends. It has a few seconds first, enough to see a Stop taken.
-    const isWatching = this.link.hearsInBackground
-      ? isKnownMoving(state) || state.isRunAwaited
-      : state.stop.kind === 'awaitingRest';
-    if (!isSending && !mayBePairing && !isWatching) this.link.disconnect();
+    const isStopOpen = isStopOwed(state) && state.stop.kind !== 'doubted';
+    // A suspended app could not let go when the run ends, so it does not wait for that.
+    const watchesRun = this.link.hearsInBackground && (isKnownMoving(state) || state.isRunAwaited);
+    if (!isSending && !mayBePairing && !isStopOpen && !watchesRun) this.link.disconnect();
   }
 
   private async reconnectIfGranted(): Promise<void> {

@@ -1,7 +1,11 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { ReadingChannel } from '../../motor/profile';
 import type { Reports } from '../../motor/protocol/messages';
-import { SETTINGS, type Settings } from '../../motor/protocol/settings';
+import type { Request } from '../../motor/protocol/requests';
+import { SETTINGS } from '../../motor/protocol/settings';
 import { Alarm } from '../clock';
+import type { Delivery } from '../link/delivery';
 import { TIME_LIMITS } from '../timeLimits';
 import { APPLY, applyFirstFaults } from './applyReport';
 import { ChannelWatch } from './ChannelWatch';
@@ -13,8 +17,7 @@ import { ambientOf, isKnownMoving, isReady, presentStatus, type LiveState } from
 /** Brings one connection's reports into the live state, and notices when they stop or disagree. */
 export class Readings {
   readonly watches = {} as Record<ReadingChannel, ChannelWatch>;
-  /** Some stacks give back the last write as a characteristic's value, even one that the motor refused. */
-  readonly refusedWrites: Partial<Record<ReadingChannel, Partial<Settings>>> = {};
+  private readonly lastWrites: Partial<Record<ReadingChannel, { values: object; delivery: Delivery }>> = {};
   private longestMovingGapMs = 0;
   private sleptMs = 0;
   private readonly movingSilence: Alarm;
@@ -70,17 +73,26 @@ export class Readings {
     }
   }
 
+  wrote(request: Request, delivery: Delivery): void {
+    if (request.kind === 'config') this.lastWrites.config = { values: request.changes, delivery };
+    if (request.kind === 'schedule') this.lastWrites.schedule = { values: request.schedule, delivery };
+  }
+
+  /** Some stacks give back the last write as a characteristic's value, even one that the motor refused. */
+  private isRefusedWrite(channel: ReadingChannel, report: object): boolean {
+    const { values, delivery } = this.lastWrites[channel] ?? {};
+    return delivery?.outcome?.result === 'rejected' && shallow(report, values);
+  }
+
   private take<C extends ReadingChannel>(channel: C, report: Reports[C], unread: string, takenAtMs: number): void {
     const { session } = this;
     const before = session.state;
     const { heardOn, unreadValues } = before;
-    const refused: Record<string, unknown> | undefined = this.refusedWrites[channel];
-    const isEcho = refused && Object.entries(report).every(([key, value]) => refused[key] === value);
     // While an earlier connection's Status is on show, that is how old the screen is.
     const isStatusOld = channel !== 'status' && before.status !== null && !presentStatus(before);
     session.set({
       ...this.watches[channel].reported(takenAtMs),
-      ...(!isEcho && APPLY[channel](before, report, takenAtMs)),
+      ...(!this.isRefusedWrite(channel, report) && APPLY[channel](before, report, takenAtMs)),
       ...(!heardOn.includes(channel) && { heardOn: [...heardOn, channel] }),
       ...((unreadValues[channel] ?? '') !== unread && { unreadValues: { ...unreadValues, [channel]: unread } }),
       ...(!isStatusOld && { updatedAtWallMs: session.life.wallMs() }),
@@ -137,10 +149,10 @@ export class Readings {
   /** Any notification shows that the motor is alive and has its subscriptions. */
   private checkRestingSilence(sinceMs: number): void {
     const { life, connection } = this.session;
-    life.after(sinceMs + TIME_LIMITS.restingSilence - life.now(), async () => {
+    life.after(sinceMs + TIME_LIMITS.restingSilence - life.now(), () => {
       if (connection.lastNotifiedAtMs > sinceMs) return this.checkRestingSilence(connection.lastNotifiedAtMs);
-      await this.recover('silentAtRest');
-      this.checkRestingSilence(life.now());
+      void this.recover('silentAtRest');
+      this.checkRestingSilence(life.now() + TIME_LIMITS.report);
     });
   }
 }

@@ -29,8 +29,6 @@ export interface Result {
   isChecked: boolean;
 }
 
-const BLOCKED: Result = { outcome: { result: 'withdrawn' }, isConfirmed: false, isChecked: false };
-
 /** Sends every request and follows it by its row of the command table. A reply never makes one done: only a report does. */
 export class RequestTracker {
   readonly underWay = new Set<Attempt>();
@@ -47,7 +45,7 @@ export class RequestTracker {
 
   async carryOut(makeRequest: () => Request): Promise<Result> {
     const attempt = this.send(makeRequest);
-    return attempt ? this.follow(attempt) : BLOCKED;
+    return attempt ? this.follow(attempt) : { outcome: { result: 'withdrawn' }, isConfirmed: false, isChecked: false };
   }
 
   /** @returns an attempt that must then be followed, or null if the request is blocked */
@@ -55,10 +53,9 @@ export class RequestTracker {
     const { state, connection, life, changed } = this.session;
     const request = makeRequest();
     const command = commandFor(request);
-    if (command.blockedBy(state)) return null;
+    if (life.ended || command.blockedBy(state)) return null;
     const isStop = request.kind === 'stop';
     if (isStop) this.stopsSent++;
-    if (request.kind === 'config' || request.kind === 'schedule') delete this.readings.refusedWrites[request.kind];
     for (const earlier of this.underWay) {
       if (!command.replaces.includes(earlier.request.kind) && !(isStop && earlier.mayStartMotor)) continue;
       earlier.isReplaced = earlier.command.confirmedOn === 'status';
@@ -74,17 +71,10 @@ export class RequestTracker {
         changed.emit();
       },
     });
-    const mayStartMotor = command.mayStartMotor(request, state, life.now());
-    const earlierRuns = [...this.awaitedRuns];
-    const attempt = {
-      request,
-      command,
-      delivery,
-      finished,
-      stateAtTap: state,
-      mayStartMotor,
-      earlierRuns,
-      isReplaced: false,
+    const attempt: Attempt = {
+      ...{ request, command, delivery, finished, stateAtTap: state, isReplaced: false },
+      mayStartMotor: command.mayStartMotor(request, state, life.now()),
+      earlierRuns: [...this.awaitedRuns],
     };
     this.underWay.add(attempt);
     if (command.isRun) void this.awaitRun(attempt, () => this.runStartsOrCannot(attempt));
@@ -95,6 +85,7 @@ export class RequestTracker {
     const { session, readings } = this;
     const { request, delivery, command } = attempt;
     await attempt.finished;
+    if (delivery.sentAtMs !== null) readings.wrote(request, delivery);
     const isNotified = NOTIFIED.includes(command.confirmedOn);
     const isChecked =
       !cannotTakeEffect(delivery.outcome) && (await (isNotified ? this.awaitReport(attempt) : this.readBack(attempt)));
@@ -104,9 +95,6 @@ export class RequestTracker {
 
     const { outcome } = delivery;
     const reason = outcome?.result === 'rejected' && outcome.refusal.reason;
-    if (outcome?.result === 'rejected' && request.kind === 'config') readings.refusedWrites.config = request.changes;
-    if (outcome?.result === 'rejected' && request.kind === 'schedule')
-      readings.refusedWrites.schedule = request.schedule;
     // A value that the motor stores late still corrects the screen.
     if (!isConfirmed && !cannotTakeEffect(outcome) && command.confirmedOn !== 'status') {
       const lateMs = isNotified ? TIME_LIMITS.environmentReport : TIME_LIMITS.lateEffect;
@@ -166,22 +154,18 @@ export class RequestTracker {
     await session.until((state) => isReady(state) || isOver());
     const comesRarely = channel === 'environment' && !session.connection.can(channel, 'read');
     watch.reportDueUntilMs = session.life.now() + (comesRarely ? TIME_LIMITS.environmentReport : command.patienceMs);
-    if (await session.until(isOver, command.patienceMs + session.connection.roundTripMs)) {
-      if (!attempt.isReplaced) watch.reportDueUntilMs = 0;
-      if (this.needsNoMoreWaiting(attempt) || this.evidenceOf(attempt).hasNewReport) return false;
+    const endedEarly = await session.until(isOver, command.patienceMs + session.connection.roundTripMs);
+    if (endedEarly && !attempt.isReplaced) watch.reportDueUntilMs = 0;
+    if (this.needsNoMoreWaiting(attempt)) return false;
+    if (channel !== 'status' && !endedEarly) return watch.check({ isUrgent: true });
+
+    const hasNewReport = () => this.evidenceOf(attempt).hasNewReport;
+    if (!hasNewReport()) {
       watch.doubt();
       void readings.recover('noEffect');
-      return false;
     }
-    if (channel !== 'status') return watch.check({ isUrgent: true });
-
-    const askedAtMs = session.life.now();
-    if (!this.evidenceOf(attempt).hasNewReport) watch.doubt();
-    await Promise.race([
-      readings.recover('noEffect'),
-      session.until(() => watch.takenAtMs >= askedAtMs, TIME_LIMITS.reply),
-    ]);
-    return watch.takenAtMs >= askedAtMs;
+    // What has gone wrong is said at once.
+    return !endedEarly && session.until(hasNewReport, TIME_LIMITS.report + 4 * session.connection.roundTripMs);
   }
 
   private async readBack(attempt: Attempt): Promise<boolean> {

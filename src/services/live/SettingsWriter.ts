@@ -115,7 +115,8 @@ export class SettingsWriter {
     const control = group === 'schedule' ? group : otherKeys.length === 0 && firstKey;
     if (isUnsupported(outcome) && control) session.hide(control);
 
-    const trouble = outcome?.result === 'withdrawn' ? STOP_CAME_FIRST : troubleWith(outcome)?.detail;
+    const whyWithdrawn = session.life.ended ? 'The connection ended before it was sent.' : STOP_CAME_FIRST;
+    const trouble = outcome?.result === 'withdrawn' ? whyWithdrawn : troubleWith(outcome)?.detail;
     const fateOf = (key: Key): SavedField['fate'] => {
       const [was, is] = [valueOf(before, group, key), valueOf(session.state, group, key)];
       if (cannotTakeEffect(outcome)) return isUnsupported(outcome) && control ? 'unsupported' : 'kept';
