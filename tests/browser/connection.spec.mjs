@@ -134,6 +134,6 @@ test('Scan tells namesakes apart, marks saved motors, and shows names as text', 
   );
   await app.tap('Add device');
   await expect(app.button('Roof vent, ID ending 2A11, Firmware 1.4.2 · Saved')).toBeVisible();
-  await expect(app.button('Roof vent, ID ending 2B18, Firmware 1.3.0')).toContainText(/-\d\d dBm/);
+  await expect(app.button('Roof vent, ID ending 2B18, Firmware 1.3.0')).toContainText(/-\d\d\sdBm/);
   await expect(app.text('<b>x</b>')).toBeVisible();
 });

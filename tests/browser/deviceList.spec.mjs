@@ -9,6 +9,8 @@ async function openWithSaved(app, page, count) {
   });
   await page.reload();
   await expect(app.button(/^Roof vent, In range/)).toBeVisible();
+  // The rows get their swipes just after they are shown.
+  await app.pass(500);
 }
 
 async function swipe(page, row, distance) {

@@ -24,13 +24,13 @@ interface FaceProps {
   name: string;
   nowWallMs: number;
   isCramped: boolean;
+  openRowRef: RefObject<SwipeableMethods | null>;
   onChoose(id: string, name: string): void;
   onTask(task: RecordTask): void;
 }
 
 interface Props extends FaceProps {
   index: number;
-  openRowRef: RefObject<SwipeableMethods | null>;
 }
 
 /** A swipe costs more to mount than its row. So that launch does not wait, the rows get theirs one after another. */
@@ -45,7 +45,7 @@ function lastSeen(iso: string | null, nowWallMs: number): string {
   return `Last seen ${nowWallMs - wallMs < MINUTE_MS ? 'just now' : moment(wallMs).from(nowWallMs)}`;
 }
 
-function Face({ record, name, nowWallMs, isCramped, onChoose, onTask }: FaceProps) {
+function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask }: FaceProps) {
   const { id } = record;
   const { scanner, lastVisits } = useServices();
   const heard = useStore(scanner.store, (state) => state.nearby.get(id));
@@ -56,6 +56,8 @@ function Face({ record, name, nowWallMs, isCramped, onChoose, onTask }: FaceProp
   const battery = `Last battery ${percent(record.lastBatteryPct)}`;
   const signal = isReachable && heard.rssi !== null ? withUnit(heard.rssi, 'dBm') : null;
   const visitTime = visit ? timeWithDay(visit.atWallMs, nowWallMs) : '';
+  // While a row is swiped open a tap only closes it, so that the end of a swipe cannot count as a tap.
+  const tap = (act: () => void) => (openRowRef.current ? openRowRef.current.close() : act());
 
   return (
     <View style={[listRow.cell, listRow.ruled]}>
@@ -63,7 +65,7 @@ function Face({ record, name, nowWallMs, isCramped, onChoose, onTask }: FaceProp
         label={[name, presence, battery, visit?.words, visitTime].filter(Boolean).join(', ')}
         accessibilityHint={signal ? `Signal ${signal}` : undefined}
         testID={`saved-${id}`}
-        onPress={() => onChoose(id, name)}
+        onPress={() => tap(() => onChoose(id, name))}
         style={listRow.cell}
       >
         <View style={[listRow.row, styles.besideOptions]}>
@@ -85,7 +87,7 @@ function Face({ record, name, nowWallMs, isCramped, onChoose, onTask }: FaceProp
       </Touchable>
       <Touchable
         label={`Options for ${name}`}
-        onPress={() => onTask({ kind: 'menu', record, name })}
+        onPress={() => tap(() => onTask({ kind: 'menu', record, name }))}
         style={styles.more}
       >
         <AppIcon name="dots-vertical" />
@@ -94,8 +96,8 @@ function Face({ record, name, nowWallMs, isCramped, onChoose, onTask }: FaceProp
   );
 }
 
-export const SavedRow = memo(function SavedRow({ index, openRowRef, ...faceProps }: Props) {
-  const { record, name, onTask } = faceProps;
+export const SavedRow = memo(function SavedRow({ index, ...faceProps }: Props) {
+  const { record, name, openRowRef, onTask } = faceProps;
   const canSwipe = useHasLasted(true, ((index % TURNS) + 1) * SWIPE_TURN_MS);
   if (!canSwipe) return <Face {...faceProps} />;
   return (

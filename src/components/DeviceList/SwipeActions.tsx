@@ -60,14 +60,12 @@ export function SwipeActions({ name, openRowRef, onAction, children }: Props) {
       containerStyle={listRow.cell}
       childrenContainerStyle={listRow.cell}
     >
-      {/* The end of a swipe must not count as a tap. */}
-      <View style={[listRow.cell, isOpen && styles.untouchable]}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
   actions: { flexDirection: 'row', width: 220 },
   action: { flexGrow: 1, borderRadius: 0, paddingHorizontal: 0 },
 });
