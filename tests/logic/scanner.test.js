@@ -174,6 +174,19 @@ test('a motor that slows its advertising stays in range', async () => {
   expect(seen).toEqual(new Set([true]));
 });
 
+test('a motor that could not be reached is not in range on return', async () => {
+  const rig = createRig();
+  const release = rig.services.scanner.want('presence');
+  await rig.clock.advance(2000);
+  rig.motor.inRange = false;
+  release();
+  await rig.clock.result(rig.live.open(MOTOR_ID), 60_000);
+  rig.live.close();
+  rig.services.scanner.want('presence');
+  await rig.clock.advance(100);
+  expect(isInRange(rig)).toBe(false);
+});
+
 test('a motor that went while nothing listened for a minute is not in range on return', async () => {
   const rig = createRig();
   rig.services.scanner.want('presence');

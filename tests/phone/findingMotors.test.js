@@ -123,6 +123,7 @@ describe('obstacles', () => {
     await happen(() => radio.setState('off'));
     expect(text('Bluetooth is off')).toBeOnTheScreen();
     expect(timesSpoken(/Bluetooth is off/)).toBe(1);
+    expect(button('Sort nearest first')).toBeDisabled();
     await happen(() => radio.setState('on'), 1000);
     expect(screen.queryByText('Bluetooth is off')).toBeNull();
     expect(button(/^Roof vent, In range/)).toBeOnTheScreen();

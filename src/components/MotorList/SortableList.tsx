@@ -1,7 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useServices } from '../../context/services';
+import { isObstructed } from '../../services/scan/Scanner';
 import { Announcement } from '../common/Announcement';
 import { Button } from '../common/Button';
 import { page } from '../common/page';
@@ -23,6 +26,7 @@ const STAY_PUT = { disabled: true };
 
 /** The rows of Scan or the Device list, under a band with their count and the sort control. */
 export function SortableList({ title, ids, columns, renderRow, ...listProps }: Props) {
+  const cannotListen = useStore(useServices().scanner.store, isObstructed);
   const list = useRef<FlashListRef<string>>(null);
   const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
   const { orderedIds, isSorted, isListening, sort, sortNow } = useNearestFirst(ids, toTop);
@@ -34,6 +38,7 @@ export function SortableList({ title, ids, columns, renderRow, ...listProps }: P
       title={isSorted ? 'Nearest first' : 'Sort'}
       label="Sort nearest first"
       icon={isSorted ? 'refresh' : 'sort-ascending'}
+      disabled={ids.length === 0 || cannotListen}
       onPress={sort}
     />
   );

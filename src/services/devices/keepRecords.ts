@@ -27,6 +27,8 @@ export function keepRecords(devices: SavedDevices, scanner: Scanner, motor: Live
       save(before);
       if (now.problem === null && before.deviceId !== null) scanner.noteInRange(before.deviceId);
     }
+    // It may have gone since it was last heard, so it is not in range until it is heard again.
+    if (id !== null && now.problem === 'unreachable') scanner.take(id);
     if (id === null || !isLinkUp(now)) return;
 
     // The link is up only once the device has proved to be one of the maker's motors.

@@ -26,7 +26,8 @@ export type ScanKind = 'search' | 'presence';
 /** Presence scans leave some of Android's starts for scans that a person asks for. */
 const PRESENCE_STARTS_ALLOWED = 3;
 const RENEWAL_CHECK_MS = 250;
-const CAN_LISTEN: readonly ScanPhase['kind'][] = ['scanning', 'delayed', 'done'];
+
+export const isObstructed = ({ phase }: ScanState) => phase.kind === 'blocked' || phase.kind === 'explainLocation';
 
 /** Runs the one system scan on behalf of whichever screen wants it, and starts it again when an obstacle clears. */
 export class Scanner {
@@ -118,12 +119,11 @@ export class Scanner {
    * advertises rarely makes that a long wait.
    */
   async renewSignals(ids: readonly string[]): Promise<void> {
-    if (!CAN_LISTEN.includes(this.phase.kind)) return;
     this.stopRenewing();
     const renewal = (this.renewal = new Lifetime(this.clock));
     const sinceMs = this.clock.now();
     this.list.forgetSignals();
-    this.start({ startsAllowed: STARTS_ALLOWED });
+    if (this.phase.kind !== 'starting') this.start({ startsAllowed: STARTS_ALLOWED });
 
     await renewal.pause(TIME_LIMITS.freshSignal);
     const isWaiting = () => this.phase.kind === 'delayed' || ids.some((id) => this.list.isStillAwaited(id, sinceMs));
