@@ -4,7 +4,17 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../src/components/common/AppText';
 import { isAndroid } from '../support/phone';
-import { button, happen, launchConnected, openTab, pass, reading, systemBack, tap } from '../support/phoneApp';
+import {
+  button,
+  happen,
+  launchConnected,
+  openTab,
+  pass,
+  reading,
+  systemBack,
+  tap,
+  tapInSamePlace,
+} from '../support/phoneApp';
 
 const FINGER = { nativeEvent: { pageX: 90, pageY: 300 } };
 const touchStop = () => happen(() => fireEvent(button('Stop'), 'touchStart', FINGER));
@@ -30,6 +40,18 @@ test("a scroll that begins on a still motor's Stop leaves Auto on, and a whole t
   await touchStop();
   expect(controller.autoMode).toBe(true);
   await happen(() => fireEvent.press(button('Stop'), FINGER));
+  expect(stopsIn(heard)).toBe(1);
+});
+
+test('a double tap that opens a dialog lands on its Stop only if the motor may be moving', async () => {
+  const { heard } = await launchConnected();
+  await tap('About this motor', 100);
+  await tapInSamePlace('Stop', 600);
+  expect(stopsIn(heard)).toBe(0);
+  await tap('Done');
+  await tap('Open', 1000);
+  await tap('About this motor', 100);
+  await tapInSamePlace('Stop');
   expect(stopsIn(heard)).toBe(1);
 });
 

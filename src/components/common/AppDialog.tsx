@@ -52,7 +52,7 @@ export function AppDialog({ title, detail = [], input, stacked, onDismiss, child
         {hasStop && (
           <View style={!isCramped && styles.head}>
             {!isCramped && heading}
-            <StopButton />
+            <StopButton isInDialog />
           </View>
         )}
         <ScrollView contentContainerStyle={styles.scrolled} keyboardShouldPersistTaps="handled">

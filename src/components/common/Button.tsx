@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
@@ -15,7 +16,7 @@ const LOOKS = {
   textOnDark: { fill: 'transparent', ink: colors.white },
 };
 
-interface Props {
+interface Props extends Pick<ComponentProps<typeof Touchable>, 'actsOnTouch' | 'takesQuickTap'> {
   title: string;
   /** For when the title alone would not tell it from another button. */
   label?: string;
@@ -25,14 +26,13 @@ interface Props {
   large?: boolean;
   disabled?: boolean;
   busy?: boolean;
-  actsOnTouch?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Paper's button keeps its title to one line, which clips at large font sizes. This one wraps. */
 export function Button(props: Props) {
-  const { title, label = title, look = 'text', icon, large, disabled, busy, actsOnTouch, onPress, style } = props;
+  const { title, label = title, look = 'text', icon, large, disabled, busy, onPress, style, ...touch } = props;
   const { fill, ink } = LOOKS[look];
   const color = disabled ? colors.muted : ink;
   const backgroundColor = disabled && fill !== 'transparent' ? colors.line : fill;
@@ -41,7 +41,7 @@ export function Button(props: Props) {
       label={label}
       disabled={disabled}
       aria-busy={busy}
-      actsOnTouch={actsOnTouch}
+      {...touch}
       onPress={() => onPress()}
       style={[styles.button, large && styles.large, { backgroundColor }, style]}
     >

@@ -7,11 +7,13 @@ import { Button } from './Button';
 
 interface Props {
   look?: 'danger' | 'onRed';
+  /** A dialog can open under the finger, where the second half of a double tap would land on this. */
+  isInDialog?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Enabled whenever the link is up, whatever else is going on. */
-export function StopButton({ look = 'danger', style }: Props) {
+export function StopButton({ look = 'danger', isInDialog, style }: Props) {
   const actions = useMotorActions();
   const linkUp = useLive(isLinkUp);
   const pending = useLive((state) => isPending(state, 'stop'));
@@ -26,6 +28,7 @@ export function StopButton({ look = 'danger', style }: Props) {
       disabled={!linkUp}
       busy={pending}
       actsOnTouch={isUrgent}
+      takesQuickTap={isUrgent || !isInDialog}
       onPress={() => actions.stop()}
       style={style}
     />

@@ -15,6 +15,8 @@ interface Props extends Omit<PressableProps, 'style'> {
   label: string;
   /** Acts as the finger lands, so that a slip or a scroll cannot cancel the tap. */
   actsOnTouch?: boolean;
+  /** Takes a tap even just after one in the same place. Only a Stop may. */
+  takesQuickTap?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,10 +27,9 @@ interface Finger {
 }
 
 /** Anything that can be tapped: named, big enough for a glove, visibly pressed, and safe from a double tap. */
-export function Touchable({ label, actsOnTouch, style, onPress, ...rest }: Props) {
+export function Touchable({ label, actsOnTouch, takesQuickTap, style, onPress, ...rest }: Props) {
   const checked = rest['aria-checked'];
-  // Stop is known by its name, so that no Stop anywhere can be left without its exemption.
-  const takesTap = useTapGuard(`${label} ${checked}`, label === 'Stop');
+  const takesTap = useTapGuard(`${label} ${checked}`, takesQuickTap);
   const act = (event: GestureResponderEvent) => takesTap(event) && onPress?.(event);
 
   const finger = useRef<Finger | null>(null);
