@@ -50,10 +50,11 @@ for (const [name, viewport] of [['phone'], ['tablet', TABLET]]) {
   });
 }
 
-/** Scales text as a phone's font setting does, and lists what is cut off. Icons, drawings and tabs keep their size. */
+/** Scales text as a phone's font setting does, and lists what is cut off. It skips what a phone does not scale. */
 function clippedText(scale) {
   const shown = (element) =>
-    element.checkVisibility() && !element.closest('[aria-hidden="true"], [aria-live], svg, [role="tablist"]');
+    element.checkVisibility() &&
+    !element.closest('[aria-hidden="true"], [aria-live], svg, [role="tablist"], [data-testid="signal"]');
   const texts = [...document.querySelectorAll('#root *')]
     .filter(
       (element) =>

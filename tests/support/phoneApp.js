@@ -38,9 +38,8 @@ export function tap(target, thenMs) {
 }
 
 /** A tap where the last one was, on whatever is there now. */
-export async function tapInSamePlace(target, thenMs = 250) {
-  fireEvent.press(find(target), { nativeEvent: { pageX: 100, pageY: fingerY } });
-  await pass(thenMs);
+export function tapInSamePlace(target, thenMs) {
+  return happen(() => fireEvent.press(find(target), { nativeEvent: { pageX: 100, pageY: fingerY } }), thenMs);
 }
 
 export const openTab = (name) => tap(screen.getByLabelText(name), 500);

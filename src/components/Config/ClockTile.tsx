@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import { timePattern } from '../../motor/wording/timeOfDay';
 import { useFreshClock } from '../../hooks/useFreshClock';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
@@ -11,6 +10,7 @@ import { useSampled } from '../../hooks/useSampled';
 import { formatZoned, phoneTime, type ZonedTime } from '../../motor/protocol/zonedTime';
 import { clockTrouble, countedOn } from '../../motor/rules/clockDrift';
 import { DASH } from '../../motor/wording/format';
+import { timePattern } from '../../motor/wording/timeOfDay';
 import { isCurrent, isReady, offers } from '../../services/live/state';
 import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';

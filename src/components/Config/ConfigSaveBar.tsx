@@ -3,10 +3,10 @@ import { Keyboard } from 'react-native';
 
 import { useServices } from '../../context/services';
 import { useDrafts } from '../../hooks/useDrafts';
+import { useLive } from '../../hooks/useLive';
 import type { ConfigSettings } from '../../motor/protocol/settings';
 import { CONFIG_FIELDS, limitWarning } from '../../motor/rules/configRules';
 import { CONTROL_LABELS } from '../../motor/wording/controls';
-import { useLive } from '../../hooks/useLive';
 import { SaveBar } from '../common/SaveBar';
 import { useAskFirst } from '../common/useAskFirst';
 

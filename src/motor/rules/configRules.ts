@@ -60,17 +60,11 @@ export function reviewConfig(texts: Partial<ConfigTexts>, config: Config | null)
 /** What to say before saving a maximum opening that the motor is already past. */
 export function limitWarning(maxOpenPct: number | undefined, positionPct: number | null | undefined): string | null {
   if (maxOpenPct === undefined || positionPct == null || maxOpenPct >= positionPct) return null;
-  return `Its next move closes it to ${percent(maxOpenPct)}.`;
+  return `The next move closes it to ${percent(maxOpenPct)}.`;
 }
 
 /** What to say of a low-battery threshold that would block the motor at once. */
 export function batteryWarning(lowBatteryPct: number | undefined, batteryPct: number | null): string | null {
   if (lowBatteryPct === undefined || batteryPct === null || lowBatteryPct <= batteryPct) return null;
   return `The battery is at ${percent(batteryPct)}. The motor will not open or close until it charges to ${percent(lowBatteryPct)}.`;
-}
-
-/** One change a message, ordered so that the maximum run duration covers the travel time after each. */
-export function singly<K extends string>(fields: K[], raisesTravelTime: boolean): K[] {
-  const first = raisesTravelTime ? 'maxRunS' : 'travelTimeS';
-  return [...fields.filter((field) => field === first), ...fields.filter((field) => field !== first)];
 }
