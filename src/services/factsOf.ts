@@ -1,8 +1,7 @@
 import type { Schedule } from '../motor/protocol/messages';
-import { countedOn } from '../motor/rules/clockDrift';
 import { demandOf, type MotorFacts } from '../motor/rules/motorFacts';
 import type { Draft } from './drafts/Drafts';
-import { ambientOf, isAcknowledging, isCurrent, offers, type LiveState } from './live/state';
+import { ambientOf, isAcknowledging, isCurrent, motorTimeOf, offers, type LiveState } from './live/state';
 
 const NO_SCHEDULE: Schedule = { enabled: false, openTime: null, closeTime: null };
 
@@ -34,11 +33,8 @@ export function reportedFacts(live: LiveState): Omit<MotorFacts, 'motorTime'> {
   };
 }
 
-/** The motor's clock, counted on from its last reading. */
-export function motorTimeAt(live: LiveState, nowMs: number): MotorFacts['motorTime'] {
-  const read = isCurrent(live, 'config') ? live.config?.deviceClock : null;
-  return read ? countedOn(read, nowMs - live.configAtMs) : null;
-}
+export const motorTimeAt = (live: LiveState, nowMs: number) =>
+  isCurrent(live, 'config') ? motorTimeOf(live, nowMs) : null;
 
 /** What can be relied on of the open motor at this moment. */
 export const factsOf = (live: LiveState, nowMs: number): MotorFacts => ({

@@ -170,7 +170,7 @@ describe.each([
   test('a refused Open gives its reason, or with no replies says that nothing was seen', async () => {
     const { motor } = await connect();
     motor.quirks.refuseWith = 'BUSY';
-    await tap('Open', 3250);
+    await tap('Open', dialect.repliesOn ? 500 : 10_000);
     expect(reading('toast')).toHaveTextContent(dialect.repliesOn ? /Open refused.*busy/ : /Open not confirmed/);
   });
 });
