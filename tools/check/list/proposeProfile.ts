@@ -43,39 +43,59 @@ function fieldsFor(channel: ReadingChannel, characteristic?: SampledCharacterist
   return (characteristic && faultListIn(characteristic)?.entries.find(isObject)) ?? {};
 }
 
-function assignChannels(characteristics: SampledCharacteristic[]): Map<Channel, SampledCharacteristic> {
-  const assigned = new Map<Channel, SampledCharacteristic>();
-  const scoreOf = (channel: ReadingChannel, each: SampledCharacteristic) =>
-    channel === 'faults' ? (faultListIn(each) ? Infinity : 0) : matchKeys(channel, fieldsFor(channel, each)).size;
-  const free = () => characteristics.filter((each) => ![...assigned.values()].includes(each));
+type Assignment = Map<Channel, SampledCharacteristic>;
 
+const isTaken = (assigned: Assignment, characteristic: SampledCharacteristic) =>
+  [...assigned.values()].includes(characteristic);
+
+/** The best fit first, and none that another fits as well. */
+function assignBySamples(assigned: Assignment, characteristics: SampledCharacteristic[]): void {
+  const scoreOf = (channel: ReadingChannel, each: SampledCharacteristic) => {
+    if (channel !== 'faults') return matchKeys(channel, fieldsOf(each.sample)).size;
+    return faultListIn(each) ? LEAST_MATCHES : 0;
+  };
   const fits = READING_CHANNELS.flatMap((channel) =>
     characteristics
       .filter((each) => canBe(channel, each))
       .map((each) => ({ channel, each, score: scoreOf(channel, each) })),
-  );
-  for (const { channel, each, score } of fits
-    .filter((fit) => fit.score >= LEAST_MATCHES)
-    .sort((a, b) => b.score - a.score || 0)) {
-    const rivals = fits.filter((fit) => fit.score === score && (fit.channel === channel) !== (fit.each === each));
-    const isTied = rivals.some((rival) => !assigned.has(rival.channel) && free().includes(rival.each));
-    if (!isTied && !assigned.has(channel) && free().includes(each)) assigned.set(channel, each);
-  }
+  ).sort((a, b) => b.score - a.score);
+  const isOpen = ({ channel, each }: (typeof fits)[number]) => !assigned.has(channel) && !isTaken(assigned, each);
 
-  // What is left is told by its properties alone, where only one characteristic has them.
-  const readableWritable = ['config', 'schedule'] as const;
-  for (const channel of ['command', ...readableWritable, 'faults', 'counters', 'status', 'environment'] as const) {
-    const isPlain = (each: SampledCharacteristic) =>
-      channel !== 'command' || !isObject(each.sample?.value) || !canBe('config', each);
-    const [only, ...others] = free().filter((each) => canBe(channel, each) && isPlain(each));
-    const hasTwin = CHANNELS.some(
-      (other) =>
-        other !== channel &&
-        !assigned.has(other) &&
-        String(CHARACTERISTICS[other].abilities) === String(CHARACTERISTICS[channel].abilities),
-    );
-    if (only && others.length === 0 && !hasTwin && !assigned.has(channel)) assigned.set(channel, only);
+  for (const fit of fits.filter(({ score }) => score >= LEAST_MATCHES)) {
+    const rivals = fits.filter((other) => other !== fit && (other.channel === fit.channel || other.each === fit.each));
+    const isTied = rivals.some((rival) => rival.score === fit.score && isOpen(rival));
+    if (isOpen(fit) && !isTied) assigned.set(fit.channel, fit.each);
   }
+}
+
+/** For a channel whose properties only one remaining characteristic has, and that no other channel has a claim to. */
+function assignByProperties(assigned: Assignment, characteristics: SampledCharacteristic[]): void {
+  // Those that need two properties come first, since they can also do what the others need.
+  const order = ['config', 'schedule', 'faults', 'command', 'counters', 'status', 'environment'] as const;
+  const needsOf = (channel: Channel) => CHARACTERISTICS[channel].abilities;
+  for (const channel of order.filter((each) => !assigned.has(each))) {
+    const rivals = order.filter(
+      (other) => other !== channel && !assigned.has(other) && needsOf(other).length >= needsOf(channel).length,
+    );
+    // Command often notifies too, but Status and Environment are never written.
+    const isClaimed = (each: SampledCharacteristic) =>
+      rivals.some((other) => canBe(other, each) && !(channel === 'command' && needsOf(other).length === 1));
+    const [only, ...others] = characteristics.filter(
+      (each) => !isTaken(assigned, each) && canBe(channel, each) && !isClaimed(each),
+    );
+    if (only && others.length === 0) assigned.set(channel, only);
+  }
+}
+
+function assignChannels(characteristics: SampledCharacteristic[]): Assignment {
+  const assigned: Assignment = new Map();
+  assignBySamples(assigned, characteristics);
+  // After the samples, so that a motor which has the profile's UUIDs in another order is not misread.
+  for (const channel of CHANNELS.filter((each) => !assigned.has(each))) {
+    const known = characteristics.find(({ uuid }) => uuid === CHARACTERISTICS[channel].uuid);
+    if (known && canBe(channel, known) && !isTaken(assigned, known)) assigned.set(channel, known);
+  }
+  assignByProperties(assigned, characteristics);
   return assigned;
 }
 
