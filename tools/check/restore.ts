@@ -1,5 +1,4 @@
 /** Stops the motor and puts it back as it was found, however the check ended. It says only what it has then seen. */
-import { KEYS } from '../../src/motor/profile';
 import { settingsIn, type SettingGroup } from '../../src/motor/protocol/settings';
 import { NOTIFYING_CHANNELS } from './Probe';
 import { commandOf } from './Replies';
@@ -7,8 +6,8 @@ import { newFaults, type Session } from './session';
 import { describeStatus, isMoving, isReadable, numberOr, type Status } from './traffic';
 import { seconds, WAIT_MS } from './waiting';
 import { GROUPS } from './write/MotorSettings';
-import { describeValues, namesIn, only, type Values } from './write/ranges';
-import { nextTo } from './write/settingChecks';
+import { clearProvokedFaults, restoreClock, restoreGroup } from './write/putBack';
+import { describeValues, namesIn, only } from './write/ranges';
 
 const ATTEMPTS = 3;
 /** How long a motor that ignores Stop is watched, so that the last lines can say where it ended. */
@@ -33,8 +32,10 @@ async function bringToRest(
   // A position in whole per cent changes only every few seconds on a slow mechanism.
   const stillMs = Math.max(WAIT_MS.store, numberOr(settings.found.travelTimeS, 0) * 20);
   const endMs = probe.clock.now() + RUNAWAY_MS;
-  let hasWarned = false;
-  for (let round = 0; ; round++) {
+  if (isMoving(probe.status) && probe.status.atMs >= connectedAtMs) {
+    print('The motor is still moving after Stop. Cut its power if it is not safe to let it run on.');
+  }
+  for (;;) {
     await replies.ask('command', commandOf('stop'));
     if (probe.status.autoMode) await replies.ask('command', commandOf('autoOff'));
     if (probe.status.atMs >= connectedAtMs) await probe.until(() => !isMoving(probe.status));
@@ -47,75 +48,20 @@ async function bringToRest(
     await probe.refresh('status');
     if (!isReadable(probe.status)) return null;
     // A moving motor keeps reporting, so silence on a new connection outdates what the last one heard.
-    if (probe.status.atMs < connectedAtMs)
+    if (probe.status.atMs < connectedAtMs) {
       return `The motor has reported no movement for ${seconds(stillMs)} since Stop.`;
+    }
     if (![first, ...seen.statuses()].some(stirs)) return `The motor is at rest, ${describeStatus(probe.status)}.`;
     if (probe.clock.now() > endMs) return null;
-    if (round > 0 && !hasWarned)
-      print('The motor is not obeying Stop. Cut its power if it is not safe to let it run on.');
-    hasWarned ||= round > 0;
   }
-}
-
-/** @returns whether the motor has been heard on this group since its last change */
-async function restoreGroup({ probe, settings }: Session, group: SettingGroup, wanted: Values): Promise<boolean> {
-  // A firmware may store a write a while after taking it, and until then looks unchanged.
-  const pending = settings.unconfirmed.get(group);
-  if (pending) await probe.pause(pending.atMs + WAIT_MS.store - probe.clock.now());
-  const isFresh = await settings.look(group);
-  if (isFresh) settings.unconfirmed.delete(group);
-  else if (pending) {
-    // This motor reports only changes, so only a change can show where its settings stand.
-    for (const name of namesIn(pending.values)) await settings.put({ [name]: nextTo(name, wanted[name]) });
-  }
-
-  const left = () => settings.differencesFrom(only(wanted, settingsIn(group)));
-  if (namesIn(left()).length > 0) await settings.put(left());
-  // One at a time, and twice, for a firmware that checks each field against the others as they stand.
-  if (namesIn(left()).length > 1 && group !== 'schedule') {
-    for (const name of [...namesIn(left()), ...namesIn(left())])
-      if (name in left()) await settings.put(only(wanted, [name]));
-  }
-  return !settings.unconfirmed.has(group) || namesIn(left()).length > 0;
-}
-
-/** @returns whether the clock is as it was found */
-async function restoreClock({ motorClock }: Session): Promise<boolean> {
-  if (!motorClock.wasSet || !motorClock.found) return true;
-  // Even a clock that shows the right moment may be in the wrong time zone.
-  return (await motorClock.set(motorClock.found)).isInPlace;
-}
-
-/** Puts back Config, the thermostat and the clock. The schedule stays off, because it could move the motor. */
-export async function restoreSettings(session: Session, progress?: Progress): Promise<void> {
-  for (const group of ['config', 'thermostat'] as const) {
-    if (await restoreGroup(session, group, session.settings.found)) progress?.seenGroups.add(group);
-  }
-  const isClockBack = await restoreClock(session);
-  if (progress) progress.isClockBack = isClockBack;
-}
-
-/** Acknowledges the faults that the check brought on, whose causes have to be gone by now. */
-export async function clearProvokedFaults(session: Session): Promise<void> {
-  const { probe, replies } = session;
-  if (!session.isProvokingFault) return;
-  await probe.refresh('faults');
-  for (const code of newFaults(session)) {
-    await replies.ask('command', commandOf('acknowledge', { [KEYS.code]: code }));
-    if (!(await probe.until(() => !newFaults(session).includes(code), WAIT_MS.store))) await probe.refresh('faults');
-  }
-  session.isProvokingFault = newFaults(session).length > 0;
 }
 
 async function restoreAuto({ probe, replies, autoWasOn }: Session): Promise<boolean> {
   // A motor that reports only changes has nothing to say of an Auto that stayed off.
   if (!autoWasOn && !probe.status.autoMode) return true;
-  const seen = probe.watch();
-  const wasInPlace = probe.status.autoMode === autoWasOn;
-  await replies.ask('command', commandOf(autoWasOn ? 'autoOn' : 'autoOff'));
   const isInPlace = () => probe.status.autoMode === autoWasOn;
-  if (!(await probe.until(() => isInPlace() && (wasInPlace || seen.statuses().length > 0), WAIT_MS.store)))
-    await probe.refresh('status');
+  await replies.ask('command', commandOf(autoWasOn ? 'autoOn' : 'autoOff'));
+  if (!(await probe.until(isInPlace, WAIT_MS.store))) await probe.refresh('status');
   return isInPlace();
 }
 
@@ -141,7 +87,10 @@ async function attempt(session: Session, progress: Progress): Promise<void> {
     progress.rest = await bringToRest(session, connectedAtMs);
   }
   const restoring = probe.watch();
-  await restoreSettings(session, progress);
+  for (const group of ['config', 'thermostat'] as const) {
+    if (await restoreGroup(session, group, settings.found)) progress.seenGroups.add(group);
+  }
+  progress.isClockBack = await restoreClock(session);
   await clearProvokedFaults(session);
   if (await restoreGroup(session, 'schedule', settings.found)) progress.seenGroups.add('schedule');
 
@@ -151,6 +100,7 @@ async function attempt(session: Session, progress: Progress): Promise<void> {
     NOTIFYING_CHANNELS.forEach((channel) => probe.subscribe(channel));
   }
   for (const group of GROUPS) await settings.look(group);
+  // Putting a setting back can itself start a faulty firmware.
   if (await probe.until(() => restoring.statuses().some(isMoving), WAIT_MS.report)) {
     session.mayBeMoving = true;
     progress.rest = null;
@@ -180,7 +130,9 @@ function whatIsLeft(session: Session, progress: Progress): string[] {
   const lastStatus = isReadable(probe.status)
     ? `It last reported ${describeStatus(probe.status)}.`
     : 'It has sent no Status that can be read.';
-  const auto = JSON.stringify(commandOf(autoWasOn ? 'autoOn' : 'autoOff'));
+  const autoCommand = JSON.stringify(commandOf(autoWasOn ? 'autoOn' : 'autoOff'));
+  const isAutoKnown = probe.isConnected && probe.status.autoMode === !autoWasOn;
+  const auto = isAutoKnown ? `was left ${autoWasOn ? 'off' : 'on'}` : 'may not be as found';
   return [
     session.mayBeMoving && !progress.rest && `${WARNING} ${lastStatus}`,
     ...settingsLeft(session, progress),
@@ -188,7 +140,7 @@ function whatIsLeft(session: Session, progress: Progress): string[] {
     session.isProvokingFault && 'A fault that the check brought on may still be listed. Acknowledge it in the app.',
     !progress.isAutoBack &&
       (autoWasOn || probe.status.autoMode || session.mayBeMoving) &&
-      `Auto may not be as found. It should be: ${auto}`,
+      `Auto ${auto}. It should be: ${autoCommand}`,
   ].filter((line) => typeof line === 'string');
 }
 

@@ -46,6 +46,7 @@ export const WRITE_RULES = {
   'replies-agree': spec('A message that is obeyed is not refused'),
   'config-write': spec('Each Config setting can be written across its range, and changes no other'),
   'thermostat-write': spec('The setpoint and the hysteresis can be written across their ranges'),
+  'report-on-change': assumed('Environment is sent when it changes', 'asks for it again, where it can'),
   'schedule-write': spec('A written schedule reads back'),
   'range-refused': assumed('A value outside its range is refused, or brought within it'),
   'whole-write': assumed('A write that is refused changes nothing'),
@@ -81,6 +82,7 @@ export const MOVE_RULES = {
   'overcurrent-trips': spec('A current above the overcurrent threshold stops the run and lists a fault'),
   'overcurrent-code': assumed('That fault has the code that profile.ts gives it', 'would describe it wrongly'),
   'fault-blocks': assumed('An unacknowledged fault blocks Open and Close', 'disables those buttons itself'),
+  'stop-never-blocked': spec('Neither a low battery nor a fault gets Stop refused'),
   'fault-acknowledged': spec('An acknowledgement clears the fault that it names, and no other'),
 };
 

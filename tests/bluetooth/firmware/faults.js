@@ -144,6 +144,11 @@ export const WRITE_FAULTS = [
     storing(({ hysteresisC: _dropped, ...fields }) => fields),
   ),
   fault(
+    'report-on-change',
+    'keeps a new setpoint to itself',
+    wrap('reportChange', (report, _firmware, channel) => channel === 'environment' || report(channel)),
+  ),
+  fault(
     'schedule-write',
     'refuses an overnight schedule',
     wrap('validate', (validate, _firmware, group, fields) =>
@@ -436,6 +441,16 @@ export const MOVE_FAULTS = [
     'fault-blocks',
     'moves with a fault',
     wrap('block', (block) => (block() === 'FAULT' ? null : block())),
+  ),
+  fault(
+    'stop-never-blocked',
+    'refuses Stop on a low battery',
+    wrap('stop', (stop, firmware) => firmware.block() ?? stop()),
+  ),
+  fault(
+    'settings-hold',
+    'switches its schedule off when the phone leaves',
+    onDisconnect(({ settings }) => (settings.enabled = false)),
   ),
   fault(
     'fault-acknowledged',

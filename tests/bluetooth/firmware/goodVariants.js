@@ -95,7 +95,7 @@ export const GOOD_VARIANTS = [
       every(2_000, (firmware) => firmware.report('status')),
       every(20_000, (firmware) => firmware.report('environment')),
     ),
-    ['report-on-subscription'],
+    ['report-on-subscription', 'report-on-change'],
   ),
   good(
     'signs its current',

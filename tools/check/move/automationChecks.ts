@@ -2,6 +2,7 @@
 import { KEYS } from '../../../src/motor/profile';
 import { listen } from '../read/readChecks';
 import type { RuleName } from '../rules';
+import type { Session } from '../session';
 import { fieldsOf, isMoving, numberOr } from '../traffic';
 import { seconds, WAIT_MS } from '../waiting';
 import { isAllowed } from '../write/ranges';
@@ -80,13 +81,22 @@ async function checkCrossing(driver: Driver, direction: Direction): Promise<void
   await driver.halt();
 }
 
-/** Auto and the counters have to outlast the link. Auto is tried only where it can be kept from moving the motor. */
+/** Switches the schedule on, with times that are hours away. @returns whether it is on */
+async function enableDistantSchedule(session: Session): Promise<boolean> {
+  const time = await session.motorClock.read();
+  if (!time) return false;
+  const [openTime, closeTime] = [6, 7].map((hours) => time().add(hours, 'h').format('HH:mm'));
+  return checkWrite(session, { enabled: true, openTime, closeTime });
+}
+
+/** Auto, the schedule's switch and the counters have to outlast the link. Auto is tried only where it can be kept from moving the motor. */
 export async function checkReconnect(driver: Driver): Promise<void> {
   const { session } = driver;
-  const { probe, findings, replies } = session;
+  const { probe, findings, replies, settings } = session;
   const triesAuto = !obstacleToTemperature(driver);
+  await driver.runToEnd('closing');
+  const isScheduleOn = await enableDistantSchedule(session);
   if (triesAuto) {
-    await driver.runToEnd('closing');
     await makeAir(driver, 'cold');
     await switchAutoOn(driver);
   }
@@ -101,6 +111,10 @@ export async function checkReconnect(driver: Driver): Promise<void> {
     findings.judge('auto-switches', !driver.status.autoMode && 'Auto went off with the link', seen);
   } else findings.skip('auto-switches', 'that Auto outlasts the link');
   await driver.halt();
+  if (!isScheduleOn) return;
+  await settings.look('schedule');
+  findings.judge('settings-hold', !settings.holds({ enabled: true }) && 'the schedule went off with the link', seen);
+  await settings.require({ enabled: false });
 }
 
 export async function checkTemperatureRule(driver: Driver): Promise<void> {

@@ -2,11 +2,12 @@
 import { FAULT_CODES, KEYS, REFUSALS } from '../../../src/motor/profile';
 import { SETTINGS } from '../../../src/motor/protocol/settings';
 import { commandOf } from '../Replies';
-import { clearProvokedFaults } from '../restore';
+
 import type { RuleName } from '../rules';
 import { batteryPctOf, newFaults, type Session } from '../session';
 import { isMoving, refusalOf } from '../traffic';
 import { CheckEnded, seconds, WAIT_MS } from '../waiting';
+import { clearProvokedFaults } from '../write/putBack';
 import { checkWrite } from '../write/settingChecks';
 import { UNUSED_FAULT_CODE } from '../write/writeChecks';
 import { WAYS, type Direction, type Driver } from './Driver';
@@ -24,7 +25,12 @@ async function checkBlocked(driver: Driver, rule: RuleName, direction: Direction
   findings.judge(rule, hasMoved && `it obeyed ${WAYS[direction].command}`, seen);
   if (!hasMoved) await replies.settle();
   const refusal = refusalOf(seen.sent().at(-1)?.reply);
+  const stopping = probe.watch();
   await driver.halt();
+  const { reply } = stopping.sent().at(-1) ?? {};
+  const stopRefusal = refusalOf(reply);
+  const isBlocked = stopRefusal === REFUSALS.lowBattery || stopRefusal === REFUSALS.fault;
+  if (reply) findings.judge('stop-never-blocked', isBlocked && `it was refused with ${stopRefusal}`, stopping);
   return refusal;
 }
 

@@ -1,8 +1,8 @@
 /** Each setting at both ends of its range, just past them, and across a reconnect. */
 import { REFUSALS } from '../../../src/motor/profile';
 import { SETTINGS, settingsIn, type SettingGroup, type SettingName } from '../../../src/motor/protocol/settings';
-import type { RuleName } from '../rules';
 import { isRefused } from '../Replies';
+import type { RuleName } from '../rules';
 import { batteryPctOf, type Session } from '../session';
 import { numberOr, refusalOf } from '../traffic';
 import { groupOf } from './MotorSettings';

@@ -2,14 +2,15 @@
 import { KEYS, REFUSALS } from '../../../src/motor/profile';
 import { listen } from '../read/readChecks';
 import { commandOf } from '../Replies';
-import { restoreSettings } from '../restore';
+
 import { runSteps, type Session } from '../session';
 import { describeStatus, faultsOf, isMoving, refusalOf, type Json } from '../traffic';
-import { CheckEnded, WAIT_MS } from '../waiting';
+import { CheckEnded, seconds, WAIT_MS } from '../waiting';
 import type { Time } from './MotorClock';
 import { GROUPS } from './MotorSettings';
+import { restoreClock, restoreGroup } from './putBack';
 import { describeValues, namesIn, only, onTheWire, type Values } from './ranges';
-import { changeSlightly, checkRanges, checkWrite } from './settingChecks';
+import { changeSlightly, checkRanges, checkWrite, nextTo } from './settingChecks';
 
 const SMALL_PACKET_BYTES = 8;
 export const UNUSED_FAULT_CODE = 9_999;
@@ -30,16 +31,31 @@ async function switchAutomationOff(session: Session): Promise<void> {
 }
 
 /** Ends the check as soon as the motor moves, which nothing that is written here should make it do. */
-export function guardRest({ probe, findings, settings }: Session): () => void {
+function guardRest({ probe, findings, settings }: Session): () => void {
   const seen = probe.watch();
   return () => {
     if (!isMoving(probe.status)) return;
     const hasOwnReason = settings.present.enabled === true || seen.statuses().some((each) => each.hasActiveInput);
-    const sinceLastWrite = () => probe.traffic.slice(probe.traffic.indexOf(probe.sent.at(-1) ?? probe.traffic[0]!));
-    if (!hasOwnReason)
-      findings.judge('stays-at-rest', `it is ${describeStatus(probe.status)}`, { traffic: sinceLastWrite });
+    const lastWrite = { traffic: () => seen.traffic().filter(({ atMs }) => atMs >= (probe.sent.at(-1)?.atMs ?? 0)) };
+    if (!hasOwnReason) findings.judge('stays-at-rest', `it is ${describeStatus(probe.status)}`, lastWrite);
     throw new CheckEnded('the motor began to move unasked');
   };
+}
+
+async function checkReportOnChange({ probe, findings, settings }: Session): Promise<void> {
+  const obstacle = settings.obstacleTo('setpointC');
+  if (obstacle) return findings.skip('report-on-change', obstacle);
+  const seen = probe.watch();
+  const values = { setpointC: nextTo('setpointC', settings.number('setpointC')) };
+  const sent = await settings.send(values);
+  const cameUnasked = await probe.until(() => settings.holds(values), WAIT_MS.store);
+  if (!(await settings.comeIntoPlace(values, sent)))
+    return findings.skip('report-on-change', 'no new setpoint was stored');
+  findings.judge(
+    'report-on-change',
+    !cameUnasked && `a new setpoint was not sent within ${seconds(WAIT_MS.store)}`,
+    seen,
+  );
 }
 
 /** Some other valid value of a harmless setting, so that a write which is ignored shows. */
@@ -139,17 +155,26 @@ async function checkHolding(session: Session): Promise<void> {
   }
 }
 
+/** The schedule stays off, because it could move the motor. */
+async function putSettingsBack(session: Session): Promise<void> {
+  for (const group of ['config', 'thermostat'] as const) await restoreGroup(session, group, session.settings.found);
+  await restoreClock(session);
+}
+
 export async function runWriteChecks(session: Session): Promise<void> {
   const { probe, findings } = session;
   probe.guard = guardRest(session);
   await runSteps(session, [
     ['Switching Auto and the schedule off', () => switchAutomationOff(session)],
     ['Config', () => checkRanges(session, 'config')],
-    ['The setpoint and the hysteresis', () => checkRanges(session, 'thermostat')],
+    [
+      'The setpoint and the hysteresis',
+      () => checkRanges(session, 'thermostat').then(() => checkReportOnChange(session)),
+    ],
     ['The schedule', () => checkRanges(session, 'schedule')],
     ['Split, broken and unknown messages', () => checkUnknown(session).then(() => checkFraming(session))],
     ['The clock, and a reconnect', () => checkHolding(session)],
-    ['Putting the settings back', () => restoreSettings(session)],
+    ['Putting the settings back', () => putSettingsBack(session)],
   ]);
   if (probe.statuses.length > 0) findings.judge('stays-at-rest', false);
 }
