@@ -48,8 +48,8 @@ export const TIME_LIMITS = {
   subscription: 100,
 
   reply: 3_000,
-  /** Silence after which replies that are still owed are taken as lost. */
-  quiet: 3_000,
+  /** A reply that has not come by then is taken as lost. */
+  latestReply: 6_000,
   /** For a reply that was not promised, or a second one to the same message. */
   strayReply: 600,
   /** For commands that were tapped just before leaving the motor. */

@@ -86,8 +86,8 @@ export class Connection {
   }
 
   /** Replies are taken from every channel, so one that cannot notify is passed over. */
-  async subscribe(channel: Channel, isReportDue?: () => boolean): Promise<void> {
-    if (this.can(channel, 'notify')) await this.subscriptions[channel].subscribe(isReportDue);
+  async subscribe(channel: Channel, mustStayOn?: () => boolean): Promise<void> {
+    if (this.can(channel, 'notify')) await this.subscriptions[channel].subscribe(mustStayOn);
   }
 
   /** While the motor moves, long reads that nobody asked for wait, so that they cannot hold up a Stop. */

@@ -4,7 +4,7 @@ import { TIME_LIMITS } from '../timeLimits';
 
 /**
  * Replies carry no id and come in order, so the only one whose owner is certain is the one that leaves none owed:
- * it answers the latest message. Replies that are still owed after a long quiet are taken as lost.
+ * it answers the latest message. Replies that are still owed long after that message are taken as lost.
  */
 export class ReplyLedger {
   private owed = 0;
@@ -26,12 +26,10 @@ export class ReplyLedger {
 
   /** Call when that write has settled, either way. */
   written(): void {
-    this.lostAtMs = this.clock.now() + TIME_LIMITS.reply + TIME_LIMITS.quiet;
+    this.lostAtMs = this.clock.now() + TIME_LIMITS.latestReply;
   }
 
   receive(reply: Reply): void {
-    if (this.owed === 0) return;
-    if (--this.owed === 0) this.tellLatest?.(reply);
-    else this.lostAtMs = Math.max(this.lostAtMs, this.clock.now() + TIME_LIMITS.quiet);
+    if (this.owed > 0 && --this.owed === 0) this.tellLatest?.(reply);
   }
 }

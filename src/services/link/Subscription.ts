@@ -7,9 +7,6 @@ import type { Inbox } from './Inbox';
 import { RANK } from './OperationQueue';
 import type { Transport } from './Transport';
 
-/** Round trips vary, and the first packet may come just after the last of them. */
-const ROUND_TRIP_MARGIN = 1.25;
-
 /** Keeps one characteristic notifying, and turns its packets into messages. */
 export class Subscription {
   packets = 0;
@@ -39,14 +36,12 @@ export class Subscription {
     return this.assembler.bufferedBytes > 0;
   }
 
-  /** Subscribes, again if it has before, unless by its turn a packet has come or a report is due. */
-  async subscribe(isReportDue = () => false): Promise<void> {
-    const packetsBefore = this.packets;
-    const mustStayOn = () => this.stopMonitor && (this.packets > packetsBefore || isReportDue());
+  /** Subscribes, again if it has before. @param mustStayOn is asked when its turn has come */
+  async subscribe(mustStayOn = () => false): Promise<void> {
     let settled: Promise<void> | undefined;
     await this.transport.queue.run(
       () => (this.isMidMessage ? null : RANK.readOrSubscribe),
-      async () => void (settled = mustStayOn() ? undefined : this.start()),
+      async () => void (settled = this.stopMonitor && mustStayOn() ? undefined : this.start()),
     );
     await settled;
   }
@@ -72,7 +67,7 @@ export class Subscription {
     const release = queue.hold(RANK.request);
     await new Promise<void>((resolve) => {
       this.stopWaiting = life.own(resolve);
-      life.after(ROUND_TRIP_MARGIN * roundTrips * watchdog.roundTripMs + TIME_LIMITS.subscription, this.stopWaiting);
+      life.after(roundTrips * watchdog.roundTripMs + TIME_LIMITS.subscription, this.stopWaiting);
     });
     if (watchdog.isLatestFirstTry(name)) {
       // An Open handed over behind a subscription that pairing holds up would run late. A moving motor's Stop matters more.

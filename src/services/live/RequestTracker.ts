@@ -94,15 +94,12 @@ export class RequestTracker {
     if (isConfirmed && (command.isRun || request.kind === 'stop')) this.endRuns(attempt.earlierRuns);
 
     const { outcome } = delivery;
-    const reason = outcome?.result === 'rejected' && outcome.refusal.reason;
     // A value that the motor stores late still corrects the screen.
     if (!isConfirmed && !cannotTakeEffect(outcome) && command.confirmedOn !== 'status') {
       const lateMs = isNotified ? TIME_LIMITS.environmentReport : TIME_LIMITS.lateEffect;
       session.life.after(lateMs, () => void readings.watches[command.confirmedOn].check());
     }
     if (outcome?.result === 'timeout') void readings.recover('noReply');
-    if (reason === 'fault') void readings.recover('refusedForFault');
-    if (reason === 'lowBattery') void readings.recover('refusedForBattery');
     // A firmware may refuse once for each field that it lacks, and no later request must take those replies for its own.
     if (isUnsupported(outcome)) await session.until((state) => state.isInBackground, TIME_LIMITS.strayReply);
     return { outcome, isConfirmed, isChecked };

@@ -23,10 +23,6 @@ export const RECOVERY = {
   noEffect: { channels: SUBSCRIBED, subscribes: true },
   noReply: { channels: ['command'] },
   statusWasMissed: { channels: ['faults', 'command', 'environment', ...STORED], subscribes: true },
-
-  // The app does not send what it knows to be blocked, so such a refusal means that it has missed something.
-  refusedForFault: { channels: ['faults'] },
-  refusedForBattery: { channels: ['environment', 'config'] },
   faultsDisagreeWithStatus: { channels: ['faults'] },
 } as const satisfies Record<string, CheckOptions & { channels: readonly Channel[] }>;
 

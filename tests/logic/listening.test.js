@@ -1,0 +1,217 @@
+/** The link's finer habits, each with the case that needs it. */
+import { isCurrent, isKnownMoving, isStopOwed, mayBeMoving, stopDoubtOf } from '../../src/services/live/state';
+import { DIALECTS } from '../../src/simulator/dialect';
+import { createRig, lateBy, LOSE, MOTOR_ID, once, raiseFaults, uuidOf } from '../support/rig';
+
+const fates = ({ fields }) => fields.map(({ fate }) => fate);
+const unsubscriptions = (rig) => rig.operations.filter((name) => name.startsWith('unsubscribe'));
+
+async function loaded(options) {
+  const rig = await createRig(options).connect();
+  await rig.clock.advance(20 * rig.radio.air.roundTripMs);
+  rig.operations.length = 0;
+  return rig;
+}
+
+/** Fails if Status is grey at any moment of this time. */
+const expectCurrentFor = (rig, ms) => rig.clock.advance(ms, () => expect(isCurrent(rig.state, 'status')).toBe(true));
+
+describe('a subscription stays on', () => {
+  test('during a run, whatever is refreshed or damaged', async () => {
+    const rig = await loaded({ motor: { statusHz: 1 } });
+    await rig.tap('open');
+    await rig.clock.result(rig.actions.refresh());
+    rig.tamper('status', ([packet]) => ({ packets: [packet.subarray(3)] }));
+    await expectCurrentFor(rig, 5000);
+    expect(unsubscriptions(rig)).toEqual([]);
+  });
+
+  test('when a command overtakes a Refresh, and its report is still to come', async () => {
+    const rig = await loaded({ air: { roundTripMs: 200 }, motor: { delays: { startMs: 2500 } } });
+    void rig.actions.refresh();
+    expect(await rig.tap('open')).toBe(true);
+    expect(unsubscriptions(rig)).not.toContain('unsubscribe status');
+  });
+
+  test('while a long message is arriving, and is not read either', async () => {
+    const rig = await loaded({ air: { mtu: 23, packetGapMs: 50 }, motor: { dialect: DIALECTS.quiet } });
+    rig.motor.quirks.silent = true;
+    raiseFaults(rig.motor, 12);
+    rig.motor.quirks.silent = false;
+    rig.motor.controller.raiseFault(12);
+    await rig.clock.advance(100);
+    void rig.actions.refresh();
+    await rig.clock.until(() => rig.state.faults.length === 13);
+    expect(rig.operations.filter((name) => name.endsWith('faults'))).not.toContain('read faults');
+    expect(rig.services.linkLog.snapshot().dropped).toBe(0);
+  });
+});
+
+describe('a read', () => {
+  test('gives way to what has been notified meanwhile', async () => {
+    const rig = await loaded({ air: { mtu: 23 }, motor: { dialect: DIALECTS.quiet } });
+    raiseFaults(rig.motor, 4);
+    await rig.clock.advance(2000);
+    void rig.actions.refresh();
+    await rig.clock.until(() => rig.operations.includes('read faults'));
+    await rig.clock.advance(60);
+    rig.motor.controller.raiseFault(12);
+    await rig.clock.advance(2000);
+    expect(rig.state.faults).toHaveLength(5);
+  });
+
+  test('goes during a run if it is known to be short, or a save needs it', async () => {
+    const rig = await loaded({ air: { mtu: 100 } });
+    await rig.tap('open');
+    await rig.clock.result(rig.actions.readClock(), 1000);
+
+    const narrow = await loaded({ air: { mtu: 23 } });
+    await narrow.tap('open');
+    expect(fates(await narrow.clock.result(narrow.actions.saveConfig({ maxRunS: 90 }), 1000))).toEqual(['saved']);
+  });
+
+  test('that only shows a subscription to have got through is a short one, and none during a run', async () => {
+    const rig = createRig({ air: { mtu: 23 }, motor: { dialect: DIALECTS.quiet } });
+    raiseFaults(rig.motor, 4);
+    await rig.connect();
+    expect(rig.count('read faults')).toBe(2);
+
+    const moving = createRig({ air: { mtu: 23 }, motor: { dialect: DIALECTS.quiet } });
+    moving.motor.controller.command('open');
+    void moving.live.open(MOTOR_ID);
+    await moving.clock.until(() => isKnownMoving(moving.state));
+    moving.operations.length = 0;
+    await moving.clock.advance(5000);
+    expect(moving.operations.filter((name) => name.startsWith('read'))).toEqual([]);
+  });
+});
+
+describe('silence during a run is measured against', () => {
+  test("the motor's own rhythm", async () => {
+    const rig = await loaded({ motor: { statusHz: 0.5 } });
+    await rig.tap('open');
+    await rig.clock.advance(5000);
+    rig.tamper('status', lateBy(1500));
+    await expectCurrentFor(rig, 8000);
+  });
+
+  test('the time that one step of position takes', async () => {
+    const rig = await loaded({ motor: { statusHz: 1 / 3, settings: { travelTimeS: 300, maxRunS: 600 } } });
+    await rig.tap('open');
+    await expectCurrentFor(rig, 10_000);
+  });
+});
+
+describe('a reply', () => {
+  test("has its 3 s from when the write left the system's queue", async () => {
+    const rig = await loaded({ motor: { delays: { startMs: 2500 }, quirks: { replyDelayMs: 1500 } } });
+    rig.interfere = once('write command', { delayMs: 2000 });
+    expect(await rig.tap('open')).toBe(true);
+    expect(rig.notices).toEqual([]);
+  });
+
+  test('is missed after 3 s also while an earlier one is owed', async () => {
+    const rig = await loaded();
+    await rig.tap('stop');
+    rig.tamper('command', LOSE);
+    await rig.tap('autoOn');
+    rig.motor.quirks.silent = true;
+    await rig.clock.result(rig.actions.move('open'), 3100);
+    expect(rig.notices).toEqual([expect.stringMatching(/^Open timed out/)]);
+  });
+
+  test('is heard again after the motor has forgotten only that subscription', async () => {
+    const rig = await loaded();
+    rig.motor.setNotifying(uuidOf('command'), false);
+    await rig.tap('autoOn');
+    await rig.clock.advance(6000);
+    rig.motor.quirks.refuseWith = 'BUSY';
+    await rig.tap('open');
+    expect(rig.notices).toEqual([expect.stringMatching(/^Open refused/)]);
+  });
+
+  test('that was not promised still outranks a read that gives back the write', async () => {
+    const quirks = { readsBackLastWrite: true, refuseWith: 'RANGE', replyDelayMs: 300 };
+    const rig = await loaded({ motor: { dialect: DIALECTS.repliesOnStatus, quirks } });
+    expect(fates(await rig.clock.result(rig.actions.saveConfig({ maxOpenPct: 60 })))).toEqual(['kept']);
+  });
+});
+
+describe('a run', () => {
+  test('too short for any Status to show it moving is still counted', async () => {
+    const rig = await loaded({ motor: { statusHz: 0.5, positionPct: 99, quirks: { statusOnTick: true } } });
+    await rig.tap('open');
+    await rig.clock.advance(1000);
+    expect(rig.state.counters.totalCycles).toBe(413);
+  });
+
+  test('that was asked for just before the link dropped is still awaited by the next connection', async () => {
+    const rig = await loaded({ motor: { delays: { startMs: 2500 } } });
+    void rig.actions.move('open');
+    await rig.clock.advance(100);
+    rig.radio.dropLinks();
+    void rig.actions.reconnect();
+    await rig.clock.advance(5000, () => expect(mayBeMoving(rig.state)).toBe(true));
+  });
+
+  test('down to a lowered limit confirms an Open', async () => {
+    const rig = await loaded({ motor: { positionPct: 90, settings: { maxOpenPct: 20 } } });
+    expect(await rig.tap('open')).toBe(true);
+    expect(rig.state.status.state).toBe('closing');
+  });
+});
+
+describe('a Stop', () => {
+  test('to a motor that gives no replies is taken as soon as it halts part of the way', async () => {
+    const rig = await loaded({ motor: { dialect: DIALECTS.minimal } });
+    await rig.tap('open');
+    await rig.clock.advance(2000);
+    expect(await rig.clock.result(rig.actions.stop(), 200)).toBe(true);
+  });
+
+  test('sent before a slow set-up has ended is judged once it has', async () => {
+    const rig = createRig({ motor: { dialect: DIALECTS.quiet } });
+    rig.interfere = once('read faults', { delayMs: 15_000 });
+    void rig.live.open(MOTOR_ID);
+    await rig.clock.until(() => rig.state.phase === 'up');
+    expect(await rig.tap('stop')).toBe(true);
+    expect(rig.notices).toEqual([]);
+  });
+
+  test('is not defied by the run that a later tap starts', async () => {
+    const rig = await loaded({ motor: { dialect: DIALECTS.minimal, delays: { startMs: 2500 }, positionPct: 50 } });
+    for (const tap of [() => rig.actions.move('open'), () => rig.actions.stop(), () => rig.actions.move('close')]) {
+      void tap();
+      await rig.clock.advance(1000);
+    }
+    await rig.clock.advance(10_000, () => expect(stopDoubtOf(rig.state)).toBeNull());
+    expect(rig.notices).toEqual([]);
+  });
+
+  test('before a start is not defied by the run that a wired input starts', async () => {
+    const rig = await loaded({ motor: { delays: { startMs: 1000 } } });
+    void rig.actions.move('open');
+    await rig.clock.advance(200);
+    await rig.tap('stop');
+    rig.motor.controller.changeWorld({ inputOpen: true });
+    await rig.clock.advance(10_000, () => expect(isStopOwed(rig.state)).toBe(false));
+    expect(rig.state.status.state).toBe('opening');
+  });
+
+  test('that a silent motor never answered stays in doubt, although its last Status was at rest', async () => {
+    const rig = await loaded({ air: { roundTripMs: 400 } });
+    rig.motor.quirks.silent = true;
+    await rig.tap('stop');
+    await rig.clock.advance(20_000, () => expect(stopDoubtOf(rig.state)).toBe('unconfirmed'));
+  });
+});
+
+test('stored values are read again once a motor that had stopped answering is back', async () => {
+  const rig = await loaded();
+  rig.motor.quirks.silent = true;
+  await rig.clock.advance(60_000);
+  rig.motor.controller.settings.maxRunS = 99;
+  rig.motor.quirks.silent = false;
+  await rig.clock.advance(60_000);
+  expect(rig.state.config.maxRunS).toBe(99);
+});
