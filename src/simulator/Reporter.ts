@@ -29,7 +29,9 @@ export class Reporter {
     private readonly quirks: Quirks,
     private readonly notify: (channel: NotifiedChannel) => void,
   ) {
-    this.statusTick = new Alarm(clock, () => this.sendIfChanged('status'));
+    this.statusTick = new Alarm(clock, () =>
+      controller.drive.direction ? this.repeat('status') : this.sendIfChanged('status'),
+    );
     this.environmentTick = new Alarm(clock, () => this.repeat('environment'));
     this.heartbeat = new Alarm(clock, () => this.repeat('status'));
   }

@@ -31,7 +31,7 @@ describe('a quiet motor that reports once a second and coasts', () => {
     return visited;
   }
 
-  test.failing('is shown stopped after Stop, and its next run has no finding', async () => {
+  test('is shown stopped after Stop, and its next run has no finding', async () => {
     for (const afterMs of moments) {
       const { rig, alarms, clock, actions } = await openAndStop(afterMs);
       expect(onScreen(rig)).toMatchObject({ chip: 'stopped', header: 'Connected' });
@@ -42,7 +42,7 @@ describe('a quiet motor that reports once a second and coasts', () => {
     }
   });
 
-  test.failing('stays connected after a Refresh at rest', async () => {
+  test('stays connected after a Refresh at rest', async () => {
     for (const afterMs of moments) {
       const { rig, alarms, clock, actions } = await openAndStop(afterMs);
       void actions.refresh();
@@ -54,7 +54,7 @@ describe('a quiet motor that reports once a second and coasts', () => {
 });
 
 describe('slow is not failed', () => {
-  test.failing.each([
+  test.each([
     ['1.5 s to start on a 1 s round trip', { delays: { startMs: 1_500 } }, { roundTripMs: 1_000 }],
     [
       '2 s to start, quiet, on a tick of 0.5 Hz',
@@ -74,7 +74,7 @@ describe('slow is not failed', () => {
     expect(alarms).toEqual([]);
   });
 
-  test.failing('Stop while the app is still loading, on a 400 ms round trip', async () => {
+  test('Stop while the app is still loading, on a 400 ms round trip', async () => {
     for (const afterMs of [0, 300, 700, 1_100]) {
       const rig = createRig({ air: { roundTripMs: 400 } });
       const alarms = watchForAlarms(rig);
@@ -89,7 +89,7 @@ describe('slow is not failed', () => {
     }
   });
 
-  test.failing('a schedule that holds 3.6 s after its ok is saved', async () => {
+  test('a schedule that holds 3.6 s after its ok is saved', async () => {
     const { rig, alarms, clock, actions } = await visit({ motor: { quirks: { applyDelayMs: 3_600 } } });
     const result = await clock.result(actions.saveSchedule({ enabled: true }));
     expect(result.fields).toMatchObject([{ key: 'enabled', fate: 'saved' }]);
@@ -97,7 +97,7 @@ describe('slow is not failed', () => {
     expect(alarms).toEqual([]);
   });
 
-  test.failing('a setpoint is accepted, and confirmed when the next Environment comes a minute later', async () => {
+  test('a setpoint is accepted, and confirmed when the next Environment comes a minute later', async () => {
     const motor = { dialect: quiet, quirks: { environmentEveryMs: MINUTE_MS } };
     const { rig, alarms, clock, actions } = await visit({ motor });
     await clock.until(() => rig.state.environment !== null, 2 * MINUTE_MS);
@@ -108,7 +108,7 @@ describe('slow is not failed', () => {
     expect(alarms).toEqual([]);
   });
 
-  test.failing('a fault that clears 1.5 s after its ok is never called still present', async () => {
+  test('a fault that clears 1.5 s after its ok is never called still present', async () => {
     const options = { motor: { quirks: { clearDelayMs: 1_500 } } };
     const { rig, alarms, clock, actions } = await visit(options, ({ motor }) => motor.controller.raiseFault(21));
     void actions.acknowledge(21);
@@ -117,14 +117,14 @@ describe('slow is not failed', () => {
     expect(alarms).toEqual([]);
   });
 
-  test.failing('discovery of 15 slow round trips is not taken for pairing', async () => {
+  test('discovery of 15 slow round trips is not taken for pairing', async () => {
     const { rig, alarms } = await visit({ air: { roundTripMs: 400, discoveryRoundTrips: 15 } });
     expect(onScreen(rig).header).toBe('Connected');
     expect(alarms).toEqual([]);
   });
 });
 
-test.failing('Config, the schedule and the battery block load during a run at MTU 185', async () => {
+test('Config, the schedule and the battery block load during a run at MTU 185', async () => {
   const rig = createRig({ air: { mtu: 185 }, motor: { world: { batteryPct: 10.6, sunny: false } } });
   const { controller } = rig.motor;
   controller.command('open');
@@ -138,16 +138,17 @@ test.failing('Config, the schedule and the battery block load during a run at MT
   });
 });
 
-test.failing.each([
-  ['still hears the motor', () => undefined],
-  ['is suspended and hears nothing', () => ({ packets: [] })],
-])('a phone pocketed after Open frees the motor by the end of the run, if the app %s', async (_, tamper) => {
+test.each([
+  ['still hears the motor', true],
+  ['is suspended and hears nothing', false],
+])('a phone pocketed after Open frees the motor by the end of the run, if the app %s', async (_, hears) => {
   const { rig, alarms, clock, actions, controller } = await visit();
+  rig.radio.hearsInBackground = hears;
   void actions.move('open');
   await clock.advance(500);
   rig.setAway(true);
   await clock.advance(2_000);
-  rig.radio.air.tamper = tamper;
+  if (!hears) rig.radio.air.tamper = () => ({ packets: [] });
   await clock.until(() => controller.state === 'open');
   await clock.advance(2_000);
   expect(rig.radio.connectedDevices.map(({ id }) => id)).toEqual([]);

@@ -13,7 +13,7 @@ async function open(rig) {
 }
 
 describe('Stop', () => {
-  test.failing.each(['silently', 'afterOk'])(
+  test.each(['silently', 'afterOk'])(
     'dropped %s by a motor that starts after 3.2 s is not confirmed',
     async (dropsStop) => {
       for (const afterMs of [500, 3_100]) {
@@ -27,7 +27,7 @@ describe('Stop', () => {
     },
   );
 
-  test.failing('stays in doubt while a motor that gives no replies is silent', async () => {
+  test('stays in doubt while a motor that gives no replies is silent', async () => {
     const rig = await open(createRig({ motor: { dialect: DIALECTS.minimal, settings: { travelTimeS: 55 } } }));
     void rig.actions.move('open');
     await rig.clock.advance(2_000);
@@ -50,7 +50,7 @@ describe.each(['recommended', 'repliesOnStatus', 'minimalReadable'])('a %s motor
   }
   const isTrueOrGrey = (rig, channel, isTrue) => isTrue || onScreen(rig).grey.includes(channel);
 
-  test.failing('that restarts under a live link is shown true or grey within a minute', async () => {
+  test('that restarts under a live link is shown true or grey within a minute', async () => {
     const rig = await inAuto();
     rig.motor.restart();
     rig.motor.controller.changeWorld({ ambientC: 24.2 });
@@ -59,7 +59,7 @@ describe.each(['recommended', 'repliesOnStatus', 'minimalReadable'])('a %s motor
     expect(isTrueOrGrey(rig, 'environment', rig.state.environment.ambientTempC === 24.2)).toBe(true);
   });
 
-  test.failing('that goes silent is shown true or grey within a minute', async () => {
+  test('that goes silent is shown true or grey within a minute', async () => {
     const rig = await inAuto();
     rig.motor.quirks.silent = true;
     rig.motor.controller.command('stop');
@@ -70,7 +70,7 @@ describe.each(['recommended', 'repliesOnStatus', 'minimalReadable'])('a %s motor
   });
 });
 
-test.failing.each(['schedule', 'faults'])('%s that reads {} costs at most 10 operations a minute', async (broken) => {
+test.each(['schedule', 'faults'])('%s that reads {} costs at most 10 operations a minute', async (broken) => {
   const rewrite = (json, channel) => (channel === broken ? '{}' : json);
   const rig = await open(createRig({ motor: { quirks: { rewrite } } }));
   await rig.clock.advance(MINUTE_MS);
@@ -81,7 +81,7 @@ test.failing.each(['schedule', 'faults'])('%s that reads {} costs at most 10 ope
 });
 
 describe('eight faults, on a server that cuts a value at 512 bytes', () => {
-  test.failing('are "at least" the six that can be read', async () => {
+  test('are "at least" the six that can be read', async () => {
     const rig = createRig({ motor: { dialect: DIALECTS.quiet, quirks: { cutsLongReads: true } } });
     raiseFaults(rig.motor, 8);
     await open(rig);
@@ -90,7 +90,7 @@ describe('eight faults, on a server that cuts a value at 512 bytes', () => {
     expect(sharedReport(rig)).toMatch(/at least (six|6)/i);
   });
 
-  test.failing.each(['quiet', 'minimal'])('stay whole after Refresh once a %s motor has sent them', async (name) => {
+  test.each(['quiet', 'minimal'])('stay whole after Refresh once a %s motor has sent them', async (name) => {
     const rig = await open(createRig({ motor: { dialect: DIALECTS[name], quirks: { cutsLongReads: true } } }));
     raiseFaults(rig.motor, 8);
     await rig.clock.advance(2_000);
@@ -102,7 +102,7 @@ describe('eight faults, on a server that cuts a value at 512 bytes', () => {
   });
 });
 
-test.failing('a fault whose code cannot be read blocks Open, and is reported', async () => {
+test('a fault whose code cannot be read blocks Open, and is reported', async () => {
   const rewrite = (json, channel) => (channel === 'faults' ? '{"faults":[{"code":"E?","acknowledged":false}]}' : json);
   const rig = await open(createRig({ motor: { quirks: { rewrite } } }));
   expect(onScreen(rig).block).toMatch(/fault/i);
@@ -111,7 +111,7 @@ test.failing('a fault whose code cannot be read blocks Open, and is reported', a
   expect(sharedReport(rig)).not.toMatch(/None active/);
 });
 
-test.failing('a refused save is not saved, though a read of Config gives back what was written', async () => {
+test('a refused save is not saved, though a read of Config gives back what was written', async () => {
   const quirks = { readsBackLastWrite: true, refuseWith: 'RANGE' };
   const rig = await open(createRig({ motor: { settings: { maxOpenPct: 80 }, quirks } }));
   const result = await rig.clock.result(rig.actions.saveConfig({ maxOpenPct: 60 }));
@@ -120,4 +120,15 @@ test.failing('a refused save is not saved, though a read of Config gives back wh
   void rig.actions.refresh();
   await rig.clock.advance(MINUTE_MS);
   expect(rig.state.config).toMatchObject({ maxOpenPct: 80, name: 'Roof vent', travelTimeS: 30, overcurrentMa: 4000 });
+});
+
+test('a refused value that a read gives back is not taken for the motor’s after a reconnect', async () => {
+  const quirks = { readsBackLastWrite: true, refuseWith: 'RANGE' };
+  const rig = await open(createRig({ motor: { settings: { maxOpenPct: 80 }, quirks } }));
+  await rig.clock.result(rig.actions.saveConfig({ maxOpenPct: 60 }));
+  rig.setAway(true);
+  await rig.clock.advance(MINUTE_MS);
+  rig.setAway(false);
+  await rig.clock.advance(20_000);
+  expect(rig.state.config.maxOpenPct).toBe(80);
 });

@@ -2,13 +2,14 @@
 import { FAULT_CODES } from '../../../src/motor/profile';
 import { MOTOR_ID } from '../rig';
 import { createDice, drawKind } from './kinds';
-import { onScreen, saveWarnings, watchForAlarms } from './onScreen';
+import { LateTaps } from './LateTaps';
+import { onAlarm, onScreen, saveWarnings } from './onScreen';
 import { watchTruth } from './watchTruth';
 
 const MINUTE_MS = 60_000;
 const MOST_OPERATIONS_A_MINUTE = { inUse: 60, atRest: 10 };
 /** A rest is measured once whatever came before it has had time to finish. */
-const REST = { settlingMs: MINUTE_MS / 2, measuredMs: 5 * MINUTE_MS };
+const REST = { settlingMs: MINUTE_MS / 2, measuredMs: 10 * MINUTE_MS };
 const LONGEST_WAIT_MS = 2 * MINUTE_MS;
 /** Behind the app's own operations, while the screen shows a run. Half a round trip more takes it to the motor. */
 const STOP_WAITS_ROUND_TRIPS = 3;
@@ -59,18 +60,27 @@ const ERRANDS = {
     await visit.until('the fault to go', () => onScreen(visit.rig).block === null);
   },
   'taps Refresh': (visit) => visit.finish(visit.rig.actions.refresh()),
-  async 'stops a run just after Refresh'(visit) {
+  async 'stops a run just after Refresh or a save'(visit) {
+    const { dice, rig } = visit;
     await visit.tapToMove();
     await visit.wait(2_000, 5_000);
-    void visit.rig.actions.refresh();
-    await visit.wait(300, 1_500);
+    const isSave = onScreen(rig).current.includes('config') && dice.chance(0.5);
+    const request = isSave ? rig.actions.saveConfig({ overcurrentMa: 4500 }) : rig.actions.refresh();
+    await visit.wait(300, 3_000);
     await visit.tapStop();
+    await visit.finish(request);
   },
   async 'pockets the phone'(visit) {
-    if (visit.dice.chance(0.5)) await visit.tapToMove();
+    const command = visit.dice.oneOf(visit.fartherEnd, visit.fartherEnd, 'close', null);
+    if (command) await visit.tap(command);
     await visit.wait(500, 3_000);
     visit.rig.setAway(true);
-    await visit.wait(1_000, MINUTE_MS);
+    await visit.wait(1_000, 20_000);
+    if (visit.dice.chance(0.5)) {
+      await visit.untilAtRest();
+      await visit.wait(20_000, MINUTE_MS);
+      if (visit.rig.radio.connectedDevices.length > 0) visit.complain('the motor is held from a pocket');
+    }
     visit.rig.setAway(false);
     await visit.untilReady();
   },
@@ -80,8 +90,10 @@ const ERRANDS = {
 class GaveUp extends Error {}
 
 export class Visit {
-  /** What would have worried the person, each once, with when it first happened. */
-  complaints = new Map();
+  /** What would have worried the person. */
+  complaints = new Set();
+  /** Whether a tap was rightly said to have timed out. */
+  hadLateTap = false;
   /** What was done and seen, for finding out why. */
   story = [];
   operationsAMinute = { inUse: 0, atRest: 0 };
@@ -93,6 +105,7 @@ export class Visit {
     this.rig = createRig(this.kind);
     this.clock = this.rig.clock;
     this.controller = this.rig.motor.controller;
+    this.lateTaps = new LateTaps(this.rig);
     this.watch();
   }
 
@@ -136,6 +149,7 @@ export class Visit {
 
   async tap(command) {
     this.note(`  taps ${command}`);
+    this.lateTaps.tapped();
     void this.rig.actions.move(command);
     await this.clock.advance(0);
   }
@@ -152,6 +166,7 @@ export class Visit {
     const stopsHeard = () => rig.commands.filter((command) => command === 'stop').length;
     const before = stopsHeard();
     this.note('  taps stop');
+    this.lateTaps.tapped();
     void rig.actions.stop();
     // A second tap is ignored while the first is pending.
     if (busyButtons.includes('stop')) return;
@@ -216,12 +231,12 @@ export class Visit {
 
   watch() {
     const { rig, clock } = this;
-    const alarms = watchForAlarms(rig);
-    clock.watch(() => alarms.forEach((alarm) => this.complain(alarm)));
+    onAlarm(rig, (alarm) => (this.lateTaps.explain(alarm) ? (this.hadLateTap = true) : this.complain(alarm)));
     watchTruth(rig, (complaint) => this.complain(complaint));
 
     const lastMinute = [];
-    rig.interfere = (operation) => {
+    rig.interfere = (operation, handed) => {
+      this.lateTaps.began(handed);
       this.note(`    radio: ${operation}`);
       lastMinute.push(clock.now());
       while (lastMinute[0] <= clock.now() - MINUTE_MS) lastMinute.shift();
@@ -239,7 +254,7 @@ export class Visit {
 
   complain(complaint) {
     if (this.complaints.has(complaint)) return;
-    this.complaints.set(complaint, this.clock.now());
+    this.complaints.add(complaint);
     this.note(`!! ${complaint}`);
   }
 

@@ -24,6 +24,7 @@ export function createDice(seed) {
 function drawMotor(dice) {
   const { between, chance, oneOf, upTo } = dice;
   const travelTimeS = between(8, 30);
+  const statusIsSent = oneOf('at once', 'at once', 'on a tick', 'on a tick', 'for each new position');
   return {
     seed: between(1, 2 ** 30),
     dialect: {
@@ -36,8 +37,9 @@ function drawMotor(dice) {
     delays: { startMs: upTo(2_500), reverseMs: between(200, 2_500), coastMs: upTo(1_500) },
     positionPct: oneOf(0, 100, between(20, 80)),
     settings: { travelTimeS, maxRunS: 2 * travelTimeS },
+    mechanics: { reportsOnChange: statusIsSent === 'for each new position' },
     quirks: {
-      statusOnTick: chance(0.4),
+      statusOnTick: statusIsSent === 'on a tick',
       heartbeatMs: oneOf(null, null, 1_000, 5_000, 30_000),
       environmentEveryMs: oneOf(null, null, null, 5_000, 60_000),
       replyDelayMs: oneOf(0, upTo(1_000)),
@@ -51,7 +53,7 @@ function drawMotor(dice) {
   };
 }
 
-/** The slowest reply is 2.5 s, so that no visit has the excuse of one that truly took over 3 s. */
+/** The slowest reply comes 2.5 s after its message was handed to the radio, well within the 3 s that it is allowed. */
 function drawAir({ between, oneOf, upTo }, statusHz) {
   const mtu = oneOf(23, 23, 185, 247, 517, between(23, 517));
   const packetsPerStatus = Math.ceil(STATUS_BYTES / packetBytes(mtu));

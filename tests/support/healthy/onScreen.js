@@ -15,7 +15,16 @@ export const CHANNELS = ['status', 'environment', 'faults', 'counters', 'config'
 
 const BUTTONS = ['open', 'close', 'stop', 'auto'];
 
+/** The survey looks at every instant, and most change nothing. */
+const looks = new WeakMap();
+
 export function onScreen({ state, live }) {
+  const history = live.history.store.getState();
+  if (looks.get(state)?.history !== history) looks.set(state, { history, look: lookOf(state, history) });
+  return looks.get(state).look;
+}
+
+function lookOf(state, history) {
   const { words, tone } = conditionOf(state);
   const hasValues = CHANNELS.filter((channel) => state[channel] !== null);
   return {
@@ -31,7 +40,7 @@ export function onScreen({ state, live }) {
     ),
     block: blockOf(state),
     stillPresent: (state.faults ?? []).map(({ code }) => code).filter((code) => isStillPresent(state, code)),
-    findings: live.history.store.getState().verdict.findings.map(({ headline }) => headline),
+    findings: history.verdict.findings.map(({ headline }) => headline),
     busyButtons: BUTTONS.filter((button) => isPending(state, button)),
     mayBeMoving: mayBeMoving(state),
   };
@@ -48,13 +57,10 @@ export function sharedReport({ state, live, clock }) {
 }
 
 /**
- * Collects everything that would worry a person from here on, each once: toasts, warnings, findings, and values that
+ * Tells of everything that would worry a person, for as long as it shows: toasts, warnings, findings, and values that
  * go grey. Nobody looks while the app is in the background, and values may be grey while it loads them again.
- * @returns a list that grows
  */
-export function watchForAlarms(rig) {
-  const alarms = [];
-  const raise = (alarm) => alarms.includes(alarm) || alarms.push(alarm);
+export function onAlarm(rig, raise) {
   const loaded = new Set();
   rig.services.notices.on(({ title, tone = 'warning' }) => tone === 'good' || raise(`toast: ${title}`));
   rig.clock.watch(() => {
@@ -67,5 +73,11 @@ export function watchForAlarms(rig) {
     stillPresent.forEach(() => raise('fault: Condition still present'));
     findings.forEach((headline) => raise(`finding: ${headline}`));
   });
+}
+
+/** @returns a list that grows by each new alarm */
+export function watchForAlarms(rig) {
+  const alarms = [];
+  onAlarm(rig, (alarm) => alarms.includes(alarm) || alarms.push(alarm));
   return alarms;
 }

@@ -17,6 +17,7 @@ function figures(visits) {
   };
   return [
     `${visits.filter(({ complaints }) => complaints.length > 0).length} of ${visits.length} visits had a complaint.`,
+    `In ${visits.filter(({ hadLateTap }) => hadLateTap).length}, a tap truly timed out behind one long read.`,
     `Radio operations in a visit's busiest minute: ${spread('inUse')}. In a minute of rest: ${spread('atRest')}.`,
   ];
 }
@@ -37,14 +38,14 @@ export function surveyHealthyMotors(createRig, { visitsInCi }) {
   const count = Number(process.env.VISITS ?? visitsInCi);
   const firstSeed = Number(process.env.SEED ?? 1);
 
-  test.failing(
+  test(
     `nothing worries a person in ${count} visits to healthy motors, from seed ${firstSeed}`,
     async () => {
       const visits = [];
       for (let seed = firstSeed; seed < firstSeed + count; seed++) {
-        const { complaints, operationsAMinute, kind, story } = await new Visit(seed, createRig).play();
+        const { complaints, hadLateTap, operationsAMinute, kind, story } = await new Visit(seed, createRig).play();
         if (process.env.STORY) print([`Seed ${seed}: ${JSON.stringify(kind)}`, ...story]);
-        visits.push({ seed, operationsAMinute, complaints: [...complaints.keys()] });
+        visits.push({ seed, hadLateTap, operationsAMinute, complaints: [...complaints] });
       }
       if (process.env.VISITS) print([...figures(visits), ...complaintsOf(visits)]);
       expect(complaintsOf(visits)).toEqual([]);

@@ -75,7 +75,11 @@ export function watchTruth(rig, complain) {
     // A long read would hold up a Stop, so values that are read may wait for rest.
     const restingSinceMs = Math.max(lookingSinceMs, movedAtMs);
 
+    // A run that fits between two ticks of Status leaves no sign that the counters have changed.
+    const wasRunTooShort = motor.controller.counters.lastOpDurationS * motor.controller.statusHz <= 1;
+
     for (const { name, channel, shown, trueAtMs } of facts) {
+      if (channel === 'counters' && wasRunTooShort) continue;
       if (current.includes(channel)) {
         const rightAtMs = trueAtMs.get(shown(rig.state[channel])) ?? -Infinity;
         const sinceMs = Math.max(rightAtMs, isNotified(channel) ? lookingSinceMs : restingSinceMs);
