@@ -4,7 +4,7 @@ import { isLinkUp, mayBeMoving } from '../../services/live/state';
 import { Button } from '../common/Button';
 
 export function ShareButton({ withLinkLog = false }: { withLinkLog?: boolean }) {
-  const { share } = useShareReport();
+  const share = useShareReport();
   // The system's sheet would cover Stop.
   const needsStop = useLive((state) => isLinkUp(state) && mayBeMoving(state));
   return (
