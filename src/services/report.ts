@@ -2,16 +2,24 @@
 import type { RecordedRun } from '../motor/analysis/findings';
 import { describeFault, type ReadingChannel } from '../motor/profile';
 import type { Fault } from '../motor/protocol/messages';
-import { settingsIn, type Settings } from '../motor/protocol/settings';
+import { GROUP_CHANNELS, SETTING_NAMES, SETTINGS, type Settings } from '../motor/protocol/settings';
 import { formatZoned, phoneTime } from '../motor/protocol/zonedTime';
 import { clockTrouble, countedOn } from '../motor/rules/clockDrift';
 import { CONTROL_LABELS, formatSetting } from '../motor/wording/controls';
 import { COUNTERS } from '../motor/wording/counterWords';
 import { celsius, DASH, percent, printable, withUnit } from '../motor/wording/format';
-import { findingStanding, runFigures, runOutcome, RUNS_MAY_BE_MISSING, runTitle } from '../motor/wording/runWords';
+import {
+  findingHeadline,
+  findingStanding,
+  runFigures,
+  runOutcome,
+  RUNS_MAY_BE_MISSING,
+  runTitle,
+} from '../motor/wording/runWords';
+import { cameBack, codesToRecheck, faultCount, UNREADABLE_FAULT } from './faultStanding';
 import type { LinkFacts, LoggedMessage } from './link/LinkLog';
 import type { HistoryState } from './live/History';
-import { ambientOf, faultsToRecheck, isCurrent, isStillPresent, type LiveState } from './live/state';
+import { ambientOf, isCurrent, isStillPresent, type LiveState } from './live/state';
 
 export interface ReportSource {
   motor: { name: string; id: string; firmware: string | null };
@@ -28,49 +36,75 @@ const onPhone = (wallMs: number, pattern: string) => formatZoned(phoneTime(wallM
 const setting = (key: keyof Settings, value: Parameters<typeof formatSetting>[1]) =>
   value === undefined ? [] : [`${CONTROL_LABELS[key]}: ${formatSetting(key, value)}`];
 
-/** A heading and its lines, marked if they are no longer the motor's present values. */
-const readings = (live: LiveState, title: string, channel: ReadingChannel, lines: string[] | null) =>
-  lines ? [isCurrent(live, channel) ? title : `${title} (last known)`, ...lines] : [title, 'Not read.'];
+/** Marks a heading or a line whose values are not the motor's present ones. */
+const aged = (live: LiveState, channel: ReadingChannel, text: string) =>
+  isCurrent(live, channel) ? text : `${text} (last known)`;
 
-function verdictLines({ verdict }: HistoryState): string[] {
+const section = (title: string, lines: string[], whenEmpty: string) => [
+  title,
+  ...(lines.length > 0 ? lines : [whenEmpty]),
+];
+
+/** The faults and the findings of the visit, whether or not they have gone since. */
+function foundLines({ faultLog, verdict }: HistoryState): string[] {
+  const faults = faultLog.map(({ code, times, place }) => {
+    const where = place?.positionPct == null ? '' : `, ${place.direction} at ${percent(place.positionPct)}`;
+    return `Fault ${code}: ${describeFault(code).description}${times > 1 ? `, ${times} times` : ''}${where}.`;
+  });
+  const findings = verdict.findings.map((finding) => {
+    const advice = finding.status === 'withdrawn' ? '' : ` ${finding.advice}`;
+    return `${findingHeadline(finding)}. ${finding.text}. ${findingStanding(finding)}.${advice}`;
+  });
+  return section('FOUND', [...faults, ...findings], 'Nothing.');
+}
+
+function changedLines({ settingsSeen }: HistoryState): string[] {
+  const lines = SETTING_NAMES.flatMap((name) => {
+    const seen = settingsSeen[name];
+    if (!seen || seen.first === seen.last) return [];
+    return `${CONTROL_LABELS[name]}: from ${formatSetting(name, seen.first)} to ${formatSetting(name, seen.last)}`;
+  });
+  return section('CHANGED', lines, 'No setting.');
+}
+
+function faultLines(live: LiveState, history: HistoryState): string[] {
+  if (!live.faults) return ['Active faults: not read'];
+  const line = ({ code, raisedAt, acknowledged }: Fault) => {
+    const persists = isStillPresent(live, code) || cameBack(history, code);
+    return [
+      `- Fault ${code}: ${describeFault(code).description}.`,
+      ...(raisedAt ? [`Raised ${onPhone(raisedAt.epochMs, DATE_AND_TIME)}.`] : []),
+      ...(acknowledged ? ['Acknowledged.'] : persists ? ['Condition still present.'] : []),
+    ].join(' ');
+  };
   return [
-    `VERDICT: ${verdict.headline}`,
-    verdict.detail,
-    ...(verdict.next ? [`Next: ${verdict.next.text}`] : []),
-    ...verdict.findings.flatMap((finding) => [
-      `- ${finding.headline}`,
-      `  ${findingStanding(finding)}`,
-      ...(finding.status === 'withdrawn' ? [] : [`  ${finding.text}. ${finding.advice}`]),
-    ]),
+    aged(live, 'faults', `Active faults: ${faultCount(live)}`),
+    ...live.faults.map(line),
+    ...Array.from({ length: live.unreadableFaults }, () => `- ${UNREADABLE_FAULT}.`),
+    ...codesToRecheck(history).map((code) => `Fault ${code} was acknowledged. No run has passed its place since.`),
   ];
+}
+
+function nowLines({ live, history }: ReportSource): string[] {
+  const { status, environment } = live;
+  const { level, headline, detail, next } = history.verdict;
+  const isFinding = level === 'possible' || level === 'confirmed';
+  const onOrOff = status?.autoMode == null ? DASH : status.autoMode ? 'on' : 'off';
+  const lines = [
+    `NOW: ${headline}`,
+    !isFinding && detail,
+    next && `Next: ${next.text}`,
+    ...faultLines(live, history),
+    status && aged(live, 'status', `Motor: ${status.state} at ${percent(status.positionPct)}, Auto ${onOrOff}`),
+    environment && aged(live, 'environment', `Battery: ${percent(environment.batteryPct)}`),
+    environment && aged(live, 'environment', `Temperature: ${celsius(ambientOf(live))}`),
+  ];
+  return lines.flatMap((line) => line || []);
 }
 
 function suggestionLines({ suggestions }: HistoryState): string[] {
   const lines = suggestions.map(({ field, value, reason }) => `${setting(field, value)}. ${reason}`);
   return lines.length > 0 ? ['SUGGESTED SETTINGS', ...lines] : [];
-}
-
-function faultLines(live: LiveState): string[] {
-  const line = ({ code, raisedAt, acknowledged }: Fault) =>
-    [
-      `Fault ${code}: ${describeFault(code).description}.`,
-      ...(raisedAt ? [`Raised ${onPhone(raisedAt.epochMs, DATE_AND_TIME)}.`] : []),
-      ...(acknowledged ? ['Acknowledged.'] : isStillPresent(live, code) ? ['Condition still present.'] : []),
-    ].join(' ');
-  const toRecheck = faultsToRecheck(live).map((code) => `Fault ${code} was acknowledged. No healthy run has followed.`);
-  const active = live.faults && (live.faults.length > 0 ? live.faults.map(line) : ['None active.']);
-  return readings(live, 'FAULTS', 'faults', active && [...active, ...toRecheck]);
-}
-
-function stateLines(live: LiveState): string[] {
-  const { status, environment } = live;
-  const onOrOff = status?.autoMode == null ? DASH : status.autoMode ? 'on' : 'off';
-  const lines = [
-    `Motor: ${status?.state ?? DASH} at ${percent(status?.positionPct)}, Auto ${onOrOff}`,
-    `Battery: ${percent(environment?.batteryPct)}`,
-    `Temperature: ${celsius(ambientOf(live))}`,
-  ];
-  return readings(live, 'STATE', 'status', status || environment ? lines : null);
 }
 
 function clockLines({ live: { config, configAtMs }, nowMs, wallMs }: ReportSource): string[] {
@@ -81,26 +115,25 @@ function clockLines({ live: { config, configAtMs }, nowMs, wallMs }: ReportSourc
 }
 
 function settingLines(source: ReportSource): string[] {
-  const { config, environment, schedule } = source.live;
-  const lines = [
-    ...settingsIn('config').flatMap((key) => setting(key, config?.[key])),
-    ...settingsIn('thermostat').flatMap((key) => setting(key, environment?.[key])),
-    ...settingsIn('schedule').flatMap((key) => setting(key, schedule?.[key])),
-    ...clockLines(source),
-  ];
-  return readings(source.live, 'SETTINGS', 'config', lines.length > 0 ? lines : null);
+  const { live } = source;
+  const reported = { ...live.config, ...live.environment, ...live.schedule };
+  const lines = SETTING_NAMES.flatMap((name) =>
+    setting(name, reported[name]).map((line) => aged(live, GROUP_CHANNELS[SETTINGS[name].group], line)),
+  );
+  return section('SETTINGS', [...lines, ...clockLines(source).map((line) => aged(live, 'config', line))], 'Not read.');
 }
 
 function counterLines(live: LiveState): string[] {
   const { counters } = live;
-  const lines = counters && COUNTERS.map(([label, key, format]) => `${label}: ${format(counters[key])}`);
-  return readings(live, 'COUNTERS', 'counters', lines);
+  if (!counters) return ['COUNTERS', 'Not read.'];
+  const lines = COUNTERS.map(([label, key, format]) => `${label}: ${format(counters[key])}`);
+  return [aged(live, 'counters', 'COUNTERS'), ...lines];
 }
 
 function runLines({ runs, runCount }: HistoryState): string[] {
   const lines = (run: RecordedRun) => [
     `Run ${run.number}, ended ${onPhone(run.endedAtWallMs, 'HH:mm:ss')}: ${runTitle(run)}`,
-    `  ${runOutcome(run)}${run.partial ? ' Seen only in part.' : ''}`,
+    `  ${runOutcome(run)}`,
     `  ${runFigures(run)
       .map(([label, value]) => `${label} ${value}`)
       .join('; ')}`,
@@ -127,10 +160,10 @@ export function buildReport(source: ReportSource): { title: string; text: string
   const title = `Motor report: ${printable(motor.name)}`;
   const sections = [
     [title, `ID: ${motor.id}`, `Firmware: ${motor.firmware ?? DASH}`, `Made: ${onPhone(wallMs, DATE_AND_TIME)}`],
-    verdictLines(history),
+    foundLines(history),
+    changedLines(history),
+    nowLines(source),
     suggestionLines(history),
-    faultLines(live),
-    stateLines(live),
     settingLines(source),
     counterLines(live),
     runLines(history),

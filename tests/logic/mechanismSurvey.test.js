@@ -1,9 +1,9 @@
-import { DEFECTS, KINDS, PAIRS, survey } from '../support/mechanismSurvey';
+import { DEFECTS, KINDS, PAIRS, survey, windSurvey } from '../support/mechanismSurvey';
 
 /** `npm run soak` gives a seed, and gets the survey in full with its table. */
 const isFull = process.env.SEED !== undefined;
 const seed = Number(process.env.SEED ?? 1);
-const TRIALS = isFull ? { eachKind: 200, eachPair: 50 } : { eachKind: 5, eachPair: 1 };
+const TRIALS = isFull ? { eachKind: 200, eachPair: 50, wind: 2000 } : { eachKind: 5, eachPair: 1, wind: 50 };
 const COLUMNS = ['healthy', ...Object.keys(DEFECTS)];
 
 const rowOf = (name, kinds, trials) => ({ name, trials, ...survey(kinds, trials, seed) });
@@ -57,6 +57,18 @@ test(
     const all = sumOf(`all ${PAIRS.length} pairs`, rows);
     print([all, ...rows.filter((row) => missedTargets(row).length > 0)]);
     expect(missedTargets(all)).toEqual([]);
+  },
+  HOUR_MS,
+);
+
+test(
+  'after four runs in gusts, free mechanisms are cleared and tight spots confirmed',
+  () => {
+    const { cleared, confirmed } = windSurvey(TRIALS.wind, seed);
+    if (isFull)
+      process.stdout.write(`\nOf ${TRIALS.wind} visits in gusts: ${cleared} cleared, ${confirmed} confirmed\n`);
+    expect(cleared).toBeGreaterThanOrEqual(0.9 * TRIALS.wind);
+    expect(confirmed).toBeGreaterThanOrEqual(0.95 * TRIALS.wind);
   },
   HOUR_MS,
 );

@@ -12,10 +12,10 @@ async function runToEnd(clock, { actions, history }, command) {
 }
 
 test.each([
-  ['Roof vent', 'Healthy from 0 to 100 %'],
+  ['Roof vent', 'Runs freely'],
   ['Coop door', 'Tight at 62 %, both directions'],
-  ['Skylight', 'Healthy from 0 to 100 %'],
-])('the demo judges %s with an Open and a Close', async (name, headline) => {
+  ['Skylight', 'Runs freely'],
+])('the demo tests %s with an Open and a Close', async (name, headline) => {
   const clock = new VirtualClock();
   const { motors, radio } = createSite(clock);
   const { motor } = createServices({ port: radio, clock, storage: memoryStorage() });

@@ -76,8 +76,8 @@ export const DEFECTS = {
   },
 };
 
-/** One motor of these kinds, run once, or in wind twice. @returns whether it was judged rightly */
-function isJudgedRightly(kinds, defect, random) {
+/** One motor of these kinds, with values drawn at random. Each call of `run` takes it to its other end. */
+export function drawMotor(kinds, defect, random) {
   const draw = (from, to) => from + random.next() * (to - from);
   const runningMa = draw(600, 2500);
   const trial = {
@@ -90,28 +90,53 @@ function isJudgedRightly(kinds, defect, random) {
   const isNamed = defect && DEFECTS[defect](trial, draw);
 
   const { statusHz, settings, mechanics, jamAtPct } = trial;
-  const opens = draw(0, 1) < 0.5;
+  let opens = draw(0, 1) < 0.5;
   const seed = Math.floor(draw(0, 2 ** 31));
   const visit = createVisit({ seed, statusHz, settings, mechanics, positionPct: opens ? 0 : settings.maxOpenPct });
   const runMs = settings.travelTimeS * settings.maxOpenPct * 10;
   const span = (it) => it && [it.share * runMs, it.share * runMs + it.ms];
   const options = { jamAtPct, gap: span(trial.gap), busy: span(trial.busy) };
-  const { findings } = visit.run(opens ? 'opening' : 'closing', options);
+  function run(more) {
+    opens = !opens;
+    return visit.run(opens ? 'closing' : 'opening', { ...options, ...more });
+  }
+  return { visit, run, isNamed };
+}
+
+/** Runs a motor once, or in wind twice. */
+function isTestedRightly(kinds, defect, random) {
+  const { visit, run, isNamed } = drawMotor(kinds, defect, random);
+  const { findings } = run();
   if (isNamed) return isNamed(findings);
-  if (!mechanics.gusts) return findings.length === 0;
-  visit.run(opens ? 'closing' : 'opening', options);
+  if (!visit.mechanics.gusts) return findings.length === 0;
+  run();
   return visit.verdict.level !== 'confirmed';
+}
+
+/** After four runs in gusts: how many of so many free mechanisms are cleared, and how many tight spots confirmed. */
+export function windSurvey(trials, seed) {
+  const random = seededRandom(seed);
+  const count = (defect, isRight) =>
+    Array.from({ length: trials }).filter(() => {
+      const { visit, run, isNamed } = drawMotor(['gusts'], defect, random);
+      for (let runs = 0; runs < 4; runs++) run();
+      return isRight(visit.verdict, isNamed);
+    }).length;
+  return {
+    cleared: count(null, ({ level }) => level === 'healthy'),
+    confirmed: count('narrow', ({ findings }, isNamed) => isNamed(findings.filter((it) => it.status === 'confirmed'))),
+  };
 }
 
 export const PAIRS = Object.keys(KINDS)
   .slice(1)
   .flatMap((kind, index, all) => all.slice(index + 1).map((other) => [kind, other]));
 
-/** How many of so many trials were judged wrongly, for a healthy motor and for each defect. */
+/** How many of so many trials came out wrong, for a healthy motor and for each defect. */
 export function survey(kinds, trials, seed) {
   const random = seededRandom(
     [...kinds.join()].reduce((hash, letter) => Math.imul(hash, 31) + letter.charCodeAt(0), seed),
   );
-  const wrong = (defect) => Array.from({ length: trials }).filter(() => !isJudgedRightly(kinds, defect, random)).length;
+  const wrong = (defect) => Array.from({ length: trials }).filter(() => !isTestedRightly(kinds, defect, random)).length;
   return { healthy: wrong(null), ...Object.fromEntries(Object.keys(DEFECTS).map((defect) => [defect, wrong(defect)])) };
 }

@@ -5,14 +5,15 @@ import { useDiagnosticsView, useShowFaults } from '../../hooks/useDiagnosticsVie
 import { useLive } from '../../hooks/useLive';
 import { Callout } from '../common/Callout';
 import { Touchable } from '../common/Touchable';
-import { isFaultKey } from './pageRows';
+import type { PageRow } from './pageRows';
 
-/** Leads back to the faults that block the motor, while none of them is in view. */
-export function FaultReminder() {
+/** Leads back to the faults that block the motor, once the page has been scrolled past them. */
+export function FaultReminder({ rows }: { rows: readonly PageRow[] }) {
   const count = useLive((state) => state.faults?.filter((fault) => !fault.acknowledged).length ?? 0);
-  const inView = useStore(useDiagnosticsView(), (view) => view.rowKeysInView?.some(isFaultKey) ?? true);
+  const topRowKey = useStore(useDiagnosticsView(), (view) => view.place?.rowKey);
   const showFaults = useShowFaults();
-  if (count === 0 || inView) return null;
+  const isPast = rows.findIndex(({ key }) => key === topRowKey) > rows.findLastIndex(({ kind }) => kind === 'fault');
+  if (count === 0 || !isPast) return null;
 
   const title = `Show ${count === 1 ? 'the fault' : `${count} faults`} to acknowledge`;
   return (

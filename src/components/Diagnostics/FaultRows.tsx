@@ -1,21 +1,23 @@
-import moment from 'moment';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { timePattern } from '../../hooks/timeOfDay';
-import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
+import { useHistory } from '../../hooks/useHistory';
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
 import { describeFault } from '../../motor/profile';
 import type { Fault } from '../../motor/protocol/messages';
+import { formatZoned, phoneTime } from '../../motor/protocol/zonedTime';
 import { DASH } from '../../motor/wording/format';
+import { timePattern } from '../../motor/wording/timeOfDay';
+import { cameBack, faultCount, UNREADABLE_FAULT } from '../../services/faultStanding';
 import { hasReadProblem, isAcknowledging, isCurrent, isReady, isStillPresent, offers } from '../../services/live/state';
 import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
 import { Box, SectionHeader } from '../common/Section';
+import { useAskFirst } from '../common/useAskFirst';
 
 function RefreshButton() {
   const actions = useMotorActions();
@@ -24,21 +26,29 @@ function RefreshButton() {
   return <Button title="Refresh" icon="refresh" disabled={!ready} busy={busy} onPress={() => actions.refresh()} />;
 }
 
-/** @param isBare no row follows, so the section says so itself */
-export function FaultsHeader({ isBare }: { isBare: boolean }) {
-  const count = useLive((state) => state.faults?.length);
-  const unread = useLive((state) => hasReadProblem(state, 'faults'));
+/** The head of the list, with whatever the motor sent that cannot be a row of it. */
+export function FaultsHeader() {
+  const count = useLive(faultCount);
+  const unreadable = useLive((state) => state.unreadableFaults);
+  const cause = useLive((state) => state.unreadValues.faults);
+  const hasProblem = useLive((state) => hasReadProblem(state, 'faults'));
   return (
     <>
       <SectionHeader title={`Active faults: ${count ?? DASH}`} action={<RefreshButton />} />
-      {(unread || isBare) && (
-        <Box>
-          {unread ? (
-            <ReadProblemNotice channel="faults" subject="faults" />
-          ) : (
-            <AppText variant="note">{count === undefined ? 'Not read yet.' : 'The motor reported none.'}</AppText>
-          )}
+      {unreadable > 0 ? (
+        <Box testID="fault-unreadable">
+          <AppText variant="strong" color={colors.red}>
+            {unreadable > 1 ? `${UNREADABLE_FAULT} (${unreadable})` : UNREADABLE_FAULT}
+          </AppText>
+          <AppText>It cannot be acknowledged from here. Ask the maker.</AppText>
+          {cause ? <AppText variant="note">{cause}</AppText> : null}
         </Box>
+      ) : (
+        hasProblem && (
+          <Box>
+            <ReadProblemNotice channel="faults" subject="faults" />
+          </Box>
+        )
       )}
     </>
   );
@@ -50,9 +60,13 @@ export const FaultRow = memo(function FaultRow({ fault: { code, raisedAt, acknow
   const current = useLive((state) => isCurrent(state, 'faults'));
   const offered = useLive((state) => offers(state, 'ackFault'));
   const busy = useLive((state) => isAcknowledging(state, code));
-  const persists = useLive((state) => isStillPresent(state, code));
+  const hasStayed = useLive((state) => isStillPresent(state, code));
+  const persists = useHistory((history) => cameBack(history, code)) || hasStayed;
+  const { askFirst, question } = useAskFirst();
+  const acknowledge = () =>
+    askFirst({ request: { kind: 'acknowledge', code }, verb: 'Acknowledge', send: () => actions.acknowledge(code) });
   const { description, remedy } = describeFault(code);
-  const raised = raisedAt ? moment(raisedAt.epochMs).format(`D MMM, ${timePattern()}`) : DASH;
+  const raised = raisedAt ? formatZoned(phoneTime(raisedAt.epochMs), `D MMM, ${timePattern()}`) : DASH;
 
   return (
     <Box testID={`fault-${code}`}>
@@ -67,15 +81,10 @@ export const FaultRow = memo(function FaultRow({ fault: { code, raisedAt, acknow
           {acknowledged && '. Acknowledged.'}
         </AppText>
         {offered && !acknowledged && (
-          <Button
-            title="Acknowledge"
-            look="filled"
-            disabled={!ready}
-            busy={busy}
-            onPress={() => actions.acknowledge(code)}
-          />
+          <Button title="Acknowledge" look="filled" disabled={!ready} busy={busy} onPress={acknowledge} />
         )}
       </ButtonRow>
+      {question}
     </Box>
   );
 });
@@ -83,24 +92,8 @@ export const FaultRow = memo(function FaultRow({ fault: { code, raisedAt, acknow
 export function RecheckRow({ code }: { code: number }) {
   return (
     <Box testID={`recheck-${code}`}>
-      <Callout
-        role="alert"
-        tone="warning"
-        title={`Fault ${code} acknowledged: run it again to check`}
-        detail={`A motor at rest cannot sense this fault (${describeFault(code).description}), so its cause may still be there.`}
-      />
+      <AppText role="alert">Fault {code} acknowledged: run it again to check.</AppText>
     </Box>
-  );
-}
-
-export function MoreFaultsButton({ count, showsAll }: { count: number; showsAll: boolean }) {
-  const view = useDiagnosticsView();
-  return (
-    <Button
-      title={showsAll ? 'Show fewer faults' : `Show all ${count} faults`}
-      icon={showsAll ? 'chevron-up' : 'chevron-down'}
-      onPress={() => view.setState({ showsAllFaults: !showsAll })}
-    />
   );
 }
 

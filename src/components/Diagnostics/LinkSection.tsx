@@ -1,16 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import moment from 'moment';
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import { timeOfDay } from '../../hooks/timeOfDay';
 import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
 import { useMotorName } from '../../hooks/useMotorName';
 import { useSampled } from '../../hooks/useSampled';
+import { formatZoned, phoneTime } from '../../motor/protocol/zonedTime';
 import { DASH, printable, withUnit } from '../../motor/wording/format';
+import { timeOfDay } from '../../motor/wording/timeOfDay';
 import type { LoggedMessage } from '../../services/link/LinkLog';
 import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';
@@ -27,7 +27,7 @@ const LogLine = memo(function LogLine({ message }: { message: LoggedMessage }) {
   return (
     <AppText variant="code" color={colors.text} selectable style={styles.line} testID={`link-${way}`}>
       <AppText variant="code" color={way === 'sent' ? colors.blue : colors.muted}>
-        {`${moment(atWallMs).format('HH:mm:ss.SSS')} ${way} ${channel}\n`}
+        {`${formatZoned(phoneTime(atWallMs), 'HH:mm:ss.SSS')} ${way} ${channel}\n`}
       </AppText>
       {printable(text)}
       {damage !== null && <AppText variant="code" color={colors.amberText}>{`\nDamaged: ${damage}`}</AppText>}
@@ -39,12 +39,11 @@ const renderLine = ({ item }: { item: LoggedMessage }) => <LogLine message={item
 const keyOf = ({ serial }: LoggedMessage) => String(serial);
 
 function LinkDetails() {
-  const inView = useStore(useDiagnosticsView(), (view) => view.isEndInView);
   const { linkLog } = useServices();
   const { id, firmware } = useMotorName();
   const { height } = useWindowDimensions();
   const [isScrolled, setScrolled] = useState(false);
-  const snapshot = useSampled(() => linkLog.snapshot(), REDRAW_MS, inView && !isScrolled);
+  const snapshot = useSampled(() => linkLog.snapshot(), REDRAW_MS, !isScrolled);
   const { mtu, lastReply, dropped, messages } = snapshot;
   const facts = {
     ID: id,

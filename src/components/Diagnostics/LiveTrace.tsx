@@ -3,12 +3,7 @@ import { useStore } from 'zustand';
 
 import { colors } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import {
-  useDiagnosticsView,
-  useIsRowInView,
-  type DiagnosticsView,
-  type TraceWindow,
-} from '../../hooks/useDiagnosticsView';
+import { useDiagnosticsView, type DiagnosticsView, type TraceWindow } from '../../hooks/useDiagnosticsView';
 import { useLive } from '../../hooks/useLive';
 import { useSampled } from '../../hooks/useSampled';
 import { useWidth } from '../../hooks/useWidth';
@@ -20,8 +15,7 @@ import { Button } from '../common/Button';
 import { scale } from '../common/Plot';
 import { Greyable } from '../common/Reading';
 import { Section } from '../common/Section';
-import { CurrentGauge } from './CurrentGauge';
-import { CurrentChart, PLOT_INSETS, PositionStrip, timeScale } from './TraceCharts';
+import { CHARTS_HEIGHT, CurrentChart, PLOT_INSETS, PositionStrip, timeScale } from './TraceCharts';
 
 const REDRAW_MS = 1_000;
 
@@ -32,23 +26,20 @@ function readout({ endMs, points }: TraceWindow, touched: Sample | null): string
     return `${ago}: ${milliamps(touched.currentMa)} at ${percent(touched.positionPct)}`;
   }
   const currents = points.flatMap(({ currentMa }) => currentMa ?? []);
-  return currents.length > 0 ? `Highest in view: ${milliamps(Math.max(...currents))}` : 'No readings in view';
+  return currents.length > 0
+    ? `Highest in view: ${milliamps(Math.max(...currents))}. Touch to read a value.`
+    : 'No readings in view';
 }
 
 /** Current and position over the last minute, on one time axis. Touching it pauses it and reads a value. */
-export function LiveTrace({ rowKey }: { rowKey: string }) {
+export function LiveTrace() {
   const { history } = useServices().motor;
   const thresholdMa = useLive((state) => state.config?.overcurrentMa ?? null);
   const [width, onLayout] = useWidth();
   const view = useDiagnosticsView();
   const paused = useStore(view, (state) => state.pausedTrace);
   const setPaused = (pausedTrace: DiagnosticsView['pausedTrace']) => view.setState({ pausedTrace });
-  const inView = useIsRowInView(rowKey);
-  const live = useSampled(
-    (endMs): TraceWindow => ({ endMs, points: history.lastMinute(endMs) }),
-    REDRAW_MS,
-    inView && !paused,
-  );
+  const live = useSampled((endMs): TraceWindow => ({ endMs, points: history.lastMinute(endMs) }), REDRAW_MS, !paused);
   const shown = paused?.window ?? live;
   const touched = paused?.touched ?? null;
 
@@ -81,18 +72,14 @@ export function LiveTrace({ rowKey }: { rowKey: string }) {
         {touched && <View style={[styles.cursor, { left: timeScale(shown.endMs, width)(touched.atMs) - 1 }]} />}
         <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={touch} style={StyleSheet.absoluteFill} />
       </View>
-      <AppText variant="strong" testID="trace-readout">
+      <AppText variant="note" color={colors.text} testID="trace-readout">
         {readout(shown, touched)}
       </AppText>
-      <AppText variant="note">Touch the trace to read a value. A peak between two reports is not seen.</AppText>
-      <AppText>Current now</AppText>
-      <View style={styles.gauge}>{inView && <CurrentGauge />}</View>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  charts: { minHeight: 340, marginHorizontal: -10 },
-  gauge: { height: 40 },
+  charts: { height: CHARTS_HEIGHT, marginHorizontal: -10 },
   cursor: { position: 'absolute', top: 12, bottom: 22, width: 2, backgroundColor: colors.text },
 });

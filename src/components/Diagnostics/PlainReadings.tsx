@@ -1,8 +1,10 @@
 import { COUNTERS } from '../../motor/wording/counterWords';
 import { DASH } from '../../motor/wording/format';
+import { ErrorBoundary } from '../common/ErrorBoundary';
 import { Reading } from '../common/Reading';
 import { ReadProblemNotice } from '../common/ReadProblemNotice';
-import { Row } from '../common/Section';
+import { Row, Section } from '../common/Section';
+import { LinkSection } from './LinkSection';
 
 const INPUTS = [
   ['Open input', 'inputOpen'],
@@ -11,23 +13,28 @@ const INPUTS = [
 
 const activity = (active: boolean | null | undefined) => (active == null ? DASH : active ? 'Active' : 'Inactive');
 
-export function InputRows() {
-  return INPUTS.map(([label, key]) => (
-    <Row key={key} label={label}>
-      <Reading variant="strong" channel="status" testID={key} select={({ status }) => activity(status?.[key])} />
-    </Row>
-  ));
-}
-
-export function CounterRows() {
+/** The foot of the page. */
+export function PlainReadings() {
   return (
     <>
-      <ReadProblemNotice channel="counters" subject="counters" />
-      {COUNTERS.map(([label, key, format]) => (
-        <Row key={key} label={label}>
-          <Reading channel="counters" testID={key} select={({ counters }) => format(counters?.[key])} />
-        </Row>
-      ))}
+      <Section title="Wired inputs">
+        {INPUTS.map(([label, key]) => (
+          <Row key={key} label={label}>
+            <Reading variant="strong" channel="status" testID={key} select={({ status }) => activity(status?.[key])} />
+          </Row>
+        ))}
+      </Section>
+      <Section title="Counters">
+        <ReadProblemNotice channel="counters" subject="counters" />
+        {COUNTERS.map(([label, key, format]) => (
+          <Row key={key} label={label}>
+            <Reading channel="counters" testID={key} select={({ counters }) => format(counters?.[key])} />
+          </Row>
+        ))}
+      </Section>
+      <ErrorBoundary>
+        <LinkSection />
+      </ErrorBoundary>
     </>
   );
 }

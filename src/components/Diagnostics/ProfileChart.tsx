@@ -1,10 +1,11 @@
 import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
 import type { Finding } from '../../motor/analysis/findings';
-import { LONGEST_STEP_PCT, type ProfilePoint } from '../../motor/analysis/run';
+import type { ProfilePoint } from '../../motor/analysis/steps';
+import { REPORTS } from '../../motor/analysis/tuning';
 import { clamp } from '../../motor/rules/limits';
 import { milliamps, percent } from '../../motor/wording/format';
 import { AppText } from '../common/AppText';
@@ -16,7 +17,7 @@ export const DIRECTION_COLORS = { opening: colors.teal, closing: colors.slate } 
 export interface ProfileLine {
   name: string;
   color: string;
-  points: readonly ProfilePoint[];
+  curves: readonly (readonly ProfilePoint[])[];
   isBold?: boolean;
   testID?: string;
 }
@@ -83,7 +84,7 @@ const Marks = memo(function Marks({ width, findings }: { width: number; findings
     if (atPct === undefined) return [];
     const { fromPct, toPct } = stretch ?? { fromPct: atPct - SPOT_HALF_WIDTH_PCT, toPct: atPct + SPOT_HALF_WIDTH_PCT };
     return {
-      isStop: kind === 'fault' || kind === 'stall',
+      isStop: kind === 'stall',
       left: xWithin(fromPct),
       right: xWithin(toPct),
       label: positionPct === undefined ? `${Math.round(fromPct)}–${percent(toPct)}` : percent(positionPct),
@@ -110,14 +111,34 @@ const Marks = memo(function Marks({ width, findings }: { width: number; findings
 });
 
 /** The line is lifted over any stretch that has no readings. */
-const Line = memo(function Line({ width, topMa, points, color, isBold, testID }: Size & Omit<ProfileLine, 'name'>) {
+const Line = memo(function Line({ width, topMa, curves, color, isBold, testID }: Size & Omit<ProfileLine, 'name'>) {
   const [x, y] = [positionScale(width), currentScale(topMa)];
-  const path = points.flatMap(({ positionPct, currentMa }, index): ([number, number] | null)[] => {
-    const point: [number, number] = [x(positionPct), y(currentMa)];
-    return positionPct - (points[index - 1]?.positionPct ?? 0) > LONGEST_STEP_PCT ? [null, point] : [point];
-  });
+  const path = curves.flatMap((points) =>
+    points.flatMap(({ positionPct, currentMa }, index): ([number, number] | null)[] => {
+      const point: [number, number] = [x(positionPct), y(currentMa)];
+      const gapPct = Math.abs(positionPct - (points[index - 1]?.positionPct ?? Infinity));
+      return gapPct > REPORTS.longestGapPct ? [null, point] : [point];
+    }),
+  );
   return <Path {...LINE} d={pathThrough(path)} stroke={color} strokeWidth={isBold ? 4 : 2} testID={testID} />;
 });
+
+/** The climb to the current at which the motor tripped, ending in a dot. */
+function Trip({ width, topMa, climb }: Size & { climb: readonly ProfilePoint[] }) {
+  const top = climb.at(-1);
+  if (!top) return null;
+  const [x, y] = [positionScale(width)(top.positionPct), currentScale(topMa)(top.currentMa)];
+  const side = top.positionPct > 70 ? -1 : 1;
+  return (
+    <>
+      <Line width={width} topMa={topMa} curves={[climb]} color={colors.red} testID="profile-trip" />
+      <Circle cx={x} cy={y} r={4} fill={colors.red} />
+      <PlotLabel x={x + 12 * side} y={y + 4} textAnchor={side > 0 ? 'start' : 'end'} fill={colors.red}>
+        {milliamps(top.currentMa)}
+      </PlotLabel>
+    </>
+  );
+}
 
 const LegendEntry = memo(function LegendEntry({ name, color, isBold }: Pick<ProfileLine, 'name' | 'color' | 'isBold'>) {
   return (
@@ -130,7 +151,8 @@ const LegendEntry = memo(function LegendEntry({ name, color, isBold }: Pick<Prof
 
 /** Current against position. Its parts are drawn again only when their own values change. */
 export function ProfileChart({ lines, findings, thresholdMa, label, testID }: Props) {
-  const profiles = lines.map(({ points }) => points);
+  const climbs = findings.flatMap(({ climb }) => (climb ? [climb] : []));
+  const profiles = [...lines.flatMap(({ curves }) => curves), ...climbs];
   const { topMa, stepMa } = currentAxis(profiles, thresholdMa);
   const isEmpty = profiles.every((points) => points.length === 0);
 
@@ -153,9 +175,12 @@ export function ProfileChart({ lines, findings, thresholdMa, label, testID }: Pr
       {lines.map(({ name, ...line }) => (
         <Line key={name} width={width} topMa={topMa} {...line} />
       ))}
+      {climbs.map((climb, index) => (
+        <Trip key={index} width={width} topMa={topMa} climb={climb} />
+      ))}
       {isEmpty && (
         <PlotLabel x={positionScale(width)(50)} y={AREA.bottom - 52} fontSize={14} textAnchor="middle">
-          No readings to draw
+          Each run is drawn here
         </PlotLabel>
       )}
     </>

@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { colors, tones, type Tone } from '../../constants/theme';
-import { timeOfDay } from '../../hooks/timeOfDay';
+import { colors } from '../../constants/theme';
 import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
 import { useHistory } from '../../hooks/useHistory';
 import type { RecordedRun } from '../../motor/analysis/findings';
 import { runFigures, runOutcome, RUNS_MAY_BE_MISSING, runTitle } from '../../motor/wording/runWords';
+import { timeOfDay } from '../../motor/wording/timeOfDay';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { page } from '../common/page';
@@ -18,22 +18,7 @@ import { DIRECTION_COLORS, ProfileChart } from './ProfileChart';
 export function RunsHeader() {
   const count = useHistory((history) => history.runCount);
   const listed = useHistory((history) => history.runs.length);
-  return (
-    <>
-      <SectionHeader title={`Runs seen: ${count}${listed < count ? ` (${listed} listed)` : ''}`} />
-      {count === 0 && (
-        <Box>
-          <AppText variant="note">Each run gets a summary here, however it was started.</AppText>
-        </Box>
-      )}
-    </>
-  );
-}
-
-function toneOf({ ending, findings, judged, partial }: RecordedRun): Tone {
-  if (ending === 'fault') return 'danger';
-  if (findings.length > 0) return 'warning';
-  return judged.length > 0 && !partial ? 'good' : 'plain';
+  return <SectionHeader title={`Runs seen: ${count}${listed < count ? ` (${listed} listed)` : ''}`} />;
 }
 
 function RunDetails({ run }: { run: RecordedRun }) {
@@ -43,15 +28,15 @@ function RunDetails({ run }: { run: RecordedRun }) {
     <>
       <ProfileChart
         lines={[
-          { name: `All ${direction} runs`, color: colors.faint, points: allRuns },
-          { name: `Run ${number}`, color: DIRECTION_COLORS[direction], points: profile, testID: `profile-${number}` },
+          { name: `All ${direction} runs`, color: colors.faint, curves: [allRuns] },
+          { name: `Run ${number}`, color: DIRECTION_COLORS[direction], curves: [profile], testID: `profile-${number}` },
         ]}
         findings={findings}
         thresholdMa={overcurrentMa}
         label={`Current against position in run ${number}`}
         testID={`run-chart-${number}`}
       />
-      {runFigures(run).map(([label, value]) => (
+      {[['Ended', timeOfDay(run.endedAtWallMs)] as const, ...runFigures(run)].map(([label, value]) => (
         <Row key={label} label={label}>
           <AppText variant="number">{value}</AppText>
         </Row>
@@ -86,11 +71,9 @@ export const RunRow = memo(function RunRow({ run, rowKey }: { run: RecordedRun; 
           style={styles.head}
         >
           <View style={page.fill}>
-            <AppText variant="strong">{title}</AppText>
-            <AppText color={tones[toneOf(run)].ink}>{outcome}</AppText>
-            <AppText variant="note">
-              Run {number}, ended {timeOfDay(run.endedAtWallMs)}
-              {run.partial && '. Seen only in part'}
+            <AppText>{`Run ${number}: ${title}`}</AppText>
+            <AppText variant="note" color={run.findings.length > 0 ? colors.amberText : colors.muted}>
+              {outcome}
             </AppText>
           </View>
           <AppIcon name={unfolded ? 'chevron-up' : 'chevron-down'} />
@@ -102,6 +85,6 @@ export const RunRow = memo(function RunRow({ run, rowKey }: { run: RecordedRun; 
 });
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  head: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: -8 },
   gap: { textAlign: 'center', marginHorizontal: 16, marginBottom: 8 },
 });

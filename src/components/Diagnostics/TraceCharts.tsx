@@ -7,6 +7,9 @@ import { TRACE_WINDOW_MS, type Sample } from '../../motor/analysis/trace';
 import { milliamps } from '../../motor/wording/format';
 import { LINE, pathThrough, Plot, PlotLabel, scale } from '../common/Plot';
 
+const CURRENT_HEIGHT = 220;
+const STRIP = { height: 84, top: 18, bottom: 60 };
+export const CHARTS_HEIGHT = CURRENT_HEIGHT + STRIP.height;
 const Y_LABEL_WIDTH = 34;
 /** Where the chart library puts its plot, given that label width. The strip below it has to agree. */
 export const PLOT_INSETS = { left: 10 + Y_LABEL_WIDTH + 8, right: 18 };
@@ -26,7 +29,7 @@ const THEME = {
 const SERIES = [{ yKey: 'currentMa' as const, color: colors.teal, strokeWidth: 2 }];
 const SMALLEST_SCALE_MA = 500;
 /** The scale runs a little past the threshold, so that going over it shows. */
-export const OVER_THRESHOLD = 1.15;
+const OVER_THRESHOLD = 1.15;
 const noLabel = () => '';
 
 interface ChartProps {
@@ -55,7 +58,7 @@ export const CurrentChart = memo(function CurrentChart({ points, thresholdMa, wi
       xKey="atMs"
       series={SERIES}
       width={width}
-      height={220}
+      height={CURRENT_HEIGHT}
       theme={THEME}
       yDomain={[0, highestMa * OVER_THRESHOLD]}
       yAxisLabelWidth={Y_LABEL_WIDTH}
@@ -72,7 +75,6 @@ export const CurrentChart = memo(function CurrentChart({ points, thresholdMa, wi
   );
 });
 
-const STRIP = { height: 120, top: 28, bottom: 96 };
 const stripY = scale([0, 100], [STRIP.bottom, STRIP.top]);
 
 const StripAxes = memo(function StripAxes({ width, endLabel }: { width: number; endLabel: string }) {
@@ -80,8 +82,8 @@ const StripAxes = memo(function StripAxes({ width, endLabel }: { width: number; 
   const { left, right } = PLOT_INSETS;
   return (
     <>
-      <Path d={[0, 50, 100].map((pct) => `M${left} ${stripY(pct)}H${width - right}`).join('')} stroke={colors.line} />
-      <PlotLabel x={left} y={STRIP.top - 8} fill={colors.blue}>
+      <Path d={[0, 100].map((pct) => `M${left} ${stripY(pct)}H${width - right}`).join('')} stroke={colors.line} />
+      <PlotLabel x={left} y={STRIP.top - 6} fill={colors.blue}>
         Position
       </PlotLabel>
       {[0, 100].map((pct) => (

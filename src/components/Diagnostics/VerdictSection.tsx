@@ -1,25 +1,26 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, tones, type Tone } from '../../constants/theme';
 import { useHistory } from '../../hooks/useHistory';
 import { useLive } from '../../hooks/useLive';
-import { useLayout } from '../../hooks/useWidth';
 import type { Verdict } from '../../motor/analysis/verdict';
+import type { VisitFinding } from '../../motor/analysis/visitFindings';
 import { isMoving } from '../../motor/protocol/messages';
-import { capitalised, milliamps, percent } from '../../motor/wording/format';
+import { capitalised } from '../../motor/wording/format';
+import { findingHeadline, findingStanding } from '../../motor/wording/runWords';
 import { isCurrent, type LiveState } from '../../services/live/state';
 import { AppIcon, type IconName } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
-import { Reading } from '../common/Reading';
-import { Row, Section } from '../common/Section';
-import { DisabledReason, OpenCloseButtons } from '../Dashboard/OpenCloseButtons';
+import { Section } from '../common/Section';
 import { ShareButton } from './ShareButton';
+import { VisitChart } from './VisitChart';
 
 const LOOKS: Record<Verdict['level'], { tone: Tone; icon: IconName }> = {
   unknown: { tone: 'plain', icon: 'help-circle-outline' },
   partial: { tone: 'plain', icon: 'progress-check' },
+  fault: { tone: 'plain', icon: 'pause-circle-outline' },
   healthy: { tone: 'good', icon: 'check-circle' },
   possible: { tone: 'warning', icon: 'alert-outline' },
   confirmed: { tone: 'warning', icon: 'alert' },
@@ -27,16 +28,23 @@ const LOOKS: Record<Verdict['level'], { tone: Tone; icon: IconName }> = {
 
 function runUnderWay(state: LiveState): string | null {
   const motion = state.status?.state;
-  return isCurrent(state, 'status') && isMoving(motion) ? `${capitalised(motion)}: judged when it stops.` : null;
+  return isCurrent(state, 'status') && isMoving(motion)
+    ? `${capitalised(motion)}. The result comes when it stops.`
+    : null;
 }
 
-function VerdictCard({ style }: Pick<ViewProps, 'style'>) {
-  const { level, headline, detail, next } = useHistory((history) => history.verdict);
+/** @param finding the one that the headline names, if any */
+function VerdictCard({ verdict, finding }: { verdict: Verdict; finding?: VisitFinding }) {
+  const { level, headline, detail, next } = verdict;
   const step = useLive(runUnderWay) ?? next?.text;
+  // While a fault stops the motor, its own row says what to look for.
+  const isStopped = useLive((state) => state.status?.state === 'fault');
+  const advice = isStopped && finding?.isFact ? '' : finding?.advice;
+  const evidence = [detail, advice].filter(Boolean).join(' ');
   const { tone, icon } = LOOKS[level];
   const { ink, tint } = tones[tone];
   return (
-    <View style={[styles.card, { backgroundColor: tint }, style]} testID="verdict">
+    <View style={[styles.card, { backgroundColor: tint }]} testID="verdict">
       <View style={styles.headline}>
         <AppIcon name={icon} color={ink} size={26} />
         <AppText
@@ -49,78 +57,45 @@ function VerdictCard({ style }: Pick<ViewProps, 'style'>) {
           {headline}
         </AppText>
       </View>
-      <AppText variant="note" color={colors.text}>
-        {detail}
-      </AppText>
+      {evidence ? (
+        <AppText variant="note" color={colors.text} testID={finding && `finding-${finding.status}`}>
+          {evidence}
+        </AppText>
+      ) : null}
       {step ? <AppText variant="strong">{step}</AppText> : null}
     </View>
   );
 }
 
-const CURRENT = { room: 8, testID: 'current-value', select: ({ status }: LiveState) => milliamps(status?.currentMa) };
-const POSITION = {
-  room: 8,
-  testID: 'diagnostics-position',
-  select: ({ status }: LiveState) => percent(status?.positionPct),
-};
-
-function RunControls() {
+function OtherFinding({ finding }: { finding: VisitFinding }) {
+  const stands = finding.status !== 'withdrawn';
   return (
-    <>
-      <OpenCloseButtons />
-      <DisabledReason testID="diagnostics-disabled-reason" />
-      <View style={styles.figures}>
-        {Object.entries({ 'Motor current': CURRENT, Position: POSITION }).map(([label, reading]) => (
-          <View key={label} style={styles.figure}>
-            <AppText variant="note" style={styles.label}>
-              {label}
-            </AppText>
-            <Reading variant="bigNumber" channel="status" {...reading} />
-          </View>
-        ))}
-      </View>
-    </>
+    <View style={styles.finding} testID={`finding-${finding.status}`}>
+      <AppText variant="strong" color={stands ? colors.amberText : colors.muted}>
+        {findingHeadline(finding)}
+      </AppText>
+      <AppText variant="note">{stands ? `${finding.text}. ${finding.advice}` : findingStanding(finding)}</AppText>
+    </View>
   );
 }
 
-/** The answer, and what it takes to get or check one. */
-export function VerdictSection({ besideDashboard }: { besideDashboard: boolean }) {
-  const isSideways = useLayout() === 'sideTabs';
+/** The answer, the chart that it rests on, and any other findings. */
+export function VerdictSection() {
+  const verdict = useHistory((history) => history.verdict);
+  const named = verdict.findings.find((finding) => finding.status !== 'withdrawn');
   return (
-    <Section title={besideDashboard ? 'Diagnostics' : 'Verdict'} action={<ShareButton />}>
-      <View style={[styles.stack, isSideways && styles.sideways]}>
-        <ErrorBoundary>
-          <VerdictCard style={isSideways && page.fill} />
-        </ErrorBoundary>
-        {besideDashboard ? (
-          <Row label="Motor current">
-            <Reading variant="bigNumber" channel="status" {...CURRENT} />
-          </Row>
-        ) : (
-          <View style={[styles.stack, isSideways && page.fill]}>
-            <RunControls />
-          </View>
-        )}
-      </View>
+    <Section title="Verdict" action={<ShareButton />}>
+      <VerdictCard verdict={verdict} finding={named} />
+      <ErrorBoundary>
+        <VisitChart verdict={verdict} />
+      </ErrorBoundary>
+      {verdict.findings.map((finding) => finding !== named && <OtherFinding key={finding.id} finding={finding} />)}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  // Tall enough for most verdicts, so that a new one seldom moves the buttons below it.
-  card: { minHeight: 104, justifyContent: 'center', gap: 4, padding: 10, borderRadius: sizes.corner },
+  card: { gap: 4, padding: 10, borderRadius: sizes.corner },
   headline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  figure: {
-    flexGrow: 1,
-    minWidth: '47%',
-    alignItems: 'flex-end',
-    paddingHorizontal: 10,
-    paddingTop: 4,
-    borderRadius: sizes.corner,
-    backgroundColor: colors.band,
-  },
-  label: { alignSelf: 'flex-start' },
-  stack: { gap: 10 },
-  sideways: { flexDirection: 'row' },
+  finding: { gap: 2, paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.line },
 });

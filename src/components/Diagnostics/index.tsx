@@ -6,75 +6,58 @@ import { useStore } from 'zustand';
 import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
 import { useHistory } from '../../hooks/useHistory';
 import { useLive } from '../../hooks/useLive';
-import { faultsToRecheck } from '../../services/live/state';
+import { codesToRecheck } from '../../services/faultStanding';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
-import { Section } from '../common/Section';
 import { FaultReminder } from './FaultReminder';
-import { FaultRow, FaultsHeader, MoreFaultsButton, RecheckRow } from './FaultRows';
-import { FindingRow } from './FindingRow';
-import { LinkSection } from './LinkSection';
+import { FaultRow, FaultsHeader, RecheckRow } from './FaultRows';
 import { LiveTrace } from './LiveTrace';
 import { pageRows, type PageRow } from './pageRows';
-import { CounterRows, InputRows } from './PlainReadings';
+import { PlainReadings } from './PlainReadings';
+import { RunControls } from './RunControls';
 import { RunRow, RunsHeader } from './RunRow';
+import { ShowAllButton } from './ShowAllButton';
 import { Suggestions } from './Suggestions';
 import { usePlace } from './usePlace';
 import { VerdictSection } from './VerdictSection';
-import { VisitChart } from './VisitChart';
 
 function contentOf(row: PageRow, besideDashboard: boolean) {
   switch (row.kind) {
+    case 'controls':
+      return <RunControls besideDashboard={besideDashboard} />;
     case 'verdict':
-      return <VerdictSection besideDashboard={besideDashboard} />;
-    case 'chart':
-      return <VisitChart rowKey={row.key} />;
-    case 'finding':
-      return <FindingRow finding={row.finding} />;
+      return <VerdictSection />;
+    case 'suggestions':
+      return <Suggestions />;
     case 'faultsHeader':
-      return <FaultsHeader isBare={row.isBare} />;
+      return <FaultsHeader />;
     case 'fault':
       return <FaultRow fault={row.fault} />;
     case 'recheck':
       return <RecheckRow code={row.code} />;
-    case 'moreFaults':
-      return <MoreFaultsButton count={row.count} showsAll={row.showsAll} />;
-    case 'suggestions':
-      return <Suggestions />;
     case 'trace':
-      return <LiveTrace rowKey={row.key} />;
+      return <LiveTrace />;
     case 'runsHeader':
       return <RunsHeader />;
     case 'run':
       return <RunRow run={row.run} rowKey={row.key} />;
+    case 'showAll':
+      return <ShowAllButton list={row.list} count={row.count} />;
   }
 }
 
 function usePageRows(): PageRow[] {
   const faults = useLive((state) => state.faults);
-  // As text, because a new list on every report would build the page again each time.
-  const recheck = useLive((state) => JSON.stringify(faultsToRecheck(state)));
-  const showsAllFaults = useStore(useDiagnosticsView(), (view) => view.showsAllFaults);
-  const findings = useHistory((history) => history.verdict.findings);
+  const hasUnreadableFault = useLive((state) => state.unreadableFaults > 0);
+  const faultLog = useHistory((history) => history.faultLog);
   const hasSuggestions = useHistory((history) => history.suggestions.length > 0);
   const runs = useHistory((history) => history.runs);
+  const showsAll = useStore(useDiagnosticsView(), (view) => view.showsAll);
   return useMemo(() => {
-    const recheckCodes = JSON.parse(recheck) as number[];
-    return pageRows({ faults: faults ?? [], showsAllFaults, recheckCodes, findings, hasSuggestions, runs });
-  }, [faults, showsAllFaults, recheck, findings, hasSuggestions, runs]);
+    const recheckCodes = codesToRecheck({ faultLog });
+    return pageRows({ faults: faults ?? [], hasUnreadableFault, recheckCodes, hasSuggestions, runs, showsAll });
+  }, [faults, hasUnreadableFault, faultLog, hasSuggestions, runs, showsAll]);
 }
-
-const PLAIN_SECTIONS = [
-  <Section key="inputs" title="Wired inputs">
-    <InputRows />
-  </Section>,
-  <Section key="counters" title="Counters">
-    <CounterRows />
-  </Section>,
-  <ErrorBoundary key="link">
-    <LinkSection />
-  </ErrorBoundary>,
-];
 
 const keyOf = ({ key }: PageRow) => key;
 const kindOf = ({ kind }: PageRow) => kind;
@@ -98,11 +81,12 @@ export function Diagnostics({ besideDashboard = false }: { besideDashboard?: boo
         getItemType={kindOf}
         // A row that has left the view is unmounted, so that it stops following the motor.
         maxItemsInRecyclePool={0}
-        ListFooterComponent={isLoaded ? <>{PLAIN_SECTIONS}</> : null}
+        drawDistance={100}
+        ListFooterComponent={isLoaded ? PlainReadings : null}
         contentContainerStyle={page.scrollEnd}
         testID="diagnostics-page"
       />
-      {!besideDashboard && <FaultReminder />}
+      {!besideDashboard && <FaultReminder rows={rows} />}
     </View>
   );
 }

@@ -1,68 +1,65 @@
-import { FAULTS_ROW_KEY } from '../../hooks/useDiagnosticsView';
+import { FAULTS_ROW_KEY, type FoldedList } from '../../hooks/useDiagnosticsView';
 import type { RecordedRun } from '../../motor/analysis/findings';
-import type { VisitFinding } from '../../motor/analysis/verdict';
 import type { Fault } from '../../motor/protocol/messages';
 
+type SingleRow = 'controls' | 'verdict' | 'suggestions' | 'trace' | 'runsHeader';
+
 export type PageRow = { key: string } & (
-  | { kind: 'verdict' | 'chart' | 'suggestions' | 'trace' | 'runsHeader' }
-  | { kind: 'faultsHeader'; isBare: boolean }
+  | { kind: SingleRow | 'faultsHeader' }
   | { kind: 'fault'; fault: Fault }
-  | { kind: 'moreFaults'; count: number; showsAll: boolean }
   | { kind: 'recheck'; code: number }
-  | { kind: 'finding'; finding: VisitFinding }
   | { kind: 'run'; run: RecordedRun }
+  | { kind: 'showAll'; list: FoldedList; count: number }
 );
 
 interface PageContent {
   faults: readonly Fault[];
-  showsAllFaults: boolean;
+  hasUnreadableFault: boolean;
   recheckCodes: readonly number[];
-  findings: readonly VisitFinding[];
   hasSuggestions: boolean;
   runs: readonly RecordedRun[];
+  showsAll: Record<FoldedList, boolean>;
 }
 
-/** More than this many faults are folded, so that they do not bury the chart. */
-const FAULTS_WHEN_FOLDED = 3;
+const ROWS_WHEN_FOLDED = 3;
 
-export const isFaultKey = (key: string) => key.startsWith('fault-');
+const single = (kind: SingleRow): PageRow => ({ kind, key: kind });
+
+/** The way to fold a long list is at its head, where it can be reached. */
+function folded(list: FoldedList, rows: PageRow[], { showsAll }: PageContent): PageRow[] {
+  if (rows.length <= ROWS_WHEN_FOLDED) return rows;
+  const button: PageRow = { kind: 'showAll', key: `all-${list}`, list, count: rows.length };
+  return showsAll[list] ? [button, ...rows] : [...rows.slice(0, ROWS_WHEN_FOLDED), button];
+}
 
 const blockingThenNewest = (a: Fault, b: Fault) =>
   Number(a.acknowledged) - Number(b.acknowledged) || (b.raisedAt?.epochMs ?? 0) - (a.raisedAt?.epochMs ?? 0);
 
-function faultRows({ faults, showsAllFaults: showsAll, recheckCodes }: PageContent): PageRow[] {
+function faultRows(content: PageContent): PageRow[] {
   // A motor may list one code several times, and every row needs a key of its own.
   const timesListed = new Map<number, number>();
-  const rows = [...faults].sort(blockingThenNewest).map((fault): PageRow => {
+  const rows = [...content.faults].sort(blockingThenNewest).map((fault): PageRow => {
     const times = (timesListed.get(fault.code) ?? 0) + 1;
     timesListed.set(fault.code, times);
     return { kind: 'fault', key: `fault-${fault.code}-${times}`, fault };
   });
-  const more: PageRow[] =
-    rows.length > FAULTS_WHEN_FOLDED ? [{ kind: 'moreFaults', key: 'moreFaults', count: rows.length, showsAll }] : [];
   return [
-    { kind: 'faultsHeader', key: FAULTS_ROW_KEY, isBare: rows.length + recheckCodes.length === 0 },
-    ...recheckCodes.map((code): PageRow => ({ kind: 'recheck', key: `recheck-${code}`, code })),
-    // The way to fold a long list is at its head, where it can be reached.
-    ...(showsAll ? [...more, ...rows] : [...rows.slice(0, FAULTS_WHEN_FOLDED), ...more]),
+    { kind: 'faultsHeader', key: FAULTS_ROW_KEY },
+    ...content.recheckCodes.map((code): PageRow => ({ kind: 'recheck', key: `recheck-${code}`, code })),
+    ...folded('faults', rows, content),
   ];
 }
 
-/** The page from the top. Faults come straight after the verdict whenever they ask for something to be done. */
+/** The page from the top. Faults come straight under the buttons that they block, and otherwise after the verdict. */
 export function pageRows(content: PageContent): PageRow[] {
-  const { faults, recheckCodes, findings, hasSuggestions, runs } = content;
-  const only = (kind: 'verdict' | 'chart' | 'suggestions' | 'trace' | 'runsHeader'): PageRow => ({ kind, key: kind });
-  const evidence = [
-    only('chart'),
-    ...findings.map((finding): PageRow => ({ kind: 'finding', key: `finding-${finding.id}`, finding })),
-  ];
-  const faultsFirst = faults.length + recheckCodes.length > 0;
+  const { faults, hasUnreadableFault, recheckCodes, hasSuggestions, runs } = content;
+  const verdict = [single('verdict'), ...(hasSuggestions ? [single('suggestions')] : [])];
+  const faultsFirst = hasUnreadableFault || faults.length + recheckCodes.length > 0;
+  const runRows = runs.map((run): PageRow => ({ kind: 'run', key: `run-${run.number}`, run }));
   return [
-    only('verdict'),
-    ...(faultsFirst ? [...faultRows(content), ...evidence] : [...evidence, ...faultRows(content)]),
-    ...(hasSuggestions ? [only('suggestions')] : []),
-    only('trace'),
-    only('runsHeader'),
-    ...runs.map((run): PageRow => ({ kind: 'run', key: `run-${run.number}`, run })),
+    single('controls'),
+    ...(faultsFirst ? [...faultRows(content), ...verdict] : [...verdict, ...faultRows(content)]),
+    single('trace'),
+    ...(runs.length > 0 ? [single('runsHeader'), ...folded('runs', runRows, content)] : []),
   ];
 }

@@ -1,4 +1,4 @@
-import type { ProfilePoint } from '../../motor/analysis/run';
+import type { ProfilePoint } from '../../motor/analysis/steps';
 
 const STEPS_MA = [100, 250, 500, 1_000, 2_000, 5_000, 10_000];
 const LARGEST_STEP_MA = 25_000;

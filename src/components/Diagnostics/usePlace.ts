@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef, ViewToken } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,13 +7,11 @@ import { useStore } from 'zustand';
 import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
 import type { PageRow } from './pageRows';
 
-const AT_ONCE = { minimumViewTime: 0 };
 /** A wanted row is left where it is if this much of the page lies below its top. */
 const ROOM_FOR_WANTED_ROW = 360;
-const LINK_SECTION_HEIGHT = 800;
 
 /**
- * Keeps the page's place and the rows in view in the visit's store, and scrolls to a row when one is wanted.
+ * Keeps the page's place in the visit's store, and scrolls to a row when one is wanted.
  * Its component must not be wrapped in `memo`, where React 19.2 never updates an effect event.
  */
 export function usePlace(rows: readonly PageRow[]) {
@@ -53,31 +51,16 @@ export function usePlace(rows: readonly PageRow[]) {
     return navigation.isFocused() ? show() : navigation.addListener('focus', show);
   }, [isLoaded, navigation, view, wantedRowKey]);
 
-  // The list tracks what is in view by index, so it misses other rows taking the same places.
-  useEffect(() => {
-    if (isLoaded) list.current?.recomputeViewableItems();
-  }, [isLoaded, rows]);
-
-  useEffect(() => () => view.setState({ rowKeysInView: null }), [view]);
-
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const { contentOffset, layoutMeasurement } = nativeEvent;
     // A scroll can be reported after the page was hidden or removed, when it measures as empty.
     if (layoutMeasurement.height === 0) return;
     const topOf = (index: number) => list.current?.getLayout(index)?.y ?? Infinity;
     const index = rows.findLastIndex((_, each) => topOf(each) <= contentOffset.y);
     const row = contentOffset.y > 0 ? rows[index] : undefined;
-    view.setState({
-      place: row ? { rowKey: row.key, offset: contentOffset.y - topOf(index) } : null,
-      isEndInView: contentSize.height - contentOffset.y - layoutMeasurement.height < LINK_SECTION_HEIGHT,
-    });
+    view.setState({ place: row ? { rowKey: row.key, offset: contentOffset.y - topOf(index) } : null });
   };
-  const onViewableItemsChanged = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<PageRow>[] }) =>
-      view.setState({ rowKeysInView: viewableItems.flatMap(({ item }) => item?.key ?? []) }),
-    [view],
-  );
   const onLoad = useCallback(() => setLoaded(true), []);
 
-  return { isLoaded, listProps: { ref: list, onScroll, onLoad, onViewableItemsChanged, viewabilityConfig: AT_ONCE } };
+  return { isLoaded, listProps: { ref: list, onScroll, onLoad } };
 }

@@ -1,200 +1,233 @@
 /** What the measurements of one finished run support saying. */
+import { FAULT_CODES, RUN_FAULTS } from '../profile';
 import { SETTINGS } from '../protocol/settings';
 import { milliamps, percent, seconds } from '../wording/format';
-import { findHeavierStretch } from './heavier';
-import { headroomPct, type Run, type Thresholds } from './run';
-import { describeStretches, lengthPct, overlapPct, type Stretch } from './stretch';
-import type { Rise } from './tightSpots';
+import { findHeavier } from './heavier';
+import type { Rise } from './rises';
+import { movedPct, reachedEnd, type Run, type Thresholds } from './run';
+import type { ProfilePoint } from './steps';
+import { areNear, describeStretches, lengthPct, stretchBetween, type Stretch } from './stretch';
+import { REPORTS, RISE, SETTING, TRAVEL } from './tuning';
+
+/** The gravest first. A `stall` is any stop on the way that nobody asked for: a jam, a trip or another fault. */
+export const KINDS = [
+  'positionReversed',
+  'stall',
+  'noCurrent',
+  'tightSpot',
+  'heavier',
+  'maxRun',
+  'nearThreshold',
+  'travelTime',
+] as const;
 
 export interface Finding {
-  kind: 'stall' | 'noCurrent' | 'maxRun' | 'fault' | 'tightSpot' | 'heavier' | 'headroom' | 'travelTime';
+  kind: (typeof KINDS)[number];
   /** A few words, for the verdict. */
   title: string;
   text: string;
   advice: string;
+  /** Seen once, it is certain. Wind or a low battery can cause the others for one run. */
+  isFact?: boolean;
   positionPct?: number;
   stretch?: Stretch;
   /** How much more current a tight or heavier stretch draws. */
-  rise?: Pick<Rise, 'share' | 'extraMa'>;
+  share?: number;
+  /** From the last steady current to the one at which the motor tripped, where a report showed it. */
+  climb?: ProfilePoint[];
 }
 
-export interface RecordedRun extends Run, Required<Thresholds> {
+/** A run, with the settings that it ran under. One that changed during the run is null. */
+export interface NumberedRun extends Run, Required<Thresholds> {
   /** Counts from 1 through the visit. */
   number: number;
   endedAtWallMs: number;
-  /** What this run showed. The verdict says which of them still stand. */
-  findings: Finding[];
+  /** The faults that the motor listed as the run ended. Empty until it has said. */
+  faultCodes: readonly number[];
   /** The link was down at some time after this run and before the next, so runs may be missing. */
   gapAfter: boolean;
 }
 
-export const LITTLE_HEADROOM_PCT = 15;
-/** Under this the motor is not being driven; its electronics alone draw a little. */
-const NO_CURRENT_MA = 50;
-const MIN_MOVE_PCT = 5;
-/** A creep lengthens a run without slowing its cruise, so that alone is allowed more. */
-const TRAVEL_TOLERANCE = { share: 0.2, shareWithCreep: 0.33, minS: 1.2 };
-const NEAR_MAX_RUN_SHARE = 0.9;
-const WIDE_PCT = 15;
-const SAME_PLACE_PCT = 5;
+export interface RecordedRun extends NumberedRun {
+  /** What this run showed. The verdict says which of them still stand. */
+  findings: Finding[];
+}
 
-export const hasFinding = ({ findings }: RecordedRun, ...kinds: Finding['kind'][]) =>
-  findings.some(({ kind }) => kinds.includes(kind));
-
-export const movedPct = ({ fromPct, toPct }: Run) =>
-  fromPct === null || toPct === null ? 0 : Math.abs(toPct - fromPct);
+/** Whether a finding is about the mechanism, and not about a setting that fits it badly. */
+export const isMechanical = ({ kind }: Finding) => KINDS.indexOf(kind) < KINDS.indexOf('maxRun');
 
 const at = (positionPct: number | null) => (positionPct === null ? '' : ` at ${percent(positionPct)}`);
-const near = (positionPct: number | null) => (positionPct === null ? '' : ` near ${percent(positionPct)} open`);
 /** Sampled current does not support a finer figure than 5 %. */
-const describeRise = (share: number) => percent(Math.round(share * 20) * 5);
+const describeShare = (share: number) => percent(Math.round(share * 20) * 5);
 
-export const tightTitle = (positionPct: number, stretch: Stretch) =>
-  lengthPct(stretch) >= WIDE_PCT ? `Tight ${describeStretches([stretch])}` : `Tight at ${percent(positionPct)}`;
-
-function tightSpots({ tightSpots: spots, standstill }: Run): Finding[] {
-  return spots
-    .filter(({ positionPct }) => !standstill || Math.abs(standstill.atPct - positionPct) > SAME_PLACE_PCT)
-    .map(({ positionPct, stretch, share, extraMa }) => ({
-      kind: 'tightSpot',
-      title: tightTitle(positionPct, stretch),
-      text: `Current rises ${describeRise(share)}${lengthPct(stretch) >= WIDE_PCT ? ` ${describeStretches([stretch])} open` : near(positionPct)}`,
-      advice: 'Look for rubbing or an obstruction around there.',
-      positionPct,
-      stretch,
-      rise: { share, extraMa },
-    }));
+function tightSpot(rise: Rise): Finding {
+  const where =
+    lengthPct(rise.stretch) >= 2 * RISE.sidePct ? ` ${describeStretches([rise.stretch])}` : at(rise.positionPct);
+  return {
+    kind: 'tightSpot',
+    title: `Tight${where}`,
+    text: `Current rises ${describeShare(rise.share)} there`,
+    advice: 'Look for rubbing or an obstruction.',
+    ...rise,
+  };
 }
 
 /** The earlier runs that show what is usual for this one. A heavier run must not become the measure of the next. */
-export const baselineRuns = ({ direction }: Run, earlier: readonly RecordedRun[]) =>
-  earlier.filter((run) => run.direction === direction && run.isSettled && !hasFinding(run, 'heavier', 'noCurrent'));
+export const baselineRuns = (run: NumberedRun, earlier: readonly RecordedRun[]) =>
+  earlier.filter(
+    ({ direction, travelTimeS, tested, findings }) =>
+      direction === run.direction &&
+      travelTimeS === run.travelTimeS &&
+      tested.length > 0 &&
+      findings.every(({ kind }) => kind !== 'heavier' && kind !== 'noCurrent'),
+  );
 
-function heavier(run: Run, earlier: readonly RecordedRun[]): Finding | null {
-  const found = run.isSettled ? findHeavierStretch(run, baselineRuns(run, earlier)) : null;
+function heavier(run: NumberedRun, earlier: readonly RecordedRun[], spots: readonly Rise[]): Finding | null {
+  const found = run.untested === 'short' || run.standstill ? null : findHeavier(run, baselineRuns(run, earlier));
   if (!found) return null;
-  const { positionPct, stretch, share, extraMa, isWholeRun } = found;
-  if (run.tightSpots.some((spot) => overlapPct(spot.stretch, stretch) >= lengthPct(stretch) / 2)) return null;
-  const where = describeStretches([stretch]);
+  const { isWhole, ...rise } = found;
+  if (!isWhole && spots.some((spot) => areNear(spot.stretch, rise.stretch))) return null;
   return {
     kind: 'heavier',
-    title: isWholeRun ? 'Heavier than before' : `Heavier than before ${where}`,
-    text: `Current is ${describeRise(share)} higher than in earlier ${run.direction} runs, ${where} open`,
+    title: isWhole ? 'Heavier than before' : `Heavier than before ${describeStretches([rise.stretch])}`,
+    text: `Current is ${describeShare(rise.share)} higher than in earlier runs`,
     advice: 'Look for something that drags, or for a new load such as snow or wind.',
-    positionPct,
-    stretch,
-    rise: { share, extraMa },
+    ...rise,
   };
 }
 
-function headroom(run: Run, { overcurrentMa }: Thresholds): Finding | null {
-  const tripped = run.ending === 'fault' && run.peakMa !== null && run.peakMa >= (overcurrentMa ?? Infinity);
-  const load = tripped ? { currentMa: run.peakMa, atPct: run.peakAtPct } : run.isSettled ? run.sustained : null;
-  const left = headroomPct(load?.currentMa ?? null, overcurrentMa);
-  if (!load || left === null || left >= LITTLE_HEADROOM_PCT) return null;
-  const amount = left <= 0 ? 'No headroom' : 'Little headroom';
+function positionReversed(run: Run): Finding | null {
+  const { direction, fromPct, toPct, durationS, stroke } = run;
+  const wentBack = (direction === 'opening') === (toPct ?? 0) < (fromPct ?? 0) && stroke.length === 0;
+  if (!wentBack || movedPct(run) < REPORTS.longestGapPct) return null;
+  if (durationS < TRAVEL.longestCoastS && !reachedEnd(run)) return null;
   return {
-    kind: 'headroom',
-    title: `${amount} under the overcurrent threshold`,
-    text: `${amount}: ${milliamps(load.currentMa)}${near(load.atPct)}, against a threshold of ${milliamps(overcurrentMa)}`,
-    advice: 'Free the mechanism first. Raise the threshold only if this load is normal for it.',
-    positionPct: load.atPct ?? undefined,
+    kind: 'positionReversed',
+    title: 'Position and state disagree',
+    text: `It said it was ${direction} while its position went from ${fromPct} to ${percent(toPct)}`,
+    advice: 'Watch which way it moves. The motor or its position sensor may be wired in reverse.',
+    isFact: true,
   };
 }
 
-function stall(run: Run): Finding | null {
-  if (!run.standstill) return null;
-  const { atPct, durationS, peakMa, isFinal } = run.standstill;
-  if (peakMa !== null && (run.highestMa ?? peakMa) < NO_CURRENT_MA) {
-    return {
-      kind: 'noCurrent',
-      title: 'No current and no movement',
-      text: `The motor said it was ${run.direction}, with no movement and almost no current at ${percent(atPct)} open`,
-      advice: "Check the motor's wiring.",
-    };
-  }
-  const faulted = isFinal && run.ending === 'fault';
-  // With no repeated report there is no sign of the current, and another fault would look the same.
-  const isUnproven = faulted && !run.standstill.isEvident;
-  return {
-    kind: 'stall',
-    title: `${isUnproven ? 'Stopped by a fault' : isFinal ? 'Jammed' : 'Stuck for a while'}${at(atPct)}`,
-    text: faulted
-      ? `Movement stopped at ${percent(atPct)} open, and the motor raised a fault`
-      : `No movement was reported for ${seconds(durationS)} at ${percent(atPct)} open, while the motor was driven`,
-    advice: `${isUnproven ? 'See which fault it is. ' : ''}Check for a jam, a slipping linkage or a position sensor fault.`,
-    positionPct: atPct,
-  };
-}
-
-function noCurrent(run: Run): Finding | null {
-  if (run.standstill || !run.isSettled || movedPct(run) < MIN_MOVE_PCT || (run.highestMa ?? Infinity) >= NO_CURRENT_MA)
-    return null;
+function noCurrent(run: NumberedRun): Finding | null {
+  const isIdle = (run.highestMa ?? Infinity) < REPORTS.idleMa && (run.standstill || run.tested.length > 0);
+  if (!isIdle && !run.faultCodes.includes(FAULT_CODES.noCurrent)) return null;
+  const hasMoved = run.stroke.length > 0;
   return {
     kind: 'noCurrent',
-    title: 'Movement with no current',
-    text: `Position moved ${Math.round(movedPct(run))} points with almost no current`,
-    advice: "Check that it really moved, then the wiring. Position may be the motor's estimate.",
+    title: hasMoved ? 'Movement with no current' : 'No current and no movement',
+    text: `It said it was ${run.direction}, and drew almost no current`,
+    advice: `Check the motor's wiring.${hasMoved ? " Its position may be the motor's estimate." : ''}`,
+    isFact: true,
   };
 }
 
-function travelTime({ fullTravel }: Run, { travelTimeS }: Thresholds): Finding | null {
-  if (!fullTravel || travelTimeS == null) return null;
-  const { cruisingS, overallS, startDelayS, pressingS } = fullTravel;
-  const { share, shareWithCreep, minS } = TRAVEL_TOLERANCE;
-  const toleranceS = Math.max(minS, share * travelTimeS) + 0.001;
-  const isSlow =
-    Math.min(cruisingS, overallS) - travelTimeS > toleranceS ||
-    overallS - startDelayS - travelTimeS > shareWithCreep * travelTimeS;
-  const canBeShorter = travelTimeS > SETTINGS.travelTimeS.min;
-  const isFast =
-    canBeShorter && travelTimeS - Math.max(cruisingS, overallS + pressingS) > Math.max(2 * minS, toleranceS);
-  if (!isSlow && !isFast) return null;
+function trip({ ending, toPct, profile, lastMa, overcurrentMa, faultCodes }: NumberedRun): Finding | null {
+  const tripMa = ending === 'fault' && lastMa !== null && lastMa >= (overcurrentMa ?? Infinity) ? lastMa : undefined;
+  if (tripMa === undefined && !faultCodes.includes(FAULT_CODES.overcurrent)) return null;
+  const threshold = overcurrentMa === null ? 'its threshold' : `the threshold of ${milliamps(overcurrentMa)}`;
   return {
-    kind: 'travelTime',
-    title: `${isSlow ? 'Slower' : 'Faster'} than the travel time`,
-    text: `At this run's pace the whole travel takes ${seconds(overallS)}, where the travel time is ${travelTimeS} s`,
-    advice: `${isSlow ? 'Check the battery and look for drag. ' : ''}If it ran freely, correct the travel time in Config.`,
+    kind: 'stall',
+    title: `Tripped${at(toPct)}`,
+    text: tripMa ? `It drew ${milliamps(tripMa)}, over ${threshold}` : `It went over ${threshold} between two reports`,
+    advice: 'Look for an obstruction there. Raise the threshold only if it moves freely.',
+    isFact: true,
+    positionPct: toPct ?? undefined,
+    climb: tripMa && toPct !== null ? [...profile.slice(-1), { positionPct: toPct, currentMa: tripMa }] : undefined,
   };
 }
 
-function maxRun(run: Run, { maxRunS }: Thresholds): Finding | null {
-  if (maxRunS == null) return null;
-  if (run.ranOutOfTime) {
-    return {
-      kind: 'maxRun',
-      title: `Ran out of time${at(run.toPct)}`,
-      text: `The run ended in a fault${at(run.toPct)} as it reached the maximum run duration of ${maxRunS} s`,
-      advice: 'Check the linkage. If it ran freely, raise the maximum run duration.',
-    };
-  }
-  if (run.standstill || run.ending === 'fault' || run.durationS < NEAR_MAX_RUN_SHARE * maxRunS) return null;
+function standstill({ standstill: found }: Run): Finding | null {
+  if (!found) return null;
+  return {
+    kind: 'stall',
+    title: `${found.isFinal ? 'Jammed' : 'Stuck for a while'}${at(found.atPct)}`,
+    text: `It was driven for ${seconds(found.durationS)} without moving`,
+    advice: 'Check for a jam, a slipping linkage or a position sensor fault.',
+    isFact: true,
+    positionPct: found.atPct,
+  };
+}
+
+function outOfTime({ ending, durationS, maxRunS, toPct, faultCodes }: NumberedRun): Finding | null {
+  const isLate = ending === 'fault' && durationS >= (maxRunS ?? Infinity) - SETTING.timedWithinS;
+  if (!isLate && !faultCodes.includes(FAULT_CODES.runTooLong)) return null;
+  return {
+    kind: 'maxRun',
+    title: `Ran out of time${at(toPct)}`,
+    text: `It reached the maximum run duration after ${seconds(durationS)}`,
+    advice: 'Check the linkage. If it ran freely, raise the maximum run duration.',
+    isFact: true,
+  };
+}
+
+/** A fault such as a flat battery says nothing about the place where it stopped the motor. */
+function otherFault({ ending, toPct, faultCodes }: NumberedRun): Finding | null {
+  if (ending !== 'fault' || (faultCodes.length > 0 && !faultCodes.some((code) => RUN_FAULTS.includes(code))))
+    return null;
+  return {
+    kind: 'stall',
+    title: `Stopped by a fault${at(toPct)}`,
+    text: 'The readings show no cause',
+    advice: 'See which fault it is.',
+    isFact: true,
+    positionPct: toPct ?? undefined,
+  };
+}
+
+function nearThreshold({ load, overcurrentMa, tested }: NumberedRun): Finding | null {
+  if (!load || tested.length === 0 || load.currentMa < (1 - SETTING.nearLimit) * (overcurrentMa ?? Infinity))
+    return null;
+  return {
+    kind: 'nearThreshold',
+    title: 'Near the overcurrent threshold',
+    text: `It drew ${milliamps(load.currentMa)}${at(load.positionPct)}, against a threshold of ${milliamps(overcurrentMa)}`,
+    advice: 'Raise the threshold only if it moves freely.',
+    stretch: stretchBetween(load.positionPct, load.positionPct),
+  };
+}
+
+function nearMaxRun({ durationS, maxRunS, partial }: NumberedRun): Finding | null {
+  if (partial || durationS < (1 - SETTING.nearLimit) * (maxRunS ?? Infinity)) return null;
   return {
     kind: 'maxRun',
     title: 'Near the maximum run duration',
-    text: `The run took ${seconds(run.durationS)} of the ${maxRunS} s allowed`,
+    text: `It took ${seconds(durationS)} of the ${maxRunS} s allowed`,
     advice: 'A slower day could trip it. Check the linkage, or raise the maximum run duration.',
   };
 }
 
-const unexplainedFault = ({ toPct }: Run): Finding => ({
-  kind: 'fault',
-  title: `Stopped by a fault${at(toPct)}`,
-  text: `The run ended in a fault${at(toPct)}, with no cause in the readings`,
-  advice: 'See which fault it is, acknowledge it, and run it again.',
-  positionPct: toPct ?? undefined,
-});
+function travelTime(run: NumberedRun): Finding | null {
+  const { fullTravel, travelTimeS, durationS } = run;
+  if (!fullTravel || travelTimeS === null) return null;
+  const { cruisingS, overallS } = fullTravel;
+  const toleranceS = Math.max(SETTING.timedWithinS, SETTING.travelTime * travelTimeS);
+  const isSlow =
+    Math.min(cruisingS, overallS) > travelTimeS + toleranceS ||
+    overallS > (1 + SETTING.travelTimeWithCreep) * travelTimeS + SETTING.timedWithinS;
+  // The travel time may have been set by a stopwatch, which takes in the start and the pressing home.
+  const longestS = Math.max(cruisingS, overallS, (100 * durationS) / movedPct(run));
+  const isFast = travelTimeS > SETTINGS.travelTimeS.min && longestS < travelTimeS - toleranceS;
+  if (!isSlow && !isFast) return null;
+  return {
+    kind: 'travelTime',
+    title: `${isSlow ? 'Slower' : 'Faster'} than the travel time`,
+    text: `At this pace the whole travel takes ${seconds(overallS)}, where the travel time is ${travelTimeS} s`,
+    advice: `${isSlow ? 'Check the battery and look for drag. ' : ''}If it ran freely, correct the travel time in Config.`,
+  };
+}
 
-/**
- * @param thresholds those that the run ran under
- * @param earlier the visit's earlier runs, newest first
- */
-export function findingsOf(run: Run, thresholds: Thresholds, earlier: readonly RecordedRun[] = []): Finding[] {
-  const causes = [stall(run), noCurrent(run), maxRun(run, thresholds), headroom(run, thresholds)].filter(
-    (it) => it !== null,
-  );
-  if (run.ending === 'fault' && causes.length === 0) causes.push(unexplainedFault(run));
-  return [...tightSpots(run), ...causes, heavier(run, earlier), travelTime(run, thresholds)].filter(
-    (it) => it !== null,
+/** @param earlier the visit's earlier runs, newest first */
+export function findingsOf(run: NumberedRun, earlier: readonly RecordedRun[]): Finding[] {
+  const reversed = positionReversed(run);
+  if (reversed) return [reversed];
+  // One cause is named for a stop, the most telling first.
+  const stop = trip(run) ?? noCurrent(run) ?? standstill(run) ?? outOfTime(run) ?? otherFault(run);
+  const isAtStop = (rise: Rise) => Math.abs(rise.positionPct - (stop?.positionPct ?? NaN)) <= RISE.sidePct;
+  const spots = run.rises.filter((rise) => rise.share >= RISE.tight && !isAtStop(rise));
+  const limits = stop ? [] : [nearMaxRun(run), nearThreshold(run)];
+  return [stop, ...spots.map(tightSpot), heavier(run, earlier, spots), ...limits, travelTime(run)].filter(
+    (finding) => finding !== null,
   );
 }

@@ -1,73 +1,54 @@
-/** Compares a run with earlier runs the same way, which shows a drag that has no bump. */
-import type { ProfilePoint } from './loadProfile';
-import type { Run } from './run';
-import { median } from './statistics';
-import { lengthPct } from './stretch';
-import type { Rise } from './tightSpots';
+/** Compares a run with earlier runs the same way, which shows a drag that has no bump or lies in the start. */
+import type { Rise } from './rises';
+import { meanMaOf, type Run } from './run';
+import { sum } from './statistics';
+import type { Step } from './steps';
+import { contains, joined, lengthPct, spanOf, stretchBetween, type Stretch } from './stretch';
+import { HEAVIER, REPORTS, TRAVEL } from './tuning';
 
-export interface HeavierStretch extends Rise {
-  /** It takes in nearly all the travel that could be compared. */
-  isWholeRun: boolean;
+const isSamePlace = (a: number | null, b: number | null) => Math.abs((a ?? NaN) - (b ?? NaN)) <= TRAVEL.samePlacePct;
+
+/** The mean currents of two runs over the part of a stretch that both saw; null if that is too little of it. */
+function meansOver(stretch: Stretch, run: Run, other: Run): { nowMa: number; usualMa: number } | null {
+  // A start can be compared only with a start at the same place.
+  const areAlike = isSamePlace(run.fromPct, other.fromPct) && !run.partial && !other.partial;
+  const stepsIn = (it: Run) => (areAlike ? it.stroke : it.profile);
+  const spans = [stretch, spanOf(stepsIn(run)), spanOf(stepsIn(other))];
+  const [now = [], usual = []] = [run, other].map((it) =>
+    stepsIn(it).filter((step) => spans.every((span) => contains(span, step.positionPct))),
+  );
+  const isEnough = (steps: Step[]) =>
+    sum(steps.map((step) => step.readings)) >= HEAVIER.fewestReadings &&
+    lengthPct(spanOf(steps)) >= lengthPct(stretch) / 2;
+  return isEnough(now) && isEnough(usual) ? { nowMa: meanMaOf(now), usualMa: meanMaOf(usual) } : null;
 }
 
-/** Temperature and battery voltage move the current of a healthy motor by less than this. */
-const MIN_RISE = { wholeRun: 0.25, stretch: 0.3, eachPoint: 0.18, ma: 50 };
-const MIN = { lengthPct: 15, shortRunPct: 6, shareOfRun: 0.4, points: 3 };
-const WHOLE_SHARE = 0.85;
-const LONGEST_GAP_PCT = 26;
-const RUNS_COMPARED = 3;
-
-/** The current at each whole percent, filled in between readings. */
-function filledIn(profile: readonly ProfilePoint[]): (number | undefined)[] {
-  const currents: number[] = [];
-  profile.forEach((point, index) => {
-    const next = profile[index + 1] ?? point;
-    const gapPct = next.positionPct - point.positionPct;
-    currents[point.positionPct] = point.currentMa;
-    for (let pct = 1; pct < gapPct && gapPct <= LONGEST_GAP_PCT; pct++) {
-      currents[point.positionPct + pct] = point.currentMa + ((next.currentMa - point.currentMa) * pct) / gapPct;
-    }
-  });
-  return currents;
+/** The share by which a run draws more than earlier ones over a stretch; NaN if none of them can say. */
+export function extraShareOver(stretch: Stretch, run: Run, earlier: readonly Run[]): number {
+  const shares = earlier
+    .slice(0, HEAVIER.runsCompared)
+    .flatMap((other) => {
+      const means = meansOver(stretch, run, other);
+      // Where the load is very light, as in braking, a small change would be a large share of it.
+      return means ? (means.nowMa - means.usualMa) / Math.max(means.usualMa, other.meanMa ?? 0, REPORTS.idleMa) : [];
+    })
+    .sort((a, b) => b - a);
+  // Of two, the smaller counts, since a helping wind may have made one run light.
+  return shares[Math.floor(shares.length / 2)] ?? NaN;
 }
 
-/** Each point of a profile against the usual current there. @param earlier newest first */
-function comparedWith(profile: readonly ProfilePoint[], earlier: readonly Run[]) {
-  const baselines = earlier.map((run) => filledIn(run.profile));
-  return profile.flatMap(({ positionPct, currentMa }) => {
-    const before: number[] = [];
-    for (const currents of baselines) {
-      const earlierMa = currents[positionPct];
-      if (earlierMa !== undefined && before.push(earlierMa) === RUNS_COMPARED) break;
-    }
-    // Of two runs the heavier counts, since a helping wind may have made the other light.
-    const usualMa = before.sort((a, b) => a - b)[Math.floor(before.length / 2)];
-    return usualMa ? [{ positionPct, share: currentMa / usualMa - 1, extraMa: currentMa - usualMa }] : [];
-  });
-}
-
-export function findHeavierStretch(run: Run, earlier: readonly Run[]): HeavierStretch | null {
-  const compared = comparedWith(run.profile, earlier);
-  // The stretch with the most evidence. Each point's say is capped, so that a short burst cannot carry a long stretch.
-  let best = { from: 0, to: 0, evidence: 0 };
-  let [from, evidence] = [0, 0];
-  compared.forEach(({ share }, index) => {
-    if (evidence <= 0) [from, evidence] = [index, 0];
-    evidence += Math.min(share - MIN_RISE.eachPoint, MIN_RISE.eachPoint);
-    if (evidence > best.evidence) best = { from, to: index + 1, evidence };
-  });
-
-  const points = compared.slice(best.from, best.to);
-  if (points.length < MIN.points) return null;
-  const stretch = { fromPct: points[0]?.positionPct ?? 0, toPct: points.at(-1)?.positionPct ?? 0 };
-  const share = median(points.map((point) => point.share));
-  const extraMa = median(points.map((point) => point.extraMa));
-  const runPct = (run.profile.at(-1)?.positionPct ?? 0) - (run.profile[0]?.positionPct ?? 0);
-  const isAllCompared = points.length >= WHOLE_SHARE * compared.length;
-  const isWholeRun = isAllCompared && points.length >= 0.6 * run.profile.length && lengthPct(stretch) >= MIN.lengthPct;
-  const neededPct = Math.min(MIN.lengthPct, Math.max(MIN.shortRunPct, MIN.shareOfRun * runPct));
-  const isLong = lengthPct(stretch) >= neededPct;
-  const stands = share >= (isWholeRun ? MIN_RISE.wholeRun : MIN_RISE.stretch);
-  if (!isLong || !stands || extraMa < Math.max(MIN_RISE.ma, 1.05 * run.currentStepMa)) return null;
-  return { positionPct: Math.round((stretch.fromPct + stretch.toPct) / 2), stretch, share, extraMa, isWholeRun };
+/** @param earlier runs the same way that show what is usual, newest first */
+export function findHeavier(run: Run, earlier: readonly Run[]): (Rise & { isWhole: boolean }) | null {
+  const whole = spanOf(run.stroke);
+  const quarterPct = lengthPct(whole) / 4;
+  const quarters = [0, 1, 2, 3].map((index) =>
+    stretchBetween(whole.fromPct + index * quarterPct, whole.fromPct + (index + 1) * quarterPct),
+  );
+  const heavy = quarters.filter((quarter) => extraShareOver(quarter, run, earlier) >= HEAVIER.quarter);
+  const isHeavy = extraShareOver(whole, run, earlier) >= HEAVIER.stroke;
+  const isWhole = heavy.length === 0 || heavy.length === quarters.length;
+  const [stretch = whole] = joined(heavy, Infinity);
+  const share = extraShareOver(stretch, run, earlier);
+  if (!(share > 0) || (!isHeavy && heavy.length === 0)) return null;
+  return { positionPct: Math.round((stretch.fromPct + stretch.toPct) / 2), stretch, share, isWhole };
 }

@@ -1,225 +1,196 @@
 /** Measures one run from its recording. What the figures mean is for findings.ts to say. */
-import type { Config, Direction } from '../protocol/messages';
+import type { Config, Direction, MotorState } from '../protocol/messages';
 import { SETTINGS } from '../protocol/settings';
-import { judgedStretches, profileOf, type ProfilePoint } from './loadProfile';
-import { motionOf, type Moment, type Motion } from './motion';
-import { phasesOf, type Phases } from './phases';
-import { LONGEST_STEP_PCT, outcomeOf, type Outcome, type RunEnd, type RunEnding } from './runEnd';
-import { SURGE_MS, type RunRecording } from './RunRecording';
+import { phasesOf, swingsUntilS, type Phases } from './phases';
+import { findRises, type Rise } from './rises';
+import type { RunRecording } from './RunRecording';
 import { findStandstill, type Standstill } from './standstill';
-import { highest, median, sum } from './statistics';
-import { contains, type Stretch } from './stretch';
-import { findTightSpots, type Rise } from './tightSpots';
-import { GAP_MS } from './trace';
-
-export { LONGEST_STEP_PCT, type ProfilePoint, type RunEnding };
+import { highest, middleOf, sum } from './statistics';
+import {
+  finerPositions,
+  hasCurrent,
+  positionsOf,
+  secondsPerPctOf,
+  sentTimesS,
+  stepsOf,
+  type ProfilePoint,
+  type Step,
+} from './steps';
+import { contains, joined, lengthPct, spanOf, stretchBetween, within, type Stretch } from './stretch';
+import type { Sample } from './trace';
+import { PHASES, REPORTS, TRAVEL } from './tuning';
 
 export type Thresholds = Pick<Config, 'travelTimeS' | 'maxOpenPct' | 'overcurrentMa' | 'maxRunS'>;
 
-/** What a whole travel, from 0 to 100 %, would take by this run. */
-export interface FullTravel {
-  /** At its usual speed throughout. */
-  cruisingS: number;
-  /** With its slow start and its creep, but without pressing. */
-  overallS: number;
-  startDelayS: number;
-  /** From reaching the end until stopping. */
-  pressingS: number;
+export type RunEnding = Exclude<MotorState, Direction> | 'reversed' | 'linkLost';
+
+export interface RunEnd {
+  ending: RunEnding;
+  /** The report that ended the run, if one did. */
+  report: Sample | null;
 }
+
+/** Why a run could not have shown a tight spot. */
+export type Untested = 'noPosition' | 'noCurrent' | 'short' | 'fewReports' | 'uneven';
 
 export interface Run {
   direction: Direction;
+  ending: RunEnding;
   fromPct: number | null;
   toPct: number | null;
   durationS: number;
-  /** The highest current of the start; null when the start was not seen. */
-  surgeMa: number | null;
-  /** Mean, peak and readings are of the steady travel. The peak takes in a jam. */
-  meanMa: number | null;
-  peakMa: number | null;
-  peakAtPct: number | null;
-  readings: number;
-  /** The highest running current that two readings in a row reached. */
-  sustained: { currentMa: number; atPct: number | null } | null;
-  /** The highest current while pressing against the end stop; null if it did not press. */
-  pressMa: number | null;
-  /** The highest current after the first 500 ms, in any phase. */
-  highestMa: number | null;
-  profile: ProfilePoint[];
-  /** The travel that was seen well enough to find a tight spot in. Empty for a nudge. */
-  judged: Stretch[];
-  /** How long its start lasted; null unless the start was seen and the run was judged. */
-  startS: number | null;
-  /** The run was long enough to be sure that its start was over. */
-  isSettled: boolean;
-  tightSpots: Rise[];
-  standstill: Standstill | null;
-  /** Null unless it covered half the way or more without a standstill. */
-  fullTravel: FullTravel | null;
-  /** The smallest changes that the motor reports; null while the position's is not known. */
-  positionStepPct: number | null;
-  currentStepMa: number;
-  reachedEnd: boolean;
-  /** It ended in a fault as its maximum run duration ran out. */
-  ranOutOfTime: boolean;
-  /** Null while the run goes on. */
-  ending: RunEnding | null;
+  /** It went from one end of the travel to the other. */
+  isWhole: boolean;
   /** Its start, its end or a stretch in between went unseen. */
   partial: boolean;
+  /** The steady travel. */
+  profile: Step[];
+  /** All of its movement: the start, the steady travel and the creep. */
+  stroke: Step[];
+  /** The travel in which a tight spot would have shown, with the start and the stop at an end of the travel. */
+  tested: Stretch[];
+  untested: Untested | null;
+  rises: Rise[];
+  standstill: Standstill | null;
+  /** What 0 to 100 % would take: at its usual speed throughout, and with its start and creep. Null for a short run. */
+  fullTravel: { cruisingS: number; overallS: number } | null;
+  /** The highest current of the start, and the highest after its first spike. Null when the start was not seen. */
+  surgeMa: number | null;
+  startMa: number | null;
+  meanMa: number | null;
+  /** The highest running current that lasted, which leaves out a knock. */
+  load: ProfilePoint | null;
+  /** The highest current at its last positions, where it may have pressed against something. */
+  lastMa: number | null;
+  /** The highest current of all. */
+  highestMa: number | null;
 }
 
-/**
- * A bump that begins this soon is the drive finding its speed. A ramp lasts twice the delay that it causes, and
- * after a start at several times the running current, the speed swings for a while longer.
- */
-const START_BUMP = { withinS: 0.9, timesDelay: 2.4, hardRise: 3, timesHardStart: 3 };
-/** A soft start may last nearly this long, so a shorter run that did not get far may be nothing but start. */
-const SETTLED_S = 4;
-const START_VARIES_S = 0.4;
-const TIMED_SHARE = 0.5;
+export const movedPct = ({ fromPct, toPct }: Pick<Run, 'fromPct' | 'toPct'>) =>
+  fromPct === null || toPct === null ? 0 : Math.abs(toPct - fromPct);
 
-const peakOf = (moments: readonly Moment[]) => highest(moments, (moment) => moment.peakMa);
+export const reachedEnd = ({ ending }: Pick<Run, 'ending'>) => ending === 'open' || ending === 'closed';
 
-/** Until the motor has shown its step, it is the coarsest that its position allows. */
-const coarsestStepPct = (positionPct: number) => [10, 5, 2].find((step) => positionPct % step === 0) ?? 1;
+const highestOf = (currents: readonly (number | null)[]) => highest(currents, (ma) => ma ?? -Infinity) ?? null;
 
-/** A start that seems to last longer than this motor's earlier ones has run into a heavy stretch. */
-function longestStartS(earlier: readonly Run[], direction: Direction): number {
-  const starts = earlier.flatMap((run) => (run.direction === direction && run.startS !== null ? [run.startS] : []));
-  return starts.length > 0 ? Math.max(...starts) + START_VARIES_S : Infinity;
+/** Current times time over some steps, divided by that time: so a battery that only slows the run does not raise it. */
+export const meanMaOf = (steps: readonly Step[]) =>
+  sum(steps.map((step) => step.currentMa * (step.leftS - step.arrivedS))) /
+  sum(steps.map((step) => step.leftS - step.arrivedS));
+
+function loadOf(steps: readonly Step[]): ProfilePoint | null {
+  const lasting = steps.slice(1, -1).map(({ positionPct, currentMa }, index) => ({
+    positionPct,
+    currentMa: middleOf(steps[index]?.currentMa ?? 0, currentMa, steps[index + 2]?.currentMa ?? 0),
+  }));
+  return highest(lasting, (point) => point.currentMa) ?? null;
 }
 
-function hasHole({ moments, periodS, stepPct }: Motion): boolean {
-  return moments.some((moment, index) => {
-    const before = moments[index - 1] ?? moment;
-    const [silentS, jumpPct] = [moment.atS - before.untilS, moment.progressPct - before.progressPct];
-    return (
-      silentS > GAP_MS / 1000 && (jumpPct > LONGEST_STEP_PCT || (silentS > 2.5 * periodS && jumpPct > (stepPct ?? 1)))
-    );
-  });
+function fullTravelOf(steps: readonly Step[], secondsPerPct: number): Run['fullTravel'] {
+  // From its first movement, because a motor may say that it runs well before it does.
+  const [first, last] = [steps[1], steps.at(-1)];
+  if (!first || !last) return null;
+  const unseenPct = 100 - (last.progressPct - first.progressPct);
+  return { cruisingS: 100 * secondsPerPct, overallS: last.arrivedS - first.arrivedS + unseenPct * secondsPerPct };
 }
 
-function fullTravelOf(motion: Motion, { startDelayS }: Phases, neededPct: number, outcome: Outcome): FullTravel | null {
-  const { dwells, secondsPerPct, stepPct } = motion;
-  const [before, last] = dwells.slice(-2);
-  if (!before || !last || !secondsPerPct || last.progressPct < neededPct) return null;
-  const sawEnd = outcome.reachedEnd && outcome.lastJumpPct <= (stepPct ?? 1);
-  const lastDwellS = sawEnd ? Math.max(0, outcome.durationS - last.arrivedS) : 0;
-  // With a coarse position, up to a step of the travel falls in the last dwell.
-  const lastStepS = Math.min(
-    lastDwellS,
-    (last.arrivedS - before.arrivedS) * (outcome.lastJumpPct > 0 ? 1 : 1 - 1 / (stepPct ?? 1)),
+/** The stretches over which these positions lie close enough together. */
+const seenOver = (positions: readonly number[]) =>
+  joined(
+    positions.map((pct) => stretchBetween(pct, pct)),
+    REPORTS.longestGapPct,
   );
-  const seenPct = last.progressPct + (sawEnd ? outcome.lastJumpPct : 0);
-  const overallS = last.arrivedS + lastStepS + (100 - seenPct) * secondsPerPct;
-  return { cruisingS: 100 * secondsPerPct, overallS, startDelayS, pressingS: lastDwellS - lastStepS };
-}
 
-function sustainedOf(moments: readonly Moment[], { positionAt }: Motion): Run['sustained'] {
-  const pairs = moments
-    .slice(1)
-    .map((moment, index) => ({ moment, currentMa: Math.min(moment.meanMa, moments[index]?.meanMa ?? 0) }));
-  const top = highest(pairs, (pair) => pair.currentMa);
-  return top ? { currentMa: Math.round(top.currentMa), atPct: positionAt?.(top.moment.progressPct) ?? null } : null;
-}
-
-/** The steady travel with its profile and tight spots, less any bump that still belongs to the start. */
-function steadyTravel(motion: Motion, phases: Phases, findSpots: (profile: ProfilePoint[]) => Rise[]) {
-  const describe = (moments: Moment[]) => {
-    const profile = profileOf(motion, moments);
-    return { moments, profile, tightSpots: findSpots(profile) };
+/** Where a run began or stopped on the way, a tight spot would lack a side, so a margin is left out there. */
+function searchedStretch(travel: readonly Step[], run: Pick<Run, 'fromPct' | 'toPct'>, limitPct: number): Stretch {
+  const steady = spanOf(travel);
+  const went = stretchBetween(run.fromPct ?? 0, run.toPct ?? 0);
+  const marginPct = TRAVEL.samePlacePct;
+  return {
+    fromPct: went.fromPct <= marginPct ? 0 : steady.fromPct + marginPct,
+    toPct: went.toPct >= limitPct - marginPct ? Math.max(limitPct, went.toPct) : steady.toPct - marginPct,
   };
-  const travel = describe(
-    motion.moments.filter((it) => it.readings > 0 && it.atS >= phases.travelFromS && it.atS < phases.travelUntilS),
-  );
-  const hardMa = START_BUMP.hardRise * median(travel.moments.map((moment) => moment.meanMa));
-  const hard = motion.moments.findLast((it) => it.atS < phases.travelFromS && it.meanMa > hardMa);
-  const hardUntilS = hard ? hard.atS + Math.min(motion.periodS, SURGE_MS / 2000) : 0;
-  const startS = Math.max(
-    phases.isPlainStart ? 0 : START_BUMP.withinS,
-    START_BUMP.timesDelay * phases.startDelayS,
-    START_BUMP.timesHardStart * hardUntilS,
-  );
-  const latestEndS = Math.min(Math.max(SETTLED_S, 2 * startS), phases.longestStartS + START_BUMP.withinS);
-  const isIn = ({ stretch }: Rise, moment: Moment) => contains(stretch, motion.positionAt?.(moment.progressPct) ?? NaN);
-  const early = travel.tightSpots.find((spot) => {
-    const within = travel.moments.filter((moment) => isIn(spot, moment));
-    return (within[0]?.atS ?? Infinity) < startS && (within.at(-1)?.atS ?? 0) < latestEndS;
-  });
-  if (!early) return travel;
-  return describe(travel.moments.slice(travel.moments.findLastIndex((moment) => isIn(early, moment)) + 2));
 }
 
-/**
- * @param end null while the run goes on
- * @param earlier the visit's earlier runs, newest first, which show the motor's step and how long it takes to start
- */
-export function measureRun(
-  recording: RunRecording,
-  end: RunEnd | null,
-  thresholds: Thresholds,
-  earlier: readonly Run[],
-): Run {
-  const { direction, origin, slices, currentStepMa } = recording;
-  const ending = end?.ending ?? null;
-  const motion = motionOf(slices, direction, end?.report?.atMs ?? null);
-  const { positionAt } = motion;
-  const knownStepPct = earlier[0]?.positionStepPct ?? null;
-  const limitPct = thresholds.maxOpenPct ?? 100;
+/** The steady travel so far, for drawing a run that is under way. */
+export function profileSoFar(recording: RunRecording): Step[] {
+  const steps = stepsOf(recording, sentTimesS(recording.samples), positionsOf(recording.samples));
+  const { travel, creep } = phasesOf(steps.filter(hasCurrent), null);
+  return [...travel, ...creep];
+}
 
-  const lastPct = slices.at(-1)?.positionPct ?? null;
-  const stepPct = motion.stepPct ?? knownStepPct ?? coarsestStepPct(lastPct ?? 0);
-  const secondsPerPct = motion.secondsPerPct ?? (thresholds.travelTimeS ?? SETTINGS.travelTimeS.max) / 100;
-  const outcome = outcomeOf(end, motion, { direction, lastPct, stepPct, secondsPerPct }, thresholds);
-  const { toPct, durationS, lastJumpPct, reachedEnd, missedEnd, ranOutOfTime, faulted } = outcome;
+function currentsOf({ samples, origin }: RunRecording, timesS: readonly number[], phases: Phases) {
+  const { start, travel, creep, press } = phases;
+  const highestBetween = (fromS: number, untilS: number) =>
+    highestOf(
+      samples.map(({ currentMa }, i) => ((timesS[i] ?? 0) >= fromS && (timesS[i] ?? 0) < untilS ? currentMa : null)),
+    );
+  const startEndS = start.at(-1)?.leftS ?? PHASES.surgeS;
+  return {
+    surgeMa: origin && highestBetween(0, startEndS),
+    startMa: origin && highestBetween(PHASES.surgeS, startEndS),
+    meanMa: meanMaOf(travel) || null,
+    load: loadOf([...travel, ...creep]),
+    lastMa: highestBetween(Math.max(PHASES.surgeS, press[0]?.arrivedS ?? 0), Infinity),
+    highestMa: highestBetween(0, Infinity),
+  };
+}
 
-  const standstill = findStandstill(motion, outcome, stepPct, secondsPerPct);
-  const blocked = faulted || standstill?.isFinal === true;
-  const phases = phasesOf(motion, { reachedEnd, blocked }, longestStartS(earlier, direction));
-  // A run under way is measured again for each redraw, and is judged only when it has ended.
-  const travel = steadyTravel(motion, phases, (profile) => (end ? findTightSpots(profile, currentStepMa) : []));
-  const crossedHalf = reachedEnd && (motion.dwells.at(-1)?.progressPct ?? 0) >= TIMED_SHARE * limitPct;
-  const isSettled = durationS >= SETTLED_S || crossedHalf;
-  const judged = isSettled ? judgedStretches(travel.profile, limitPct) : [];
+export function measureRun(recording: RunRecording, { ending, report }: RunEnd, thresholds: Thresholds): Run {
+  const { direction, origin, samples } = recording;
+  const timesS = sentTimesS(report ? [...samples, report] : samples);
+  const positions = positionsOf(samples);
+  const steps = stepsOf(recording, timesS, positions);
+  const read = stepsOf(recording, timesS, finerPositions(positions)).filter(hasCurrent);
+  const secondsPerPct = secondsPerPctOf(steps);
+  const phases = phasesOf(read, secondsPerPct);
+  const { start, travel, creep } = phases;
 
-  const read = motion.moments.filter((moment) => moment.readings > 0);
-  const pastSurge = read.filter(({ atS }) => atS >= SURGE_MS / 1000);
-  const travelFromS = Math.min(travel.moments[0]?.atS ?? phases.travelFromS, phases.travelUntilS);
-  const loaded = blocked ? pastSurge.filter(({ atS }) => atS >= travelFromS || judged.length === 0) : travel.moments;
-  const peak = peakOf(loaded);
-  // A run whose last reports were lost still went the whole way, and less of it shows its pace.
-  const timedPct = TIMED_SHARE * Math.max(limitPct / 2, limitPct - lastJumpPct);
-  const readings = sum(travel.moments.map((moment) => moment.readings));
+  const firstPct = steps[0]?.positionPct ?? 0;
+  const fromPct = origin?.positionPct ?? samples.find((it) => it.positionPct !== null)?.positionPct ?? null;
+  const toPct = report?.positionPct ?? steps.at(-1)?.positionPct ?? null;
+  const limitPct = thresholds.maxOpenPct ?? (ending === 'open' && toPct ? toPct : 100);
+  const standstill = findStandstill(steps, {
+    secondsPerPct: secondsPerPct ?? (thresholds.travelTimeS ?? SETTINGS.travelTimeS.max) / 100,
+    endedAtPct: Math.abs((toPct ?? 0) - firstPct),
+    targetPct: direction === 'opening' ? limitPct - firstPct : firstPct,
+    claimsEnd: reachedEnd({ ending }),
+  });
+
+  const { rises, isUneven } = findRises(travel);
+  const settledS = swingsUntilS(phases);
+  const swinging = travel.filter((step) => step.arrivedS < settledS);
+  const searched = searchedStretch(travel, { fromPct, toPct }, limitPct);
+  const ends = [searched.fromPct, searched.toPct];
+  const seen = within(searched, seenOver([...ends, ...read.map((step) => step.positionPct)]));
+  const steadyPct = lengthPct(spanOf(travel));
+  const wentPct = movedPct({ fromPct, toPct });
+  const reasons: [Untested, boolean][] = [
+    ['noPosition', steps.length === 0],
+    ['noCurrent', read.length === 0],
+    ['short', wentPct < TRAVEL.shortestTimed * limitPct && steadyPct < TRAVEL.shortestTested * limitPct],
+    ['fewReports', travel.length < 7 || sum(seen.map(lengthPct)) < lengthPct(searched) / 2],
+    ['uneven', isUneven],
+  ];
+  const untested = reasons.find(([, applies]) => applies)?.[0] ?? null;
+  const isTimed = !standstill && (steps.at(-1)?.progressPct ?? 0) >= TRAVEL.shortestTimed * limitPct;
+  const hasHole = seenOver([fromPct ?? 0, toPct ?? 0, ...steps.map((step) => step.positionPct)]).length > 1;
+
   return {
     direction,
-    fromPct: origin?.positionPct ?? positionAt?.(0) ?? null,
-    toPct,
-    durationS,
-    surgeMa: origin && (peakOf(read.filter(({ atS }) => atS < travelFromS))?.peakMa ?? null),
-    meanMa: readings > 0 ? sum(travel.moments.map((moment) => moment.meanMa * moment.readings)) / readings : null,
-    peakMa: peak?.peakMa ?? null,
-    peakAtPct: (peak && positionAt?.(peak.progressPct)) ?? null,
-    readings,
-    sustained: sustainedOf(loaded, motion),
-    pressMa: peakOf(read.filter(({ atS }) => atS >= (phases.pressFromS ?? Infinity)))?.peakMa ?? null,
-    highestMa: peakOf(pastSurge)?.peakMa ?? null,
-    profile: travel.profile,
-    judged,
-    startS: origin && judged.length > 0 ? travelFromS : null,
-    isSettled,
-    tightSpots: isSettled ? travel.tightSpots : [],
-    standstill,
-    fullTravel: standstill ? null : fullTravelOf(motion, phases, timedPct, outcome),
-    positionStepPct: motion.stepPct ?? knownStepPct,
-    currentStepMa,
-    reachedEnd,
-    ranOutOfTime,
     ending,
-    partial: origin === null || ending === 'linkLost' || ending === 'unknown' || missedEnd || hasHole(motion),
+    fromPct,
+    toPct,
+    durationS: timesS.at(-1) ?? 0,
+    isWhole: wentPct >= limitPct - 2 * TRAVEL.samePlacePct && !standstill?.isFinal,
+    partial: origin === null || ending === 'linkLost' || ending === 'unknown' || hasHole,
+    profile: travel,
+    stroke: [...start.slice(1), ...travel, ...creep],
+    tested: untested ? [] : seen,
+    untested,
+    rises: untested ? [] : rises.filter((rise) => !swinging.some((step) => contains(rise.stretch, step.positionPct))),
+    standstill,
+    fullTravel: isTimed && secondsPerPct ? fullTravelOf(steps, secondsPerPct) : null,
+    ...currentsOf(recording, timesS, phases),
   };
-}
-
-/** The share of the overcurrent threshold that a current leaves unused; negative if it is over. */
-export function headroomPct(peakMa: number | null, overcurrentMa: number | null | undefined): number | null {
-  return peakMa === null || overcurrentMa == null ? null : ((overcurrentMa - peakMa) / overcurrentMa) * 100;
 }

@@ -1,45 +1,38 @@
 import type { ConfigSettings } from '../protocol/settings';
 import { milliamps, seconds } from '../wording/format';
 import type { RecordedRun } from './findings';
+import { reachedEnd } from './run';
 import { highest } from './statistics';
-
-/** A threshold ought to trip on a jam, so a run with one is no measure for it. */
-export const wentThrough = (run: RecordedRun) => !run.standstill?.isEvident;
-
-/** The highest current of a start or an end stop, unless the motor has shown that it overlooks it there. */
-export function watchedPeakMa({ highestMa, overcurrentMa, ending }: RecordedRun): number {
-  const isOverlooked = ending !== 'fault' && (highestMa ?? 0) > (overcurrentMa ?? Infinity);
-  return isOverlooked ? 0 : (highestMa ?? 0);
-}
+import { fullTravelS, ifCounted } from './suggestions';
 
 function currentWarning(limitMa: number, runs: readonly RecordedRun[]): string | null {
-  const threshold = `A threshold of ${milliamps(limitMa)}`;
-  const heaviest = highest(runs, (run) => run.peakMa ?? 0);
-  if (heaviest && (heaviest.peakMa ?? 0) > limitMa) {
-    return `Run ${heaviest.number} drew ${milliamps(heaviest.peakMa)}. ${threshold} would have tripped it.`;
+  const places = [
+    { where: 'on its way', outcome: 'would trip it', of: (run: RecordedRun) => run.load?.currentMa ?? 0 },
+    { where: 'while starting', outcome: 'may trip there', of: (run: RecordedRun) => ifCounted(run.startMa, run) },
+    {
+      where: 'against its end stop',
+      outcome: 'may trip there',
+      of: (run: RecordedRun) => (reachedEnd(run) ? ifCounted(run.lastMa, run) : 0),
+    },
+  ];
+  for (const { where, outcome, of } of places) {
+    const run = highest(runs, of);
+    if (run && of(run) > limitMa) {
+      return `Run ${run.number} drew ${milliamps(of(run))} ${where}. A threshold of ${milliamps(limitMa)} ${outcome}.`;
+    }
   }
-  const run = highest(runs, watchedPeakMa);
-  if (!run || watchedPeakMa(run) <= limitMa) return null;
-  const when = run.highestMa === run.pressMa ? 'against its end stop' : 'while starting or stopping';
-  return `Run ${run.number} drew ${milliamps(run.highestMa)} ${when}. ${threshold} may trip there.`;
+  return null;
 }
 
 function durationWarning(limitS: number, runs: readonly RecordedRun[]): string | null {
-  const limit = `A maximum run duration of ${limitS} s`;
-  const longest = highest(runs, (run) => run.durationS);
-  if (longest && longest.durationS > limitS) {
-    return `Run ${longest.number} took ${seconds(longest.durationS)}. ${limit} would have tripped it.`;
-  }
-  const fullRunS = ({ fullTravel, maxOpenPct }: RecordedRun) =>
-    ((fullTravel?.overallS ?? 0) * (maxOpenPct ?? 100)) / 100;
-  const slowest = highest(runs, fullRunS);
-  if (!slowest || fullRunS(slowest) <= limitS) return null;
-  return `At the pace of run ${slowest.number}, a full run takes ${seconds(fullRunS(slowest))}. ${limit} would trip it.`;
+  const fullRunS = (run: RecordedRun) => Math.max(run.durationS, (fullTravelS(run) * (run.maxOpenPct ?? 100)) / 100);
+  const run = highest(runs, fullRunS);
+  if (!run || fullRunS(run) <= limitS) return null;
+  return `By run ${run.number}, a full run takes ${seconds(fullRunS(run))}. A maximum run duration of ${limitS} s would trip it.`;
 }
 
-/** What to say before saving a value that a run already seen would have tripped. */
+/** What to say before saving a value that a clean run would trip. @param runs those that the suggestions rest on */
 export function warningsFromRuns(changes: Partial<ConfigSettings>, runs: readonly RecordedRun[]): string[] {
   const { overcurrentMa = Infinity, maxRunS = Infinity } = changes;
-  const measured = runs.filter(wentThrough);
-  return [currentWarning(overcurrentMa, measured), durationWarning(maxRunS, measured)].filter((it) => it !== null);
+  return [currentWarning(overcurrentMa, runs), durationWarning(maxRunS, runs)].filter((it) => it !== null);
 }

@@ -1,81 +1,56 @@
-import type { Dwell, Motion } from './motion';
-import { levelBefore } from './phases';
-import type { Outcome } from './runEnd';
-import { SURGE_MS } from './RunRecording';
-import { sum } from './statistics';
+import { differences, median } from './statistics';
+import { levelOf, type Step } from './steps';
+import { RISE, STANDSTILL } from './tuning';
 
 /** A place where the motor was driven and did not move on. */
 export interface Standstill {
   atPct: number;
   durationS: number;
-  /** The highest current there; null when none was reported. */
-  peakMa: number | null;
   /** The run ended there. */
   isFinal: boolean;
-  /** The time or the current shows it. Otherwise it is only the likeliest cause of a fault. */
-  isEvident: boolean;
 }
 
-const MIN_S = 3;
-const QUICKEST_TRIP_S = 0.15;
-/** How many times longer than usual one position may be shown: on the way, and where a motor may start or creep. */
-const ALLOWED = { travelling: 2.5, nearEnds: 6, beforeFault: 1.5 };
-const NEAR = { startPct: 10, endPct: 20, pressPct: 3 };
-/** A blocked motor draws at least this many times its running current; the second is beyond any tight spot. */
-const BLOCKED = { likely: 1.5, certain: 2.2 };
+export interface Course {
+  secondsPerPct: number;
+  /** The progress at which the run ended, and at which it would have reached its end. */
+  endedAtPct: number;
+  targetPct: number;
+  /** It called itself open or closed. */
+  claimsEnd: boolean;
+}
 
-const peakMaOf = ({ moments }: Dwell) => {
-  const read = moments.filter((moment) => moment.readings > 0);
-  const pastSurge = read.filter((moment) => moment.atS >= SURGE_MS / 1000);
-  return read.length > 0 ? Math.max(...(pastSurge.length > 0 ? pastSurge : read).map((it) => it.peakMa)) : null;
-};
+/** Until the motor has shown its step, it is the coarsest that its position allows. */
+function stepPctOf(steps: readonly Step[]): number {
+  const seenPct = median(differences(steps.map((step) => step.progressPct)));
+  return seenPct || ([10, 5, 2].find((size) => (steps[0]?.positionPct ?? 0) % size === 0) ?? 1);
+}
 
-/** The standstill that ended the run, or else the longest on the way, judged by the motor's own step and pace. */
-export function findStandstill(
-  motion: Motion,
-  outcome: Outcome,
-  stepPct: number,
-  secondsPerPct: number,
-): Standstill | null {
-  const { dwells, moments, endS, periodS, repeatsPosition, positionAt } = motion;
-  const { reachedEnd, faulted, lastJumpPct, leftPct, stoppedShort } = outcome;
-  if (!positionAt) return null;
-  const endPct = (dwells.at(-1)?.progressPct ?? 0) + lastJumpPct;
-  const usualS = stepPct * secondsPerPct;
-  let longest: Standstill | null = null;
+/** The standstill that ended the run, or else the first on the way, going by the motor's own step and pace. */
+export function findStandstill(steps: readonly Step[], course: Course): Standstill | null {
+  const { secondsPerPct, endedAtPct, targetPct, claimsEnd } = course;
+  const stepPct = stepPctOf(steps);
+  // If it repeats a position as a rule, silence means lost reports. Otherwise silence is how it stands still.
+  const repeats = steps.filter((step) => step.lastSeenS > step.arrivedS).length > steps.length / 2;
 
-  for (const [index, dwell] of dwells.entries()) {
-    const { progressPct, arrivedS } = dwell;
-    if (reachedEnd && endPct - progressPct <= Math.max(NEAR.pressPct, stepPct)) break;
-    const next = dwells[index + 1];
-    const spanS = (dwell.moments.at(-1)?.untilS ?? arrivedS) - arrivedS;
-    // Two reports with a long gap between them may only have been delayed.
-    const reportedS =
-      repeatsPosition && next ? Math.min(spanS, 2 * periodS * sum(dwell.moments.map((it) => it.reports))) : spanS;
-    // Travel that went unreported took its time too.
-    const unseenPct = Math.max(0, (next?.progressPct ?? endPct) - progressPct - stepPct);
-    const silentS = (next?.arrivedS ?? endS) - arrivedS - ALLOWED.travelling * unseenPct * secondsPerPct;
-    const durationS = repeatsPosition ? reportedS : Math.max(reportedS, silentS);
-    const isFinal = !next && !reachedEnd;
-    if (!isFinal && durationS < MIN_S) continue;
+  const standstills = steps.flatMap((step, index): Standstill[] => {
+    const next = steps[index + 1];
+    const [jumpPct, leftPct] = [(next?.progressPct ?? endedAtPct) - step.progressPct, targetPct - step.progressPct];
+    const unseenS = Math.max(0, jumpPct - stepPct) * secondsPerPct;
+    const silentS = step.leftS - step.arrivedS - STANDSTILL.timesUsual * unseenS;
+    const durationS = Math.max(step.lastSeenS - step.arrivedS, repeats ? 0 : silentS);
+    const isFinal = !next && (!claimsEnd || leftPct > STANDSTILL.nearEndPct);
+    if (leftPct <= Math.max(stepPct, RISE.sidePct / 2) || (durationS < STANDSTILL.shortestS && !isFinal)) return [];
 
-    const peakMa = peakMaOf(dwell);
-    const rise = (peakMa ?? 0) / levelBefore(moments, progressPct);
-    const mayCreep = (progressPct <= NEAR.startPct && !isFinal) || endPct - progressPct + leftPct <= NEAR.endPct;
-    const allowed = mayCreep && !(rise >= BLOCKED.certain) ? ALLOWED.nearEnds : ALLOWED.travelling;
-    const stoodLong = durationS >= Math.max(MIN_S, allowed * usualS + periodS);
-    const standstill = { atPct: positionAt(progressPct), durationS, peakMa, isFinal, isEvident: true };
-
-    if (isFinal) {
-      const stood = durationS > ALLOWED.beforeFault * usualS + periodS;
-      const tripped = faulted && (stood || rise >= BLOCKED.likely);
-      const gaveUp = stoppedShort ? rise >= BLOCKED.likely : stood && rise >= BLOCKED.certain && arrivedS > MIN_S;
-      if (stoodLong || tripped || gaveUp) return standstill;
-      // A motor that never got going, or that was silent for a moment, can jam and trip without another trace.
-      const unseenS = endS - (dwell.moments.at(-1)?.untilS ?? 0);
-      const couldHideJam = dwells.length === 1 || !repeatsPosition || unseenS >= QUICKEST_TRIP_S;
-      if (faulted && couldHideJam) return { ...standstill, isEvident: false };
-    } else if (stoodLong && durationS > (longest?.durationS ?? 0)) longest = standstill;
-  }
-  return longest;
+    const before = steps.slice(Math.max(1, index - 2 * RISE.sidePct), index);
+    const isBlocked = step.peakMa > STANDSTILL.blockedTimes * levelOf(before);
+    const mayCreep = !isBlocked && Math.min(step.progressPct, leftPct) <= STANDSTILL.nearEndPct;
+    const allowedS = Math.max(
+      index === 0 ? STANDSTILL.longestStartS : STANDSTILL.shortestS,
+      (mayCreep ? STANDSTILL.timesUsualNearEnd : STANDSTILL.timesUsual) * stepPct * secondsPerPct,
+    );
+    // A motor that finds its end by pressing may take an obstacle for it, and even set its position to the end.
+    const gaveUp = isFinal && claimsEnd && isBlocked && step.leftS - step.arrivedS < (leftPct * secondsPerPct) / 2;
+    return durationS >= allowedS || gaveUp ? [{ atPct: step.positionPct, durationS, isFinal }] : [];
+  });
+  return standstills.find((it) => it.isFinal) ?? standstills[0] ?? null;
 }

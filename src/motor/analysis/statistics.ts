@@ -9,25 +9,23 @@ export function quantile(values: readonly number[], share: number): number {
 
 export const median = (values: readonly number[]) => quantile(values, 0.5);
 
+export const middleOf = (a: number, b: number, c: number) => Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
+
 export const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 
 export const mean = (values: readonly number[]) => sum(values) / values.length;
 
-/** The standard deviation of a series' noise, from neighbours' differences, which slopes and bumps barely move. */
-export function scatter(series: readonly number[]): number {
-  const steps = series.slice(1).map((value, index) => Math.abs(value - (series[index] ?? value)));
-  // For normal noise, two thirds of such differences are under 1.37 deviations.
-  return steps.length > 0 ? quantile(steps, 2 / 3) / 1.37 : 0;
-}
+/** How much each value exceeds the one before it. */
+export const differences = (values: readonly number[]) =>
+  values.slice(1).map((value, index) => value - (values[index] ?? value));
 
-/** The usual slope of a series: the median over short spans, which a bump or a step barely moves. */
-export function trendOf<T>(series: readonly T[], x: (item: T) => number, y: (item: T) => number, spans = 5): number {
-  const lag = Math.ceil(series.length / spans);
-  const slopes = series.slice(lag).map((later, index) => {
+/** The slopes of a series over spans of an eighth of it. A bump or a step changes only a few of them. */
+export function slopesOf<T>(series: readonly T[], x: (item: T) => number, y: (item: T) => number): number[] {
+  const slopes = series.slice(Math.ceil(series.length / 8)).map((later, index) => {
     const earlier = series[index] ?? later;
     return (y(later) - y(earlier)) / (x(later) - x(earlier));
   });
-  return median(slopes.filter(Number.isFinite)) || 0;
+  return slopes.filter(Number.isFinite);
 }
 
 /** The first item with the highest score. */

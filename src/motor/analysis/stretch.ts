@@ -1,3 +1,5 @@
+import { TRAVEL } from './tuning';
+
 /** A part of the travel. `fromPct` is the more closed end, whichever way the motor ran. */
 export interface Stretch {
   fromPct: number;
@@ -9,17 +11,31 @@ export const stretchBetween = (aPct: number, bPct: number): Stretch => ({
   toPct: Math.max(aPct, bPct),
 });
 
+/** From the first of some places to the last. */
+export const spanOf = (places: readonly { positionPct: number }[]) =>
+  stretchBetween(places[0]?.positionPct ?? 0, places.at(-1)?.positionPct ?? 0);
+
 export const lengthPct = ({ fromPct, toPct }: Stretch) => toPct - fromPct;
 
-/** Negative when the two are apart. */
-export const overlapPct = (a: Stretch, b: Stretch) => Math.min(a.toPct, b.toPct) - Math.max(a.fromPct, b.fromPct);
+/** Whether two stretches overlap, or all but touch. */
+export const areNear = (a: Stretch, b: Stretch) =>
+  Math.max(a.fromPct, b.fromPct) - Math.min(a.toPct, b.toPct) <= TRAVEL.samePlacePct / 2;
 
 export const contains = ({ fromPct, toPct }: Stretch, positionPct: number) =>
   positionPct >= fromPct && positionPct <= toPct;
 
-/** How many points of the stretch lie in any of the others, which must not overlap each other. */
-export const coveredPct = (stretch: Stretch, others: readonly Stretch[]) =>
-  others.reduce((sum, other) => sum + Math.max(0, overlapPct(stretch, other)), 0);
+/** The parts of the others that lie in the stretch. */
+export const within = (stretch: Stretch, others: readonly Stretch[]): Stretch[] =>
+  others
+    .map(({ fromPct, toPct }) => ({
+      fromPct: Math.max(fromPct, stretch.fromPct),
+      toPct: Math.min(toPct, stretch.toPct),
+    }))
+    .filter((part) => lengthPct(part) > 0);
+
+/** Whether the stretch lies wholly in one of the others. */
+export const isCovered = (stretch: Stretch, others: readonly Stretch[]) =>
+  others.some((other) => contains(other, stretch.fromPct) && contains(other, stretch.toPct));
 
 /** The same travel in order, with stretches joined where they are no further apart than the gap. */
 export function joined(stretches: readonly Stretch[], gapPct = 0): Stretch[] {

@@ -1,9 +1,13 @@
+/** Settings that fit the latest clean run each way. */
 import { SETTINGS } from '../protocol/settings';
 import { clamp } from '../rules/limits';
 import { milliamps, seconds } from '../wording/format';
-import { hasFinding, type RecordedRun } from './findings';
-import { watchedPeakMa, wentThrough } from './runWarnings';
-import { highest, mean } from './statistics';
+import { DIRECTIONS, isClean, type Evidence } from './evidence';
+import { isMechanical, type RecordedRun } from './findings';
+import type { Thresholds } from './run';
+import { mean } from './statistics';
+import { SETTING } from './tuning';
+import { isWindy, withoutGusts } from './visitFindings';
 
 export interface Suggestion {
   field: 'travelTimeS' | 'maxRunS' | 'overcurrentMa';
@@ -11,55 +15,52 @@ export interface Suggestion {
   reason: string;
 }
 
-/** Room for a cold day and a low battery. */
-const MARGIN = { duration: 1.5, running: 1.3, startOrStop: 1.1 };
-const CURRENT_STEP_MA = 100;
-
-const fullTravelS = (run: RecordedRun) => run.fullTravel?.overallS ?? 0;
-
-function suggestTravelTime(timed: readonly RecordedRun[]): Suggestion {
-  const times = timed.map((run) => `${seconds(fullTravelS(run))} ${run.direction}`).join(' and ');
-  const value = clamp(Math.round(mean(timed.map(fullTravelS))), SETTINGS.travelTimeS);
-  return { field: 'travelTimeS', value, reason: `At the measured pace, 0 to 100 % takes ${times}.` };
-}
-
-function suggestMaxRun(runs: readonly RecordedRun[], travelTimeS: number): Suggestion {
-  const longestS = Math.max(...runs.map((run) => Math.max(run.durationS, fullTravelS(run))));
-  const wantedS = Math.max(travelTimeS, Math.ceil(MARGIN.duration * longestS));
-  const value = clamp(wantedS, SETTINGS.maxRunS);
-  const margin = value < wantedS ? 'The most allowed' : 'Half as much again, for cold and a low battery';
-  return { field: 'maxRunS', value, reason: `The slowest whole travel takes ${seconds(longestS)}. ${margin}.` };
-}
-
-function suggestOvercurrent(runs: readonly RecordedRun[]): Suggestion | null {
-  const heaviest = highest(runs, (run) => (run.isSettled ? (run.peakMa ?? 0) : 0));
-  if (!heaviest?.peakMa || hasFinding(heaviest, 'noCurrent')) return null;
-  const runningMa = MARGIN.running * heaviest.peakMa;
-  const startOrStopMa = Math.max(...runs.map(watchedPeakMa));
-  const wantedMa = Math.max(runningMa, MARGIN.startOrStop * startOrStopMa);
-  const roundedMa = Math.ceil(wantedMa / CURRENT_STEP_MA) * CURRENT_STEP_MA;
-  const value = clamp(roundedMa, SETTINGS.overcurrentMa);
-
-  const basis =
-    wantedMa > runningMa
-      ? `10 % above the ${milliamps(startOrStopMa)} drawn while starting or stopping, which the motor may count`
-      : `30 % above the running peak of ${milliamps(heaviest.peakMa)}`;
-  const reason = value === roundedMa ? `${basis}.` : `The nearest allowed to ${basis}.`;
-  const caution = hasFinding(heaviest, 'tightSpot', 'heavier')
-    ? ' That run met extra load: free it and measure again.'
-    : '';
-  return { field: 'overcurrentMa', value, reason: reason + caution };
-}
-
-/** Settings that fit the measured runs, and each other. @param runs newest first */
-export function suggestionsFrom(runs: readonly RecordedRun[]): Suggestion[] {
-  const measured = runs.filter(wentThrough);
-  const timed = (['opening', 'closing'] as const).flatMap(
-    (direction) => measured.find((run) => run.direction === direction && run.fullTravel) ?? [],
+/** The latest clean run each way, from end to end if there is one, under these settings of speed and reach. */
+export function referenceRuns(runs: readonly RecordedRun[], { travelTimeS, maxOpenPct }: Thresholds): RecordedRun[] {
+  const usable = runs.filter(
+    (run) => isClean(run) && run.travelTimeS === (travelTimeS ?? null) && run.maxOpenPct === (maxOpenPct ?? null),
   );
-  if (timed.length === 0) return [];
-  const travelTime = suggestTravelTime(timed);
-  // One direction may be far lighter, and a threshold fitted to it would trip the other.
-  const overcurrent = timed.length === 2 ? suggestOvercurrent(measured) : null;
-  return [travelTime, suggestMaxRun(measured, travelTime.value), ...(overcurrent ? [overcurrent] : [])];
+  return DIRECTIONS.flatMap((direction) => {
+    const own = usable.filter((run) => run.direction === direction);
+    return own.find((run) => run.isWhole) ?? own[0] ?? [];
+  });
+}
+
+export const fullTravelS = ({ fullTravel }: RecordedRun) =>
+  Math.max(fullTravel?.overallS ?? 0, fullTravel?.cruisingS ?? 0);
+
+/** A current of a start or an end stop, or 0 if the motor has shown that it overlooks it there. */
+export const ifCounted = (currentMa: number | null, { overcurrentMa }: RecordedRun) =>
+  currentMa === null || currentMa > (overcurrentMa ?? Infinity) ? 0 : currentMa;
+
+function suggestTimes(runs: readonly RecordedRun[]): Suggestion[] {
+  const times = runs.map((run) => `${seconds(fullTravelS(run))} ${run.direction}`).join(', ');
+  const travelTimeS = clamp(Math.round(mean(runs.map(fullTravelS))), SETTINGS.travelTimeS);
+  const longestS = Math.max(...runs.map((run) => Math.max(run.durationS, fullTravelS(run))));
+  const maxRunS = clamp(Math.max(travelTimeS, Math.round(SETTING.durationTimes * longestS)), SETTINGS.maxRunS);
+  return [
+    { field: 'travelTimeS', value: travelTimeS, reason: `Measured: ${times}.` },
+    { field: 'maxRunS', value: maxRunS, reason: `Leaves room over ${seconds(longestS)} for cold and a low battery.` },
+  ];
+}
+
+/** It never clears the current at an end stop, which is what a jam draws too. */
+function suggestThreshold(runs: readonly RecordedRun[]): Suggestion {
+  const loadMa = Math.max(...runs.map((run) => run.load?.currentMa ?? 0));
+  const startMa = Math.max(...runs.map((run) => ifCounted(run.startMa, run)));
+  const [overLoadMa, overStartMa] = [SETTING.thresholdTimes * loadMa, SETTING.overStartTimes * startMa];
+  const clearsStart = overStartMa > overLoadMa && overStartMa <= SETTING.highestThresholdTimes * loadMa;
+  const value = clamp(Math.ceil((clearsStart ? overStartMa : overLoadMa) / 100) * 100, SETTINGS.overcurrentMa);
+  const basis = clearsStart ? `${milliamps(startMa)} of its start` : `running peak of ${milliamps(loadMa)}`;
+  return { field: 'overcurrentMa', value, reason: `Leaves room over the ${basis}.` };
+}
+
+export function suggestionsFrom({ runs, trails, changes }: Evidence, thresholds: Thresholds): Suggestion[] {
+  const findings = withoutGusts(trails);
+  const standing = findings.filter((trail) => trail.endedByRun === null);
+  const measured = referenceRuns(runs, thresholds);
+  if (measured.length === 0 || standing.some((trail) => isMechanical(trail.latest.finding))) return [];
+  // A threshold fitted to one direction, to part of the travel or to a lull in the wind would trip on the rest.
+  const knowsLoad = measured.filter((run) => run.isWhole && run.load).length === 2 && !isWindy(changes, findings);
+  return [...suggestTimes(measured), ...(knowsLoad && standing.length === 0 ? [suggestThreshold(measured)] : [])];
 }

@@ -1,141 +1,111 @@
-/** The answer for a whole visit: what was found, which travel has been judged, and what to run next. */
+/** The answer for a whole visit: what was found, which travel has been tested, and what to run next. */
 import type { Direction } from '../protocol/messages';
-import { movedPct, type RecordedRun } from './findings';
-import { coveredPct, describeStretches, joined, lengthPct, stretchBetween, type Stretch } from './stretch';
-import { visitFindingsOf, type VisitFinding } from './visitFindings';
-
-export type { VisitFinding };
+import { findingHeadline, UNTESTED_WORDS } from '../wording/runWords';
+import { DIRECTIONS, type Evidence } from './evidence';
+import { describeStretches, isCovered, stretchBetween, within, type Stretch } from './stretch';
+import { RISE, TRAVEL } from './tuning';
+import { isWindy, visitFindingsOf, withoutGusts, type VisitFinding } from './visitFindings';
 
 export interface Verdict {
   /** `partial` is nothing found so far, with more to run. Only `healthy` is an all-clear. */
-  level: 'unknown' | 'partial' | 'healthy' | 'possible' | 'confirmed';
+  level: 'unknown' | 'partial' | 'healthy' | 'fault' | 'possible' | 'confirmed';
   headline: string;
-  /** A sentence or two: the evidence, and which stretch has been judged. */
+  /** The evidence for a finding, or else which travel has been tested. */
   detail: string;
   next: { action: 'open' | 'close'; text: string } | null;
-  judged: Record<Direction, Stretch[]>;
-  /** Confirmed first, then possible, then withdrawn. */
+  /** Confirmed first, then possible, then those no longer seen. */
   findings: VisitFinding[];
 }
 
-const DIRECTIONS = ['opening', 'closing'] as const;
-/** The seal and the end stop take up this much, where no current would be unusual. */
-const END_ZONE_PCT = 6;
-const JOIN_WITHIN_PCT = 3;
-/** A direction is done when this share of the travel has been judged, or a share of it in a run from end to end. */
-const DONE_SHARE = { pieced: 0.85, endToEnd: 0.2 };
-const END_TO_END_SHARE = 0.9;
-
-/** A run's judged travel, taken out to the ends that it came that close to. */
-function judgedToEnds(run: RecordedRun, limitPct: number): Stretch[] {
-  const travelled = stretchBetween(run.fromPct ?? 0, run.toPct ?? 0);
-  const zonePct = END_ZONE_PCT + (run.positionStepPct ?? 1) - 1;
-  return run.judged.map(({ fromPct, toPct }) => ({
-    fromPct: travelled.fromPct <= 1 && fromPct <= zonePct ? 0 : fromPct,
-    toPct: travelled.toPct >= limitPct - 1 && Math.abs(limitPct - toPct) <= zonePct ? limitPct : toPct,
-  }));
+/** How the motor is at present. */
+export interface Present {
+  positionPct: number | null;
+  maxOpenPct: number | null;
+  hasFault: boolean;
 }
 
-/** The opening limit, which a motor that does not give the setting shows by where it calls itself open. */
-function limitPctOf(runs: readonly RecordedRun[]): number {
-  return runs[0]?.maxOpenPct ?? runs.find((run) => run.ending === 'open')?.toPct ?? 100;
-}
-
-/** The move that leads to a run in the wanted direction over this stretch, from where the motor stands. */
-function moveFor(wanted: readonly Direction[], { fromPct, toPct }: Stretch, positionPct: number): Direction {
+/** The move that leads to a run in a wanted direction over this stretch, from where the motor stands. */
+function moveFor(wanted: readonly Direction[], { fromPct, toPct }: Stretch, positionPct: number) {
   const isAhead = { opening: positionPct <= fromPct, closing: positionPct >= toPct };
-  const ready = wanted.find((direction) => isAhead[direction]);
-  if (ready) return ready;
-  if (wanted.length === 1) return wanted[0] === 'opening' ? 'closing' : 'opening';
-  return positionPct <= (fromPct + toPct) / 2 ? 'opening' : 'closing';
+  const towardsStart = wanted.length === 1 ? wanted[0] === 'closing' : positionPct <= (fromPct + toPct) / 2;
+  const direction = wanted.find((it) => isAhead[it]) ?? (towardsStart ? 'opening' : 'closing');
+  const [action, back] = direction === 'opening' ? (['open', 'close'] as const) : (['close', 'open'] as const);
+  return { action, back, isWanted: wanted.includes(direction) && isAhead[direction] };
 }
 
-function nextMove(direction: Direction, purpose: string): Verdict['next'] {
-  const [action, verb] = direction === 'opening' ? (['open', 'Open'] as const) : (['close', 'Close'] as const);
-  return { action, text: `${verb} it fully${purpose}.` };
-}
-
-/** What to run to see a finding again: either way for a place, the same way for the rest. */
-function nextFor(finding: VisitFinding, positionPct: number, limitPct: number): Verdict['next'] {
+/** What to run to see a finding again: either way for a new tight spot, the same way for the rest. */
+function nextFor(finding: VisitFinding, positionPct: number, travel: Stretch): Verdict['next'] {
   const { kind, status, stretch, directions, positionPct: atPct } = finding;
-  const isStop = (kind === 'stall' || kind === 'fault') && atPct !== undefined;
-  if (status === 'confirmed' && !isStop) return null;
-  const wanted = kind === 'tightSpot' ? DIRECTIONS : directions;
-  const place = isStop ? stretchBetween(atPct, atPct) : (stretch ?? { fromPct: 1, toPct: limitPct - 1 });
-  const move = moveFor(wanted, place, positionPct);
-  const verb = move === 'opening' ? 'Open' : 'Close';
-  if (isStop)
-    return { action: move === 'opening' ? 'open' : 'close', text: `Clear the cause, then run it again: ${verb}.` };
-  const back = wanted.includes(move) ? '' : `, then ${move === 'opening' ? 'close' : 'open'} it`;
-  return {
-    action: move === 'opening' ? 'open' : 'close',
-    text: `Run it again to confirm: ${verb.toLowerCase()} it fully${back}.`,
+  if (kind === 'positionReversed') return null;
+  const wanted = kind === 'tightSpot' && finding.runNumbers.length === 1 ? DIRECTIONS : directions;
+  const place = atPct === undefined || kind === 'heavier' ? travel : (stretch ?? stretchBetween(atPct, atPct));
+  const { action, back, isWanted } = moveFor(wanted, place, positionPct);
+  const purpose = status === 'confirmed' ? 'Once that is put right,' : 'To confirm it,';
+  return { action, text: `${purpose} ${action} it fully${isWanted ? '' : `, then ${back} it`}.` };
+}
+
+function nextToTest(toDo: readonly Direction[], positionPct: number, travel: Stretch): Verdict['next'] {
+  const { action, back, isWanted } = moveFor(toDo, travel, positionPct);
+  const rest = isWanted && toDo.length === 1 ? ', without stopping' : `, then ${back} it`;
+  return { action, text: `${action === 'open' ? 'Open' : 'Close'} it fully${rest}.` };
+}
+
+function describeTested(tested: Record<Direction, readonly Stretch[]>): string {
+  const [opening, closing] = DIRECTIONS.map((direction) => describeStretches(tested[direction]));
+  if (opening === closing) return `Tested both ways ${opening}.`;
+  return `Tested ${[opening && `opening ${opening}`, closing && `closing ${closing}`].filter(Boolean).join(', and ')}.`;
+}
+
+/** Names the travel that was steady in some direction, since starting and stopping can hide a tight spot. */
+function describeAllClear({ profiles, changes, trails }: Evidence, limitPct: number): string {
+  const positions = [...profiles.opening, ...profiles.closing].map((point) => point.positionPct);
+  const [lowPct, highPct] = [Math.min(...positions), Math.max(...positions)];
+  const steady = {
+    fromPct: lowPct <= RISE.sidePct ? 0 : lowPct,
+    toPct: highPct >= limitPct - RISE.sidePct ? limitPct : highPct,
   };
+  const ends = steady.toPct - steady.fromPct < limitPct ? ' Beyond that it is starting or stopping.' : '';
+  const wind = isWindy(changes, withoutGusts(trails)) ? ' The load comes and goes, as in gusts.' : '';
+  return `Tested both ways ${describeStretches([steady])}.${ends}${wind} Current cannot show wear.`;
 }
 
-function describeJudged(judged: Verdict['judged']): string {
-  const [opening, closing] = DIRECTIONS.map((direction) => describeStretches(judged[direction]));
-  if (opening === closing) return opening ? `Judged both ways ${opening}.` : '';
-  return `Judged ${[opening && `opening ${opening}`, closing && `closing ${closing}`].filter(Boolean).join(', and ')}.`;
-}
-
-function whyUnjudged(run: RecordedRun | undefined, limitPct: number): string {
-  if (!run) return 'Run it from end to end, both ways.';
-  if (run.fromPct === null) return 'The motor reported no position, so its travel cannot be judged.';
-  if (run.highestMa === null && run.isSettled) return 'The motor reported no current, so its travel cannot be judged.';
-  if (movedPct(run) >= limitPct / 2) return 'Too few reports came on the way to judge it.';
-  return 'The runs so far were too short to judge.';
-}
-
-/**
- * @param runs newest first
- * @param positionPct where the motor stands
- */
-export function verdictOf(runs: readonly RecordedRun[], positionPct: number | null): Verdict {
-  const limitPct = limitPctOf(runs);
+export function verdictOf(evidence: Evidence, present: Present): Verdict {
+  const { runs, trails } = evidence;
+  // A motor that does not give the setting shows its limit by where it calls itself open.
+  const limitPct = present.maxOpenPct ?? (runs.find((run) => run.ending === 'open')?.toPct || 100);
   const whole = { fromPct: 0, toPct: limitPct };
-  const findings = visitFindingsOf(runs);
-  // A run whose finding was withdrawn by a run the other way has not shown its own direction to be healthy.
-  const doubted = findings
-    .filter((it) => it.status === 'withdrawn' && it.directions.length > 1)
-    .flatMap((it) => it.runNumbers);
-  const counted = (direction: Direction) =>
-    runs.filter((run) => run.direction === direction && !doubted.includes(run.number));
-  const along = (direction: Direction) =>
-    joined(
-      counted(direction).flatMap((run) => judgedToEnds(run, limitPct)),
-      JOIN_WITHIN_PCT,
-    );
-  const judged = { opening: along('opening'), closing: along('closing') };
-  const standPct = positionPct ?? runs[0]?.toPct ?? 0;
+  const travel = { fromPct: TRAVEL.samePlacePct, toPct: limitPct - TRAVEL.samePlacePct };
+  const positionPct = present.positionPct ?? runs[0]?.toPct ?? 0;
+  const findings = visitFindingsOf(trails);
 
-  const toDo = DIRECTIONS.filter((direction) => {
-    const ranEndToEnd = counted(direction).some((run) => !run.partial && movedPct(run) >= END_TO_END_SHARE * limitPct);
-    return coveredPct(whole, judged[direction]) < (ranEndToEnd ? DONE_SHARE.endToEnd : DONE_SHARE.pieced) * limitPct;
-  });
-  const move = moveFor(toDo, { fromPct: END_ZONE_PCT, toPct: limitPct - END_ZONE_PCT }, standPct);
-  const back = move === 'opening' ? 'close' : 'open';
-  const purpose = toDo.length === 1 && toDo[0] === move ? ' to finish the check' : `, then ${back} it`;
-  const next = toDo.length > 0 ? nextMove(move, purpose) : null;
-  const where = describeJudged(judged);
+  const [worst] = findings;
+  if (worst && worst.status !== 'withdrawn') {
+    const next = nextFor(worst, positionPct, travel);
+    return { level: worst.status, headline: findingHeadline(worst), detail: `${worst.text}.`, next, findings };
+  }
 
-  const [worst, ...others] = findings.filter((finding) => finding.status !== 'withdrawn');
-  if (worst) {
-    const more = others.length > 0 ? `${others.length} more ${others.length === 1 ? 'finding' : 'findings'}.` : '';
+  const tested = { opening: within(whole, evidence.tested.opening), closing: within(whole, evidence.tested.closing) };
+  const toDo = DIRECTIONS.filter((direction) => !isCovered(whole, tested[direction]));
+  const isAnyTested = tested.opening.length + tested.closing.length > 0;
+  const where = isAnyTested ? describeTested(tested) : '';
+  if (present.hasFault) return { level: 'fault', headline: 'A fault is active', detail: where, next: null, findings };
+  if (toDo.length === 0) {
     return {
-      level: worst.status === 'confirmed' ? 'confirmed' : 'possible',
-      headline: worst.headline,
-      detail: [`${worst.text}.`, more, where].filter(Boolean).join(' '),
-      next: nextFor(worst, standPct, limitPct) ?? next,
-      judged,
+      level: 'healthy',
+      headline: 'Runs freely',
+      detail: describeAllClear(evidence, limitPct),
+      next: null,
       findings,
     };
   }
 
-  const seen = joined([...judged.opening, ...judged.closing], JOIN_WITHIN_PCT).filter((part) => lengthPct(part) > 0);
-  const common = { next, judged, findings };
-  if (seen.length === 0)
-    return { level: 'unknown', headline: 'Not judged yet', detail: whyUnjudged(runs[0], limitPct), ...common };
-  if (next) return { level: 'partial', headline: 'Nothing found so far', detail: where, ...common };
-  return { level: 'healthy', headline: `Healthy ${describeStretches(seen)}`, detail: where, ...common };
+  const why = runs[0]?.untested;
+  const detail = [where, why && (!isAnyTested || why !== 'short') ? UNTESTED_WORDS[why] : ''].filter(Boolean).join(' ');
+  // Another run would not help if each direction that is left has failed to be tested from end to end.
+  const isHopeless = toDo.every(
+    (direction) => runs.find((run) => run.direction === direction && run.isWhole)?.untested,
+  );
+  const next = isHopeless ? null : nextToTest(toDo, positionPct, travel);
+  if (isAnyTested) return { level: 'partial', headline: 'Nothing found so far', detail, next, findings };
+  return { level: 'unknown', headline: isHopeless ? 'Cannot be tested' : 'Not tested yet', detail, next, findings };
 }

@@ -1,40 +1,42 @@
 import { createStore } from 'zustand/vanilla';
 
-import { findingsOf, type RecordedRun } from '../../motor/analysis/findings';
-import { runsToKeep } from '../../motor/analysis/keptRuns';
-import { measureRun, type Run, type Thresholds } from '../../motor/analysis/run';
-import { LONGEST_STEP_PCT, type RunEnd } from '../../motor/analysis/runEnd';
+import { NO_EVIDENCE, withRun, type Evidence } from '../../motor/analysis/evidence';
+import { afterRun, withFaults, type LoggedFault } from '../../motor/analysis/faultLog';
+import type { NumberedRun, RecordedRun } from '../../motor/analysis/findings';
+import { measureRun, profileSoFar, type RunEnd, type Thresholds } from '../../motor/analysis/run';
 import { RunRecording } from '../../motor/analysis/RunRecording';
-import { suggestionsFrom, type Suggestion } from '../../motor/analysis/suggestions';
+import { withSettings, type SettingsSeen } from '../../motor/analysis/settingsSeen';
+import type { ProfilePoint } from '../../motor/analysis/steps';
+import { referenceRuns, suggestionsFrom, type Suggestion } from '../../motor/analysis/suggestions';
 import { logTemperature, type TemperaturePoint } from '../../motor/analysis/temperatureLog';
 import { Trace, type Sample } from '../../motor/analysis/trace';
+import { REPORTS, VISIT } from '../../motor/analysis/tuning';
 import { verdictOf, type Verdict } from '../../motor/analysis/verdict';
-import { profilesOf, type Profiles } from '../../motor/analysis/visitProfiles';
 import { isAtRest, isMoving, type Status } from '../../motor/protocol/messages';
 import type { Clock } from '../clock';
+import type { LiveState } from './state';
 
-export interface HistoryState {
-  /** Newest first: the latest, and older ones that are still evidence. */
-  runs: readonly RecordedRun[];
-  /** Every run of the visit, including those no longer kept. */
-  runCount: number;
+/** What is remembered of a motor between visits. */
+interface Memory extends Evidence {
+  faultLog: readonly LoggedFault[];
+  settingsSeen: SettingsSeen;
+}
+
+export interface HistoryState extends Memory {
   verdict: Verdict;
-  profiles: Profiles;
   suggestions: readonly Suggestion[];
+  /** The latest clean run each way under the present settings, which suggestions and warnings rest on. */
+  cleanRuns: readonly RecordedRun[];
+  /** A run's position went against its state, and no later run has put that right. */
+  positionDisagrees: boolean;
   temperatures: readonly TemperaturePoint[];
 }
 
-function conclusionsFrom(all: readonly RecordedRun[], positionPct: number | null) {
-  const verdict = verdictOf(all, positionPct);
-  const runs = runsToKeep(all, verdict.findings);
-  return {
-    runs,
-    runCount: all[0]?.number ?? 0,
-    verdict,
-    profiles: profilesOf(runs),
-    suggestions: suggestionsFrom(runs),
-  };
-}
+const FOLLOWED = ['faults', 'unreadableFaults', 'config', 'environment', 'schedule'] as const;
+type Followed = Pick<LiveState, (typeof FOLLOWED)[number]>;
+
+const NO_MEMORY: Memory = { ...NO_EVIDENCE, faultLog: [], settingsSeen: {} };
+const NOTHING_READ: Followed = { faults: null, unreadableFaults: 0, config: null, environment: null, schedule: null };
 
 /** A setting that changed during a run says nothing about that run. */
 function unchanged(atStart: Thresholds, atEnd: Thresholds): Required<Thresholds> {
@@ -47,30 +49,69 @@ function unchanged(atStart: Thresholds, atEnd: Thresholds): Required<Thresholds>
   };
 }
 
-const MOTORS_KEPT = 12;
-
-/** What a visit to one motor has seen, across reconnects. Bounded, and in memory only. */
+/** What the visits to a motor have seen, across reconnects. Bounded, and in memory only. */
 export class History {
-  readonly store = createStore<HistoryState>(() => ({ ...conclusionsFrom([], null), temperatures: [] }));
+  readonly store;
+  private deviceId: string | null = null;
+  /** The motors visited before this one, oldest first. */
+  private readonly kept = new Map<string, HistoryState>();
   /** The trace and the run under way change with every report, so they notify nobody: charts sample them. */
   private trace = new Trace();
   private recording: RunRecording | null = null;
   private last: Status | null = null;
+  private live = NOTHING_READ;
   private thresholds: Thresholds = {};
   private thresholdsAtStart: Thresholds | null = null;
+  /** A run that ended in a fault, and what was known before it, while the motor has not said which fault. */
+  private unexplained: { run: NumberedRun; before: Evidence } | null = null;
 
-  private deviceId: string | null = null;
-  /** The motors visited before this one, oldest first. */
-  private readonly kept = new Map<string, HistoryState>();
+  constructor(private readonly clock: Clock) {
+    this.store = createStore<HistoryState>(() => ({ ...this.concluded(NO_MEMORY), temperatures: [] }));
+  }
 
-  constructor(private readonly clock: Clock) {}
+  /** Begins a visit, with what is remembered of this motor. */
+  open(deviceId: string): void {
+    this.close();
+    this.deviceId = deviceId;
+    this.remember(this.kept.get(deviceId) ?? {});
+    this.kept.delete(deviceId);
+  }
+
+  close(): void {
+    this.recordLinkLost();
+    const state = this.store.getState();
+    if (this.deviceId !== null && state.runCount > 0) this.kept.set(this.deviceId, { ...state, temperatures: [] });
+    for (const id of [...this.kept.keys()].slice(0, -VISIT.motorsKept)) this.kept.delete(id);
+    this.deviceId = null;
+    this.trace = new Trace();
+    this.live = NOTHING_READ;
+    this.thresholds = {};
+    this.store.setState(this.store.getInitialState());
+  }
+
+  forget(deviceId: string): void {
+    this.kept.delete(deviceId);
+  }
 
   lastMinute(nowMs: number): Sample[] {
     return this.trace.window(nowMs);
   }
 
-  runUnderWay(): Run | null {
-    return this.recording && this.measure(this.recording, null);
+  profileUnderWay(): ProfilePoint[] | null {
+    return this.recording && profileSoFar(this.recording);
+  }
+
+  /** Takes the faults and the settings from the live state. It is cheap to call when they have not changed. */
+  follow(live: Followed): void {
+    const before = this.live;
+    const isSame = (key: keyof Followed) => live[key] === before[key];
+    if (FOLLOWED.every(isSame)) return;
+    this.live = live;
+    this.thresholds = live.config ?? this.thresholds;
+    const seen = this.store.getState().settingsSeen;
+    const settingsSeen = withSettings(seen, { ...live.config, ...live.environment, ...live.schedule });
+    if (settingsSeen !== seen || !isSame('config')) this.remember({ settingsSeen });
+    if (!isSame('faults') || !isSame('unreadableFaults')) this.takeFaults();
   }
 
   recordStatus(status: Status, thresholds: Thresholds | null): void {
@@ -83,15 +124,16 @@ export class History {
 
     if (this.recording && this.recording.direction !== state) {
       this.endRun({ ending: isMoving(state) ? 'reversed' : state, report: sample });
-    } else if (isAtRest(state) && positionPct !== last?.positionPct) this.reconsiderNextRun();
+    } else if (isAtRest(state) && (positionPct !== last?.positionPct || state !== last.state)) this.remember({});
     if (!isMoving(state)) return;
 
     if (!this.recording) {
       const jumpPct = Math.abs((positionPct ?? 0) - (last?.positionPct ?? positionPct ?? 0));
-      const sawStart = last !== null && last.state !== 'unknown' && jumpPct <= LONGEST_STEP_PCT;
+      const sawStart = last !== null && last.state !== 'unknown' && jumpPct <= REPORTS.longestGapPct;
       // A motor that reverses without a pause starts from where it turned.
       const origin = isMoving(last?.state) ? status : last;
       this.recording = new RunRecording(state, sawStart ? origin : null);
+      this.unexplained = null;
     }
     this.thresholdsAtStart ??= thresholds;
     this.recording.add(sample);
@@ -104,67 +146,61 @@ export class History {
 
   recordLinkLost(): void {
     this.endRun({ ending: 'linkLost', report: null });
-    this.last = null;
+    this.last = this.unexplained = null;
     this.trace.interrupt(this.clock.now());
     this.recordAmbient(null);
     const [newest, ...older] = this.store.getState().runs;
     if (newest) this.store.setState({ runs: [{ ...newest, gapAfter: true }, ...older] });
   }
 
-  /** Begins a visit, with the runs of this motor's last one if they are still kept. */
-  open(deviceId: string): void {
-    this.close();
-    this.deviceId = deviceId;
-    this.store.setState(this.kept.get(deviceId) ?? {});
-    this.kept.delete(deviceId);
-  }
-
-  /** Ends the visit, and keeps its runs. */
-  close(): void {
-    this.recordLinkLost();
-    const state = this.store.getState();
-    if (this.deviceId !== null && state.runCount > 0) this.kept.set(this.deviceId, { ...state, temperatures: [] });
-    for (const id of [...this.kept.keys()].slice(0, -MOTORS_KEPT)) this.kept.delete(id);
-    this.deviceId = null;
-    this.clear();
-  }
-
-  forget(deviceId: string): void {
-    this.kept.delete(deviceId);
-  }
-
-  clear(): void {
-    this.trace = new Trace();
-    this.recording = this.last = this.thresholdsAtStart = null;
-    this.thresholds = {};
-    this.store.setState(this.store.getInitialState());
-  }
-
-  private measure(recording: RunRecording, end: RunEnd | null): Run {
-    return measureRun(recording, end, this.thresholds, this.store.getState().runs);
-  }
-
-  /** What to run next depends on where the motor stands, and it may have moved unseen. */
-  private reconsiderNextRun(): void {
-    const { runs, verdict } = this.store.getState();
-    const { next } = verdictOf(runs, this.last?.positionPct ?? null);
-    if (next?.text !== verdict.next?.text) this.store.setState({ verdict: { ...verdict, next } });
-  }
-
   private endRun(end: RunEnd): void {
     if (!this.recording) return;
-    const run = this.measure(this.recording, end);
-    const thresholds = unchanged(this.thresholdsAtStart ?? {}, this.thresholds);
-    this.recording = this.thresholdsAtStart = null;
-    const { runs, runCount } = this.store.getState();
-    const recorded: RecordedRun = {
-      ...run,
-      ...thresholds,
-      number: runCount + 1,
+    const before = this.store.getState();
+    const run: NumberedRun = {
+      ...measureRun(this.recording, end, this.thresholds),
+      ...unchanged(this.thresholdsAtStart ?? {}, this.thresholds),
+      faultCodes: [],
+      number: before.runCount + 1,
       endedAtWallMs: this.clock.wallMs(),
-      findings: findingsOf(run, thresholds, runs),
       gapAfter: false,
     };
-    this.store.setState(conclusionsFrom([recorded, ...runs], run.toPct));
+    this.recording = this.thresholdsAtStart = null;
+    if (end.ending === 'fault') this.unexplained = { run, before };
+    this.remember({ ...withRun(before, run), faultLog: afterRun(before.faultLog, run) });
+    this.takeFaults();
+  }
+
+  /** The fault list and the Status that ends a run come in either order, so faults wait until the run has ended. */
+  private takeFaults(): void {
+    const { faults } = this.live;
+    if (!faults || this.recording) return this.remember({});
+    const { unexplained } = this;
+    const place = unexplained && { direction: unexplained.run.direction, positionPct: unexplained.run.toPct };
+    const faultLog = withFaults(this.store.getState().faultLog, faults, place);
+    const faultCodes = faults.filter((fault) => !fault.acknowledged).map((fault) => fault.code);
+    if (!unexplained || faultCodes.length === 0) return this.remember({ faultLog });
+    this.unexplained = null;
+    this.remember({ ...withRun(unexplained.before, { ...unexplained.run, faultCodes }), faultLog });
+  }
+
+  private remember(changes: Partial<Memory>): void {
+    this.store.setState(this.concluded({ ...this.store.getState(), ...changes }));
+  }
+
+  /** The memory, with what follows from it for the motor as it is at present. */
+  private concluded(memory: Memory): Omit<HistoryState, 'temperatures'> {
+    const { live, last, thresholds } = this;
+    const verdict = verdictOf(memory, {
+      positionPct: last?.positionPct ?? null,
+      maxOpenPct: thresholds.maxOpenPct ?? null,
+      hasFault: last?.state === 'fault' || (live.faults?.length ?? 0) + live.unreadableFaults > 0,
+    });
+    return {
+      ...memory,
+      verdict,
+      suggestions: suggestionsFrom(memory, thresholds),
+      cleanRuns: referenceRuns(memory.runs, thresholds),
+      positionDisagrees: verdict.findings.some((it) => it.kind === 'positionReversed' && it.status !== 'withdrawn'),
+    };
   }
 }
