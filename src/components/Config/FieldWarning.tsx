@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 export function FieldWarning({ field, text }: { field: ConfigField; text: string }) {
   const config = useLive((state) => state.config);
   const batteryPct = useLive((state) => state.knownBatteryPct);
-  const runs = useHistory((history) => history.runs);
+  const runs = useHistory((history) => history.cleanRuns);
   const { changes } = reviewConfig({ [field]: text }, config);
   const warning = batteryWarning(changes.lowBatteryPct, batteryPct) ?? warningsFromRuns(changes, runs)[0];
   if (!warning) return null;

@@ -1,1 +1,0 @@
-export * from '../motor/wording/timeOfDay';
