@@ -21,7 +21,7 @@ const NEEDS_PAIRING = [0x05, 0x08, 0x0c, 0x0f];
 const attOf = (noble: Noble, id: string) =>
   (noble as unknown as { _bindings: { _gatts?: Record<string, NobleAtt> } })._bindings._gatts?.[id];
 
-export interface AttListener {
+interface AttListener {
   /** The motor answered a read or a write with an error that has nothing to do with pairing. */
   refused(): void;
   /** noble has begun to pair, by Just Works, and will then repeat the request. */

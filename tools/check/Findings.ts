@@ -2,7 +2,7 @@ import { printable } from '../printable';
 import { namesOf, RULES, type RuleName } from './rules';
 import type { Traffic } from './traffic';
 
-export type Verdict = 'kept' | 'broken' | 'unchecked';
+type Verdict = 'kept' | 'broken' | 'unchecked';
 
 interface Finding {
   isKept: boolean;
@@ -102,8 +102,9 @@ export class Findings {
       ...details.map((detail) => `          ${detail}`),
     ];
     const notChecked = `Not checked: ${printable([...gaps].join('; '))}`;
-    if (problems.size === 0)
+    if (problems.size === 0) {
       return isKept ? lines('ok', says, gaps.size ? [notChecked] : []) : lines('skipped', notChecked);
+    }
 
     const [first = '', ...others] = [...problems].slice(0, SHOWN.problems).map(printable);
     return lines(source === 'spec' ? 'FAIL' : 'DIFFERS', says, [

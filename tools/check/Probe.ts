@@ -7,7 +7,7 @@ import { MessageJoiner } from './MessageJoiner';
 import { isReply, statusOf, type Json, type Received, type Sent, type Status, type Traffic } from './traffic';
 import { CheckEnded, explain, limited, NeedsPairing, Rejected, Stuck, WAIT_MS } from './waiting';
 
-export const LONGEST_PACKET_BYTES = 512;
+const LONGEST_PACKET_BYTES = 512;
 const LONGEST_MESSAGE_BYTES = 16 * 1024;
 /** A wait looks at its condition when a message comes, and at least this often. */
 const LOOK_EVERY_MS = 1_000;

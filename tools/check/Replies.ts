@@ -91,8 +91,9 @@ export class Replies {
     sent.forEach((message, index) => {
       message.reply = replies[index];
       const delayMs = (message.reply?.atMs ?? NaN) - message.atMs;
-      if (message.reply)
+      if (message.reply) {
         findings.judge('reply-time', delayMs > REPLY_MS.due && `one took ${seconds(delayMs)}`, unsettled);
+      }
     });
   }
 

@@ -9,13 +9,15 @@ import { restore } from './restore';
 import { MOVE_RULES, namesOf, RULES, WRITE_RULES, type RuleName } from './rules';
 import { startSession, type Session } from './session';
 import { isMoving, isReadable } from './traffic';
-import { CheckEnded } from './waiting';
+import { CheckEnded, seconds } from './waiting';
 import { describeValues } from './write/ranges';
 import { runWriteChecks } from './write/writeChecks';
 
 export const EXIT_CODES = { passed: 0, breaksSpec: 1, differsFromAssumption: 2, incomplete: 3, notRestored: 4 };
 
-export interface CheckOptions extends Surroundings {
+const FIRST_REPORT_MS = 30_000;
+
+interface CheckOptions extends Surroundings {
   /** A name or an id. */
   motor?: string;
   /** What the check may do. Moving includes writing. */
@@ -24,12 +26,20 @@ export interface CheckOptions extends Surroundings {
   autoIsOn?: boolean;
 }
 
+/** Without one, the setpoint is unknown, and so cannot be changed and put back. */
+async function awaitFirstEnvironment(probe: Probe, print: (text: string) => void): Promise<void> {
+  if (probe.latest('environment')) return;
+  print(`Waiting up to ${seconds(FIRST_REPORT_MS)} for the motor to send Environment…`);
+  await probe.until(() => probe.latest('environment') !== undefined, FIRST_REPORT_MS);
+}
+
 /** Throws if nothing may be written, although it was asked for. @returns whether Auto is on */
 function autoBeforeWriting(probe: Probe, autoIsOn?: boolean): boolean {
   const { status } = probe;
   const autoMode = status.autoMode ?? autoIsOn;
-  if (!probe.can('command', 'write'))
+  if (!probe.can('command', 'write')) {
     throw new CheckEnded('Command cannot be written, so the motor could not be stopped');
+  }
   if (isMoving(status)) throw new CheckEnded('the motor is moving. Run the check again once it is at rest');
   if (probe.received.some(({ channel }) => channel === 'status') && !isReadable(status)) {
     throw new CheckEnded('its Status cannot be read, so the check could not tell whether it moves');
@@ -59,6 +69,7 @@ export async function checkMotor(options: CheckOptions) {
     await runReadChecks(findings, probe, port, found.id);
 
     if (may !== 'read') {
+      await awaitFirstEnvironment(probe, print);
       session = startSession(probe, findings, print, autoBeforeWriting(probe, options.autoIsOn));
       underWay = namesOf(WRITE_RULES);
       print(printable(`As found: ${describeValues(session.settings.found)}, Auto ${session.autoWasOn ? 'on' : 'off'}`));

@@ -59,8 +59,9 @@ export async function findMotor(surroundings: Surroundings, wanted?: string): Pr
   const named = (devices: Advertisement[]) => devices.map(describeMotor).join(', ');
 
   const fitting = (motors.some(fits) ? motors : heard).filter(fits);
-  if (fitting.length > 1)
+  if (fitting.length > 1) {
     throw new CheckEnded(`more than one device fits. Choose with --motor <id>: ${named(fitting)}`);
+  }
   if (fitting[0]) return fitting[0];
   if (motors.length > 0) throw new CheckEnded(`no motor is called "${wanted}". In range: ${named(motors)}`);
   throw new CheckEnded(

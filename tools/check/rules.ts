@@ -1,7 +1,7 @@
 /** The rules of docs/protocol.md that can be checked from outside a motor. */
 import { KEYS, REFUSALS } from '../../src/motor/profile';
 
-export interface Rule {
+interface Rule {
   /** spec: the product's requirements fix it. assumed: it is our guess at what they leave open. */
   source: 'spec' | 'assumed';
   says: string;
@@ -13,7 +13,7 @@ const spec = (says: string): Rule => ({ source: 'spec', says });
 const assumed = (says: string, appCopes?: string): Rule => ({ source: 'assumed', says, appCopes });
 
 /** Checked by reading and subscribing, with nothing written. */
-export const READ_RULES = {
+const READ_RULES = {
   'advertises-service': spec('The advertisement lists the service'),
   'firmware-tag': assumed('Manufacturer data, if any, is the company id and three bytes of version', 'shows no tag'),
   'quiet-when-connected': assumed('A connected motor does not advertise'),

@@ -26,7 +26,7 @@ const every = (ms, action) => ({
 const busy = (when) =>
   wrap('obey', (obey, firmware, channel, message) => (when(firmware, message) ? 'BUSY' : obey(channel, message)));
 
-export const BARE_DIFFERS = ['command-notifies', 'report-on-subscription', 'faults-wrapped', 'replies'];
+const BARE_DIFFERS = ['command-notifies', 'report-on-subscription', 'faults-wrapped', 'replies'];
 
 export const GOOD_VARIANTS = [
   good('is in service, half open', all(IN_SERVICE, { startPct: 50 })),

@@ -70,8 +70,9 @@ async function listenForSamples(
   const endMs = clock.now() + LISTEN_MS;
   await sleep(clock, 1_000);
   if (silent.some(isAwaited)) print('Listening. If the motor reports only changes, move it by its wired switch now.');
-  while (silent.some(isAwaited) && clock.now() < endMs && !failure && !signal.aborted && !hasDropped())
+  while (silent.some(isAwaited) && clock.now() < endMs && !failure && !signal.aborted && !hasDropped()) {
     await sleep(clock, 250);
+  }
   for (const { joiner, cancel } of subscriptions) {
     joiner.flush();
     cancel();
@@ -97,11 +98,13 @@ export async function sampleDevice(surroundings: Surroundings, id: string): Prom
       const characteristics: SampledCharacteristic[] = await inTime(gatt.discover(uuid), 'discovery');
       await gatt.negotiateMtu();
       services.push({ uuid, characteristics });
-      for (const each of characteristics.filter(({ abilities }) => abilities.includes('read')))
+      for (const each of characteristics.filter(({ abilities }) => abilities.includes('read'))) {
         await readSample(surroundings, gatt, each);
+      }
       const silent = characteristics.filter(({ abilities, sample }) => abilities.includes('notify') && !sample);
-      if (silent.length > 0 && shortUuid(uuid) !== GENERIC_ATTRIBUTE)
+      if (silent.length > 0 && shortUuid(uuid) !== GENERIC_ATTRIBUTE) {
         await listenForSamples(surroundings, gatt, silent, () => hasDropped);
+      }
     }
     return services;
   } finally {

@@ -28,8 +28,9 @@ function setpointFor({ session }: Driver, air: keyof typeof AIR): number {
 function obstacleToTemperature(driver: Driver): string | null {
   const { settings, findings } = driver.session;
   const isInReach = (['hot', 'cold'] as const).every((air) => isAllowed('setpointC', setpointFor(driver, air)));
-  if (findings.verdictOn('thermostat-write') === 'broken')
+  if (findings.verdictOn('thermostat-write') === 'broken') {
     return 'the setpoint or the hysteresis is not stored rightly';
+  }
   if (findings.verdictOn('auto-switches') !== 'kept') return 'Auto does not switch as asked';
   return (
     settings.obstacleTo('setpointC', 'hysteresisC') ??
@@ -89,7 +90,10 @@ async function enableDistantSchedule(session: Session): Promise<boolean> {
   return checkWrite(session, { enabled: true, openTime, closeTime });
 }
 
-/** Auto, the schedule's switch and the counters have to outlast the link. Auto is tried only where it can be kept from moving the motor. */
+/**
+ * Auto, the schedule's switch and the counters have to outlast the link. Auto is tried only where it can be kept from
+ * moving the motor meanwhile.
+ */
 export async function checkReconnect(driver: Driver): Promise<void> {
   const { session } = driver;
   const { probe, findings, replies, settings } = session;
@@ -121,7 +125,6 @@ export async function checkTemperatureRule(driver: Driver): Promise<void> {
   const obstacle = obstacleToTemperature(driver);
   if (obstacle) return driver.session.findings.skip('temperature-rule', obstacle);
   await checkCrossing(driver, 'closing');
-
   await checkCrossing(driver, 'opening');
 }
 
@@ -182,8 +185,9 @@ export async function checkSchedule(driver: Driver): Promise<void> {
     settings.obstacleTo('enabled') ??
     (findings.verdictOn('schedule-write') === 'broken' && 'the schedule is not stored rightly');
   if (obstacle) return skip(obstacle);
-  if (!(await motorClock.read()) || findings.verdictOn('set-clock') === 'broken')
+  if (!(await motorClock.read()) || findings.verdictOn('set-clock') === 'broken') {
     return skip('the clock cannot be relied on');
+  }
 
   const seen = probe.watch();
   const evidence = { traffic: () => seen.sent().filter(({ channel }) => channel === 'schedule') };
@@ -202,17 +206,20 @@ export async function checkSchedule(driver: Driver): Promise<void> {
   const withoutAutoMs = await pass({});
   const inAutoMs = noAuto ? null : await pass({ inAuto: true });
   const lateMs = withoutAutoMs ?? inAutoMs;
-  if (lateMs === null && motorClock.text.endsWith('Z'))
+  if (lateMs === null && motorClock.text.endsWith('Z')) {
     return skip('it did not move, but its clock is in UTC and its schedule may not be');
+  }
   if (noAuto) findings.skip('schedule-moves', `with Auto on: ${noAuto}`);
-  else
+  else {
     findings.judge(
       'schedule-moves',
       inAutoMs === null && 'in Auto, on a cold day, it did not open at the opening time',
       evidence,
     );
-  if (lateMs === null && !noAuto)
+  }
+  if (lateMs === null && !noAuto) {
     return findings.skip('schedule-without-auto', 'the schedule does not run with Auto on either');
+  }
   findings.judge(
     'schedule-without-auto',
     withoutAutoMs === null && 'with Auto off, it did not open at the opening time',

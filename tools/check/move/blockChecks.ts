@@ -73,7 +73,7 @@ async function checkTrip(driver: Driver, overcurrentMa: number): Promise<boolean
     seen.statuses().filter((status) => isMoving(status) && Math.abs(status.currentMa) > overcurrentMa * 1.2);
   const overMs = () => (over().at(-1)?.atMs ?? 0) - (over()[0]?.atMs ?? 0);
   await driver.command('open', () => hasFault() || isMoving(driver.status), WAIT_MS.store);
-  await probe.until(() => !isMoving(driver.status) || overMs() > INRUSH_MS, INRUSH_MS * 2);
+  await probe.until(() => hasFault() || driver.isAtEnd('opening') || overMs() > INRUSH_MS, INRUSH_MS * 2);
   const ranOn = overMs() > INRUSH_MS;
   const endedEarly = !isMoving(driver.status) && !driver.isAtEnd('opening');
   await driver.halt();

@@ -106,17 +106,17 @@ async function checkStaysAtEnd(driver: Driver, command: 'open' | 'close', { situ
 async function checkGoes(driver: Driver, command: 'open' | 'close', start: Start, reversal: Reversal): Promise<void> {
   const { probe, findings, replies } = driver.session;
   const direction = DIRECTIONS[command];
-  const turns = start.heading === WAYS[direction].opposite;
-  const rule = turns ? 'reverses' : 'moves';
-  if (turns && !start.isWaiting) {
+  const opposes = start.heading === WAYS[direction].opposite;
+  const rule = opposes ? 'reverses' : 'moves';
+  const turnsARun = opposes && !start.isWaiting;
+  if (turnsARun) {
     // Too near the end that it turns back to, a motor that merely stops would seem to have got there.
     await driver.follow(WAYS[direction].opposite, () => driver.leftPct(direction) >= driver.roomPct / 4);
   }
   const seen = probe.watch();
-  // What was under way has to have had its chance to win.
-  const watchMs =
-    start.heading === null || (turns && !start.isWaiting) ? 0 : WATCH_MS + (start.isWaiting ? reversal.takesMs : 0);
-
+  // Where the right state may already be showing, whatever could spoil it is given time to.
+  const mayShowAlready = start.isWaiting || start.heading === direction;
+  const watchMs = mayShowAlready ? WATCH_MS + (start.isWaiting ? reversal.takesMs : 0) : 0;
   const goes = () =>
     probe.clock.now() >= seen.fromMs + watchMs && (driver.status.state === direction || driver.isAtEnd(direction));
 
@@ -127,7 +127,7 @@ async function checkGoes(driver: Driver, command: 'open' | 'close', start: Start
     return driver.halt();
   }
   const sent = seen.sent().at(-1);
-  if (turns && !start.isWaiting) {
+  if (turnsARun) {
     reversal.takesMs = Math.max(reversal.takesMs, probe.clock.now() - seen.fromMs);
     reversal.reportsRest ||= seen.statuses().some((status) => !isMoving(status));
   }
@@ -135,7 +135,7 @@ async function checkGoes(driver: Driver, command: 'open' | 'close', start: Start
   await driver.follow(direction, () => driver.leftPct(direction) < furthestPct());
   findings.judge(rule, false);
   await driver.halt();
-  if (sent && start.heading !== direction) replies.judgeObeyed(sent);
+  if (sent && !mayShowAlready) replies.judgeObeyed(sent);
 }
 
 async function checkMotion(driver: Driver, start: Start, command: Manual, reversal: Reversal): Promise<void> {
@@ -174,8 +174,9 @@ export function commandSteps(driver: Driver): [string, () => Promise<void>][] {
     async () => {
       for (const command of ['stop', 'open', 'close'] as const) await checkMotion(driver, start, command, reversal);
       if (start.isWaiting) return;
-      for (const command of ['autoOff', 'stop', 'open', 'close'] as const)
+      for (const command of ['autoOff', 'stop', 'open', 'close'] as const) {
         await checkAuto(driver, start, command, reversal);
+      }
     },
   ]);
 }

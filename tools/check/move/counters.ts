@@ -54,7 +54,8 @@ export async function checkCountersHold(session: Session): Promise<void> {
     const fallen = COUNTERS.filter((name) => name !== 'lastOpDurationS')
       .map((name) => KEYS[name])
       .filter(hasFallen);
-    if (fallen.length > 0)
+    if (fallen.length > 0) {
       session.findings.judge('counters', `${fallen.join(', ')} fell`, { traffic: () => [previous, read] });
+    }
   });
 }

@@ -46,8 +46,9 @@ function guardMoves(driver: Driver): () => void {
     for (const status of fresh.statuses()) {
       if (!isReadable(status)) throw new CheckEnded('its Status cannot be read');
       if (status.hasActiveInput) throw new CheckEnded('a wired input became active');
-      if (wasMoving && status.state === 'fault' && !session.isProvokingFault)
+      if (wasMoving && status.state === 'fault' && !session.isProvokingFault) {
         throw new CheckEnded('the motor raised a fault');
+      }
       wasMoving = isMoving(status);
       if (status.positionPct <= driver.ceilingPct) withinPct = driver.ceilingPct;
       else if (withinPct === driver.ceilingPct) {

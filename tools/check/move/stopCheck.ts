@@ -12,7 +12,7 @@ const IDLE_MA = 200;
 /** For a firmware that takes up a run again after a while. */
 export const LONG_HOLD_MS = 10_000;
 
-export interface StopCase {
+interface StopCase {
   /** Follows "after a Stop", as in "while opening". */
   situation: string;
   /** The way that the motor would go on without the Stop. */

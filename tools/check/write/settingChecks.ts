@@ -129,9 +129,9 @@ async function checkRow(session: Session, { given, valid, invalid }: Row): Promi
     // The one setting that may not be written must not be blamed on the other.
     const isBlocked = given && !settings.holds(only(given, namesIn(settings.found)));
     if (isBlocked) findings.skip(writeRuleOf(values), `${describeValues(values)} needs ${describeValues(given)}`);
-    else if (isAboveBattery(session, values))
+    else if (isAboveBattery(session, values)) {
       findings.skip('config-write', `${describeValues(values)}, which the battery may be under`);
-    else areAllTaken = (await checkWrite(session, values)) && areAllTaken;
+    } else areAllTaken = (await checkWrite(session, values)) && areAllTaken;
   }
   if (!areAllTaken) return;
   for (const values of invalid.filter((each) => !isAboveBattery(session, each))) await checkInvalid(session, values);

@@ -45,23 +45,25 @@ function guardRest({ probe, findings, settings }: Session): () => void {
 async function checkReportOnChange({ probe, findings, settings }: Session): Promise<void> {
   const obstacle = settings.obstacleTo('setpointC');
   if (obstacle) return findings.skip('report-on-change', obstacle);
-  const seen = probe.watch();
-  const values = { setpointC: nextTo('setpointC', settings.number('setpointC')) };
-  const sent = await settings.send(values);
-  const cameUnasked = await probe.until(() => settings.holds(values), WAIT_MS.store);
-  if (!(await settings.comeIntoPlace(values, sent)))
-    return findings.skip('report-on-change', 'no new setpoint was stored');
-  findings.judge(
-    'report-on-change',
-    !cameUnasked && `a new setpoint was not sent within ${seconds(WAIT_MS.store)}`,
-    seen,
-  );
+  // Twice, because one report could be a periodic one that happened to be due.
+  for (let tries = 0; tries < 2; tries++) {
+    const seen = probe.watch();
+    const values = { setpointC: nextTo('setpointC', settings.number('setpointC')) };
+    const sent = await settings.send(values);
+    const cameUnasked = await probe.until(() => settings.holds(values), WAIT_MS.store);
+    if (!(await settings.comeIntoPlace(values, sent))) {
+      return findings.skip('report-on-change', 'no new setpoint was stored');
+    }
+    const problem = `a new setpoint was not sent within ${seconds(WAIT_MS.store)}`;
+    findings.judge('report-on-change', !cameUnasked && problem, seen);
+  }
 }
 
 /** Some other valid value of a harmless setting, so that a write which is ignored shows. */
 function anyChange({ settings }: Session): Values | null {
-  if (!settings.obstacleTo('overcurrentMa'))
+  if (!settings.obstacleTo('overcurrentMa')) {
     return { overcurrentMa: settings.number('overcurrentMa') === 4_000 ? 4_100 : 4_000 };
+  }
   return null;
 }
 
@@ -103,8 +105,9 @@ async function checkUnknown(session: Session): Promise<void> {
   }
 
   // A careless firmware clears every fault on any acknowledgement.
-  if (faultsOf(probe.latest('faults'))?.length !== 0)
+  if (faultsOf(probe.latest('faults'))?.length !== 0) {
     return findings.skip('faults-after-ack', 'a real fault may be listed');
+  }
   const seen = probe.watch();
   const { reply } = await replies.ask('command', commandOf('acknowledge', { [KEYS.code]: UNUSED_FAULT_CODE }));
   if (refusalOf(reply)) return findings.skip('faults-after-ack', 'the motor refuses a code that is not listed');
