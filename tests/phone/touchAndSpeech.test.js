@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../src/components/common/AppText';
+import { characteristicsOf, DIALECTS } from '../../src/simulator/dialect';
 import { isAndroid } from '../support/phone';
 import {
   button,
@@ -32,6 +33,14 @@ test('a moving motor stops as the finger lands, so a slip or a scroll cannot los
   await touchStop();
   await happen(() => fireEvent.press(button('Stop')));
   expect(stopsIn(heard)).toBe(3);
+});
+
+test('a motor that has not reported may be moving, so it too is stopped as the finger lands', async () => {
+  const dialect = DIALECTS.minimal;
+  const before = ({ motor }) => Object.assign(motor, { dialect, characteristics: characteristicsOf(dialect) });
+  const { heard } = await launchConnected({ before });
+  await touchStop();
+  expect(stopsIn(heard)).toBe(1);
 });
 
 test("a scroll that begins on a still motor's Stop leaves Auto on, and a whole tap is obeyed", async () => {

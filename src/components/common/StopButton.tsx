@@ -2,7 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useLive } from '../../hooks/useLive';
 import { useMotorActions } from '../../hooks/useMotorActions';
-import { isLinkUp, isPending, mayBeMoving } from '../../services/live/state';
+import { isCurrent, isLinkUp, isPending, mayBeMoving, type LiveState } from '../../services/live/state';
 import { Button } from './Button';
 
 interface Props {
@@ -12,13 +12,15 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+const isKnownStill = (state: LiveState) => isCurrent(state, 'status') && !mayBeMoving(state) && state.tapped === null;
+
 /** Enabled whenever the link is up, whatever else is going on. */
 export function StopButton({ look = 'danger', isInDialog, style }: Props) {
   const actions = useMotorActions();
   const linkUp = useLive(isLinkUp);
   const pending = useLive((state) => isPending(state, 'stop'));
   // A still motor waits for a whole tap, or a scroll that began on Stop would turn its Auto off unnoticed.
-  const isUrgent = useLive(mayBeMoving);
+  const isUrgent = !useLive(isKnownStill);
   return (
     <Button
       title="Stop"
