@@ -12,7 +12,7 @@ export function useLayout(): Layout {
   return width >= sizes.wide ? 'twoPanes' : 'bottomTabs';
 }
 
-/** Whether text, at the size that the system asks for, needs the room that ornaments take. */
+/** Whether the window is narrow for the system's text size, so that icons and the like must make way for words. */
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < sizes.cramped;

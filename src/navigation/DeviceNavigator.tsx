@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { DeviceFrame } from '../components/DeviceFrame';
 import { MotorHeader } from '../components/DeviceFrame/MotorHeader';
@@ -32,8 +32,8 @@ export function DeviceNavigator({ navigation, route }: NativeStackScreenProps<St
     });
   }, [hadLink, navigation]);
 
-  const goBack = useCallback(() => navigation.goBack(), [navigation]);
-  const leave = useCallback(() => navigation.popToTop(), [navigation]);
+  const goBack = () => navigation.goBack();
+  const leave = () => navigation.popToTop();
   return (
     <>
       <MotorHeader fallbackName={name} onBack={goBack} />

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigationHelpers, ParamListBase } from '@react-navigation/native';
-import { memo, useCallback, useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,15 +46,12 @@ function Surround({ tab, navigation, onLeave, children }: SurroundProps) {
   const leaveTab = useLeaveTab();
   const stopPlace = useStopPlace();
   useLayoutEffect(() => stopPlace.setState({ isDashboardShown: tab === 'Dashboard' }), [stopPlace, tab]);
-  const choose = useCallback(
-    (to: TabName) => {
-      const from = currentTab(navigation.getState());
-      if (from === to) return;
-      Keyboard.dismiss();
-      leaveTab(from, () => navigation.navigate(to));
-    },
-    [leaveTab, navigation],
-  );
+  const choose = (to: TabName) => {
+    const from = currentTab(navigation.getState());
+    if (from === to) return;
+    Keyboard.dismiss();
+    leaveTab(from, () => navigation.navigate(to));
+  };
   const tabs = <TabBar layout={layout} current={tab} onChoose={choose} />;
 
   return (
@@ -73,7 +70,7 @@ function Surround({ tab, navigation, onLeave, children }: SurroundProps) {
 }
 
 /** One navigator serves every layout, so that rotating or resizing unmounts no screen. */
-export const DeviceTabs = memo(function DeviceTabs(props: Props) {
+export function DeviceTabs(props: Props) {
   return (
     <Tabs.Navigator
       // Back always leaves the motor, where the guard on leaving meets it.
@@ -92,7 +89,7 @@ export const DeviceTabs = memo(function DeviceTabs(props: Props) {
       <Tabs.Screen name="Config" component={ConfigScreen} />
     </Tabs.Navigator>
   );
-});
+}
 
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', backgroundColor: colors.white },

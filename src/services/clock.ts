@@ -6,7 +6,7 @@ export interface Clock {
   /** The date, in epoch milliseconds. */
   wallMs(): number;
   after(ms: number, action: () => void): Cancel;
-  /** How much of `now` was counted as sleep, which a change of date in the background cannot be told from. */
+  /** How much of `now` was counted as sleep. Setting the date forward while the app is in the background counts too. */
   sleptMs?(): number;
   /** A phone sleeps only while the app is in the background. */
   setForeground?(isForeground: boolean): void;
@@ -16,8 +16,8 @@ export interface Clock {
 const SHORTEST_SLEEP_MS = 50;
 
 /**
- * performance.now() can stand still in deep sleep, which would let a command outlive its time limit, and the date can
- * be changed at any time. So the date counts only for how far it outruns the other clock in the background.
+ * Counts with performance.now(), because the date can be changed at any time. That count can stand still in deep sleep,
+ * which would let a command outlive its time limit. So in the background, whatever the date gains on it is added.
  */
 export function createSystemClock(): Clock {
   const leadMs = () => Date.now() - performance.now();

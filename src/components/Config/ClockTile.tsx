@@ -87,7 +87,7 @@ export function ClockTile() {
   const unreadable = read === null ? "The motor's clock gave no reading." : null;
   const trouble = motorTime ? clockTrouble(motorTime, now.phone) : unreadable;
 
-  // The word on a Sync comes from the reading that follows it, and goes once it is no longer true.
+  // A Sync is judged by the reading that follows it, and its message goes once it stops being true.
   const agrees = current && motorTime !== null && trouble === null;
   if (step === 'readBack') setStep(agrees ? 'synced' : 'notTaken');
   else if (step === (agrees ? 'notTaken' : 'synced')) setStep('idle');
