@@ -155,9 +155,34 @@ test('a motor that has not reported can be given a band, and Auto on or off', as
 
 test('a position that goes against the state is not drawn', async () => {
   await visit('Roof vent', (_, { quirks }) => (quirks.positionRunsBackwards = true));
-  says(summary(), 'Position and state disagree');
-  expect(reading('position-value')).toHaveTextContent('–');
-  expect(screen.getByLabelText('Position')).toHaveAccessibilityValue({ text: 'Not known' });
+  const expectDoubt = () => {
+    says(summary(), 'Position and state disagree');
+    expect(reading('position-value')).toHaveTextContent('–');
+    expect(screen.getByLabelText('Position')).toHaveAccessibilityValue({ text: 'Not known' });
+  };
+  expectDoubt();
+  await tap('Open', 4000);
+  await tap('Stop', 1000);
+  expectDoubt();
+});
+
+test('a save that the motor has taken, and reports only later, is no alarm', async () => {
+  await visit('Roof vent', (_, { quirks }) => (quirks.environmentEveryMs = 20_000));
+  await tap('Increase setpoint');
+  await tap('Save thermostat', 6000);
+  expect(reading('thermostat-result')).toHaveTextContent(/^Sent/);
+  expect(reading('setpoint-value')).toHaveTextContent('24.5 °C');
+  await pass(14_000);
+  expect(reading('thermostat-result')).toHaveTextContent('Saved');
+});
+
+test('a fault whose code cannot be read shows, and blocks', async () => {
+  await visit('Roof vent', (motor, { quirks }) => {
+    motor.raiseFault(12);
+    quirks.rewrite = (json) => json.replace('"code":12', '"code":"?"');
+  });
+  expect(reading('disabled-reason')).toHaveTextContent('Fault with an unreadable code');
+  expect(button('Open')).toBeDisabled();
 });
 
 test('an Auto and a schedule that cannot be changed still show their state', async () => {
