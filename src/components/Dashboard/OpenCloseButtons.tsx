@@ -10,7 +10,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
 /** Why Open and Close are disabled; null if they are not. */
-export function whyDisabled(state: LiveState): string | null {
+function whyDisabled(state: LiveState): string | null {
   if (isReady(state)) return blockOf(state);
   return isDown(state) ? 'Not connected' : 'Waiting for the motor';
 }

@@ -11,11 +11,6 @@ import { Greyable } from './Reading';
 /** Short enough that the bar never shows a position much older than the number beside it. */
 const GLIDE_MS = 120;
 
-export const TRACK = { height: 14, borderRadius: 7, overflow: 'hidden', backgroundColor: colors.line } as const;
-
-/** Slides a track's fill into view, which needs no new layout. */
-export const filledTo = (pct: number) => ({ transform: [{ translateX: `${Math.min(0, pct - 100)}%` as const }] });
-
 function Fill() {
   const positionPct = usePosition();
   return (
@@ -27,14 +22,15 @@ function Fill() {
       aria-valuenow={positionPct === null ? undefined : Math.round(positionPct)}
       aria-valuetext={positionPct === null ? 'Not known' : undefined}
       // An empty track means closed, so a position that is not known has only an outline.
-      style={[TRACK, positionPct === null && styles.unknown]}
+      style={[styles.track, positionPct === null && styles.unknown]}
     >
       {positionPct !== null && (
         <Animated.View
           style={{
             flex: 1,
             backgroundColor: colors.teal,
-            ...filledTo(positionPct),
+            // Sliding the fill into view needs no new layout.
+            transform: [{ translateX: `${positionPct - 100}%` }],
             transitionProperty: 'transform',
             transitionDuration: GLIDE_MS,
             transitionTimingFunction: 'linear',
@@ -69,6 +65,7 @@ export function PositionBar() {
 }
 
 const styles = StyleSheet.create({
+  track: { height: 14, borderRadius: 7, overflow: 'hidden', backgroundColor: colors.line },
   unknown: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.muted, backgroundColor: 'transparent' },
   limit: { position: 'absolute', top: -4, bottom: -4, width: 3, marginLeft: -1.5, backgroundColor: colors.red },
   ends: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 4 },

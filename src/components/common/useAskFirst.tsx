@@ -6,19 +6,17 @@ import { useFactsAtTap } from '../../hooks/useMotorFacts';
 import type { Request } from '../../motor/protocol/requests';
 import type { MotorFacts } from '../../motor/rules/motorFacts';
 import { startAfter } from '../../motor/rules/startAfter';
-import { describeStart } from '../../motor/wording/startWords';
+import { startQuestion } from '../../motor/wording/startWords';
 import { isReady, offers } from '../../services/live/state';
 import { AppDialog } from './AppDialog';
 import { Button } from './Button';
-
-const CAUSES = { command: 'This', auto: 'Auto', schedule: 'The schedule', wiredSwitch: 'The wired switch' };
 
 interface Write {
   request: Request;
   /** The control's own word, such as "Acknowledge". */
   verb: string;
   send(): unknown;
-  /** What else to say of the motor's next move. A start that is certain says it all, and replaces this. */
+  /** What else to say of the motor's next move, which is reason enough to ask. */
   cautions?: readonly string[];
 }
 
@@ -46,9 +44,8 @@ export function useAskFirst() {
     const start = startAfter(request, { ...factsNow(), ...justSet });
     // A start that waits for a fault is announced when that fault is acknowledged.
     if (start && start.heldBy !== 'fault') {
-      const detail = [describeStart(CAUSES[start.cause], start), ...(start.isCertain ? [] : cautions)];
       const offersAutoOff = start.cause === 'auto' && request.kind === 'acknowledge' && canSwitchAuto;
-      setAsked({ write, title: 'Keep clear of the motor', detail, offersAutoOff });
+      setAsked({ write, ...startQuestion(start, cautions), offersAutoOff });
     } else if (cautions.length > 0) setAsked({ write, title: `${verb} these settings?`, detail: cautions });
     else write.send();
   }

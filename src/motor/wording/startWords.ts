@@ -19,3 +19,17 @@ export function saveWarning(request: Request, facts: MotorFacts): string | null 
   const start = startAfter(request, facts);
   return start && describeStart('Saving', start);
 }
+
+const CAUSES = { command: 'This', auto: 'Auto', schedule: 'The schedule', wiredSwitch: 'The wired switch' };
+
+/** @param cautions other words on the next move, which are left out where the start has said it all */
+export function startQuestion(start: Start, cautions: readonly string[]) {
+  const saysItAll = start.isCertain || (start.move !== null && typeof start.move === 'object');
+  return {
+    title: `This ${start.isCertain ? 'will' : 'may'} start the motor`,
+    detail: [
+      describeStart(CAUSES[start.cause], start),
+      ...(saysItAll || cautions.length === 0 ? ['Keep clear.'] : cautions),
+    ],
+  };
+}
