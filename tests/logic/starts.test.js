@@ -136,3 +136,13 @@ test('a wired switch that is still held may start it once the fault has gone', a
   });
   expect(startAfter({ kind: 'acknowledge', code: 12 }, facts)).toMatchObject({ cause: 'wiredSwitch', move: 'open' });
 });
+
+test('a motor that still says "open" under a raised limit may open further', async () => {
+  const mix = { autoMode: false, schedule: 'off', block: 'none', ambientC: 27, position: { at: 100 } };
+  const facts = await knownOf(mix, (rig) => factsOf(rig.state, rig.clock.now()));
+  expect(startAfter({ kind: 'autoOn' }, { ...facts, positionPct: 98 })).toBeNull();
+  expect(startAfter({ kind: 'autoOn' }, { ...facts, positionPct: 60 })).toMatchObject({
+    move: 'open',
+    isCertain: false,
+  });
+});

@@ -40,6 +40,9 @@ export const isBeyondLimit = ({ state, positionPct, maxOpenPct }: MotorFacts) =>
 /** A position is often an estimate, and may be this far out on a healthy motor. */
 const NEAR_CLOSED_PCT = 10;
 
+/** A motor that calls itself open this far under its limit may have further to go. */
+const SHORT_OF_LIMIT_PCT = 5;
+
 /** "Closed" far from 0 %, or "open" at 0 %. */
 export function contradictsState({ state, positionPct }: Status): boolean {
   if (positionPct === null) return false;
@@ -50,6 +53,9 @@ export function contradictsState({ state, positionPct }: Status): boolean {
 export function isAt(end: End, facts: MotorFacts): boolean | null {
   const { state, positionPct, maxOpenPct, faults } = facts;
   if (isBeyondLimit(facts)) return state === 'closing';
+  // A firmware may go on saying "open" after its limit has been raised.
+  const isShortOfLimit = positionPct !== null && maxOpenPct !== null && maxOpenPct - positionPct >= SHORT_OF_LIMIT_PCT;
+  if (state === 'open' && end === 'open' && isShortOfLimit) return null;
   if (state === 'open' || state === 'opening') return end === 'open';
   if (state === 'closed' || state === 'closing') return end === 'close';
 

@@ -1,5 +1,5 @@
 /**
- * Whether a request sets the motor moving. Every control that writes to the motor says what this says first.
+ * Whether a request sets the motor moving. Every control that can start it asks here, and tells the person first.
  * A value that is not known counts as whichever value would start it.
  */
 import { FAULT_CODES } from '../profile';
