@@ -102,7 +102,8 @@ test('returning from the background reconnects, with no overlay', async () => {
   const change = (state) =>
     act(() => AppState.addEventListener.mock.calls.forEach(([name, call]) => name === 'change' && call(state)));
   change('background');
-  await happen(() => radio.dropLinks(), 500);
+  await pass(500);
+  expect(radio.connectedDevices).toEqual([]);
   change('active');
   await pass(50);
   expect(screen.queryByTestId('connection-lost')).toBeNull();
