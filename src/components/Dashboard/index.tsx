@@ -1,7 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../../constants/theme';
+import { useDraftState } from '../../hooks/useDrafts';
 import { useMotorFacts } from '../../hooks/useMotorFacts';
+import { saveWarning } from '../../motor/wording/startWords';
 import { autoOnWarning } from '../../motor/wording/summary';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { page } from '../common/page';
@@ -24,6 +26,8 @@ interface Props {
 export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
   const { inView, scrollProps, onTargetLayout } = useInView(onButtonsInView);
   const facts = useMotorFacts();
+  const changes = useDraftState((drafts) => drafts.thermostat.edits);
+  const thermostatCaution = saveWarning({ kind: 'thermostat', changes }, facts);
   return (
     <View style={page.grey}>
       <ScrollView contentContainerStyle={page.scrollEnd} {...scrollProps}>
@@ -45,7 +49,7 @@ export function Dashboard({ onShowFaults, onButtonsInView }: Props) {
         </View>
         <View style={page.column}>
           <Section title="Thermostat">
-            <Thermostat facts={facts} />
+            <Thermostat caution={thermostatCaution} />
           </Section>
           <ErrorBoundary>
             <ScheduleTile facts={facts} />

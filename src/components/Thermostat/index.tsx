@@ -1,9 +1,7 @@
 import { colors } from '../../constants/theme';
 import { useDrafts, useDraftState } from '../../hooks/useDrafts';
 import { useLive } from '../../hooks/useLive';
-import type { MotorFacts } from '../../motor/rules/motorFacts';
 import { bandFrom, describeThermostat, NARROW_HYSTERESIS_C, THERMOSTAT_KEYS } from '../../motor/rules/thermostat';
-import { saveWarning } from '../../motor/wording/startWords';
 import { acceptedValues } from '../../services/drafts/Drafts';
 import { isCurrent, isReady, offers } from '../../services/live/state';
 import { AppText } from '../common/AppText';
@@ -12,7 +10,8 @@ import { BandGauge } from './BandGauge';
 import { Stepper } from './Stepper';
 import { TemperatureTrace } from './TemperatureTrace';
 
-export function Thermostat({ facts }: { facts: MotorFacts }) {
+/** @param caution what saving the edits would start */
+export function Thermostat({ caution }: { caution: string | null }) {
   const drafts = useDrafts();
   const draft = useDraftState((all) => all.thermostat);
   const saved = {
@@ -53,11 +52,7 @@ export function Thermostat({ facts }: { facts: MotorFacts }) {
         {describeThermostat(values)}
       </AppText>
       {(steppers.length > 0 || draft.result) && (
-        <SaveRow
-          subject="thermostat"
-          caution={saveWarning({ kind: 'thermostat', changes: draft.edits }, facts)}
-          onSave={() => drafts.save('thermostat', draft.edits)}
-        />
+        <SaveRow subject="thermostat" caution={caution} onSave={() => drafts.save('thermostat', draft.edits)} />
       )}
       {band && <BandGauge band={band} setpointC={values.setpointC} savedBand={isEdited ? savedBand : null} />}
       {(values.hysteresisC ?? Infinity) <= NARROW_HYSTERESIS_C && (
