@@ -12,8 +12,6 @@ export class Lifetime implements Clock {
 
   now = () => this.clock.now();
 
-  sleptMs = () => this.clock.sleptMs?.() ?? 0;
-
   wallMs = () => this.clock.wallMs();
 
   after(ms: number, action: () => void): Cancel {

@@ -57,9 +57,9 @@ export const TIME_LIMITS = {
 
   /** From a request's delivery until the motor is asked what came of it. */
   effect: 5_000,
-  /** The same for a run: the motor may first coast, then stand, and then report on a slow tick. */
+  /** Until a command is said to have failed. A motor may first coast, then stand, and then report on a slow tick. */
   longestStart: 8_000,
-  /** The same for Environment, which some motors send only once a minute. */
+  /** In place of `effect` for Environment, which some motors send only once a minute. */
   environmentReport: 65_000,
   /** For a saved value that the motor does not notify: between reads, and from the last of them to one more. */
   betweenReadBacks: 1_000,

@@ -70,7 +70,7 @@ describe.each(Object.keys(DIALECTS))('a %s motor that restarts under a live link
     rig.motor.restart();
     controller.settings.maxRunS = 99;
     void notice(rig);
-    await rig.clock.advance(10_000);
+    await rig.clock.advance(7000);
 
     rig.motor.quirks.refuseWith = 'BUSY';
     controller.changeWorld({ ambientC: 30 });

@@ -51,15 +51,27 @@ describe('going to the background', () => {
     expect(isStopOwed(rig.state)).toBe(false);
   });
 
-  test('delivers an Open, and holds the motor for the run only where the app goes on hearing it', async () => {
-    const rig = await createPhoneRig({ motor: { delays: { startMs: 1000 } } }).connect();
-    void rig.actions.move('open');
+  test('holds the motor for a run only where the app goes on hearing it', async () => {
+    const rig = await createPhoneRig().connect();
+    await rig.tap('open');
     rig.setAway(true);
     await rig.clock.advance(5000);
     expect(rig.motor.controller.state).toBe('opening');
     expect(rig.radio.connectedDevices).toHaveLength(isAndroid ? 1 : 0);
     expect(native.priorities).toEqual(isAndroid ? ['high', 'balanced'] : []);
     await rig.clock.advance(27_000);
+    expect(rig.radio.connectedDevices).toEqual([]);
+  });
+
+  test.each([
+    ['starts a run', 'open'],
+    ['changes nothing', 'close'],
+  ])('delivers a command that %s, and lets go by the end of any run', async (_, command) => {
+    const rig = await createPhoneRig({ motor: { dialect: DIALECTS.quiet, delays: { startMs: 1000 } } }).connect();
+    void rig.actions.move(command);
+    rig.setAway(true);
+    await rig.clock.advance(32_000);
+    expect(rig.commands).toEqual([command]);
     expect(rig.radio.connectedDevices).toEqual([]);
   });
 

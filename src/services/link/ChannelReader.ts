@@ -1,15 +1,18 @@
 import type { ReadingChannel } from '../../motor/profile';
-import { MAX_MESSAGE_BYTES, MAX_PACKET_BYTES, MessageAssembler, type Assembled } from '../../motor/protocol/framing';
+import {
+  MAX_MESSAGE_BYTES,
+  MAX_PACKET_BYTES,
+  MessageAssembler,
+  packetBytes,
+  type Assembled,
+} from '../../motor/protocol/framing';
 import type { Inbox } from './Inbox';
 import { RANK } from './OperationQueue';
 import type { Subscription } from './Subscription';
 import type { Transport } from './Transport';
 
-/**
- * background: it waits while it could hold up a Stop. urgent: a person is waiting for it.
- * start: only the first 512 bytes, ahead of all but Stop.
- */
-export type ReadKind = 'background' | 'urgent' | 'start';
+/** start: only the first 512 bytes, ahead of all but Stop. */
+export type ReadKind = 'whole' | 'start';
 
 interface Read {
   startedAtMs: number;
@@ -46,7 +49,7 @@ export class ChannelReader {
     const readPiece = async () => {
       if (!read && !isNeeded()) return false;
       this.underWay = read ??= this.begin();
-      const piece = await this.transport.read(this.channel, this.roundTrips);
+      const piece = await this.transport.read(this.channel, this.roundTrips, !this.subscription.isOn);
       const hasMore = piece !== null && this.take(piece, read) && kind !== 'start';
       if (!hasMore) this.underWay = null;
       return hasMore;
@@ -65,7 +68,8 @@ export class ChannelReader {
     if (this.subscription.isMidMessage) return null;
     if (kind === 'start') return RANK.barrier;
     const wouldHoldUpStop = this.transport.isMotorMoving && this.roundTrips > ROUND_TRIPS_WHILE_MOVING;
-    return kind === 'background' && wouldHoldUpStop ? null : RANK.readOrSubscribe;
+    // Status is what shows whether the motor moves, so it cannot wait for that.
+    return wouldHoldUpStop && this.channel !== 'status' ? null : RANK.readOrSubscribe;
   }
 
   private begin(): Read {
@@ -97,6 +101,12 @@ export class ChannelReader {
     const messages = assembler.push(piece);
     const whole = messages.findLast(({ kind }) => kind === 'json');
     read.damage.push(...messages);
+    // iOS gives a read the first packet of a notification that comes meanwhile, and notifies the read's own value.
+    const isOnePacket = piece.length === packetBytes(this.transport.mtu) && piece.length < MAX_PACKET_BYTES;
+    if (this.subscription.isOn && isOnePacket && messages.length === 0) {
+      this.subscription.receive(piece);
+      return false;
+    }
     if (!whole && assembler.isMidMessage) {
       inbox.takeStart(channel, assembler);
       return true;

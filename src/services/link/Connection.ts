@@ -41,6 +41,10 @@ export class Connection {
     return this.transport.watchdog.roundTripMs;
   }
 
+  get isMotorMoving(): boolean {
+    return this.transport.isMotorMoving;
+  }
+
   get lastNotifiedAtMs(): number {
     return Math.max(...Object.values(this.subscriptions).map(({ packetAtMs }) => packetAtMs));
   }
@@ -90,7 +94,7 @@ export class Connection {
     if (this.can(channel, 'notify')) await this.subscriptions[channel].subscribe(mustStayOn);
   }
 
-  /** While the motor moves, long reads that nobody asked for wait, so that they cannot hold up a Stop. */
+  /** While the motor moves, long reads wait, so that they cannot hold up a Stop. */
   setMoving(isMoving: boolean): void {
     if (this.transport.isMotorMoving === isMoving) return;
     this.transport.isMotorMoving = isMoving;
@@ -98,8 +102,9 @@ export class Connection {
   }
 
   /** Android runs no timers in the background, so a wait for one would never end. */
-  wentToBackground(): void {
-    Object.values(this.subscriptions).forEach(({ stopWaiting }) => stopWaiting());
+  setInBackground(isInBackground: boolean): void {
+    this.transport.isInBackground = isInBackground;
+    if (isInBackground) Object.values(this.subscriptions).forEach(({ stopWaiting }) => stopWaiting());
   }
 
   private readShortValue(): Promise<void> {

@@ -151,9 +151,7 @@ export class MotorLink {
   setForeground(isForeground: boolean): void {
     this.isForeground = isForeground;
     this.gatt?.setFastRate?.(isForeground);
-    if (isForeground) return;
-    this.attempt?.watchdog.wentToBackground();
-    this.attempt?.connection?.wentToBackground();
+    if (!isForeground) this.attempt?.watchdog.wentToBackground();
   }
 
   private begin(id: string, { mayPrompt, isKnownMotor }: ConnectOptions): Attempt {

@@ -11,12 +11,13 @@ import type { Transport } from './Transport';
 export class Subscription {
   packets = 0;
   packetAtMs = -Infinity;
-  /** Whether a packet has ever come straight after subscribing. */
+  /** Whether a packet came straight after it was first turned on. */
   wasAnswered = false;
   /** Ends the wait for the latest subscribing to take effect. */
   stopWaiting: Cancel = () => {};
   private stopMonitor: Cancel | null = null;
   private subscribedAtMs = 0;
+  private isRenewal = false;
   private failuresInARow = 0;
   private readonly assembler = new MessageAssembler();
   private readonly fragmentLimit: Alarm;
@@ -32,6 +33,10 @@ export class Subscription {
     transport.life.own(() => this.stopMonitor?.());
   }
 
+  get isOn(): boolean {
+    return this.stopMonitor !== null;
+  }
+
   get isMidMessage(): boolean {
     return this.assembler.bufferedBytes > 0;
   }
@@ -41,7 +46,7 @@ export class Subscription {
     let settled: Promise<void> | undefined;
     await this.transport.queue.run(
       () => (this.isMidMessage ? null : RANK.readOrSubscribe),
-      async () => void (settled = this.stopMonitor && mustStayOn() ? undefined : this.start()),
+      async () => void (settled = this.isOn && mustStayOn() ? undefined : this.start()),
     );
     await settled;
   }
@@ -52,7 +57,8 @@ export class Subscription {
     const { life, gatt, queue, watchdog, isReady } = transport;
     const name = `subscribe ${channel}`;
     // Turning it off first takes a round trip too, and so does the subscription to replies that leads the set-up.
-    const roundTrips = this.stopMonitor || !isReady ? 2 : 1;
+    const roundTrips = this.isOn || !isReady ? 2 : 1;
+    this.isRenewal = this.isOn;
     const packetsBefore = this.packets;
     watchdog.begin(name, roundTrips);
     this.subscribedAtMs = life.now();
@@ -68,6 +74,7 @@ export class Subscription {
     await new Promise<void>((resolve) => {
       this.stopWaiting = life.own(resolve);
       life.after(roundTrips * watchdog.roundTripMs + TIME_LIMITS.subscription, this.stopWaiting);
+      if (transport.isInBackground) this.stopWaiting();
     });
     if (watchdog.isLatestFirstTry(name)) {
       // An Open handed over behind a subscription that pairing holds up would run late. A moving motor's Stop matters more.
@@ -78,21 +85,22 @@ export class Subscription {
     release();
   }
 
-  private receive(packet: Uint8Array): void {
+  receive(packet: Uint8Array): void {
     const { channel, inbox, assembler } = this;
     const { life, queue, watchdog } = this.transport;
     this.packets++;
     this.packetAtMs = life.now();
     this.failuresInARow = 0;
-    this.wasAnswered ||= this.packetAtMs - this.subscribedAtMs < TIME_LIMITS.report + 2 * watchdog.roundTripMs;
+    const sinceMs = this.packetAtMs - this.subscribedAtMs;
+    this.wasAnswered ||= !this.isRenewal && sinceMs < TIME_LIMITS.report + 2 * watchdog.roundTripMs;
 
     const messages = assembler.push(packet);
     messages.forEach((message) => inbox.take(channel, message));
     inbox.takeStart(channel, assembler);
     if (assembler.isMidMessage && !this.fragmentLimit.isSet) this.fragmentLimit.set(TIME_LIMITS.report);
     if (messages.length === 0) return;
-    // Only after the message, so that the next operation is chosen knowing whether the motor is moving.
-    this.stopWaiting();
+    // A message within a round trip of subscribing again was sent before that, and shows nothing.
+    if (!this.isRenewal || sinceMs > watchdog.roundTripMs) this.stopWaiting();
     queue.wake();
   }
 

@@ -13,6 +13,7 @@ export class Transport {
   /** Until the set-up is done, only Stop may be sent. */
   isReady = false;
   isMotorMoving = false;
+  isInBackground = false;
 
   constructor(
     readonly life: Lifetime,
@@ -35,8 +36,9 @@ export class Transport {
     return Math.floor(bytes / (this.mtu - 1)) + 1;
   }
 
-  read(channel: Channel, roundTrips: number): Promise<Uint8Array | null> {
-    return this.perform(`read ${channel}`, roundTrips, () => this.gatt.read(CHARACTERISTICS[channel].uuid));
+  /** @param isTimed false where a notification may end the read early, as on iOS */
+  read(channel: Channel, roundTrips: number, isTimed: boolean): Promise<Uint8Array | null> {
+    return this.perform(`read ${channel}`, roundTrips, () => this.gatt.read(CHARACTERISTICS[channel].uuid), isTimed);
   }
 
   write(channel: Channel, packet: Uint8Array): Promise<void | null> {
@@ -52,12 +54,12 @@ export class Transport {
     else this.watchdog.ruleOutPairing();
   }
 
-  private async perform<T>(name: string, roundTrips: number, run: () => Promise<T>): Promise<T | null> {
+  private async perform<T>(name: string, roundTrips: number, run: () => Promise<T>, isTimed = true): Promise<T | null> {
     const startMs = this.life.now();
     try {
       const result = await this.watchdog.watch(name, roundTrips, run);
       const taken = result instanceof Uint8Array ? this.roundTripsToRead(result.length) : 1;
-      this.watchdog.timeRoundTrip((this.life.now() - startMs) / taken);
+      if (isTimed) this.watchdog.timeRoundTrip((this.life.now() - startMs) / taken);
       return this.life.ended ? null : result;
     } catch (error) {
       this.failed(error);

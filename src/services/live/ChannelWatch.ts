@@ -5,13 +5,6 @@ import { nextFreshness, type FreshnessEvent } from './freshness';
 import type { Session } from './Session';
 import { isCurrent, isKnownMoving, type LiveState } from './state';
 
-export interface CheckOptions {
-  /** Also where a read would do, because the motor may have forgotten the subscription. */
-  subscribes?: boolean;
-  /** A person is waiting, so a long read goes even while the motor moves. */
-  isUrgent?: boolean;
-}
-
 const RETRY_GROWTH = 3;
 
 /** Keeps one channel's freshness, and has the one procedure that gets its values again. */
@@ -31,6 +24,12 @@ export class ChannelWatch {
   ) {
     this.greyOut = new Alarm(session.life, () => session.set(this.after('doubtLasted')));
     this.retry = new Alarm(session.life, () => void this.check());
+  }
+
+  /** Silence proves nothing of a motor that reports only changes. */
+  get canBeAsked(): boolean {
+    const { connection } = this.session;
+    return connection.can(this.channel, 'read') || connection.answersSubscriptions;
   }
 
   get isBeingChecked(): boolean {
@@ -66,9 +65,10 @@ export class ChannelWatch {
 
   /**
    * Reads the values, or subscribes again where they cannot be read, since most motors then send them.
+   * @param options.subscribes also where a read would do, because the motor may have forgotten the subscription
    * @returns whether a report came. If one should have, the values go grey and it tries again later.
    */
-  async check({ subscribes = false, isUrgent = false }: CheckOptions = {}): Promise<boolean> {
+  async check({ subscribes = false } = {}): Promise<boolean> {
     const { session, channel } = this;
     const { connection, life } = session;
     const askedAtMs = life.now();
@@ -79,13 +79,13 @@ export class ChannelWatch {
 
     this.checksUnderWay++;
     if (subscribes || !isReadable) await connection.subscribe(channel, () => this.isReportDue);
-    if (isReadable) await connection.read(channel, isUrgent ? 'urgent' : 'background', isNeeded);
-    else await session.until(isAnswered, TIME_LIMITS.report + connection.roundTripMs);
+    if (isReadable) await connection.read(channel, 'whole', isNeeded);
+    // iOS may deliver even a read's value as a notification.
+    if (connection.can(channel, 'notify')) await session.until(isAnswered, TIME_LIMITS.report + connection.roundTripMs);
     await session.until(() => isAnswered() || !connection.isMidMessage(channel));
     this.checksUnderWay--;
 
-    // Silence proves nothing of a motor that reports only changes.
-    if (isNeeded() && (isReadable || connection.answersSubscriptions)) {
+    if (isNeeded() && this.canBeAsked) {
       this.failedChecks++;
       this.markOverdue();
       this.checkLater();

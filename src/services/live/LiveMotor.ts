@@ -71,6 +71,7 @@ export class LiveMotor {
     private readonly isSaved: (deviceId: string) => boolean,
   ) {
     this.history = new History(clock);
+    this.store.subscribe((state) => this.history.follow(state));
     this.quietLimit = new Alarm(clock, () => this.store.setState({ isPaused: false }));
     link.connectionState.on((state) => this.follow(state));
     link.waitingForPairing.on((waitingForPairing) => this.store.setState({ waitingForPairing }));
@@ -130,7 +131,7 @@ export class LiveMotor {
     const mayBePairing = controls.session.connection.transport.watchdog.isPairingLikely;
     const isStopOpen = isStopOwed(state) && state.stop.kind !== 'doubted';
     // A suspended app could not let go when the run ends, so it does not wait for that.
-    const watchesRun = this.link.hearsInBackground && (isKnownMoving(state) || state.isRunAwaited);
+    const watchesRun = this.link.hearsInBackground && isKnownMoving(state);
     if (!isSending && !mayBePairing && !isStopOpen && !watchesRun) this.link.disconnect();
   }
 
@@ -166,6 +167,7 @@ export class LiveMotor {
     session.changed.on(() => {
       const { state } = session;
       connection.setMoving(isKnownMoving(state) || (isReady(state) && state.isRunAwaited));
+      connection.setInBackground(state.isInBackground);
       // Later, so that whatever else follows from this change is known first.
       if (state.isInBackground) void Promise.resolve().then(() => this.letGoIfIdle());
     });

@@ -1,11 +1,7 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { ReadingChannel } from '../../motor/profile';
 import type { Reports } from '../../motor/protocol/messages';
-import type { Request } from '../../motor/protocol/requests';
 import { SETTINGS } from '../../motor/protocol/settings';
 import { Alarm } from '../clock';
-import type { Delivery } from '../link/delivery';
 import { TIME_LIMITS } from '../timeLimits';
 import { APPLY, applyFirstFaults } from './applyReport';
 import { ChannelWatch } from './ChannelWatch';
@@ -17,9 +13,8 @@ import { ambientOf, isKnownMoving, isReady, presentStatus, type LiveState } from
 /** Brings one connection's reports into the live state, and notices when they stop or disagree. */
 export class Readings {
   readonly watches = {} as Record<ReadingChannel, ChannelWatch>;
-  private readonly lastWrites: Partial<Record<ReadingChannel, { values: object; delivery: Delivery }>> = {};
   private longestMovingGapMs = 0;
-  private sleptMs = 0;
+  private lastSilenceAtMs = -Infinity;
   private readonly movingSilence: Alarm;
 
   constructor(
@@ -50,12 +45,12 @@ export class Readings {
   }
 
   async recover(occasion: Occasion): Promise<void> {
-    const { channels, ...options } = RECOVERY[occasion];
+    const { channels, subscribes } = { subscribes: false, ...RECOVERY[occasion] };
     const { connection, state } = this.session;
     if (!isReady(state)) return;
     await Promise.all(
       channels.map((channel) =>
-        channel === 'command' ? connection.subscribe(channel) : this.watches[channel].check(options),
+        channel === 'command' ? connection.subscribe(channel) : this.watches[channel].check({ subscribes }),
       ),
     );
   }
@@ -64,24 +59,13 @@ export class Readings {
     const { session } = this;
     if (session.state.refreshing) return;
     session.set({ refreshing: true });
-    const checks = this.recover(isKnownMoving(session.state) ? 'refreshWhileMoving' : 'refresh');
+    const checks = this.recover(session.connection.isMotorMoving ? 'refreshWhileMoving' : 'refresh');
     // Long reads may have to wait for a run to end, and the button does not wait with them.
-    await Promise.race([checks, session.until((state) => !state.refreshing || isKnownMoving(state))]);
+    await Promise.race([checks, session.until((state) => !state.refreshing || session.connection.isMotorMoving)]);
     session.set({ refreshing: false });
     if (Object.values(session.state.freshness).some(({ kind }) => kind === 'overdue')) {
       session.notify({ title: 'Refresh incomplete', detail: 'The motor did not send every reading. Try again.' });
     }
-  }
-
-  wrote(request: Request, delivery: Delivery): void {
-    if (request.kind === 'config') this.lastWrites.config = { values: request.changes, delivery };
-    if (request.kind === 'schedule') this.lastWrites.schedule = { values: request.schedule, delivery };
-  }
-
-  /** Some stacks give back the last write as a characteristic's value, even one that the motor refused. */
-  private isRefusedWrite(channel: ReadingChannel, report: object): boolean {
-    const { values, delivery } = this.lastWrites[channel] ?? {};
-    return delivery?.outcome?.result === 'rejected' && shallow(report, values);
   }
 
   private take<C extends ReadingChannel>(channel: C, report: Reports[C], unread: string, takenAtMs: number): void {
@@ -92,7 +76,7 @@ export class Readings {
     const isStatusOld = channel !== 'status' && before.status !== null && !presentStatus(before);
     session.set({
       ...this.watches[channel].reported(takenAtMs),
-      ...(!this.isRefusedWrite(channel, report) && APPLY[channel](before, report, takenAtMs)),
+      ...APPLY[channel](before, report, takenAtMs),
       ...(!heardOn.includes(channel) && { heardOn: [...heardOn, channel] }),
       ...((unreadValues[channel] ?? '') !== unread && { unreadValues: { ...unreadValues, [channel]: unread } }),
       ...(!isStatusOld && { updatedAtWallMs: session.life.wallMs() }),
@@ -107,18 +91,16 @@ export class Readings {
     const [last, status] = [presentStatus(before), now.status];
     const [wasMoving, moves] = [isKnownMoving(before), isKnownMoving(now)];
     if (!status) return;
-    // Nothing is known of a run while the phone sleeps, least of all that it stood still.
-    if (wasMoving && life.sleptMs() - this.sleptMs > TIME_LIMITS.movingSilence) this.history.recordLinkLost();
-    this.sleptMs = life.sleptMs();
     this.history.recordStatus(status, now.config);
 
-    const wasOverdue = before.freshness.status.kind === 'overdue';
     if (wasMoving) this.longestMovingGapMs = Math.max(this.longestMovingGapMs, now.statusAtMs - before.statusAtMs);
     if (moves && !this.movingSilence.isSet) this.movingSilence.set(TIME_LIMITS.movingSilence);
     // On a slow tick, a short run shows only as one state of rest after another.
     if (!moves && last && (wasMoving || status.state !== last.state)) void this.recover('runEnded');
     const hasChanged = last !== null && (status.state !== last.state || status.autoMode !== last.autoMode);
-    if (wasOverdue || (hasChanged && this.watches.status.isBeingChecked)) void this.recover('statusWasMissed');
+    if (hasChanged && this.watches.status.isBeingChecked) void this.recover('statusWasMissed');
+    const wasNotified = connection.lastNotifiedAtMs >= now.statusAtMs;
+    if (before.freshness.status.kind === 'overdue' && wasNotified) void this.recover('notifyingAgain');
     if ((status.state === 'fault') !== (last?.state === 'fault'))
       life.after(TIME_LIMITS.report + connection.roundTripMs, () => this.compareFaultsWithStatus());
   }
@@ -143,7 +125,10 @@ export class Readings {
     if (leftMs > 0) return this.movingSilence.set(Math.ceil(leftMs));
     this.watches.status.markOverdue();
     connection.transport.watchdog.reportsHaveStopped();
-    void this.recover('silentWhileMoving');
+    // If subscribing again has not helped since the last silence, reading is all that is left.
+    const hasNotifiedSince = connection.lastNotifiedAtMs >= this.lastSilenceAtMs;
+    this.lastSilenceAtMs = life.now();
+    void (hasNotifiedSince ? this.recover('silentWhileMoving') : this.watches.status.check());
   }
 
   /** Any notification shows that the motor is alive and has its subscriptions. */

@@ -85,7 +85,6 @@ export class RequestTracker {
     const { session, readings } = this;
     const { request, delivery, command } = attempt;
     await attempt.finished;
-    if (delivery.sentAtMs !== null) readings.wrote(request, delivery);
     const isNotified = NOTIFIED.includes(command.confirmedOn);
     const isChecked =
       !cannotTakeEffect(delivery.outcome) && (await (isNotified ? this.awaitReport(attempt) : this.readBack(attempt)));
@@ -99,7 +98,7 @@ export class RequestTracker {
       const lateMs = isNotified ? TIME_LIMITS.environmentReport : TIME_LIMITS.lateEffect;
       session.life.after(lateMs, () => void readings.watches[command.confirmedOn].check());
     }
-    if (outcome?.result === 'timeout') void readings.recover('noReply');
+    if (outcome?.result === 'timeout') void readings.recover('noAnswer');
     // A firmware may refuse once for each field that it lacks, and no later request must take those replies for its own.
     if (isUnsupported(outcome)) await session.until((state) => state.isInBackground, TIME_LIMITS.strayReply);
     return { outcome, isConfirmed, isChecked };
@@ -145,37 +144,51 @@ export class RequestTracker {
     const { delivery, command } = attempt;
     const { confirmedOn: channel } = command;
     const watch = readings.watches[channel];
-    const hasGoneWrong = () => !!troubleWith(delivery.outcome) || this.isDefied(attempt);
-    const isOver = () => this.needsNoMoreWaiting(attempt) || hasGoneWrong();
+    // A report that comes sooner may have been on its way already.
+    const hasReportedSince = () =>
+      watch.takenAtMs > (delivery.deliveredAtMs ?? Infinity) + session.connection.roundTripMs;
+    const isOver = () => this.needsNoMoreWaiting(attempt) || !!troubleWith(delivery.outcome) || this.isDefied(attempt);
     // A Stop can go before Status has been subscribed.
     await session.until((state) => isReady(state) || isOver());
     const comesRarely = channel === 'environment' && !session.connection.can(channel, 'read');
-    watch.reportDueUntilMs = session.life.now() + (comesRarely ? TIME_LIMITS.environmentReport : command.patienceMs);
-    const endedEarly = await session.until(isOver, command.patienceMs + session.connection.roundTripMs);
-    if (endedEarly && !attempt.isReplaced) watch.reportDueUntilMs = 0;
-    if (this.needsNoMoreWaiting(attempt)) return false;
-    if (channel !== 'status' && !endedEarly) return watch.check({ isUrgent: true });
+    watch.reportDueUntilMs = session.life.now() + (comesRarely ? TIME_LIMITS.environmentReport : TIME_LIMITS.effect);
+    const isSlow = !(await session.until(isOver, TIME_LIMITS.effect + session.connection.roundTripMs));
+    if (isSlow && channel !== 'status') return watch.check();
+    if (!isSlow && !attempt.isReplaced) watch.reportDueUntilMs = 0;
 
-    const hasNewReport = () => this.evidenceOf(attempt).hasNewReport;
-    if (!hasNewReport()) {
-      watch.doubt();
-      void readings.recover('noEffect');
-    }
-    // What has gone wrong is said at once.
-    return !endedEarly && session.until(hasNewReport, TIME_LIMITS.report + 4 * session.connection.roundTripMs);
+    const isUnheard = () => !hasReportedSince() && !this.needsNoMoreWaiting(attempt);
+    if (isUnheard() && delivery.outcome?.result !== 'timeout') void readings.recover('noAnswer');
+    await session.until(isOver, TIME_LIMITS.longestStart - TIME_LIMITS.effect);
+    if (isUnheard()) watch.doubt();
+    // With neither a reply nor a report, nothing shows that the motor has not forgotten its subscriptions.
+    else if (
+      watch.canBeAsked &&
+      this.isConfirmed(attempt) &&
+      !this.evidenceOf(attempt).hasNewReport &&
+      delivery.outcome?.result !== 'ok'
+    )
+      await watch.check();
+    return channel === 'status' && hasReportedSince();
   }
 
   private async readBack(attempt: Attempt): Promise<boolean> {
     const { session } = this;
     const { delivery, command } = attempt;
     const watch = this.readings.watches[command.confirmedOn];
-    const deadlineMs = session.life.now() + command.patienceMs;
+    const deadlineMs = session.life.now() + TIME_LIMITS.effect;
     // A refusal may come although no reply was promised, and a read must not go ahead of it.
     await session.until((state) => delivery.outcome !== null || state.isInBackground, TIME_LIMITS.strayReply);
+    const isTimeUp = () => session.life.now() >= deadlineMs || session.state.isInBackground;
     while (!cannotTakeEffect(delivery.outcome) && !session.life.ended) {
-      const isLast = session.life.now() >= deadlineMs || !!troubleWith(delivery.outcome);
-      const isRead = await watch.check({ isUrgent: true });
-      if (this.needsNoMoreWaiting(attempt)) return false;
+      const isLast = isTimeUp() || !!troubleWith(delivery.outcome);
+      let isRead: boolean | null = null;
+      void watch.check().then((isAnswered) => {
+        isRead = isAnswered;
+        session.changed.emit();
+      });
+      // A long read waits for a run to end, and the save does not wait with it.
+      await session.until(() => isRead !== null || (isTimeUp() && session.connection.isMotorMoving));
+      if (isRead === null || this.needsNoMoreWaiting(attempt)) return false;
       if (isLast) return isRead;
       await session.until(() => this.needsNoMoreWaiting(attempt), TIME_LIMITS.betweenReadBacks);
     }
@@ -185,10 +198,10 @@ export class RequestTracker {
   /** A write that has timed out may still be with the system, behind pairing perhaps, and cannot be called back. */
   private async runStartsOrCannot(attempt: Attempt): Promise<void> {
     const { session } = this;
-    const { delivery, command } = attempt;
+    const { delivery } = attempt;
     await session.until(() => delivery.deliveredAtMs !== null || (delivery.outcome?.result ?? 'timeout') !== 'timeout');
     const isOver = () => cannotTakeEffect(delivery.outcome) || this.isConfirmed(attempt);
-    await session.until(isOver, command.patienceMs + session.connection.roundTripMs);
+    await session.until(isOver, TIME_LIMITS.longestStart + session.connection.roundTripMs);
   }
 
   private async awaitRun(run: object, wait: () => Promise<void>): Promise<void> {

@@ -9,7 +9,7 @@ import type { Readings } from './Readings';
 import type { RequestTracker } from './RequestTracker';
 import type { SavedField, SaveResult } from './saveResult';
 import type { Session } from './Session';
-import type { LiveState } from './state';
+import { isCurrent, type LiveState } from './state';
 import { cannotTakeEffect, isUnsupported, troubleNotice, troubleWith, unsupportedNotice } from './trouble';
 
 type Key = keyof Settings;
@@ -56,7 +56,9 @@ export class SettingsWriter {
   async saveSchedule(changes: Partial<ScheduleSettings>): Promise<SaveResult> {
     const { session } = this;
     const stopsBefore = this.requests.stopsSent;
-    const isFresh = await this.readings.watches.schedule.check({ isUrgent: true });
+    // During a run the read could hold up a Stop, so this connection's earlier one has to do.
+    const mustNotRead = session.connection.isMotorMoving && isCurrent(session.state, 'schedule');
+    const isFresh = mustNotRead || (await this.readings.watches.schedule.check());
     const notSent = (trouble: string) => ({ fields: this.fieldsOf('schedule', changes, () => 'kept'), trouble });
     if (!isFresh) return notSent("The motor's schedule could not be read, so nothing was sent.");
 
@@ -77,7 +79,7 @@ export class SettingsWriter {
     const { outcome } = sent;
     if (sent.isConfirmed) return true;
     if (outcome?.result === 'withdrawn') session.notify({ title: 'Clock not set', detail: STOP_CAME_FIRST });
-    else if (!this.tellTrouble('deviceClock', outcome) && !sent.isChecked) {
+    else if (!this.tellTrouble('deviceClock', outcome) && !isCurrent(session.state, 'config')) {
       session.notify({ title: 'Clock not confirmed', detail: "The motor's clock could not be read back. Try again." });
     }
     return sent.isChecked;
@@ -110,7 +112,11 @@ export class SettingsWriter {
   private async write(group: SettingGroup, changes: Partial<Settings>, request: Request) {
     const { session } = this;
     const before = session.state;
+    const noteRefused = (values?: object) =>
+      session.set({ refusedWrites: { ...session.state.refusedWrites, [group]: values } });
+    noteRefused(undefined);
     const { outcome, isConfirmed, isChecked } = await this.requests.carryOut(() => request);
+    if (outcome?.result === 'rejected') noteRefused(request.kind === 'schedule' ? request.schedule : changes);
     const [firstKey, ...otherKeys] = keysOf(changes);
     const control = group === 'schedule' ? group : otherKeys.length === 0 && firstKey;
     if (isUnsupported(outcome) && control) session.hide(control);

@@ -1,6 +1,15 @@
 /** What each kind of report changes in the live state. Pure. */
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { ReadingChannel } from '../../motor/profile';
-import { isMoving, type Fault, type FaultList, type Reports, type Status } from '../../motor/protocol/messages';
+import {
+  isMoving,
+  type Config,
+  type Fault,
+  type FaultList,
+  type Reports,
+  type Status,
+} from '../../motor/protocol/messages';
 import { isKnownMoving, presentStatus, type LiveState } from './state';
 
 type Changes = Partial<LiveState>;
@@ -43,6 +52,15 @@ function applyFaults(state: LiveState, { entries, complete, isCut = false, unrea
   return { faults, isFaultListCut: isCut, unreadableFaults: unreadable };
 }
 
+function applyConfig(state: LiveState, report: Config, atMs: number): Changes {
+  if (shallow<unknown>(report, state.refusedWrites.config)) return {};
+  return {
+    config: { ...state.config, ...report },
+    configAtMs: 'deviceClock' in report ? atMs : state.configAtMs,
+    knownLowBatteryPct: report.lowBatteryPct ?? state.knownLowBatteryPct,
+  };
+}
+
 /** A setting that a message leaves out keeps its earlier value. */
 export const APPLY: { [C in ReadingChannel]: (state: LiveState, report: Reports[C], atMs: number) => Changes } = {
   status: applyStatus,
@@ -51,11 +69,7 @@ export const APPLY: { [C in ReadingChannel]: (state: LiveState, report: Reports[
     environment: { ...state.environment, ...report },
     knownBatteryPct: report.batteryPct ?? state.knownBatteryPct,
   }),
-  config: (state, report, atMs) => ({
-    config: { ...state.config, ...report },
-    configAtMs: 'deviceClock' in report ? atMs : state.configAtMs,
-    knownLowBatteryPct: report.lowBatteryPct ?? state.knownLowBatteryPct,
-  }),
-  schedule: (_, schedule) => ({ schedule }),
+  config: applyConfig,
+  schedule: (state, schedule) => (shallow<unknown>(schedule, state.refusedWrites.schedule) ? {} : { schedule }),
   counters: (_, counters) => ({ counters }),
 };

@@ -34,8 +34,6 @@ export interface Command<R = Request> {
   /** The earlier taps that it undoes. */
   replaces: readonly Kind[];
   confirmedOn: ReadingChannel;
-  /** How long after delivery the effect is waited for, before the motor is asked. */
-  patienceMs: number;
   isConfirmed(evidence: Evidence<R>): boolean;
   /** Whether there is no point in waiting any longer. */
   isDefied?(evidence: Evidence<R>): boolean;
@@ -77,13 +75,7 @@ const holds = (report: Partial<Record<keyof Settings, unknown>> | null, changes:
   Object.entries(changes).every(([key, value]) => report?.[key as keyof Settings] === value);
 
 /** For a request that moves nothing by itself, and that nothing blocks. */
-const PLAIN = {
-  isRun: false,
-  mayStartMotor: () => false,
-  blockedBy: () => null,
-  replaces: [],
-  patienceMs: TIME_LIMITS.effect,
-};
+const PLAIN = { isRun: false, mayStartMotor: () => false, blockedBy: () => null, replaces: [] };
 
 const run = (isUnderWay: (evidence: Evidence) => boolean): Command => ({
   isRun: true,
@@ -91,7 +83,6 @@ const run = (isUnderWay: (evidence: Evidence) => boolean): Command => ({
   blockedBy: blockOf,
   replaces: ['open', 'close', 'autoOn', 'autoOff'],
   confirmedOn: 'status',
-  patienceMs: TIME_LIMITS.longestStart,
   // A run switches Auto off, so a motor that is already there still has that to report.
   isConfirmed: (evidence) =>
     (isUnderWay(evidence) || evidence.state.isMovingInUnknownState) &&
@@ -111,13 +102,7 @@ const COMMANDS: { [K in Kind]: Command<Request & { kind: K }> } = {
   close: run(isClosing),
   autoOn: auto(true),
   autoOff: auto(false),
-  stop: {
-    ...PLAIN,
-    confirmedOn: 'status',
-    patienceMs: TIME_LIMITS.longestStart,
-    isConfirmed: hasStopped,
-    isDefied: isStopDefied,
-  },
+  stop: { ...PLAIN, confirmedOn: 'status', isConfirmed: hasStopped, isDefied: isStopDefied },
   acknowledge: {
     ...PLAIN,
     confirmedOn: 'faults',

@@ -1,6 +1,5 @@
 import type { Channel } from '../../motor/profile';
 import { NOTIFIED } from '../link/Connection';
-import type { CheckOptions } from './ChannelWatch';
 
 const STORED = ['config', 'schedule', 'counters'] as const;
 const SUBSCRIBED = ['command', ...NOTIFIED] as const;
@@ -18,12 +17,12 @@ export const RECOVERY = {
   runEnded: { channels: ['counters'] },
 
   // A motor that restarts may keep the link and forget its subscriptions.
-  silentWhileMoving: { channels: SUBSCRIBED, subscribes: true, isUrgent: true },
+  silentWhileMoving: { channels: SUBSCRIBED, subscribes: true },
   silentAtRest: { channels: NOTIFIED, subscribes: true },
-  noEffect: { channels: SUBSCRIBED, subscribes: true },
-  noReply: { channels: ['command'] },
-  statusWasMissed: { channels: ['faults', 'command', 'environment', ...STORED], subscribes: true },
+  noAnswer: { channels: SUBSCRIBED, subscribes: true },
+  statusWasMissed: { channels: STORED },
+  notifyingAgain: { channels: ['faults', 'command', 'environment', ...STORED], subscribes: true },
   faultsDisagreeWithStatus: { channels: ['faults'] },
-} as const satisfies Record<string, CheckOptions & { channels: readonly Channel[] }>;
+} as const satisfies Record<string, { channels: readonly Channel[]; subscribes?: true }>;
 
 export type Occasion = keyof typeof RECOVERY;

@@ -1,4 +1,4 @@
-import { RUN_FAULTS, type ReadingChannel } from '../../motor/profile';
+import type { ReadingChannel } from '../../motor/profile';
 import {
   isMoving,
   type Config,
@@ -9,7 +9,7 @@ import {
   type Status,
 } from '../../motor/protocol/messages';
 import type { MotionCommand, MoveCommand } from '../../motor/protocol/requests';
-import { isSetting, SETTINGS } from '../../motor/protocol/settings';
+import { isSetting, SETTINGS, type SettingGroup } from '../../motor/protocol/settings';
 import { countedOn } from '../../motor/rules/clockDrift';
 import { motionBlock, trustedAmbientC } from '../../motor/rules/interlocks';
 import type { Control } from '../../motor/wording/controls';
@@ -50,6 +50,8 @@ interface Values {
   isMovingInUnknownState: boolean;
   /** This connection has heard no Status in the time within which a moving motor would have sent one. */
   isPresumedStill: boolean;
+  /** The latest write of each group, if it was refused. Some stacks give it back as the characteristic's value. */
+  refusedWrites: Readonly<Partial<Record<SettingGroup, object>>>;
   /** Controls that the firmware refused as unsupported. */
   unsupported: readonly Control[];
   /** Fault codes that the motor has taken an acknowledgement for since its last run began. */
@@ -119,6 +121,7 @@ export const IDLE: LiveState = {
   knownLowBatteryPct: null,
   isMovingInUnknownState: false,
   isPresumedStill: false,
+  refusedWrites: {},
   unsupported: [],
   acknowledged: [],
   deviceId: null,
@@ -180,10 +183,6 @@ export const isAcknowledging = ({ acknowledging }: LiveState, code: number) => a
 /** The fault stayed or came back after the motor took its acknowledgement, with no run since. */
 export const isStillPresent = ({ acknowledged, faults }: LiveState, code: number) =>
   acknowledged.includes(code) && !!faults?.some((fault) => fault.code === code && !fault.acknowledged);
-
-/** Acknowledged faults that a motor can sense only while it runs, with no healthy run since. */
-export const faultsToRecheck = (state: LiveState) =>
-  state.acknowledged.filter((code) => RUN_FAULTS.includes(code) && !isStillPresent(state, code));
 
 /** Whether ReadProblemNotice has something to say of this channel. */
 export function hasReadProblem(state: LiveState, channel: ReadingChannel): boolean {

@@ -3,6 +3,7 @@
  * from outside: from the taps, the calls to the port, what the motor did, and what the state and notices show.
  */
 import { encode } from '../../../src/motor/protocol/codec';
+import { GROUP_CHANNELS } from '../../../src/motor/protocol/settings';
 import { isLinkUp, isPending, isReady, isStopOwed } from '../../../src/services/live/state';
 import { MOTOR_ID, raiseFaults } from '../rig';
 import { watchReplies } from './replyRule';
@@ -23,6 +24,7 @@ function playerOf(world, everStored) {
   const { clock, live, actions } = rig;
   const stopRule = new StopRule(world);
   const wait = (ms) => clock.advance(ms, () => stopRule.check());
+  const savesUnderWay = { config: 0, environment: 0 };
   let [saves, lastButton] = [0, null];
 
   async function untilQuiet() {
@@ -65,7 +67,10 @@ function playerOf(world, everStored) {
       // Each save has its own value, and none makes Auto move the motor or trips it.
       const changes = { [key]: kind === 'thermostat' ? 23.5 + ++saves / 1000 : 9000 + ++saves };
       world.port.savesAsked.add(encode({ kind, changes }).text);
+      const channel = GROUP_CHANNELS[kind];
+      savesUnderWay[channel]++;
       void actions[save](changes).then(({ fields: [{ fate }] }) => {
+        savesUnderWay[channel]--;
         if (fate === 'saved' && !everStored.has(`${id}${key}${changes[key]}`)) violate(4, `${key} looks saved`);
       });
     },
@@ -125,6 +130,8 @@ function playerOf(world, everStored) {
       // While an operation hangs the link is not clean.
       if (clock.now() - world.port.inFlight?.atMs > LONGEST_MISHAP_MS) return;
       for (const { channel, words } of wrongChannels(world)) {
+        // While it says "Saving", the screen makes no claim to the value.
+        if (savesUnderWay[channel] > 0) continue;
         if (suspects.includes(channel) && couldBeNoticed(world, channel)) violate(7, words);
       }
     },
