@@ -103,6 +103,29 @@ describe('a read', () => {
   });
 });
 
+describe('a report that only happens to follow subscribing again', () => {
+  test('does not let the next operation go early', async () => {
+    const rig = await loaded({ air: { roundTripMs: 400 }, motor: { dialect: DIALECTS.quiet } });
+    rig.motor.controller.changeWorld({ inputClose: true });
+    void rig.actions.refresh();
+    await rig.clock.until(() => rig.operations.includes('subscribe status'));
+    rig.motor.controller.changeWorld({ inputClose: false });
+    await rig.clock.advance(700);
+    expect(rig.operations.at(-1)).toBe('subscribe status');
+  });
+
+  test('is not taken for a habit of answering', async () => {
+    const rig = await loaded({ motor: { dialect: DIALECTS.quiet } });
+    await rig.clock.advance(2000);
+    void rig.actions.refresh();
+    await rig.clock.until(() => rig.operations.includes('subscribe faults'));
+    await rig.clock.advance(100);
+    rig.motor.controller.changeWorld({ ambientC: null, batteryPct: 50 });
+    await rig.clock.advance(500);
+    await expectCurrentFor(rig, 120_000);
+  });
+});
+
 describe('silence during a run is measured against', () => {
   test("the motor's own rhythm", async () => {
     const rig = await loaded({ motor: { statusHz: 0.5 } });

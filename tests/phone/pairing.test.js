@@ -113,6 +113,16 @@ test('a first Stop that hangs as the reports stop is a lost link, not pairing', 
   expect(rig.state.problem).toBe('stuck');
 });
 
+test('a first write that fails only after a while is not put down to pairing', async () => {
+  const rig = await createPhoneRig().connect();
+  rig.interfere = () => 'hang';
+  void rig.actions.move('open');
+  await rig.clock.advance(4000);
+  rig.radio.dropLinks();
+  await rig.clock.advance(100);
+  expect(rig.state.problem).toBe('dropped');
+});
+
 test('a prompt that nobody answers ends the attempt, within what the system allows', async () => {
   const rig = needingPairing({ at: 'read faults', afterMs: 600_000 });
   const tookMs = await rig.clock.until(() => rig.state.problem, 61_000);

@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { isReady, isStopOwed } from '../../src/services/live/state';
+import { isKnownMoving, isReady, isStopOwed } from '../../src/services/live/state';
 import { DIALECTS } from '../../src/simulator/dialect';
 import { createPhoneRig, isAndroid, native } from '../support/phone';
 import { happen, launchConnected, openTab, pass, reading, tap } from '../support/phoneApp';
@@ -94,6 +94,18 @@ describe('going to the background', () => {
       expect({ awayAtMs, held: rig.radio.connectedDevices.length }).toEqual({ awayAtMs, held: 0 });
     }
   });
+
+  if (isAndroid) {
+    test('goes on loading a quiet motor that it holds for a run, and does not take that for pairing', async () => {
+      const rig = createPhoneRig({ motor: { dialect: DIALECTS.quiet } });
+      rig.motor.controller.command('open');
+      void rig.live.open(MOTOR_ID);
+      await rig.clock.until(() => isReady(rig.state) && isKnownMoving(rig.state));
+      rig.setAway(true);
+      await rig.clock.advance(32_000);
+      expect(rig.radio.connectedDevices).toEqual([]);
+    });
+  }
 
   test('keeps an attempt to connect', async () => {
     const rig = createPhoneRig({ air: { roundTripMs: 500 } });

@@ -91,9 +91,12 @@ export class Readings {
     const [last, status] = [presentStatus(before), now.status];
     const [wasMoving, moves] = [isKnownMoving(before), isKnownMoving(now)];
     if (!status) return;
+    const gapMs = wasMoving ? now.statusAtMs - before.statusAtMs : 0;
+    // Nothing is known of a run during a gap that no motor's rhythm explains, least of all that it stood still.
+    if (gapMs > this.silenceLimitMs(Infinity)) this.history.recordLinkLost();
     this.history.recordStatus(status, now.config);
 
-    if (wasMoving) this.longestMovingGapMs = Math.max(this.longestMovingGapMs, now.statusAtMs - before.statusAtMs);
+    this.longestMovingGapMs = Math.max(this.longestMovingGapMs, gapMs);
     if (moves && !this.movingSilence.isSet) this.movingSilence.set(TIME_LIMITS.movingSilence);
     // On a slow tick, a short run shows only as one state of rest after another.
     if (!moves && last && (wasMoving || status.state !== last.state)) void this.recover('runEnded');

@@ -144,9 +144,8 @@ export class RequestTracker {
     const { delivery, command } = attempt;
     const { confirmedOn: channel } = command;
     const watch = readings.watches[channel];
-    // A report that comes sooner may have been on its way already.
-    const hasReportedSince = () =>
-      watch.takenAtMs > (delivery.deliveredAtMs ?? Infinity) + session.connection.roundTripMs;
+    // A report that comes at once may have been on its way already.
+    const hasReportedSince = () => watch.takenAtMs > (delivery.deliveredAtMs ?? Infinity) + TIME_LIMITS.report;
     const isOver = () => this.needsNoMoreWaiting(attempt) || !!troubleWith(delivery.outcome) || this.isDefied(attempt);
     // A Stop can go before Status has been subscribed.
     await session.until((state) => isReady(state) || isOver());
