@@ -6,8 +6,6 @@ export interface Clock {
   /** The date, in epoch milliseconds. */
   wallMs(): number;
   after(ms: number, action: () => void): Cancel;
-  /** How much of `now` was counted as sleep. Setting the date forward while the app is in the background counts too. */
-  sleptMs?(): number;
   /** A phone sleeps only while the app is in the background. */
   setForeground?(isForeground: boolean): void;
 }
@@ -36,7 +34,6 @@ export function createSystemClock(): Clock {
   }
   return {
     now,
-    sleptMs: () => sleptMs,
     wallMs: () => Date.now(),
     after(ms, action) {
       const timer = setTimeout(action, ms);
