@@ -56,7 +56,8 @@ describe.each([
     await edit();
     await tap(save, 6000);
     says(result(), 'Not saved');
-    await reconnectWith(world, wanted);
+    // A read that is exactly the refused write is taken for its echo, so another value differs too.
+    await reconnectWith(world, { ...wanted, closeTime: '21:00' });
     expect(result()).toHaveTextContent(/^Saved/);
     expect(button(save)).toBeDisabled();
   });
