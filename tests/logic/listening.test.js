@@ -71,11 +71,19 @@ describe('a read', () => {
   test('that is long waits for the run to end, and a save meanwhile is accepted', async () => {
     const rig = await loaded({ air: { mtu: 23 } });
     await rig.tap('open');
-    expect(fates(await rig.clock.result(rig.actions.saveConfig({ maxRunS: 90 }), 6000))).toEqual(['accepted']);
-    expect(fates(await rig.clock.result(rig.actions.saveSchedule({ enabled: true }), 6000))).toEqual(['accepted']);
+    expect(fates(await rig.clock.result(rig.actions.saveConfig({ maxRunS: 90 }), 7000))).toEqual(['accepted']);
+    expect(fates(await rig.clock.result(rig.actions.saveSchedule({ enabled: true }), 7000))).toEqual(['accepted']);
     expect(rig.operations.filter((name) => name.startsWith('read'))).toEqual([]);
-    await rig.clock.advance(25_000);
+    await rig.clock.advance(20_000);
     expect(rig.state).toMatchObject({ config: { maxRunS: 90 }, schedule: { enabled: true } });
+  });
+
+  test('does not wait for ever for a motor that fell silent during a run', async () => {
+    const rig = await loaded({ air: { mtu: 23 }, motor: { dialect: DIALECTS.quiet } });
+    await rig.tap('open');
+    rig.motor.quirks.silent = true;
+    void rig.actions.readClock();
+    await rig.clock.until(() => rig.count('read config') > 0, 60_000);
   });
 
   test('is all that is repeated while a moving motor stays silent', async () => {

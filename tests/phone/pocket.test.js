@@ -75,6 +75,13 @@ describe('going to the background', () => {
     expect(rig.radio.connectedDevices).toEqual([]);
   });
 
+  test('does not call a save failed that it had no time to see stored', async () => {
+    const rig = await createPhoneRig({ motor: { quirks: { applyDelayMs: 3000 } } }).connect();
+    const saving = rig.actions.saveConfig({ maxOpenPct: 60 });
+    rig.setAway(true);
+    expect((await rig.clock.result(saving, 500)).fields).toMatchObject([{ fate: 'accepted' }]);
+  });
+
   test('does not wait there for a setpoint that is reported only now and then', async () => {
     const rig = await createPhoneRig({ motor: { quirks: { environmentEveryMs: 60_000 } } }).connect();
     void rig.actions.saveThermostat({ setpointC: 26 });

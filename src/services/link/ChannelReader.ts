@@ -11,9 +11,6 @@ import { RANK } from './OperationQueue';
 import type { Subscription } from './Subscription';
 import type { Transport } from './Transport';
 
-/** start: only the first 512 bytes, ahead of all but Stop. */
-export type ReadKind = 'whole' | 'start';
-
 interface Read {
   startedAtMs: number;
   packetsNotifiedBefore: number;
@@ -23,8 +20,6 @@ interface Read {
   hasStartedAgain: boolean;
 }
 
-/** With Stop's own round trip, that makes three. */
-const ROUND_TRIPS_WHILE_MOVING = 2;
 /** What a value other than a fault list is taken to need until it has been read. */
 const ASSUMED_BYTES = 256;
 /** Enough for the rest of one longest message and the whole of the next. */
@@ -42,34 +37,34 @@ export class ChannelReader {
     private readonly subscription: Subscription,
   ) {}
 
-  /** @param isNeeded is asked when its turn has come */
-  async read(kind: ReadKind, isNeeded = () => true): Promise<void> {
-    let read: Read | null = null;
-    const rank = () => (this.underWay === read ? this.rank(kind) : null);
-    const readPiece = async () => {
-      if (!read && !isNeeded()) return false;
-      this.underWay = read ??= this.begin();
-      const piece = await this.transport.read(this.channel, this.roundTrips, !this.subscription.isOn);
-      const hasMore = piece !== null && this.take(piece, read) && kind !== 'start';
-      if (!hasMore) this.underWay = null;
-      return hasMore;
-    };
-    while (await this.transport.queue.run(rank, readPiece));
-  }
-
   /** The most that the next piece can take. A fault list can grow at any time, where the others keep their size. */
-  private get roundTrips(): number {
+  get roundTrips(): number {
     const bytes = this.channel === 'faults' ? MAX_PACKET_BYTES : (this.longestPieceBytes ?? ASSUMED_BYTES);
     return this.transport.roundTripsToRead(bytes);
   }
 
-  private rank(kind: ReadKind): number | null {
-    // iOS would hand the next packet to the read, in place of its result.
-    if (this.subscription.isMidMessage) return null;
-    if (kind === 'start') return RANK.barrier;
-    const wouldHoldUpStop = this.transport.isMotorMoving && this.roundTrips > ROUND_TRIPS_WHILE_MOVING;
-    // Status is what shows whether the motor moves, so it cannot wait for that.
-    return wouldHoldUpStop && this.channel !== 'status' ? null : RANK.readOrSubscribe;
+  /** @param mayGo is asked when each piece's turn has come */
+  async read(mayGo: () => boolean, rank: number = RANK.readOrSubscribe): Promise<void> {
+    const { channel, transport, subscription } = this;
+    let read: Read | null = null;
+    // While a message is arriving, iOS would hand its next packet to the read.
+    const rankNow = () => (this.underWay === read && !subscription.isMidMessage ? rank : null);
+    const readPiece = async () => {
+      if (!mayGo()) return false;
+      read ??= this.begin();
+      this.underWay = read;
+      const piece = await transport.read(channel, this.roundTrips, { isTimed: !subscription.isOn });
+      return piece !== null && this.take(piece, read);
+    };
+    while (await transport.queue.run(rankNow, readPiece));
+    if (this.underWay === read) this.underWay = null;
+    transport.queue.wake();
+  }
+
+  /** Only the first 512 bytes, ahead of all but Stop. */
+  async readStart(): Promise<void> {
+    let pieces = 0;
+    await this.read(() => pieces++ === 0, RANK.barrier);
   }
 
   private begin(): Read {
@@ -112,7 +107,10 @@ export class ChannelReader {
       return true;
     }
     // What has ended may have been only the rest of a message that an earlier read began.
-    if (!whole && !read.hasStartedAgain) return (read.hasStartedAgain = true);
+    if (!whole && !read.hasStartedAgain) {
+      read.hasStartedAgain = true;
+      return true;
+    }
     const message = whole ?? read.damage.at(-1);
     if (message) inbox.take(channel, message, startedAtMs);
     return false;

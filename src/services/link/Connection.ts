@@ -1,7 +1,7 @@
 import { CHARACTERISTICS, type Ability, type Channel, type ReadingChannel } from '../../motor/profile';
 import type { Abilities } from '../../motor/protocol/identity';
 import type { Request } from '../../motor/protocol/requests';
-import { ChannelReader, type ReadKind } from './ChannelReader';
+import { ChannelReader } from './ChannelReader';
 import type { Delivery } from './delivery';
 import { Inbox, type Listener } from './Inbox';
 import type { LinkLog } from './LinkLog';
@@ -13,6 +13,7 @@ import type { Transport } from './Transport';
 /** The channels on which the motor sends reports unasked. */
 export const NOTIFIED: readonly ReadingChannel[] = ['status', 'environment', 'faults'];
 
+/** A list of faults is the shortest value to read until it is longer than a schedule. */
 const SCHEDULE_BYTES = 60;
 
 /** A link that is up to a checked motor: what can be written, read and subscribed to until it ends. */
@@ -41,10 +42,6 @@ export class Connection {
     return this.transport.watchdog.roundTripMs;
   }
 
-  get isMotorMoving(): boolean {
-    return this.transport.isMotorMoving;
-  }
-
   get lastNotifiedAtMs(): number {
     return Math.max(...Object.values(this.subscriptions).map(({ packetAtMs }) => packetAtMs));
   }
@@ -69,7 +66,7 @@ export class Connection {
     if (negotiatesMtu) await transport.queue.run(() => RANK.readOrSubscribe, negotiate);
     this.log.negotiated(transport.mtu);
     // A read goes first, because Android gives a refused pairing an error code only on a read or a write.
-    await this.read('faults', 'start');
+    await this.readers.faults.readStart();
     await this.subscribe('command');
     await this.subscribe('status');
     transport.isReady = true;
@@ -85,20 +82,30 @@ export class Connection {
   }
 
   /** What it yields goes to the listener. */
-  read(channel: ReadingChannel, kind: ReadKind, isNeeded?: () => boolean): Promise<void> {
-    return this.readers[channel].read(kind, isNeeded);
+  read(channel: ReadingChannel, mayGo: () => boolean): Promise<void> {
+    return this.readers[channel].read(mayGo);
+  }
+
+  roundTripsToRead(channel: ReadingChannel): number {
+    return this.readers[channel].roundTrips;
   }
 
   /** Replies are taken from every channel, so one that cannot notify is passed over. */
-  async subscribe(channel: Channel, mustStayOn?: () => boolean): Promise<void> {
-    if (this.can(channel, 'notify')) await this.subscriptions[channel].subscribe(mustStayOn);
+  async subscribe(channel: Channel, mayRenew?: () => boolean): Promise<void> {
+    if (this.can(channel, 'notify')) await this.subscriptions[channel].subscribe(mayRenew);
   }
 
-  /** While the motor moves, long reads wait, so that they cannot hold up a Stop. */
+  /** For good. Requests still go. */
+  stopReading(): void {
+    this.transport.queue.hold(RANK.readOrSubscribe);
+  }
+
   setMoving(isMoving: boolean): void {
-    if (this.transport.isMotorMoving === isMoving) return;
     this.transport.isMotorMoving = isMoving;
-    this.transport.queue.wake();
+  }
+
+  reportsHaveStopped(): void {
+    this.transport.watchdog.reportsHaveStopped();
   }
 
   /** Android runs no timers in the background, so a wait for one would never end. */
@@ -108,6 +115,7 @@ export class Connection {
   }
 
   private readShortValue(): Promise<void> {
-    return this.read((this.readers.faults.longestPieceBytes ?? 0) < SCHEDULE_BYTES ? 'faults' : 'schedule', 'start');
+    const { faults, schedule } = this.readers;
+    return ((faults.longestPieceBytes ?? 0) < SCHEDULE_BYTES ? faults : schedule).readStart();
   }
 }

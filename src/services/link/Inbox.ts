@@ -15,13 +15,12 @@ export interface Listener {
   lost(channel: ReadingChannel, cause: string | null): void;
 }
 
-/** About one fault. A list is looked into again each time it has doubled. */
-const FIRST_LOOK_BYTES = 64;
+/** So much of a list that is still arriving is looked into. */
+const LOOKED_AT_BYTES = 512;
 
 /** Decodes and logs what arrives on one connection, and hands each message to whoever it is for. */
 export class Inbox {
   listener: Listener | null = null;
-  private lookedAtBytes = 0;
 
   constructor(
     private readonly clock: Clock,
@@ -32,7 +31,6 @@ export class Inbox {
   /** @param readAtMs when the read began; null for a notification */
   take(channel: Channel, assembled: Assembled, readAtMs: number | null = null): void {
     const decoded = assembled.kind === 'json' ? decode(channel, assembled.json) : assembled;
-    if (channel === 'faults') this.lookedAtBytes = 0;
     if (decoded.kind === 'damaged') this.log.damaged(channel, assembled.text, decoded.cause);
     else this.log.received(channel, assembled.text, decoded.kind === 'reply');
 
@@ -46,8 +44,7 @@ export class Inbox {
 
   /** A long fault list can take many seconds, and its first fault must block the motor at once. */
   takeStart(channel: Channel, assembler: MessageAssembler): void {
-    if (channel !== 'faults' || assembler.bufferedBytes < Math.max(FIRST_LOOK_BYTES, 2 * this.lookedAtBytes)) return;
-    this.lookedAtBytes = assembler.bufferedBytes;
+    if (channel !== 'faults' || assembler.bufferedBytes > LOOKED_AT_BYTES) return;
     this.listener?.firstFaults(decodeFaultsSoFar(assembler.textSoFar));
   }
 

@@ -8,7 +8,6 @@ import { Connection } from './Connection';
 import { blameFor, type ConnectionState } from './connectionState';
 import { connectToDevice } from './connectToDevice';
 import { LinkLog } from './LinkLog';
-import { RANK } from './OperationQueue';
 import { OperationWatchdog } from './OperationWatchdog';
 import { Transport } from './Transport';
 
@@ -66,6 +65,10 @@ export class MotorLink {
     return this.port.hearsInBackground ?? true;
   }
 
+  get isPairingLikely(): boolean {
+    return this.attempt?.watchdog.isPairingLikely ?? false;
+  }
+
   get permissions() {
     return this.port.permissions;
   }
@@ -111,7 +114,7 @@ export class MotorLink {
     if (life.ended) return;
 
     const startMs = life.now();
-    const opened = (gatt: Gatt) => void life.own(() => (this.released = gatt.close()));
+    const opened = (gatt: Gatt) => life.own(() => this.release(gatt));
     const gatt = await connectToDevice({ port, id, life, refreshServices, released: this.released, opened, end });
     if (!gatt || life.ended) return;
     // Connecting takes at least one round trip, so a slow link's discovery is not taken for pairing.
@@ -142,7 +145,7 @@ export class MotorLink {
     if (!attempt) return;
     if (!lastCommands) return this.end(attempt, null);
     const { life, connection } = attempt;
-    connection?.transport.queue.hold(RANK.readOrSubscribe);
+    connection?.stopReading();
     this.lastCommands = Promise.race([lastCommands, life.pause(TIME_LIMITS.lastCommands)]).then(() => life.end());
     this.attempt = this.gatt = null;
     this.connectionState.emit({ phase: 'down', problem: null, lacks: null });
@@ -158,7 +161,9 @@ export class MotorLink {
     const life = new Lifetime(this.clock);
     const watchdog = new OperationWatchdog(life, {
       overdue: (problem) => this.end(attempt, problem),
-      waitingForPairing: (isWaiting) => this.attempt === attempt && this.waitingForPairing.emit(isWaiting),
+      waitingForPairing: (isWaiting) => {
+        if (this.attempt === attempt) this.waitingForPairing.emit(isWaiting);
+      },
     });
     const attempt: Attempt = { id, mayPrompt, isKnownMotor, life, watchdog, connection: null };
     this.replaceAttempt(attempt, { phase: 'connecting' });
@@ -177,6 +182,10 @@ export class MotorLink {
     }
     const blamed = problem && blameFor(problem, { wasUp: connection !== null, isPairingLikely });
     this.replaceAttempt(null, { phase: 'down', problem: blamed, lacks });
+  }
+
+  private release(gatt: Gatt): void {
+    this.released = gatt.close();
   }
 
   private replaceAttempt(next: Attempt | null, state: ConnectionState): void {

@@ -56,7 +56,10 @@ export class OperationQueue {
   hold(fromRank: number): Cancel {
     const hold = { fromRank };
     this.holds.add(hold);
-    return () => this.holds.delete(hold) && this.wake();
+    return () => {
+      this.holds.delete(hold);
+      this.wake();
+    };
   }
 
   /** Call when a waiting job may have become able to run. */

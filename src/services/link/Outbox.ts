@@ -56,8 +56,13 @@ export class Outbox {
     const { life, queue } = this.transport;
     const request = makeRequest();
     const outgoing: Outgoing = {
-      ...{ sentAtMs: null, deliveredAtMs: null, outcome: null, isFinished: false, packets: null, lacksReply: false },
       ...options,
+      sentAtMs: null,
+      deliveredAtMs: null,
+      outcome: null,
+      isFinished: false,
+      packets: null,
+      lacksReply: false,
       makeRequest,
       channel: encode(request).channel,
       isStop: request.kind === 'stop',

@@ -41,13 +41,13 @@ export class Subscription {
     return this.assembler.bufferedBytes > 0;
   }
 
-  /** Subscribes, again if it has before. @param mustStayOn is asked when its turn has come */
-  async subscribe(mustStayOn = () => false): Promise<void> {
+  /** Subscribes, again if it has before. @param mayRenew is asked when its turn has come, if it is on already */
+  async subscribe(mayRenew = () => true): Promise<void> {
     let settled: Promise<void> | undefined;
-    await this.transport.queue.run(
-      () => (this.isMidMessage ? null : RANK.readOrSubscribe),
-      async () => void (settled = this.isOn && mustStayOn() ? undefined : this.start()),
-    );
+    const rank = () => (this.isMidMessage ? null : RANK.readOrSubscribe);
+    await this.transport.queue.run(rank, async () => {
+      if (!this.isOn || mayRenew()) settled = this.start();
+    });
     await settled;
   }
 
@@ -65,8 +65,8 @@ export class Subscription {
     this.stopMonitor?.();
     this.stopMonitor = gatt.monitor(
       CHARACTERISTICS[channel].uuid,
-      (packet) => life.ended || this.receive(packet),
-      (error) => life.ended || this.fail(error),
+      (packet) => this.receive(packet),
+      (error) => this.fail(error),
     );
     if (channel === 'command' && !isReady) return;
 
@@ -88,6 +88,7 @@ export class Subscription {
   receive(packet: Uint8Array): void {
     const { channel, inbox, assembler } = this;
     const { life, queue, watchdog } = this.transport;
+    if (life.ended) return;
     this.packets++;
     this.packetAtMs = life.now();
     this.failuresInARow = 0;
@@ -107,11 +108,12 @@ export class Subscription {
   /** Any error ends a monitor. Android gives a refused pairing no code, so a second failure in a row is taken for one. */
   private fail(error: LinkError): void {
     const { channel, transport } = this;
+    if (transport.life.ended) return;
     this.stopMonitor?.();
     this.stopMonitor = null;
     transport.failed(error, ++this.failuresInARow > 1);
     this.stopWaiting();
-    transport.life.after(TIME_LIMITS.firstRetry, () => void this.subscribe(() => true));
+    transport.life.after(TIME_LIMITS.firstRetry, () => void this.subscribe(() => false));
     if (channel !== 'command') this.inbox.listener?.lost(channel, null);
   }
 

@@ -36,8 +36,8 @@ export class Transport {
     return Math.floor(bytes / (this.mtu - 1)) + 1;
   }
 
-  /** @param isTimed false where a notification may end the read early, as on iOS */
-  read(channel: Channel, roundTrips: number, isTimed: boolean): Promise<Uint8Array | null> {
+  /** @param options.isTimed false where a notification may end the read early, as on iOS */
+  read(channel: Channel, roundTrips: number, { isTimed = true }): Promise<Uint8Array | null> {
     return this.perform(`read ${channel}`, roundTrips, () => this.gatt.read(CHARACTERISTICS[channel].uuid), isTimed);
   }
 

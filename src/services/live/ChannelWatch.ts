@@ -1,17 +1,20 @@
 import type { ReadingChannel } from '../../motor/profile';
 import { Alarm } from '../clock';
+import { NOTIFIED } from '../link/Connection';
 import { TIME_LIMITS } from '../timeLimits';
 import { nextFreshness, type FreshnessEvent } from './freshness';
 import type { Session } from './Session';
 import { isCurrent, isKnownMoving, type LiveState } from './state';
 
 const RETRY_GROWTH = 3;
+/** With Stop's own round trip, that makes three. */
+const ROUND_TRIPS_WHILE_MOVING = 2;
 
 /** Keeps one channel's freshness, and has the one procedure that gets its values again. */
 export class ChannelWatch {
   takenAtMs = -Infinity;
   /** Until then a request's effect is expected here, and subscribing again could lose its report. */
-  reportDueUntilMs = 0;
+  private reportDueUntilMs = 0;
   private checksUnderWay = 0;
   private failedChecks = 0;
   private damage: string | null = null;
@@ -63,34 +66,68 @@ export class ChannelWatch {
     this.session.set(this.after('reportMissing'));
   }
 
+  /** Gives the motor its time to show a request's effect. A channel that cannot notify is read meanwhile. */
+  async awaitEffect(isOver: () => boolean): Promise<void> {
+    const { session, channel } = this;
+    const { connection, life } = session;
+    const deadlineMs = life.now() + TIME_LIMITS.effect + connection.roundTripMs;
+    // Android runs no timers in the background, so a save that waited there would hold the motor for good.
+    const stopsWaiting = () => isOver() || (session.state.isInBackground && channel !== 'status');
+    if (!NOTIFIED.includes(channel)) {
+      do await this.check();
+      while (
+        !(await session.until(stopsWaiting, TIME_LIMITS.betweenReadBacks)) &&
+        life.now() < deadlineMs &&
+        !life.ended
+      );
+      return;
+    }
+    const comesRarely = channel === 'environment' && !connection.can(channel, 'read');
+    this.reportDueUntilMs = life.now() + (comesRarely ? TIME_LIMITS.environmentReport : TIME_LIMITS.effect);
+    await session.until(stopsWaiting, deadlineMs - life.now());
+    if (isOver()) this.reportDueUntilMs = 0;
+  }
+
   /**
    * Reads the values, or subscribes again where they cannot be read, since most motors then send them.
    * @param options.subscribes also where a read would do, because the motor may have forgotten the subscription
-   * @returns whether a report came. If one should have, the values go grey and it tries again later.
+   * @returns whether a report came. If it could not ask yet, or asked in vain, it tries again later by itself.
    */
   async check({ subscribes = false } = {}): Promise<boolean> {
     const { session, channel } = this;
     const { connection, life } = session;
+    const isReadable = connection.can(channel, 'read');
     const askedAtMs = life.now();
     const isAnswered = () => this.takenAtMs >= askedAtMs;
-    const isNeeded = () => !isAnswered() && !this.isReportDue;
-    const isReadable = connection.can(channel, 'read');
-    if (this.isReportDue) return false;
+    let isPostponed = false;
+    const mayAsk = (isLongRead: boolean) => {
+      isPostponed ||= this.isReportDue || (isLongRead && session.isRunUnderWay);
+      return !isPostponed;
+    };
 
     this.checksUnderWay++;
-    if (subscribes || !isReadable) await connection.subscribe(channel, () => this.isReportDue);
-    if (isReadable) await connection.read(channel, 'whole', isNeeded);
+    if (subscribes || !isReadable) await connection.subscribe(channel, () => mayAsk(false));
+    if (isReadable) await connection.read(channel, () => !isAnswered() && mayAsk(this.isLongRead));
     // iOS may deliver even a read's value as a notification.
-    if (connection.can(channel, 'notify')) await session.until(isAnswered, TIME_LIMITS.report + connection.roundTripMs);
-    await session.until(() => isAnswered() || !connection.isMidMessage(channel));
+    if (NOTIFIED.includes(channel) && !isPostponed) {
+      await session.until(isAnswered, TIME_LIMITS.report + connection.roundTripMs);
+      await session.until(() => isAnswered() || !connection.isMidMessage(channel));
+    }
     this.checksUnderWay--;
 
-    if (isNeeded() && this.canBeAsked) {
+    const hasFailed = !isAnswered() && mayAsk(false) && this.canBeAsked;
+    if (hasFailed) {
       this.failedChecks++;
       this.markOverdue();
-      this.checkLater();
     }
+    if (hasFailed || (isPostponed && !isAnswered())) this.checkLater();
     return isAnswered();
+  }
+
+  /** Such a read would hold up a Stop. Status is what shows whether the motor moves, so it cannot wait for rest. */
+  private get isLongRead(): boolean {
+    const { session, channel } = this;
+    return channel !== 'status' && session.connection.roundTripsToRead(channel) > ROUND_TRIPS_WHILE_MOVING;
   }
 
   private get isReportDue(): boolean {

@@ -17,7 +17,7 @@ import { Readings } from './Readings';
 import { RequestTracker } from './RequestTracker';
 import { Session } from './Session';
 import { SettingsWriter } from './SettingsWriter';
-import { IDLE, isDown, isKnownMoving, isReady, isStopOwed, type LiveState } from './state';
+import { IDLE, isDown, isKnownMoving, isStopOwed, type LiveState } from './state';
 
 /** The parts of one connection. */
 interface Controls {
@@ -90,7 +90,10 @@ export class LiveMotor {
     const { deviceId, isInBackground } = this.state;
     if (deviceId === null) return;
     const lastWords = this.controls?.motion.lastWords() ?? [];
-    lastWords.forEach((words) => void words.then((notice) => notice && this.notices.emit({ ...notice, deviceId })));
+    lastWords.forEach(async (words) => {
+      const notice = await words;
+      if (notice) this.notices.emit({ ...notice, deviceId });
+    });
     this.endSession();
     this.stopWatchingRadio?.();
     this.quietLimit.clear();
@@ -128,7 +131,7 @@ export class LiveMotor {
     if (!controls || !state.isInBackground || this.savesUnderWay > 0) return;
     const isSending = [...controls.requests.underWay].some(({ delivery }) => !delivery.isFinished);
     // Android's pairing prompt sends the app to the background too.
-    const mayBePairing = controls.session.connection.transport.watchdog.isPairingLikely;
+    const mayBePairing = this.link.isPairingLikely;
     const isStopOpen = isStopOwed(state) && state.stop.kind !== 'doubted';
     // A suspended app could not let go when the run ends, so it does not wait for that.
     const watchesRun = this.link.hearsInBackground && isKnownMoving(state);
@@ -166,7 +169,7 @@ export class LiveMotor {
     this.controls = { session, readings, requests, motion, settings: new SettingsWriter(session, readings, requests) };
     session.changed.on(() => {
       const { state } = session;
-      connection.setMoving(isKnownMoving(state) || (isReady(state) && state.isRunAwaited));
+      connection.setMoving(session.isRunUnderWay);
       connection.setInBackground(state.isInBackground);
       // Later, so that whatever else follows from this change is known first.
       if (state.isInBackground) void Promise.resolve().then(() => this.letGoIfIdle());

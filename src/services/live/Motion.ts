@@ -12,6 +12,7 @@ import { isUnsupported, troubleNotice, unsupportedNotice } from './trouble';
 const labelOf = (command: MotionCommand) => CONTROL_LABELS[command === 'stop' ? command : buttonOf(command)];
 
 const MAY_BE_MOVING = 'The motor may still be moving.';
+const STOP_UNCONFIRMED: Notice = { title: 'Stop not confirmed', detail: MAY_BE_MOVING, command: 'stop' };
 
 /** The four motion buttons: which is pending, whether a Stop is owed, and what to say when a tap comes to nothing. */
 export class Motion {
@@ -53,10 +54,11 @@ export class Motion {
   /** Ends the visit's saves, and gives what there is to say of each tap under way, once the link has done with it. */
   lastWords(): Promise<Notice | undefined>[] {
     const wasMoving = mayBeMoving(this.session.state);
-    this.requests.underWay.forEach((each) => each.command.confirmedOn === 'status' || each.delivery.withdraw());
-    const taps = [...this.requests.underWay].filter(
-      (each) => each.command.confirmedOn === 'status' && !each.isReplaced,
-    );
+    const taps: Attempt[] = [];
+    for (const attempt of this.requests.underWay) {
+      if (attempt.command.confirmedOn !== 'status') attempt.delivery.withdraw();
+      else if (!attempt.isReplaced) taps.push(attempt);
+    }
     return taps.map(async ({ request, delivery, finished }) => {
       await finished;
       const command = request.kind as MotionCommand;
@@ -116,7 +118,6 @@ export class Motion {
       this.dispatch(event);
       if (notice) session.notify({ ...notice, command: 'stop' });
     };
-    const unconfirmed = { title: 'Stop not confirmed', detail: MAY_BE_MOVING };
     this.replaceStop(tap);
     step('tapped');
     const hasLeft = () => delivery.deliveredAtMs !== null || delivery.isFinished;
@@ -132,24 +133,25 @@ export class Motion {
     step('answered');
     const { isConfirmed } = await this.requests.follow(tap);
     if (!isConfirmed) {
-      step('unconfirmed', troubleNotice('Stop', delivery.outcome) ?? unconfirmed);
+      step('unconfirmed', troubleNotice('Stop', delivery.outcome) ?? STOP_UNCONFIRMED);
       return false;
     }
     step('settled');
-    if (tap.earlierRuns.length > 0)
-      void this.startsAllTheSame(tap).then((does) => does && step('unconfirmed', unconfirmed));
+    if (tap.earlierRuns.length > 0) void this.doubtIfItStarts(tap);
     // A motor that has reached its end or tripped would have done so without the Stop.
     const hasRunItsCourse = isKnownMoving(tap.stateAtTap) && session.state.status?.state !== 'stopped';
     return delivery.outcome?.result === 'ok' || !hasRunItsCourse;
   }
 
   /** A motor may accept a Stop while it stands before a run, and yet begin that run. */
-  private async startsAllTheSame(tap: Attempt): Promise<boolean> {
+  private async doubtIfItStarts(tap: Attempt): Promise<void> {
     const { session } = this;
     const hasOtherCause = () =>
       this.latestTap !== tap || !!session.state.status?.inputOpen || !!session.state.status?.inputClose;
     await session.until(() => hasOtherCause() || this.requests.isDefied(tap), TIME_LIMITS.longestStart);
-    return !hasOtherCause() && this.requests.isDefied(tap);
+    if (hasOtherCause() || !this.requests.isDefied(tap)) return;
+    this.dispatch('unconfirmed');
+    session.notify(STOP_UNCONFIRMED);
   }
 
   private async endDoubtAtLastingRest(): Promise<void> {

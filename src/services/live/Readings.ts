@@ -45,12 +45,11 @@ export class Readings {
   }
 
   async recover(occasion: Occasion): Promise<void> {
-    const { channels, subscribes } = { subscribes: false, ...RECOVERY[occasion] };
     const { connection, state } = this.session;
     if (!isReady(state)) return;
     await Promise.all(
-      channels.map((channel) =>
-        channel === 'command' ? connection.subscribe(channel) : this.watches[channel].check({ subscribes }),
+      RECOVERY[occasion].map((channel) =>
+        channel === 'command' ? connection.subscribe(channel) : this.watches[channel].check({ subscribes: true }),
       ),
     );
   }
@@ -59,9 +58,7 @@ export class Readings {
     const { session } = this;
     if (session.state.refreshing) return;
     session.set({ refreshing: true });
-    const checks = this.recover(session.connection.isMotorMoving ? 'refreshWhileMoving' : 'refresh');
-    // Long reads may have to wait for a run to end, and the button does not wait with them.
-    await Promise.race([checks, session.until((state) => !state.refreshing || session.connection.isMotorMoving)]);
+    await this.recover(session.isRunUnderWay ? 'refreshWhileMoving' : 'refresh');
     session.set({ refreshing: false });
     if (Object.values(session.state.freshness).some(({ kind }) => kind === 'overdue')) {
       session.notify({ title: 'Refresh incomplete', detail: 'The motor did not send every reading. Try again.' });
@@ -127,11 +124,12 @@ export class Readings {
     const leftMs = state.statusAtMs + this.silenceLimitMs(Math.max(this.longestMovingGapMs, onePercentMs)) - life.now();
     if (leftMs > 0) return this.movingSilence.set(Math.ceil(leftMs));
     this.watches.status.markOverdue();
-    connection.transport.watchdog.reportsHaveStopped();
+    connection.reportsHaveStopped();
     // If subscribing again has not helped since the last silence, reading is all that is left.
     const hasNotifiedSince = connection.lastNotifiedAtMs >= this.lastSilenceAtMs;
     this.lastSilenceAtMs = life.now();
-    void (hasNotifiedSince ? this.recover('silentWhileMoving') : this.watches.status.check());
+    if (hasNotifiedSince) void this.recover('silentWhileMoving');
+    else void this.watches.status.check();
   }
 
   /** Any notification shows that the motor is alive and has its subscriptions. */

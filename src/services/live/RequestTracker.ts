@@ -17,7 +17,8 @@ export interface Attempt {
   finished: Promise<void>;
   stateAtTap: LiveState;
   mayStartMotor: boolean;
-  earlierRuns: readonly object[];
+  /** The Opens and Closes that had not been seen to start when this was tapped. */
+  earlierRuns: readonly Attempt[];
   /** A later tap has taken its place, so nothing more is expected of it. */
   isReplaced: boolean;
 }
@@ -33,14 +34,14 @@ export interface Result {
 export class RequestTracker {
   readonly underWay = new Set<Attempt>();
   stopsSent = 0;
-  private readonly awaitedRuns = new Set<object>();
+  private readonly awaitedRuns = new Set<Attempt>();
 
   constructor(
     private readonly session: Session,
     private readonly readings: Readings,
   ) {
     // A run that the last connection asked for may still start.
-    if (session.state.isRunAwaited) void this.awaitRun({}, () => session.life.pause(TIME_LIMITS.effect));
+    if (session.state.isRunAwaited) session.life.after(TIME_LIMITS.effect, () => this.endRuns([]));
   }
 
   async carryOut(makeRequest: () => Request): Promise<Result> {
@@ -72,36 +73,30 @@ export class RequestTracker {
       },
     });
     const attempt: Attempt = {
-      ...{ request, command, delivery, finished, stateAtTap: state, isReplaced: false },
+      request,
+      command,
+      delivery,
+      finished,
+      stateAtTap: state,
+      isReplaced: false,
       mayStartMotor: command.mayStartMotor(request, state, life.now()),
       earlierRuns: [...this.awaitedRuns],
     };
     this.underWay.add(attempt);
-    if (command.isRun) void this.awaitRun(attempt, () => this.runStartsOrCannot(attempt));
+    if (command.isRun) void this.awaitRun(attempt);
     return attempt;
   }
 
   async follow(attempt: Attempt): Promise<Result> {
-    const { session, readings } = this;
     const { request, delivery, command } = attempt;
     await attempt.finished;
-    const isNotified = NOTIFIED.includes(command.confirmedOn);
-    const isChecked =
-      !cannotTakeEffect(delivery.outcome) && (await (isNotified ? this.awaitReport(attempt) : this.readBack(attempt)));
+    const isChecked = await this.awaitEffect(attempt);
     const isConfirmed = this.isConfirmed(attempt);
     this.underWay.delete(attempt);
     if (isConfirmed && (command.isRun || request.kind === 'stop')) this.endRuns(attempt.earlierRuns);
-
-    const { outcome } = delivery;
-    // A value that the motor stores late still corrects the screen.
-    if (!isConfirmed && !cannotTakeEffect(outcome) && command.confirmedOn !== 'status') {
-      const lateMs = isNotified ? TIME_LIMITS.environmentReport : TIME_LIMITS.lateEffect;
-      session.life.after(lateMs, () => void readings.watches[command.confirmedOn].check());
-    }
-    if (outcome?.result === 'timeout') void readings.recover('noAnswer');
     // A firmware may refuse once for each field that it lacks, and no later request must take those replies for its own.
-    if (isUnsupported(outcome)) await session.until((state) => state.isInBackground, TIME_LIMITS.strayReply);
-    return { outcome, isConfirmed, isChecked };
+    if (isUnsupported(delivery.outcome)) await this.awaitStrayReply();
+    return { outcome: delivery.outcome, isConfirmed, isChecked };
   }
 
   isDefied(attempt: Attempt): boolean {
@@ -125,7 +120,12 @@ export class RequestTracker {
   private evidenceOf({ request, command, delivery, stateAtTap, earlierRuns }: Attempt): Evidence {
     const { state, life, connection } = this.session;
     return {
-      ...{ request, state, stateAtTap, roundTripMs: connection.roundTripMs, nowMs: life.now(), wallMs: life.wallMs() },
+      request,
+      state,
+      stateAtTap,
+      roundTripMs: connection.roundTripMs,
+      nowMs: life.now(),
+      wallMs: life.wallMs(),
       isAccepted: delivery.outcome?.result === 'ok',
       hasNewReport: this.readings.watches[command.confirmedOn].takenAtMs > (delivery.sentAtMs ?? Infinity),
       isEarlierRunAwaited: earlierRuns.some((run) => this.awaitedRuns.has(run)),
@@ -133,84 +133,61 @@ export class RequestTracker {
     };
   }
 
-  /** Android runs no timers in the background, so a save that waited there would hold the motor for good. */
-  private needsNoMoreWaiting(attempt: Attempt): boolean {
-    const isAbandoned = this.session.state.isInBackground && attempt.command.confirmedOn !== 'status';
-    return this.isConfirmed(attempt) || cannotTakeEffect(attempt.delivery.outcome) || attempt.isReplaced || isAbandoned;
-  }
-
-  private async awaitReport(attempt: Attempt): Promise<boolean> {
+  /** Waits quietly, and asks the motor only if nothing has shown. @returns the result's `isChecked` */
+  private async awaitEffect(attempt: Attempt): Promise<boolean> {
     const { session, readings } = this;
     const { delivery, command } = attempt;
-    const { confirmedOn: channel } = command;
-    const watch = readings.watches[channel];
-    // A report that comes at once may have been on its way already.
-    const hasReportedSince = () => watch.takenAtMs > (delivery.deliveredAtMs ?? Infinity) + TIME_LIMITS.report;
-    const isOver = () => this.needsNoMoreWaiting(attempt) || !!troubleWith(delivery.outcome) || this.isDefied(attempt);
+    const watch = readings.watches[command.confirmedOn];
+    const isDecided = () => this.isConfirmed(attempt) || cannotTakeEffect(delivery.outcome) || attempt.isReplaced;
+    const isOver = () => isDecided() || !!troubleWith(delivery.outcome) || this.isDefied(attempt);
+
     // A Stop can go before Status has been subscribed.
     await session.until((state) => isReady(state) || isOver());
-    const comesRarely = channel === 'environment' && !session.connection.can(channel, 'read');
-    watch.reportDueUntilMs = session.life.now() + (comesRarely ? TIME_LIMITS.environmentReport : TIME_LIMITS.effect);
-    const isSlow = !(await session.until(isOver, TIME_LIMITS.effect + session.connection.roundTripMs));
-    if (isSlow && channel !== 'status') return watch.check();
-    if (!isSlow && !attempt.isReplaced) watch.reportDueUntilMs = 0;
-
-    const isUnheard = () => !hasReportedSince() && !this.needsNoMoreWaiting(attempt);
-    if (isUnheard() && delivery.outcome?.result !== 'timeout') void readings.recover('noAnswer');
-    await session.until(isOver, TIME_LIMITS.longestStart - TIME_LIMITS.effect);
-    if (isUnheard()) watch.doubt();
-    // With neither a reply nor a report, nothing shows that the motor has not forgotten its subscriptions.
-    else if (
-      watch.canBeAsked &&
-      this.isConfirmed(attempt) &&
-      !this.evidenceOf(attempt).hasNewReport &&
-      delivery.outcome?.result !== 'ok'
-    )
-      await watch.check();
-    return channel === 'status' && hasReportedSince();
-  }
-
-  private async readBack(attempt: Attempt): Promise<boolean> {
-    const { session } = this;
-    const { delivery, command } = attempt;
-    const watch = this.readings.watches[command.confirmedOn];
-    const deadlineMs = session.life.now() + TIME_LIMITS.effect;
     // A refusal may come although no reply was promised, and a read must not go ahead of it.
-    await session.until((state) => delivery.outcome !== null || state.isInBackground, TIME_LIMITS.strayReply);
-    const isTimeUp = () => session.life.now() >= deadlineMs || session.state.isInBackground;
-    while (!cannotTakeEffect(delivery.outcome) && !session.life.ended) {
-      const isLast = isTimeUp() || !!troubleWith(delivery.outcome);
-      let isRead: boolean | null = null;
-      void watch.check().then((isAnswered) => {
-        isRead = isAnswered;
-        session.changed.emit();
-      });
-      // A long read waits for a run to end, and the save does not wait with it.
-      await session.until(() => isRead !== null || (isTimeUp() && session.connection.isMotorMoving));
-      if (isRead === null || this.needsNoMoreWaiting(attempt)) return false;
-      if (isLast) return isRead;
-      await session.until(() => this.needsNoMoreWaiting(attempt), TIME_LIMITS.betweenReadBacks);
+    if (!delivery.outcome && !NOTIFIED.includes(command.confirmedOn)) await this.awaitStrayReply();
+    if (cannotTakeEffect(delivery.outcome)) return false;
+    await watch.awaitEffect(isOver);
+    const hasTimedOut = delivery.outcome?.result === 'timeout';
+    if (hasTimedOut) void readings.recover('noAnswer');
+
+    if (isDecided()) {
+      // With neither a reply nor a report, nothing shows that the motor has not forgotten its subscriptions.
+      const { isAccepted, hasNewReport } = this.evidenceOf(attempt);
+      if (!isAccepted && !hasNewReport && watch.canBeAsked && this.isConfirmed(attempt)) await watch.check();
+      return false;
     }
-    return false;
+    if (command.confirmedOn !== 'status') {
+      // In the background the motor has not had its time.
+      if (session.state.isInBackground) return false;
+      // A value that is stored even later will correct the screen.
+      session.life.after(TIME_LIMITS.lateEffect, () => void watch.check());
+      return watch.check();
+    }
+    // A report that came at once may have been on its way already.
+    const hasReported = () => watch.takenAtMs > (delivery.deliveredAtMs ?? Infinity) + TIME_LIMITS.report;
+    if (!hasReported() && !hasTimedOut) void readings.recover('noAnswer');
+    await session.until(isOver, TIME_LIMITS.longestStart - TIME_LIMITS.effect);
+    if (!hasReported() && !isDecided()) watch.doubt();
+    return hasReported();
   }
 
-  /** A write that has timed out may still be with the system, behind pairing perhaps, and cannot be called back. */
-  private async runStartsOrCannot(attempt: Attempt): Promise<void> {
+  private async awaitStrayReply(): Promise<void> {
+    await this.session.until((state) => state.isInBackground, TIME_LIMITS.strayReply);
+  }
+
+  private async awaitRun(attempt: Attempt): Promise<void> {
     const { session } = this;
     const { delivery } = attempt;
+    this.awaitedRuns.add(attempt);
+    session.set({ isRunAwaited: true });
+    // A write that has timed out may still be with the system, behind pairing perhaps, and cannot be called back.
     await session.until(() => delivery.deliveredAtMs !== null || (delivery.outcome?.result ?? 'timeout') !== 'timeout');
     const isOver = () => cannotTakeEffect(delivery.outcome) || this.isConfirmed(attempt);
     await session.until(isOver, TIME_LIMITS.longestStart + session.connection.roundTripMs);
+    this.endRuns([attempt]);
   }
 
-  private async awaitRun(run: object, wait: () => Promise<void>): Promise<void> {
-    this.awaitedRuns.add(run);
-    this.session.set({ isRunAwaited: true });
-    await wait();
-    this.endRuns([run]);
-  }
-
-  private endRuns(runs: readonly object[]): void {
+  private endRuns(runs: readonly Attempt[]): void {
     runs.forEach((run) => this.awaitedRuns.delete(run));
     this.session.set({ isRunAwaited: this.awaitedRuns.size > 0 });
   }

@@ -7,7 +7,7 @@ import type { Lifetime } from '../Lifetime';
 import type { Connection } from '../link/Connection';
 import type { Notice } from '../notices';
 import { TIME_LIMITS } from '../timeLimits';
-import type { LiveState } from './state';
+import { isKnownMoving, isReady, type LiveState } from './state';
 
 /** One connection's hold on the screen. Once it has ended it can change nothing, so its work never reaches the next. */
 export class Session {
@@ -25,6 +25,13 @@ export class Session {
 
   get state(): LiveState {
     return this.store.getState();
+  }
+
+  /** Whether a long read could hold up a Stop. A motor that has long been silent is not waited for. */
+  get isRunUnderWay(): boolean {
+    const { state, life } = this;
+    const isHeard = life.now() - state.statusAtMs < TIME_LIMITS.restingSilence;
+    return (isKnownMoving(state) && isHeard) || (isReady(state) && state.isRunAwaited);
   }
 
   set(changes: Partial<LiveState>): void {

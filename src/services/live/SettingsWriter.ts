@@ -57,7 +57,7 @@ export class SettingsWriter {
     const { session } = this;
     const stopsBefore = this.requests.stopsSent;
     // During a run the read could hold up a Stop, so this connection's earlier one has to do.
-    const mustNotRead = session.connection.isMotorMoving && isCurrent(session.state, 'schedule');
+    const mustNotRead = session.isRunUnderWay && isCurrent(session.state, 'schedule');
     const isFresh = mustNotRead || (await this.readings.watches.schedule.check());
     const notSent = (trouble: string) => ({ fields: this.fieldsOf('schedule', changes, () => 'kept'), trouble });
     if (!isFresh) return notSent("The motor's schedule could not be read, so nothing was sent.");

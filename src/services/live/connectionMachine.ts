@@ -11,7 +11,11 @@ export function afterLinkChange(state: LiveState, link: ConnectionState): Partia
       return { ...ended, phase, problem: null, lacks: null };
     case 'up':
       return {
-        ...{ phase, freshness: ALL_WAITING, heardOn: [], unreadValues: {}, stillSinceMs: null },
+        phase,
+        freshness: ALL_WAITING,
+        heardOn: [],
+        unreadValues: {},
+        stillSinceMs: null,
         // The firmware may have been updated, but hardly while the app was in a pocket.
         unsupported: state.isPaused ? state.unsupported : [],
       };

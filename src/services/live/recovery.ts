@@ -2,27 +2,24 @@ import type { Channel } from '../../motor/profile';
 import { NOTIFIED } from '../link/Connection';
 
 const STORED = ['config', 'schedule', 'counters'] as const;
+/** Command has no values to check. Only its subscription, which carries the replies, is renewed. */
 const SUBSCRIBED = ['command', ...NOTIFIED] as const;
+const EVERYTHING = [...SUBSCRIBED, ...STORED] as const;
 
-/**
- * What puts which values in doubt, besides a damaged report, which puts its own. Each channel is then checked by
- * ChannelWatch. Command has no values: its subscription, which carries the replies, is only renewed.
- */
+/** What puts which values in doubt, besides a damaged report, which puts its own. ChannelWatch then checks each. */
 export const RECOVERY = {
-  connected: { channels: ['environment', 'faults', ...STORED], subscribes: true },
-  refresh: { channels: [...SUBSCRIBED, ...STORED], subscribes: true },
-  /** The stream of Status shows that the subscriptions stand. */
-  refreshWhileMoving: { channels: ['faults', ...STORED] },
-  clockOnShow: { channels: ['config'] },
-  runEnded: { channels: ['counters'] },
-
-  // A motor that restarts may keep the link and forget its subscriptions.
-  silentWhileMoving: { channels: SUBSCRIBED, subscribes: true },
-  silentAtRest: { channels: NOTIFIED, subscribes: true },
-  noAnswer: { channels: SUBSCRIBED, subscribes: true },
-  statusWasMissed: { channels: STORED },
-  notifyingAgain: { channels: ['faults', 'command', 'environment', ...STORED], subscribes: true },
-  faultsDisagreeWithStatus: { channels: ['faults'] },
-} as const satisfies Record<string, { channels: readonly Channel[]; subscribes?: true }>;
+  connected: ['environment', 'faults', ...STORED],
+  refresh: EVERYTHING,
+  refreshWhileMoving: STORED,
+  clockOnShow: ['config'],
+  runEnded: ['counters'],
+  faultsDisagreeWithStatus: ['faults'],
+  // These are the signs of a motor that has restarted, kept the link and forgotten its subscriptions.
+  noAnswer: SUBSCRIBED,
+  silentWhileMoving: SUBSCRIBED,
+  silentAtRest: NOTIFIED,
+  statusWasMissed: STORED,
+  notifyingAgain: EVERYTHING,
+} as const satisfies Record<string, readonly Channel[]>;
 
 export type Occasion = keyof typeof RECOVERY;
