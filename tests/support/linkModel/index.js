@@ -4,7 +4,7 @@
  */
 import { encode } from '../../../src/motor/protocol/codec';
 import { GROUP_CHANNELS } from '../../../src/motor/protocol/settings';
-import { isLinkUp, isPending, isReady, isStopOwed } from '../../../src/services/live/state';
+import { isLinkUp, isPending, isReady, isStopOwed, mayBeMoving } from '../../../src/services/live/state';
 import { MOTOR_ID, raiseFaults } from '../rig';
 import { watchReplies } from './replyRule';
 import { couldBeNoticed, hasOutlivedItsClaim, watchForThePast, wrongChannels } from './screenRule';
@@ -25,6 +25,7 @@ function playerOf(world, everStored) {
   const stopRule = new StopRule(world);
   const wait = (ms) => clock.advance(ms, () => stopRule.check());
   const savesUnderWay = { config: 0, environment: 0 };
+  let isConfigOnlyAccepted = false;
   let [saves, lastButton] = [0, null];
 
   async function untilQuiet() {
@@ -71,6 +72,7 @@ function playerOf(world, everStored) {
       savesUnderWay[channel]++;
       void actions[save](changes).then(({ fields: [{ fate }] }) => {
         savesUnderWay[channel]--;
+        if (kind === 'config') isConfigOnlyAccepted = fate === 'accepted';
         if (fate === 'saved' && !everStored.has(`${id}${key}${changes[key]}`)) violate(4, `${key} looks saved`);
       });
     },
@@ -125,7 +127,11 @@ function playerOf(world, everStored) {
     async converge() {
       world.calm();
       await wait(LONGEST_MISHAP_MS + CONVERGES_WITHIN_MS);
-      const suspects = wrongChannels(world).map(({ channel }) => channel);
+      // A long read waits for the run to end, and until then the save is shown as only sent.
+      const awaitsReadBack = isConfigOnlyAccepted && (mayBeMoving(rig.state) || world.port.inFlight !== null);
+      const suspects = wrongChannels(world)
+        .map(({ channel }) => channel)
+        .filter((channel) => channel !== 'config' || !awaitsReadBack);
       await wait(IN_TRANSIT_MS);
       // While an operation hangs the link is not clean.
       if (clock.now() - world.port.inFlight?.atMs > LONGEST_MISHAP_MS) return;
