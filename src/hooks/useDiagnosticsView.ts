@@ -16,6 +16,7 @@ export interface DiagnosticsView {
   unfoldedRuns: readonly number[];
   showsAll: Record<FoldedList, boolean>;
   showsLink: boolean;
+  isTraceInView: boolean;
   /** The row at the top of the screen, and how far into it the page is scrolled. */
   place: { rowKey: string; offset: number } | null;
   /** A row that is waiting to be scrolled into view. */
@@ -30,6 +31,7 @@ const createView = () =>
     unfoldedRuns: [],
     showsAll: { faults: false, runs: false },
     showsLink: false,
+    isTraceInView: true,
     place: null,
     wantedRowKey: null,
   }));

@@ -17,7 +17,8 @@ import { Greyable } from '../common/Reading';
 import { Section } from '../common/Section';
 import { CHARTS_HEIGHT, CurrentChart, PLOT_INSETS, PositionStrip, timeScale } from './TraceCharts';
 
-const REDRAW_MS = 1_000;
+/** The list can miss that the trace has come into view when rows above it go, so out of view it slows and does not stop. */
+const REDRAW_MS = { inView: 1_000, outOfView: 10_000 };
 
 function readout({ endMs, points }: TraceWindow, touched: Sample | null): string {
   if (touched) {
@@ -39,7 +40,8 @@ export function LiveTrace() {
   const view = useDiagnosticsView();
   const paused = useStore(view, (state) => state.pausedTrace);
   const setPaused = (pausedTrace: DiagnosticsView['pausedTrace']) => view.setState({ pausedTrace });
-  const live = useSampled((endMs): TraceWindow => ({ endMs, points: history.lastMinute(endMs) }), REDRAW_MS, !paused);
+  const everyMs = useStore(view, (state) => (state.isTraceInView ? REDRAW_MS.inView : REDRAW_MS.outOfView));
+  const live = useSampled((endMs): TraceWindow => ({ endMs, points: history.lastMinute(endMs) }), everyMs, !paused);
   const shown = paused?.window ?? live;
   const touched = paused?.touched ?? null;
 

@@ -201,7 +201,7 @@ export function ProfileChart({ lines, findings, thresholdMa, label, testID }: Pr
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: 4, marginHorizontal: -6, marginVertical: -4 },
+  chart: { gap: 4, marginHorizontal: -6, marginBottom: -4 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 18, borderRadius: 2 },

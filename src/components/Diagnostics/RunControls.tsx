@@ -12,17 +12,15 @@ import { Reading } from '../common/Reading';
 import { Box, Row } from '../common/Section';
 import { DisabledReason, OpenCloseButtons } from '../Dashboard/OpenCloseButtons';
 
-const FIGURE = { variant: 'bigNumber', channel: 'status' } as const;
+const FIGURE = { variant: 'bigNumber', channel: 'status', room: 8 } as const;
 
 function Current() {
   const currentMa = useCurrentMa();
-  return <Reading {...FIGURE} room={8} testID="current-value" select={() => milliamps(currentMa)} />;
+  return <Reading {...FIGURE} testID="current-value" select={() => milliamps(currentMa)} />;
 }
 
 function Position() {
-  return (
-    <Reading {...FIGURE} room={5} testID="diagnostics-position" select={(it) => percent(it.status?.positionPct)} />
-  );
+  return <Reading {...FIGURE} testID="diagnostics-position" select={(it) => percent(it.status?.positionPct)} />;
 }
 
 function Figures() {
@@ -39,8 +37,7 @@ function Figures() {
 }
 
 function Controls() {
-  const layout = useLayout();
-  const isSideways = layout === 'sideTabs';
+  const isSideways = useLayout() === 'sideTabs';
   // A fault that blocks the buttons is listed just below them.
   const isFaultListed = useLive(
     (state) => isReady(state) && (state.unreadableFaults > 0 || !!state.faults?.some((fault) => !fault.acknowledged)),
@@ -81,7 +78,7 @@ const styles = StyleSheet.create({
   top: { marginTop: sizes.gutter, marginBottom: -8 },
   stack: { gap: 10 },
   sideways: { flexDirection: 'row' },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  figures: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: 10 },
   figure: {
     flexGrow: 1,
     minWidth: '47%',

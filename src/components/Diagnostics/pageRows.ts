@@ -21,15 +21,15 @@ interface PageContent {
   showsAll: Record<FoldedList, boolean>;
 }
 
-const ROWS_WHEN_FOLDED = 3;
+const ROWS_WHEN_FOLDED = { faults: 3, runs: 2 };
 
 const single = (kind: SingleRow): PageRow => ({ kind, key: kind });
 
 /** The way to fold a long list is at its head, where it can be reached. */
 function folded(list: FoldedList, rows: PageRow[], { showsAll }: PageContent): PageRow[] {
-  if (rows.length <= ROWS_WHEN_FOLDED) return rows;
+  if (rows.length <= ROWS_WHEN_FOLDED[list]) return rows;
   const button: PageRow = { kind: 'showAll', key: `all-${list}`, list, count: rows.length };
-  return showsAll[list] ? [button, ...rows] : [...rows.slice(0, ROWS_WHEN_FOLDED), button];
+  return showsAll[list] ? [button, ...rows] : [...rows.slice(0, ROWS_WHEN_FOLDED[list]), button];
 }
 
 const blockingThenNewest = (a: Fault, b: Fault) =>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,6 +7,8 @@ import { useStore } from 'zustand';
 import { useDiagnosticsView } from '../../hooks/useDiagnosticsView';
 import type { PageRow } from './pageRows';
 
+/** A row of which only the head shows is not in view. */
+const IN_VIEW = { minimumViewTime: 0, itemVisiblePercentThreshold: 25 };
 /** A wanted row is left where it is if this much of the page lies below its top. */
 const ROOM_FOR_WANTED_ROW = 360;
 
@@ -60,7 +62,12 @@ export function usePlace(rows: readonly PageRow[]) {
     const row = contentOffset.y > 0 ? rows[index] : undefined;
     view.setState({ place: row ? { rowKey: row.key, offset: contentOffset.y - topOf(index) } : null });
   };
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<PageRow>[] }) =>
+      view.setState({ isTraceInView: viewableItems.some(({ item }) => item?.kind === 'trace') }),
+    [view],
+  );
   const onLoad = useCallback(() => setLoaded(true), []);
 
-  return { isLoaded, listProps: { ref: list, onScroll, onLoad } };
+  return { isLoaded, listProps: { ref: list, onScroll, onLoad, onViewableItemsChanged, viewabilityConfig: IN_VIEW } };
 }
