@@ -1,6 +1,7 @@
 /** What the runs of a visit add up to. Each run is taken in once, so old runs can be let go. */
 import type { Direction } from '../protocol/messages';
 import { baselineRuns, findingsOf, isMechanical, type NumberedRun, type RecordedRun } from './findings';
+import type { Rise } from './rises';
 import type { ProfilePoint } from './steps';
 import { isCovered, joined, stretchBetween, type Stretch } from './stretch';
 import { REPORTS, VISIT } from './tuning';
@@ -15,7 +16,7 @@ export interface Evidence {
   runCount: number;
   trails: readonly Trail[];
   /** Where the load has lately come and gone. */
-  changes: readonly (Stretch & { runNumber: number })[];
+  changes: readonly (Rise & { runNumber: number })[];
   tested: Record<Direction, readonly Stretch[]>;
   /** The latest running current seen at each position, from closed to open. */
   profiles: Record<Direction, readonly ProfilePoint[]>;
@@ -58,7 +59,7 @@ export function withRun(before: Evidence, measured: NumberedRun): Evidence {
   const sameWay = before.runs.find((it) => it.direction === direction && it.tested.length > 0);
   const changes = [
     ...before.changes.filter(({ runNumber }) => number - runNumber < VISIT.windRuns),
-    ...changesBetween(run, sameWay).map((stretch) => ({ ...stretch, runNumber: number })),
+    ...changesBetween(run, sameWay).map((rise) => ({ ...rise, runNumber: number })),
   ];
   const trails = followTrails(before.trails, run, before.runs, changes);
 

@@ -1,5 +1,5 @@
 /** Tells the steady travel of a run from its start, its braking and creep, and its pressing against the end stop. */
-import { highest, quantile } from './statistics';
+import { highest, median, quantile } from './statistics';
 import { levelOf, type Step } from './steps';
 import { PHASES, RISE, STANDSTILL } from './tuning';
 
@@ -48,13 +48,19 @@ function pressLength(steps: readonly Step[]): number {
 function brakingIndex(steps: readonly Step[], secondsPerPct: number | null): number {
   const lateFromPct = (1 - PHASES.brakingShare) * (steps.at(-1)?.progressPct ?? 0);
   const late = steps.filter((step) => step.progressPct >= lateFromPct);
-  // A light part of the travel before, so that coming out of a tight spot is no dip.
   const currents = steps.map((step) => step.currentMa);
-  const lightMaBefore = (step: Step) => quantile(currents.slice(0, steps.indexOf(step)), PHASES.lightShare);
-  const dip = late.find((step) => step.currentMa < PHASES.brakingTimes * lightMaBefore(step));
-  if (dip) {
+  const lightMaBefore = (index: number) => quantile(currents.slice(0, index), PHASES.lightShare);
+  const lastMaBefore = (index: number) => median(currents.slice(Math.max(0, index - RISE.sidePct), index));
+  // Against both, so that neither the end of a tight spot nor a load that falls by itself is taken for a dip.
+  const dip = currents.findIndex(
+    (currentMa, index) =>
+      index >= steps.length - late.length &&
+      currentMa < PHASES.brakingTimes * lastMaBefore(index) &&
+      currentMa < PHASES.brakingTimes * lightMaBefore(index),
+  );
+  if (dip >= 0) {
     const lightMa = lightMaBefore(dip);
-    return currents.slice(0, steps.indexOf(dip)).findLastIndex((currentMa) => currentMa >= lightMa) + 1;
+    return currents.slice(0, dip).findLastIndex((currentMa) => currentMa >= lightMa) + 1;
   }
   if (!secondsPerPct) return steps.length;
 

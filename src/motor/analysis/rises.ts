@@ -87,8 +87,8 @@ function strongestRise(points: readonly Point[], sideCount: number, spacingPct: 
   const fewestReadings = spacingPct >= REPORTS.sparsePct ? 1 : 2;
   let best: (Window & { strength: number }) | null = null;
   for (let count = 1; count * spacingPct <= RISE.widestPct; count = Math.ceil(count * 1.25)) {
-    // The inverse of the standard error of its height, for noise of 1.
-    const sureness = 1 / Math.sqrt(1 / count + 1 / sideCount);
+    // More points make its height surer, but only as far as its sides are sure.
+    const sureness = 1 / Math.sqrt(1 / count + RISE.sideDoubt / sideCount);
     for (let from = 1; from + count < points.length; from++) {
       const window = measure(from, count);
       const { height } = window;

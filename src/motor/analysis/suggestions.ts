@@ -7,7 +7,7 @@ import { isMechanical, type RecordedRun } from './findings';
 import type { Thresholds } from './run';
 import { mean } from './statistics';
 import { SETTING } from './tuning';
-import { isWindy, withoutGusts } from './visitFindings';
+import { hasGusts, withoutGusts } from './visitFindings';
 
 export interface Suggestion {
   field: 'travelTimeS' | 'maxRunS' | 'overcurrentMa';
@@ -39,8 +39,8 @@ function suggestTimes(runs: readonly RecordedRun[]): Suggestion[] {
   const longestS = Math.max(...runs.map((run) => Math.max(run.durationS, fullTravelS(run))));
   const maxRunS = clamp(Math.max(travelTimeS, Math.round(SETTING.durationTimes * longestS)), SETTINGS.maxRunS);
   return [
-    { field: 'travelTimeS', value: travelTimeS, reason: `Measured: ${times}.` },
-    { field: 'maxRunS', value: maxRunS, reason: `Leaves room over ${seconds(longestS)} for cold and a low battery.` },
+    { field: 'travelTimeS', value: travelTimeS, reason: `It takes ${times}.` },
+    { field: 'maxRunS', value: maxRunS, reason: 'Allows for cold and a low battery.' },
   ];
 }
 
@@ -50,17 +50,16 @@ function suggestThreshold(runs: readonly RecordedRun[]): Suggestion {
   const startMa = Math.max(...runs.map((run) => ifCounted(run.startMa, run)));
   const [overLoadMa, overStartMa] = [SETTING.thresholdTimes * loadMa, SETTING.overStartTimes * startMa];
   const clearsStart = overStartMa > overLoadMa && overStartMa <= SETTING.highestThresholdTimes * loadMa;
-  const value = clamp(Math.ceil((clearsStart ? overStartMa : overLoadMa) / 100) * 100, SETTINGS.overcurrentMa);
-  const basis = clearsStart ? `${milliamps(startMa)} of its start` : `running peak of ${milliamps(loadMa)}`;
-  return { field: 'overcurrentMa', value, reason: `Leaves room over the ${basis}.` };
+  const value = clamp(Math.round((clearsStart ? overStartMa : overLoadMa) / 100) * 100, SETTINGS.overcurrentMa);
+  const basis = clearsStart ? `starts at ${milliamps(startMa)}` : `runs at up to ${milliamps(loadMa)}`;
+  return { field: 'overcurrentMa', value, reason: `It ${basis}.` };
 }
 
 export function suggestionsFrom({ runs, trails, changes }: Evidence, thresholds: Thresholds): Suggestion[] {
-  const findings = withoutGusts(trails);
-  const standing = findings.filter((trail) => trail.endedByRun === null);
+  const standing = withoutGusts(trails).filter((trail) => trail.endedByRun === null);
   const measured = referenceRuns(runs, thresholds);
   if (measured.length === 0 || standing.some((trail) => isMechanical(trail.latest.finding))) return [];
   // A threshold fitted to one direction, to part of the travel or to a lull in the wind would trip on the rest.
-  const knowsLoad = measured.filter((run) => run.isWhole && run.load).length === 2 && !isWindy(changes, findings);
+  const knowsLoad = measured.filter((run) => run.isWhole && run.load).length === 2 && !hasGusts(changes, trails);
   return [...suggestTimes(measured), ...(knowsLoad && standing.length === 0 ? [suggestThreshold(measured)] : [])];
 }

@@ -61,6 +61,8 @@ export const RISE = {
   slopeAgreed: 0.65,
   /** How much travel on either side gives the load that a rise is measured against. */
   sidePct: 8,
+  /** A side errs by the shape of the load as well as by noise. Without this, two tight spots pass for one wide one. */
+  sideDoubt: 2,
   /** A rise fades out over about this share of its width, which its sides keep clear of. */
   skirtShare: 1 / 6,
   /** Anything wider leaves too little travel beside it to tell it from the mechanism's own shape. */
@@ -71,7 +73,7 @@ export const RISE = {
   /** More than this in one run is ripple or wind. */
   mostPerRun: 4,
   /** Where a rise of this share would be lost in the swing, the run has tested nothing. */
-  mustShow: 0.45,
+  mustShow: 0.5,
   /** A rise has gone when less than this share of its height is left. */
   goneBelow: 0.45,
 };

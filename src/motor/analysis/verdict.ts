@@ -4,7 +4,7 @@ import { findingHeadline, UNTESTED_WORDS } from '../wording/runWords';
 import { DIRECTIONS, type Evidence } from './evidence';
 import { describeStretches, isCovered, stretchBetween, within, type Stretch } from './stretch';
 import { RISE, TRAVEL } from './tuning';
-import { isWindy, visitFindingsOf, withoutGusts, type VisitFinding } from './visitFindings';
+import { hasGusts, visitFindingsOf, type VisitFinding } from './visitFindings';
 
 export interface Verdict {
   /** `partial` is nothing found so far, with more to run. Only `healthy` is an all-clear. */
@@ -65,7 +65,7 @@ function describeAllClear({ profiles, changes, trails }: Evidence, limitPct: num
     toPct: highPct >= limitPct - RISE.sidePct ? limitPct : highPct,
   };
   const ends = steady.toPct - steady.fromPct < limitPct ? ' Beyond that it is starting or stopping.' : '';
-  const wind = isWindy(changes, withoutGusts(trails)) ? ' The load comes and goes, as in gusts.' : '';
+  const wind = hasGusts(changes, trails) ? ' The load comes and goes, as in gusts.' : '';
   return `Tested both ways ${describeStretches([steady])}.${ends}${wind} Current cannot show wear.`;
 }
 

@@ -97,18 +97,25 @@ function rulesOut(run: RecordedRun, { finding, run: seenIn }: Sighting, earlier:
 }
 
 /** The places where one of two runs the same way has a swell and the other has none. */
-export function changesBetween(run: Run, before: Run | undefined): Stretch[] {
+export function changesBetween(run: Run, before: Run | undefined): Rise[] {
   if (!before) return [];
   const onlyIn = (one: Run, other: Run) => one.rises.filter((rise) => isFreeAt(other, rise));
-  return [...onlyIn(run, before), ...onlyIn(before, run)].map((rise) => rise.stretch);
+  return [...onlyIn(run, before), ...onlyIn(before, run)];
 }
 
 /** Whether the load has lately come and gone anywhere but at the places of these trails. */
-export const isWindy = (changes: readonly Stretch[], explained: readonly Trail[]) =>
-  changes.some((change) => !explained.some(({ latest: { finding } }) => areNear(placeOf(finding), change)));
+const isWindy = (changes: readonly Rise[], explained: readonly Trail[]) =>
+  changes.some((change) => !explained.some(({ latest: { finding } }) => areNear(placeOf(finding), change.stretch)));
 
 /** The trails that are findings. */
 export const withoutGusts = (trails: readonly Trail[]) => trails.filter((trail) => !trail.isGust);
+
+/** Whether anything as high as a tight spot has lately come and gone, other than a finding that was put right. */
+export const hasGusts = (changes: readonly Rise[], trails: readonly Trail[]) =>
+  isWindy(
+    changes.filter((change) => change.share >= RISE.tight),
+    withoutGusts(trails),
+  );
 
 function withSightings(trails: readonly Trail[], run: RecordedRun): Trail[] {
   let result = [...trails];
@@ -141,7 +148,7 @@ export function followTrails(
   before: readonly Trail[],
   run: RecordedRun,
   earlier: readonly RecordedRun[],
-  changes: readonly Stretch[],
+  changes: readonly Rise[],
 ): Trail[] {
   const trails = withSightings(before, run).flatMap((trail, _, all): Trail[] => {
     if (trail.endedByRun !== null) return [trail];
@@ -154,9 +161,9 @@ export function followTrails(
     if (seenIn !== run && sameWay && rulesOut(run, sameWay, earlier)) {
       return mayBeGust || trail.isGust ? [] : [{ ...trail, endedByRun: run.number }];
     }
-    // In wind, a rise seen once where an earlier run that way was free is a gust. A fault would show again.
-    const wasFree = (it: Run) => it.direction === seenIn.direction && isRise(finding) && isFreeAt(it, finding);
-    const isGust = count === 1 && (trail.isGust || (mayBeGust && earlier.some(wasFree)));
+    // In wind, a rise seen once where another run was free is a gust. A fault would show again.
+    const wasFree = (it: Run) => isRise(finding) && isFreeAt(it, finding);
+    const isGust = count === 1 && (trail.isGust || (mayBeGust && [run, ...earlier].some(wasFree)));
     return [{ ...trail, isGust, isConfirmed: trail.isConfirmed || !!finding.isFact || count >= (mayBeGust ? 3 : 2) }];
   });
   const ended = trails.filter((trail) => trail.endedByRun !== null).slice(-VISIT.endedFindingsKept);
