@@ -2,11 +2,11 @@ import moment from 'moment';
 import { memo, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useStore } from 'zustand';
 
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useHasLasted } from '../../hooks/useHasLasted';
+import { useShownStore } from '../../hooks/useShownStore';
 import { percent, withUnit } from '../../motor/wording/format';
 import { timeWithDay } from '../../motor/wording/timeOfDay';
 import type { DeviceRecord } from '../../services/devices/records';
@@ -48,8 +48,8 @@ function lastSeen(iso: string | null, nowWallMs: number): string {
 function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask }: FaceProps) {
   const { id } = record;
   const { scanner, lastVisits } = useServices();
-  const heard = useStore(scanner.store, (state) => state.nearby.get(id));
-  const visit = useStore(lastVisits, (visits) => visits.get(id));
+  const heard = useShownStore(scanner.store, (state) => state.nearby.get(id));
+  const visit = useShownStore(lastVisits, (visits) => visits.get(id));
   const isReachable = heard?.silent === false;
 
   const presence = isReachable ? 'In range' : lastSeen(record.lastSeenAt, nowWallMs);

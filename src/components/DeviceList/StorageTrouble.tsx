@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '../../context/services';
+import { useShownStore } from '../../hooks/useShownStore';
 import { AppDialog } from '../common/AppDialog';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
@@ -10,7 +10,7 @@ import { page } from '../common/page';
 /** Says so when the saved list, or part of it, cannot be read. */
 export function StorageTrouble() {
   const { devices } = useServices();
-  const { condition, skipped } = useStore(devices.store, (state) => state);
+  const { condition, skipped } = useShownStore(devices.store, (state) => state);
   const [asking, setAsking] = useState(false);
   const cancel = () => setAsking(false);
 

@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useScan } from '../../hooks/useScan';
+import { useShownStore } from '../../hooks/useShownStore';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -23,7 +23,7 @@ const EMPTY_WORDS = { loading: 'Reading the saved motors.', fine: 'No devices ye
 
 /** Notices come below or beside the rows, so that none of them moves a row. Add device is always there. */
 export function DeviceList({ onChoose, onAdd }: Props) {
-  const { records, condition } = useStore(useServices().devices.store, (state) => state);
+  const { records, condition } = useShownStore(useServices().devices.store, (state) => state);
   const { width, fontScale } = useWindowDimensions();
   useScan('presence', records.length > 0);
 
