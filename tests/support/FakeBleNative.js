@@ -246,13 +246,19 @@ export class FakeBleNative {
   monitorCharacteristicForDevice(id, service, uuid, transaction) {
     return new Promise((resolve, reject) => {
       if (!this.link) throw failure({ errorCode: NOT_CONNECTED });
+      let isReadSettling = false;
       const deliver = (packet) => {
         const update = { uuid, value: base64(packet) };
         const read = this.pendingReads.get(uuid);
         const emit = () => this.events.emit('ReadEvent', [null, update, transaction]);
-        if (this.pendingReads.delete(uuid)) read(update);
+        if (this.pendingReads.delete(uuid)) {
+          // The bridge keeps order, so the read's promise settles before the next packet is handed over.
+          isReadSettling = true;
+          this.clock.after(0, () => (isReadSettling = false));
+          read(update);
+        }
         // Android hands values over on another thread: after the write's result, and even after a remove.
-        else if (this.android) this.clock.after(0, emit);
+        else if (this.android || isReadSettling) this.clock.after(0, emit);
         else emit();
       };
       const fail = (error) => this.monitors.delete(transaction) && reject(error);

@@ -1,8 +1,8 @@
 /** One ordinary visit to a healthy motor, in which nothing should worry the person. */
 import { FAULT_CODES } from '../../../src/motor/profile';
 import { MOTOR_ID } from '../rig';
+import { Excuses } from './Excuses';
 import { createDice, drawKind } from './kinds';
-import { LateTaps } from './LateTaps';
 import { onAlarm, onScreen, saveWarnings } from './onScreen';
 import { watchTruth } from './watchTruth';
 
@@ -92,8 +92,6 @@ class GaveUp extends Error {}
 export class Visit {
   /** What would have worried the person. */
   complaints = new Set();
-  /** Whether a tap was rightly said to have timed out. */
-  hadLateTap = false;
   /** What was done and seen, for finding out why. */
   story = [];
   operationsAMinute = { inUse: 0, atRest: 0 };
@@ -105,7 +103,7 @@ export class Visit {
     this.rig = createRig(this.kind);
     this.clock = this.rig.clock;
     this.controller = this.rig.motor.controller;
-    this.lateTaps = new LateTaps(this.rig);
+    this.excuses = new Excuses(this.rig);
     this.watch();
   }
 
@@ -149,7 +147,7 @@ export class Visit {
 
   async tap(command) {
     this.note(`  taps ${command}`);
-    this.lateTaps.tapped();
+    this.excuses.tapped(command);
     void this.rig.actions.move(command);
     await this.clock.advance(0);
   }
@@ -166,7 +164,7 @@ export class Visit {
     const stopsHeard = () => rig.commands.filter((command) => command === 'stop').length;
     const before = stopsHeard();
     this.note('  taps stop');
-    this.lateTaps.tapped();
+    this.excuses.tapped('stop');
     void rig.actions.stop();
     // A second tap is ignored while the first is pending.
     if (busyButtons.includes('stop')) return;
@@ -231,12 +229,12 @@ export class Visit {
 
   watch() {
     const { rig, clock } = this;
-    onAlarm(rig, (alarm) => (this.lateTaps.explain(alarm) ? (this.hadLateTap = true) : this.complain(alarm)));
+    onAlarm(rig, (alarm) => this.excuses.cover(alarm) || this.complain(alarm));
     watchTruth(rig, (complaint) => this.complain(complaint));
 
     const lastMinute = [];
     rig.interfere = (operation, handed) => {
-      this.lateTaps.began(handed);
+      this.excuses.began(handed);
       this.note(`    radio: ${operation}`);
       lastMinute.push(clock.now());
       while (lastMinute[0] <= clock.now() - MINUTE_MS) lastMinute.shift();

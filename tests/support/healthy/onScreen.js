@@ -40,7 +40,7 @@ function lookOf(state, history) {
     ),
     block: blockOf(state),
     stillPresent: (state.faults ?? []).map(({ code }) => code).filter((code) => isStillPresent(state, code)),
-    findings: history.verdict.findings.map(({ headline }) => headline),
+    findings: history.verdict.findings.map(({ kind }) => kind),
     busyButtons: BUTTONS.filter((button) => isPending(state, button)),
     mayBeMoving: mayBeMoving(state),
   };
@@ -71,7 +71,7 @@ export function onAlarm(rig, raise) {
     current.forEach((channel) => loaded.add(channel));
     unreadable.forEach((channel) => raise(`could not read: ${channel}`));
     stillPresent.forEach(() => raise('fault: Condition still present'));
-    findings.forEach((headline) => raise(`finding: ${headline}`));
+    findings.forEach((kind) => raise(`finding: ${kind}`));
   });
 }
 

@@ -2,6 +2,7 @@
  * The survey of healthy motors. VISITS sets how many, and SEED the first one's seed. STORY=1 prints all that happened
  * in each, so that `SEED=<a failing visit> VISITS=1 STORY=1` shows why it failed.
  */
+import { EXCUSES } from './Excuses';
 import { Visit } from './Visit';
 
 const SEEDS_SHOWN = 5;
@@ -17,7 +18,7 @@ function figures(visits) {
   };
   return [
     `${visits.filter(({ complaints }) => complaints.length > 0).length} of ${visits.length} visits had a complaint.`,
-    `In ${visits.filter(({ hadLateTap }) => hadLateTap).length}, a tap truly timed out behind one long read.`,
+    ...EXCUSES.map((excuse) => `In ${visits.filter(({ excuses }) => excuses.includes(excuse)).length}, ${excuse}.`),
     `Radio operations in a visit's busiest minute: ${spread('inUse')}. In a minute of rest: ${spread('atRest')}.`,
   ];
 }
@@ -43,9 +44,9 @@ export function surveyHealthyMotors(createRig, { visitsInCi }) {
     async () => {
       const visits = [];
       for (let seed = firstSeed; seed < firstSeed + count; seed++) {
-        const { complaints, hadLateTap, operationsAMinute, kind, story } = await new Visit(seed, createRig).play();
+        const { complaints, excuses, operationsAMinute, kind, story } = await new Visit(seed, createRig).play();
         if (process.env.STORY) print([`Seed ${seed}: ${JSON.stringify(kind)}`, ...story]);
-        visits.push({ seed, hadLateTap, operationsAMinute, complaints: [...complaints] });
+        visits.push({ seed, excuses: [...excuses.used], operationsAMinute, complaints: [...complaints] });
       }
       if (process.env.VISITS) print([...figures(visits), ...complaintsOf(visits)]);
       expect(complaintsOf(visits)).toEqual([]);
