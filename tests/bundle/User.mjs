@@ -47,6 +47,11 @@ export class User {
     return this.views.filter(({ isText }) => isText).map(({ text }) => text);
   }
 
+  /** What can be scrolled up and down, which is nothing behind a dialog. */
+  get scrollers() {
+    return (this.byId('dialog')?.shownViews() ?? this.views).filter(({ scrollAxis }) => scrollAxis === 'y');
+  }
+
   /** The frontmost view of this accessible name, or failing that of this text. */
   find(name) {
     const { views } = this;
@@ -101,7 +106,7 @@ export class User {
   /** Reaches a view, by its name or its testID, that a long list builds only when it comes near. */
   async scrollUntil(name) {
     const find = () => this.byId(name) ?? this.find(name);
-    for (const scroller of this.views.filter(({ scrollAxis }) => scrollAxis === 'y')) {
+    for (const scroller of this.scrollers) {
       if (!find()) await this.scroll(scroller, -Infinity);
       while (!find() && (await this.scroll(scroller, this.phone.window.height / 2)));
     }

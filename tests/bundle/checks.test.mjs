@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { assertNone, launch } from './launch.mjs';
+import { assertNone, launch, launchConnected } from './launch.mjs';
 import { layoutFaults } from './layoutFaults.mjs';
 
 describe('the stand-in reports', () => {
@@ -59,6 +59,16 @@ describe('the layout check finds', () => {
       assert.match(layoutFaults(phone).join('\n'), fault);
     });
   }
+
+  test('a dialog that hides its last line although there is room', async () => {
+    const { phone, user } = await launchConnected('ios');
+    await user.tap('About this motor');
+    assertNone(layoutFaults(phone));
+    const dialog = user.byId('dialog');
+    phone.surface.setDirectProps(dialog, { maxHeight: dialog.layout.height - 12 });
+    phone.surface.layOut();
+    assert.match(layoutFaults(phone).join('\n'), /dialog .* is cut off/);
+  });
 
   test('text that its limit of lines cuts short', async () => {
     const { phone, user } = await launch('ios');

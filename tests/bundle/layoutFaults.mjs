@@ -56,9 +56,20 @@ function faultOf(view) {
   return sideways ?? upright ?? (view.isText || view.isInput ? textFaultOf(view) : null);
 }
 
+/** A dialog may scroll only once it has grown to nearly all the height that it is left. */
+function squeezedDialogs({ surface, window, keyboard }) {
+  const room = window.height - window.insets.top - window.insets.bottom - keyboard.height;
+  const hidesContent = ({ scrollAxis, layout, children }) =>
+    scrollAxis === 'y' && children.at(-1).layout.height > layout.height + SLACK;
+  return surface.root
+    .shownViews()
+    .filter((view) => view.role === 'dialog' && view.layout.height < 0.8 * room && view.shownViews().some(hidesContent))
+    .map((dialog) => `The dialog "${nameOf(dialog)}" is cut off, although the screen has room for it`);
+}
+
 /** A sentence for each text, control or drawing on the screen that has no size, is off the side or is cut off. */
 export function layoutFaults(phone) {
-  return phone.surface.root
+  const faults = phone.surface.root
     .shownViews()
     .filter((view) => matters(view) && ![view, ...view.ancestors].some(isTransparent))
     .flatMap((view) => {
@@ -66,4 +77,5 @@ export function layoutFaults(phone) {
       const place = view.ancestors.find(({ props }) => props.testID)?.props.testID;
       return fault ? [`"${nameOf(view)}"${place ? ` in ${place}` : ''} ${fault}`] : [];
     });
+  return [...faults, ...squeezedDialogs(phone)];
 }

@@ -37,6 +37,11 @@ const STEPS = {
     await user.until('closed');
     await user.pass(2000);
   },
+  async 'About this motor'({ user, look }) {
+    await user.tap('About this motor');
+    await look();
+    await user.tap('Done');
+  },
   async opening({ user, controller }) {
     await user.tap('Open', 3000);
     assert.equal(controller.state, 'opening');
@@ -82,8 +87,12 @@ const STEPS = {
     }
     assert.ok(user.byId('verdict'));
   },
+  async 'the details of a run and of the link'({ user }) {
+    await user.tap(await user.scrollUntil(/^Run \d/));
+    await user.tap(await user.scrollUntil('Show link details'));
+  },
   async 'a shared report'({ user, phone }) {
-    await user.tap('Share report', 1500);
+    await user.tap(await user.scrollUntil('Share report'), 1500);
     assert.equal(phone.shared.length, 1);
   },
   async 'a fault'({ user, controller, look }) {
@@ -93,8 +102,20 @@ const STEPS = {
     await user.openTab('Dashboard');
     await look();
     await user.openTab('Diagnostics');
-    await user.tap(await user.scrollUntil(/^Acknowledge/), 1500);
+  },
+  async 'the question before the motor starts'({ user, controller, look }) {
+    controller.autoMode = true;
+    controller.changeWorld({ ambientC: 30 });
+    await user.pass(2000);
+    await user.tap(await user.scrollUntil(/^Acknowledge/));
+    assert.ok(user.byId('dialog'));
+    await look();
+    await user.tap(
+      dialogButtons(user).find(({ label }) => /^Acknowledge/.test(label)),
+      1500,
+    );
     assert.equal(controller.faults.size, 0);
+    await user.tap('Stop', 1500);
   },
   async 'a refused command'({ user, phone, look }) {
     const [motor] = phone.bluetooth.motors;
@@ -214,7 +235,7 @@ export async function walk(world) {
     /** A list builds its rows only as they come near, so each is scrolled to its end and back. */
     const look = async () => {
       glance();
-      for (const scroller of user.views.filter(({ scrollAxis }) => scrollAxis === 'y')) {
+      for (const scroller of user.scrollers) {
         const start = scroller.scroll.y;
         while (scroller.isShown && (await user.scroll(scroller, phone.window.height))) glance();
         if (scroller.isShown) await user.scroll(scroller, start - scroller.scroll.y);
