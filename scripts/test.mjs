@@ -16,7 +16,7 @@ async function stage(name, command, ...args) {
   return isSuccess;
 }
 
-const script = (name, file, ...args) => stage(name, 'node', `scripts/${file}`, ...args);
+const script = (name, file) => stage(name, 'node', `scripts/${file}`);
 const tool = (name, ...args) => stage(name, 'npx', '--no', '--', ...args);
 
 installPackages();
@@ -26,19 +26,20 @@ const bundleTests = readdirSync(path.join(ROOT, 'tests', 'bundle'))
   .map((file) => `tests/bundle/${file}`);
 
 console.log('Running the checks and tests. This takes a few minutes.');
-const exported = script('Export', 'export.mjs');
-
-async function bundlesThenChecks() {
-  if (await exported) await stage('Phone bundles', 'node', '--test', '--test-reporter=spec', ...bundleTests);
-  await script('Types', 'typecheck.mjs');
-  await script('Lint', 'lint.mjs');
+let exported;
+/** The longest go first, so that neither line is left working alone at the end. */
+const waiting = [
+  () => (exported = script('Export', 'export.mjs')),
+  () => tool('Jest', 'jest'),
+  async () => (await exported) && tool('Browser', 'playwright', 'test'),
+  async () => (await exported) && stage('Phone bundles', 'node', '--test', '--test-reporter=spec', ...bundleTests),
+  () => script('Lint', 'lint.mjs'),
+  () => script('Types', 'typecheck.mjs'),
+];
+async function runWaiting() {
+  while (waiting.length > 0) await waiting.shift()();
 }
 
-async function jestThenBrowser() {
-  await tool('Jest', 'jest');
-  if (await exported) await tool('Browser', 'playwright', 'test');
-}
-
-await Promise.all([bundlesThenChecks(), jestThenBrowser()]);
+await Promise.all([runWaiting(), runWaiting()]);
 console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}` : '\nAll passed.');
 process.exitCode = failed.length > 0 ? 1 : 0;
