@@ -138,6 +138,16 @@ describe('findings', () => {
     ['a load that doubles along the travel', { current: (pct) => 1000 + pct * 10 }, []],
     ['a load that steps up and stays', { current: (pct) => (pct > 50 ? 2000 : 1500) }, []],
     ['a dip after the surge', { current: (pct) => (pct < 4 ? 1900 : Math.min(1500, 700 + 35 * pct)) }, []],
+    [
+      'a swing after a hard start',
+      { durationS: 18, current: (pct) => (pct < 6 ? 3900 : pct > 11 && pct < 17 ? 1100 : 800) },
+      [],
+    ],
+    [
+      'a smooth bump',
+      { current: (pct) => 1500 + 600 * Math.cos(Math.min(1, Math.abs(pct - 50) / 15) * (Math.PI / 2)) ** 2 },
+      [expect.stringMatching(/^Tight/)],
+    ],
     ['a ripple', { current: (pct) => 1500 + 300 * Math.sin(pct / 2) }, []],
     ['a position that runs against the state', { position: (pct) => 100 - pct }, ['Position and state disagree']],
     ['one wild reading', { current: (pct) => (pct === 50 ? 3300 : 1000) }, []],
@@ -177,6 +187,19 @@ describe('findings', () => {
   test('a motor that coasts the old way after a reversal does not disagree with its state', () => {
     const coast = [60, 56, 53, 51, 49, 48].map((pct, n) => [n * 250, 'opening', pct, 900]);
     expect(runsOf([[0, 'closing', 62, 900], ...coast, [1500, 'stopped', 48, 0]])[1].findings).toEqual([]);
+  });
+
+  test('a motor that reports seldom and coasts after a Stop is not slow', () => {
+    const moving = [0, 22, 44, 59].map((pct, n) => [n * 2000, 'opening', pct, 900]);
+    const reports = [[0, 'closed', 0, 0], ...moving, [6200, 'stopped', 60, 0]];
+    expect(runsOf(reports, { travelTimeS: 9 })[0].findings).toEqual([]);
+  });
+
+  test('pressing home over several positions is not taken for the running load', () => {
+    expect(fullRun({ current: (pct) => (pct > 94 ? 3900 : 1500) })).toMatchObject({
+      load: { currentMa: 1500 },
+      findings: [],
+    });
   });
 
   test('a motor that says it runs 4 s before it moves is neither stuck nor slow', () => {

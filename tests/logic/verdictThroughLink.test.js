@@ -51,3 +51,10 @@ test.each([12, 60, 300])('a jam is found on a motor of %i s that reports only ch
     positionPct: expect.closeTo(40, -1),
   });
 });
+
+test('a position that runs backwards is said to disagree with the state, and gets no all-clear', async () => {
+  const { clock, live } = await createRig({ motor: { quirks: { positionRunsBackwards: true } } }).connect();
+  await runToEnd(clock, live, 'open');
+  expect(await runToEnd(clock, live, 'close')).toMatchObject({ headline: 'Position and state disagree', next: null });
+  expect(live.history.store.getState()).toMatchObject({ positionDisagrees: true, suggestions: [] });
+});

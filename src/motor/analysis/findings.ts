@@ -6,7 +6,7 @@ import { findHeavier } from './heavier';
 import type { Rise } from './rises';
 import { movedPct, reachedEnd, type Run, type Thresholds } from './run';
 import type { ProfilePoint } from './steps';
-import { areNear, describeStretches, lengthPct, stretchBetween, type Stretch } from './stretch';
+import { areNear, describeStretches, lengthPct, spanOf, stretchBetween, type Stretch } from './stretch';
 import { REPORTS, RISE, SETTING, TRAVEL } from './tuning';
 
 /** The gravest first. A `stall` is any stop on the way that nobody asked for: a jam, a trip or another fault. */
@@ -96,11 +96,15 @@ function heavier(run: NumberedRun, earlier: readonly RecordedRun[], spots: reado
   };
 }
 
-function positionReversed(run: Run): Finding | null {
-  const { direction, fromPct, toPct, durationS, stroke } = run;
-  const wentBack = (direction === 'opening') === (toPct ?? 0) < (fromPct ?? 0) && stroke.length === 0;
-  if (!wentBack || movedPct(run) < REPORTS.longestGapPct) return null;
-  if (durationS < TRAVEL.longestCoastS && !reachedEnd(run)) return null;
+function positionReversed(run: NumberedRun): Finding | null {
+  const { direction, fromPct, toPct, durationS, stroke, maxOpenPct } = run;
+  if (fromPct === null || toPct === null) return null;
+  const wentBackPct = direction === 'opening' ? fromPct - toPct : toPct - fromPct;
+  if (wentBackPct < REPORTS.longestGapPct || lengthPct(spanOf(stroke)) > TRAVEL.samePlacePct) return null;
+  const mayHaveCoasted = durationS < TRAVEL.longestCoastS && !reachedEnd(run);
+  // Told to open from beyond a lowered limit, a motor comes back to that limit.
+  const cameBackToLimit = direction === 'opening' && toPct >= (maxOpenPct ?? 100) - TRAVEL.samePlacePct;
+  if (mayHaveCoasted || cameBackToLimit) return null;
   return {
     kind: 'positionReversed',
     title: 'Position and state disagree',

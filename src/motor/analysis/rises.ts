@@ -78,7 +78,7 @@ const meanLevel = (points: readonly Point[]) => mean(points.map((point) => point
 const spacingPctOf = (points: readonly Point[]) => median(differences(points.map((point) => point.positionPct)));
 
 const sideCountOf = (points: readonly Point[]) =>
-  Math.max(2, Math.round(Math.min(RISE.sidePct / spacingPctOf(points), points.length / 7)));
+  Math.max(2, Math.round(Math.min(RISE.sidePct / spacingPctOf(points), points.length * RISE.sideShare)));
 
 /** Tries windows of every width along the travel, and gives the one that stands out most surely. */
 function strongestRise(points: readonly Point[], sideCount: number, spacingPct: number) {
@@ -129,7 +129,8 @@ function raisedEnd(points: readonly Point[], sideCount: number): Rise | null {
   const edge = highest([...points.keys()], (index) => Math.abs(stepAt(index))) ?? 0;
   const height = Math.abs(stepAt(edge));
   const raised = stepAt(edge) > 0 ? points.slice(edge) : points.slice(0, edge);
-  const isSharp = Math.max(Math.abs(stepAt(edge - sideCount)), Math.abs(stepAt(edge + sideCount))) < height / 3;
+  const isSharp =
+    Math.max(Math.abs(stepAt(edge - sideCount)), Math.abs(stepAt(edge + sideCount))) < height / RISE.atEndTimesSteeper;
   const isTight = height >= Math.log1p(RISE.atEnd) && lengthPct(spanOf(raised)) >= RISE.atEndPct;
   return isSharp && isTight && raised.length < points.length / 2 ? riseOf(raised, height) : null;
 }

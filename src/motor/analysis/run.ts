@@ -86,10 +86,14 @@ function loadOf(steps: readonly Step[]): ProfilePoint | null {
   return highest(lasting, (point) => point.currentMa) ?? null;
 }
 
-function fullTravelOf(steps: readonly Step[], secondsPerPct: number): Run['fullTravel'] {
+function fullTravelOf(steps: readonly Step[], ending: RunEnding, limitPct: number): Run['fullTravel'] {
+  // A motor that is told to stop coasts, which is not its pace.
+  const coastS = ending === 'stopped' || ending === 'reversed' ? TRAVEL.longestCoastS : 0;
+  const driven = steps.filter((step) => step.arrivedS <= (steps.at(-1)?.leftS ?? 0) - coastS);
+  const secondsPerPct = secondsPerPctOf(driven);
   // From its first movement, because a motor may say that it runs well before it does.
-  const [first, last] = [steps[1], steps.at(-1)];
-  if (!first || !last) return null;
+  const [first, last] = [driven[1], driven.at(-1)];
+  if (!first || !last || !secondsPerPct || last.progressPct < TRAVEL.shortestTimed * limitPct) return null;
   const unseenPct = 100 - (last.progressPct - first.progressPct);
   return { cruisingS: 100 * secondsPerPct, overallS: last.arrivedS - first.arrivedS + unseenPct * secondsPerPct };
 }
@@ -169,11 +173,10 @@ export function measureRun(recording: RunRecording, { ending, report }: RunEnd, 
     ['noPosition', steps.length === 0],
     ['noCurrent', read.length === 0],
     ['short', wentPct < TRAVEL.shortestTimed * limitPct && steadyPct < TRAVEL.shortestTested * limitPct],
-    ['fewReports', travel.length < 7 || sum(seen.map(lengthPct)) < lengthPct(searched) / 2],
+    ['fewReports', travel.length < REPORTS.fewestPositions || sum(seen.map(lengthPct)) < lengthPct(searched) / 2],
     ['uneven', isUneven],
   ];
   const untested = reasons.find(([, applies]) => applies)?.[0] ?? null;
-  const isTimed = !standstill && (steps.at(-1)?.progressPct ?? 0) >= TRAVEL.shortestTimed * limitPct;
   const hasHole = seenOver([fromPct ?? 0, toPct ?? 0, ...steps.map((step) => step.positionPct)]).length > 1;
 
   return {
@@ -190,7 +193,7 @@ export function measureRun(recording: RunRecording, { ending, report }: RunEnd, 
     untested,
     rises: untested ? [] : rises.filter((rise) => !swinging.some((step) => contains(rise.stretch, step.positionPct))),
     standstill,
-    fullTravel: isTimed && secondsPerPct ? fullTravelOf(steps, secondsPerPct) : null,
+    fullTravel: standstill ? null : fullTravelOf(steps, ending, limitPct),
     ...currentsOf(recording, timesS, phases),
   };
 }

@@ -12,6 +12,8 @@ export const REPORTS = {
   queuedWithinMs: 30,
   /** A tight spot could hide in a longer gap between readings. */
   longestGapPct: 10,
+  /** A rise needs a side on either hand, and some more travel to show how far the current swings. */
+  fewestPositions: 7,
   /** With readings this far apart, a tight spot may get only one of them. */
   sparsePct: 4,
   /** A lone reading this far above both neighbours is electrical noise. */
@@ -44,7 +46,7 @@ export const PHASES = {
 
 export const RISE = {
   /** The healthy recorded drives swell by less than this share. */
-  tight: 0.225,
+  tight: 0.24,
   /** A smaller swell is no finding, but one that comes and goes shows that there is wind. */
   swell: 0.1,
   /** A rise must be this many times as high as the current swings elsewhere in the same run. */
@@ -64,12 +66,16 @@ export const RISE = {
   /** A side errs by the shape of the load as well as by noise. Without this, two tight spots pass for one wide one. */
   sideDoubt: 2,
   /** A rise fades out over about this share of its width, which its sides keep clear of. */
-  skirtShare: 1 / 6,
+  skirtShare: 0.2,
   /** Anything wider leaves too little travel beside it to tell it from the mechanism's own shape. */
   widestPct: 45,
+  /** On a short travel, a side is no more than this share of it. */
+  sideShare: 1 / 7,
   /** A tight stretch that reaches an end has one side only, so it needs a higher step, and more length than a seal. */
   atEnd: 0.3,
   atEndPct: 14,
+  /** Its step must be this many times steeper than the load next to it, or it is only the mechanism's shape. */
+  atEndTimesSteeper: 3,
   /** More than this in one run is ripple or wind. */
   mostPerRun: 4,
   /** Where a rise of this share would be lost in the swing, the run has tested nothing. */
@@ -112,7 +118,7 @@ export const TRAVEL = {
   shortestTested: 0.2,
   /** A run must cover this share of the opening limit to show the pace of the whole travel. */
   shortestTimed: 0.5,
-  /** A motor that reverses may coast the wrong way for 1.5 s, so only a longer run shows a reversed position. */
+  /** A motor may coast for 1.5 s after a Stop or a reversal, and a slow report takes as long again to show it. */
   longestCoastS: 3,
 };
 
