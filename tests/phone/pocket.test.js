@@ -82,6 +82,15 @@ describe('going to the background', () => {
     expect((await rig.clock.result(saving, 500)).fields).toMatchObject([{ fate: 'accepted' }]);
   });
 
+  test('finishes a save that is queued among the subscriptions of a Refresh', async () => {
+    const rig = await createPhoneRig({ motor: { dialect: DIALECTS.quiet } }).connect();
+    void rig.actions.refresh();
+    void rig.actions.saveConfig({ maxOpenPct: 60 });
+    rig.setAway(true);
+    await rig.clock.advance(2000);
+    expect(rig.radio.connectedDevices).toEqual([]);
+  });
+
   test('does not wait there for a setpoint that is reported only now and then', async () => {
     const rig = await createPhoneRig({ motor: { quirks: { environmentEveryMs: 60_000 } } }).connect();
     void rig.actions.saveThermostat({ setpointC: 26 });

@@ -13,7 +13,7 @@ import type { Transport } from './Transport';
 
 interface Read {
   startedAtMs: number;
-  packetsNotifiedBefore: number;
+  reportsNotifiedBefore: number;
   assembler: MessageAssembler;
   pieces: string[];
   damage: Assembled[];
@@ -70,7 +70,7 @@ export class ChannelReader {
   private begin(): Read {
     return {
       startedAtMs: this.transport.life.now(),
-      packetsNotifiedBefore: this.subscription.packets,
+      reportsNotifiedBefore: this.subscription.reports,
       assembler: new MessageAssembler(),
       pieces: [],
       damage: [],
@@ -84,7 +84,7 @@ export class ChannelReader {
     const { assembler, pieces, startedAtMs } = read;
     this.longestPieceBytes = Math.max(this.longestPieceBytes ?? 0, piece.length);
     // What has been notified meanwhile is at least as new.
-    if (this.subscription.packets > read.packetsNotifiedBefore) return false;
+    if (this.subscription.reports > read.reportsNotifiedBefore) return false;
 
     // Most servers cannot go on where the last read ended, and give the same first 512 bytes again.
     const text = new TextDecoder().decode(piece);

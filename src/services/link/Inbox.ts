@@ -1,7 +1,7 @@
 import type { Channel, ReadingChannel } from '../../motor/profile';
 import { decode, decodeFaultsSoFar } from '../../motor/protocol/codec';
 import type { Assembled, MessageAssembler } from '../../motor/protocol/framing';
-import type { Fault, Reply, Reports } from '../../motor/protocol/messages';
+import type { Decoded, Fault, Reply, Reports } from '../../motor/protocol/messages';
 import type { Clock } from '../clock';
 import type { LinkLog } from './LinkLog';
 
@@ -28,18 +28,22 @@ export class Inbox {
     private readonly onReply: (reply: Reply) => void,
   ) {}
 
-  /** @param readAtMs when the read began; null for a notification */
-  take(channel: Channel, assembled: Assembled, readAtMs: number | null = null): void {
+  /**
+   * @param readAtMs when the read began; null for a notification
+   * @returns what it turned out to be
+   */
+  take(channel: Channel, assembled: Assembled, readAtMs: number | null = null): Decoded<unknown>['kind'] {
     const decoded = assembled.kind === 'json' ? decode(channel, assembled.json) : assembled;
     if (decoded.kind === 'damaged') this.log.damaged(channel, assembled.text, decoded.cause);
     else this.log.received(channel, assembled.text, decoded.kind === 'reply');
 
     // A reply that is read is only the characteristic's last value, from who knows when.
     if (decoded.kind === 'reply' && readAtMs === null) this.onReply(decoded.reply);
-    if (channel === 'command') return;
+    if (channel === 'command') return decoded.kind;
     if (decoded.kind === 'damaged') this.listener?.lost(channel, decoded.cause);
     if (decoded.kind === 'report')
       this.listener?.report(channel, decoded.report, decoded.unread, readAtMs ?? this.clock.now());
+    return decoded.kind;
   }
 
   /** A long fault list can take many seconds, and its first fault must block the motor at once. */
@@ -51,8 +55,10 @@ export class Inbox {
   /** For a value of which no read gives more than the start. That is of use only in a list of faults. */
   takeCutValue(channel: ReadingChannel, text: string, readAtMs: number): void {
     const entries = channel === 'faults' ? decodeFaultsSoFar(text) : [];
-    if (entries.length === 0)
-      return this.take(channel, { kind: 'damaged', cause: 'it is cut short or not JSON', text });
+    if (entries.length === 0) {
+      this.take(channel, { kind: 'damaged', cause: 'it is cut short or not JSON', text });
+      return;
+    }
     this.log.received(channel, text);
     this.listener?.report('faults', { entries, complete: false, isCut: true }, [], readAtMs);
   }

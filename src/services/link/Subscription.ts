@@ -9,7 +9,8 @@ import type { Transport } from './Transport';
 
 /** Keeps one characteristic notifying, and turns its packets into messages. */
 export class Subscription {
-  packets = 0;
+  /** How many reports it has carried, whole or damaged. */
+  reports = 0;
   packetAtMs = -Infinity;
   /** Whether a packet came straight after it was first turned on. */
   wasAnswered = false;
@@ -59,7 +60,7 @@ export class Subscription {
     // Turning it off first takes a round trip too, and so does the subscription to replies that leads the set-up.
     const roundTrips = this.isOn || !isReady ? 2 : 1;
     this.isRenewal = this.isOn;
-    const packetsBefore = this.packets;
+    const lastPacketAtMs = this.packetAtMs;
     watchdog.begin(name, roundTrips);
     this.subscribedAtMs = life.now();
     this.stopMonitor?.();
@@ -78,7 +79,7 @@ export class Subscription {
     });
     if (watchdog.isLatestFirstTry(name)) {
       // An Open handed over behind a subscription that pairing holds up would run late. A moving motor's Stop matters more.
-      if (this.packets > packetsBefore) watchdog.gotThrough();
+      if (this.packetAtMs > lastPacketAtMs) watchdog.gotThrough();
       else if (transport.isMotorMoving) watchdog.ruleOutPairing();
       else await this.readShortValue();
     }
@@ -89,14 +90,13 @@ export class Subscription {
     const { channel, inbox, assembler } = this;
     const { life, queue, watchdog } = this.transport;
     if (life.ended) return;
-    this.packets++;
     this.packetAtMs = life.now();
     this.failuresInARow = 0;
     const sinceMs = this.packetAtMs - this.subscribedAtMs;
     this.wasAnswered ||= !this.isRenewal && sinceMs < TIME_LIMITS.report + 2 * watchdog.roundTripMs;
 
     const messages = assembler.push(packet);
-    messages.forEach((message) => inbox.take(channel, message));
+    for (const message of messages) if (inbox.take(channel, message) !== 'reply') this.reports++;
     inbox.takeStart(channel, assembler);
     if (assembler.isMidMessage && !this.fragmentLimit.isSet) this.fragmentLimit.set(TIME_LIMITS.report);
     if (messages.length === 0) return;

@@ -96,7 +96,8 @@ export class Readings {
     this.longestMovingGapMs = Math.max(this.longestMovingGapMs, gapMs);
     if (moves && !this.movingSilence.isSet) this.movingSilence.set(TIME_LIMITS.movingSilence);
     // On a slow tick, a short run shows only as one state of rest after another.
-    if (!moves && last && (wasMoving || status.state !== last.state)) void this.recover('runEnded');
+    const hasComeToRest = !moves && (wasMoving || status.state !== last?.state);
+    if (hasComeToRest && now.heardOn.includes('counters')) void this.recover('runEnded');
     const hasChanged = last !== null && (status.state !== last.state || status.autoMode !== last.autoMode);
     if (hasChanged && this.watches.status.isBeingChecked) void this.recover('statusWasMissed');
     const wasNotified = connection.lastNotifiedAtMs >= now.statusAtMs;

@@ -109,7 +109,8 @@ export class RequestTracker {
     const evidence = this.evidenceOf(attempt);
     const { kind } = evidence.state.freshness[command.confirmedOn];
     const isInDoubt = !!troubleWith(delivery.outcome) || kind === 'overdue' || kind === 'unreadable';
-    const earlierReportStands = evidence.isAccepted || (delivery.isFinished && !isInDoubt);
+    const mayYetChange = command.isRun && evidence.isEarlierRunAwaited;
+    const earlierReportStands = evidence.isAccepted || (delivery.isFinished && !isInDoubt && !mayYetChange);
     return (
       !cannotTakeEffect(delivery.outcome) &&
       (evidence.hasNewReport || earlierReportStands) &&
@@ -159,6 +160,7 @@ export class RequestTracker {
     if (command.confirmedOn !== 'status') {
       // In the background the motor has not had its time.
       if (session.state.isInBackground) return false;
+      if (troubleWith(delivery.outcome)) watch.doubt();
       // A value that is stored even later will correct the screen.
       session.life.after(TIME_LIMITS.lateEffect, () => void watch.check());
       return watch.check();

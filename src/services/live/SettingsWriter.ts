@@ -79,7 +79,7 @@ export class SettingsWriter {
     const { outcome } = sent;
     if (sent.isConfirmed) return true;
     if (outcome?.result === 'withdrawn') session.notify({ title: 'Clock not set', detail: STOP_CAME_FIRST });
-    else if (!this.tellTrouble('deviceClock', outcome) && !isCurrent(session.state, 'config')) {
+    else if (!this.tellTrouble('deviceClock', outcome) && session.state.freshness.config.kind === 'overdue') {
       session.notify({ title: 'Clock not confirmed', detail: "The motor's clock could not be read back. Try again." });
     }
     return sent.isChecked;

@@ -18,6 +18,8 @@ export function watchForThePast({ rig, violate }) {
 /** For each channel, what the screen shows and what the motor holds. Position and current change too fast to compare. */
 function comparisons({ rig: { state }, motor: { controller } }) {
   const { settings } = controller;
+  // A list that says "at least" claims only its first faults.
+  const faultsClaimed = state.isFaultListCut ? state.faults.length : Infinity;
   return {
     status: [
       [state.status?.state, state.status?.autoMode],
@@ -27,7 +29,7 @@ function comparisons({ rig: { state }, motor: { controller } }) {
       [state.environment?.ambientTempC, state.environment?.setpointC],
       [controller.lastAmbientC, settings.setpointC],
     ],
-    faults: [state.faults?.map(({ code }) => code), [...controller.faults.keys()]],
+    faults: [state.faults?.map(({ code }) => code), [...controller.faults.keys()].slice(0, faultsClaimed)],
     config: [state.config?.overcurrentMa, settings.overcurrentMa],
   };
 }
