@@ -5,7 +5,6 @@ import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSw
 
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import { useHasLasted } from '../../hooks/useHasLasted';
 import { useShownStore } from '../../hooks/useShownStore';
 import { percent, withUnit } from '../../motor/wording/format';
 import { timeWithDay } from '../../motor/wording/timeOfDay';
@@ -19,7 +18,7 @@ import { LastVisitLine } from './LastVisitLine';
 import type { RecordTask } from './RecordDialogs';
 import { SwipeActions } from './SwipeActions';
 
-interface FaceProps {
+interface Props {
   record: DeviceRecord;
   name: string;
   nowWallMs: number;
@@ -29,14 +28,6 @@ interface FaceProps {
   onTask(task: RecordTask): void;
 }
 
-interface Props extends FaceProps {
-  index: number;
-}
-
-/** A swipe costs more to mount than its row. So that launch does not wait, the rows get theirs one after another. */
-const SWIPE_TURN_MS = 20;
-const TURNS = 20;
-
 const MINUTE_MS = 60_000;
 
 function lastSeen(iso: string | null, nowWallMs: number): string {
@@ -45,7 +36,7 @@ function lastSeen(iso: string | null, nowWallMs: number): string {
   return `Last seen ${nowWallMs - wallMs < MINUTE_MS ? 'just now' : moment(wallMs).from(nowWallMs)}`;
 }
 
-function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask }: FaceProps) {
+function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask }: Props) {
   const { id } = record;
   const { scanner, lastVisits } = useServices();
   const heard = useShownStore(scanner.store, (state) => state.nearby.get(id));
@@ -96,13 +87,11 @@ function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask
   );
 }
 
-export const SavedRow = memo(function SavedRow({ index, ...faceProps }: Props) {
-  const { record, name, openRowRef, onTask } = faceProps;
-  const canSwipe = useHasLasted(true, ((index % TURNS) + 1) * SWIPE_TURN_MS);
-  if (!canSwipe) return <Face {...faceProps} />;
+export const SavedRow = memo(function SavedRow(props: Props) {
+  const { record, name, openRowRef, onTask } = props;
   return (
     <SwipeActions name={name} openRowRef={openRowRef} onAction={(kind) => onTask({ kind, record, name })}>
-      <Face {...faceProps} />
+      <Face {...props} />
     </SwipeActions>
   );
 });
