@@ -56,12 +56,23 @@ describe('sorting', () => {
     expect(topRow('nearby')).toBe('Coop door');
   });
 
-  test('the Device list listens before it sorts, takes no tap meanwhile, and stores no order', async () => {
+  test('a row can be chosen while the sort listens, and the order then stays', async () => {
+    const { radio } = await launchSaved();
+    motorsOf(radio)[2].rssi = -35;
+    await tap('Sort nearest first');
+    await tap(/^Coop door, In range/, 2500);
+    expect(screen.getByTestId('device-name')).toHaveTextContent('Coop door');
+    await tap('Back', 1000);
+    expect(topRow('saved')).toBe('Roof vent');
+  });
+
+  test('the Device list listens before it sorts, takes no tap as the rows move, and stores no order', async () => {
     const { radio } = await launchSaved();
     expect(within(button(/^Skylight, In range/)).getByText(/^-\d+ dBm$/)).toBeOnTheScreen();
     motorsOf(radio)[2].rssi = -35;
     await tap('Sort nearest first');
-    await tap(/^Roof vent, In range/, 2500);
+    while (screen.queryByText('Listening')) await pass(100);
+    await tap(/^Roof vent, In range/, 1000);
     expect(radio.connectedDevices).toEqual([]);
     expect(topRow('saved')).toBe('Skylight');
     expect((await stored()).map(({ nickname }) => nickname)).toEqual(['Roof vent', 'Coop door', 'Skylight']);

@@ -29,7 +29,7 @@ export function SortableList({ title, ids, columns, renderRow, ...listProps }: P
   const cannotListen = useStore(useServices().scanner.store, isObstructed);
   const list = useRef<FlashListRef<string>>(null);
   const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
-  const { orderedIds, isSorted, isListening, sort, sortNow } = useNearestFirst(ids, toTop);
+  const { orderedIds, isSorted, isListening, hasJustMoved, sort, sortNow } = useNearestFirst(ids, toTop);
 
   const sortButton = isListening ? (
     <Button title="Listening" label="Stop listening and sort" busy onPress={sortNow} />
@@ -46,7 +46,7 @@ export function SortableList({ title, ids, columns, renderRow, ...listProps }: P
     <>
       <SectionHeader title={`${title}: ${ids.length}`} action={sortButton} />
       <Announcement text={isSorted && !isListening ? 'Sorted nearest first' : ''} />
-      <View style={[page.fill, isListening && styles.aboutToMove]}>
+      <View style={[page.fill, hasJustMoved && styles.justMoved]}>
         <FlashList
           {...listProps}
           ref={list}
@@ -62,4 +62,5 @@ export function SortableList({ title, ids, columns, renderRow, ...listProps }: P
   );
 }
 
-const styles = StyleSheet.create({ aboutToMove: { opacity: 0.4, pointerEvents: 'none' } });
+// A finger that was on its way to one row must not open the motor that has taken its place.
+const styles = StyleSheet.create({ justMoved: { opacity: 0.4, pointerEvents: 'none' } });
