@@ -64,6 +64,19 @@ test('a motor that never reported is not called closed', async () => {
   expect(remembered(rig)).toMatchObject({ kind: 'unknown', words: 'Position not reported' });
 });
 
+test('a Close that a motor takes without a report is remembered as told', async () => {
+  const rig = await visit((each) => run(each, 'close', 15_000), { motor: { dialect: DIALECTS.minimal } });
+  expect(remembered(rig)).toMatchObject({ kind: 'moving', words: 'Told to close' });
+});
+
+test('a visit in which the motor reports nothing keeps what was seen before', async () => {
+  const rig = await visit((each) => run(each, 'open', 40_000), { motor: { dialect: DIALECTS.quiet } });
+  await rig.clock.advance(1000);
+  await rig.connect();
+  rig.live.close();
+  expect(remembered(rig)).toMatchObject({ words: 'Open, Auto off' });
+});
+
 test('the time is when the motor was last known to be so, not when its screen was left', async () => {
   let lostAtWallMs;
   const rig = await visit(async ({ clock, radio }) => {

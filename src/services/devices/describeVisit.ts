@@ -21,7 +21,8 @@ function place(status: Status | null): VisitWords {
 
 /** A run that had been asked for, or had not ended. */
 function unfinishedRun(state: LiveState): string | null {
-  const { tapped, status } = state;
+  const { status, sentUnreported } = state;
+  const tapped = state.tapped ?? (status ? null : sentUnreported);
   const when = isCurrent(state, 'status') ? 'when you left' : 'when last heard';
   const motion = status?.state;
   if (tapped === 'open' && motion !== 'opening' && motion !== 'open') return 'Told to open';

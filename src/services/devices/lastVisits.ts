@@ -23,7 +23,10 @@ export function rememberVisits(motor: LiveMotor, devices: SavedDevices, notices:
     if (isCurrent(before, 'status')) seenAtWallMs = clock.wallMs();
     if (before.deviceId === null || before.deviceId === deviceId) return;
     const words = describeVisit(before);
-    if (words) remember(before.deviceId, { ...words, atWallMs: seenAtWallMs ?? clock.wallMs() });
+    const earlier = store.getState().get(before.deviceId);
+    // A motor that reports only changes may say nothing in a whole visit, which leaves the last sight of it standing.
+    const addsNothing = earlier && earlier.kind !== 'trouble' && words?.kind === 'unknown' && !before.status;
+    if (words && !addsNothing) remember(before.deviceId, { ...words, atWallMs: seenAtWallMs ?? clock.wallMs() });
     seenAtWallMs = null;
   });
 
