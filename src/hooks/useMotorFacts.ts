@@ -6,7 +6,7 @@ import { phoneTime } from '../motor/protocol/zonedTime';
 import type { MotorFacts } from '../motor/rules/motorFacts';
 import type { SummaryFacts } from '../motor/wording/summary';
 import { hasEdits } from '../services/drafts/Drafts';
-import { allowingForSave, factsOf, motorTimeAt, reportedFacts } from '../services/factsOf';
+import { allowingForSaves, factsOf, motorTimeAt, reportedFacts, unreportedSaves } from '../services/factsOf';
 import { ambientOf, blockOf, isCurrent, offers, type LiveState } from '../services/live/state';
 import { useDrafts, useDraftState } from './useDrafts';
 import { useLive } from './useLive';
@@ -23,7 +23,6 @@ function selectFacts(live: LiveState) {
     positionPct: isMoving(live.status?.state) ? null : facts.positionPct,
     listedFaults: live.faults,
     unreadableFaults: live.unreadableFaults,
-    isFaultListCut: live.isFaultListCut,
     block: blockOf(live),
     canSwitchAuto: offers(live, 'auto'),
     isTemperatureUnread: isCurrent(live, 'environment') && ambientOf(live) === null,
@@ -35,13 +34,13 @@ function selectFacts(live: LiveState) {
 export function useMotorFacts(): SummaryFacts {
   const { clock } = useServices();
   const reported = useLive(useShallow(selectFacts));
+  const sent = useDraftState(useShallow(unreportedSaves));
   const needsClock = useDraftState((drafts) => hasEdits(drafts.schedule)) || reported.schedule?.enabled !== false;
   const now = useSampled((nowMs) => ({ nowMs, phone: phoneTime(clock.wallMs()) }), CLOCK_SAMPLE_MS, needsClock);
   const motorTime = useLive(useShallow((live) => motorTimeAt(live, now.nowMs)));
   const positionDisagrees = usePositionDisagrees();
-  const thermostat = useDraftState((drafts) => drafts.thermostat);
   const positionPct = positionDisagrees ? null : reported.positionPct;
-  return allowingForSave(thermostat, { ...reported, positionPct, motorTime, phoneTime: now.phone, positionDisagrees });
+  return allowingForSaves(sent, { ...reported, positionPct, motorTime, phoneTime: now.phone, positionDisagrees });
 }
 
 /** The same at the moment of a tap, with no render in between. */
@@ -50,7 +49,12 @@ export function useFactsAtTap(): () => MotorFacts {
   const drafts = useDrafts();
   const positionDisagrees = usePositionDisagrees();
   return () => {
-    const facts = allowingForSave(drafts.store.getState().thermostat, factsOf(motor.store.getState(), clock.now()));
-    return positionDisagrees ? { ...facts, positionPct: null } : facts;
+    const saves = drafts.store.getState();
+    const facts = allowingForSaves(unreportedSaves(saves), factsOf(motor.store.getState(), clock.now()));
+    return {
+      ...facts,
+      positionPct: positionDisagrees ? null : facts.positionPct,
+      schedule: saves.schedule.isSaving ? null : facts.schedule,
+    };
   };
 }

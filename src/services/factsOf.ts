@@ -1,6 +1,7 @@
 import type { Schedule } from '../motor/protocol/messages';
+import type { Settings } from '../motor/protocol/settings';
 import { demandOf, type MotorFacts } from '../motor/rules/motorFacts';
-import type { Draft } from './drafts/Drafts';
+import type { Draft, DraftsState } from './drafts/Drafts';
 import { ambientOf, isAcknowledging, isCurrent, motorTimeOf, offers, type LiveState } from './live/state';
 
 const NO_SCHEDULE: Schedule = { enabled: false, openTime: null, closeTime: null };
@@ -42,8 +43,19 @@ export const factsOf = (live: LiveState, nowMs: number): MotorFacts => ({
   motorTime: motorTimeAt(live, nowMs),
 });
 
-/** Until the motor reports a thermostat save, it may be following either band. Where they differ, neither is relied on. */
-export function allowingForSave<Facts extends MotorFacts>({ isSaving, sent, result }: Draft, facts: Facts): Facts {
-  const isUnreported = isSaving || result?.fields.some(({ fate }) => fate === 'accepted' || fate === 'unconfirmed');
-  return isUnreported && demandOf({ ...facts, ...sent }) !== demandOf(facts) ? { ...facts, setpointC: null } : facts;
+const isUnreported = ({ isSaving, result }: Draft) =>
+  isSaving || result?.fields.some(({ fate }) => fate === 'accepted' || fate === 'unconfirmed');
+
+/** The values that have been sent to the motor, and that it has not reported back yet. */
+export const unreportedSaves = (drafts: DraftsState): Partial<Settings> =>
+  Object.assign({}, ...Object.values(drafts).map((draft) => isUnreported(draft) && draft.sent));
+
+/** Such a value may take effect before the next tap does, so the reported one cannot be relied on. */
+export function allowingForSaves<Facts extends MotorFacts>(sent: Partial<Settings>, facts: Facts): Facts {
+  return {
+    ...facts,
+    maxOpenPct: sent.maxOpenPct ?? facts.maxOpenPct,
+    lowBatteryPct: 'lowBatteryPct' in sent ? null : facts.lowBatteryPct,
+    setpointC: demandOf({ ...facts, ...sent }) === demandOf(facts) ? facts.setpointC : null,
+  };
 }

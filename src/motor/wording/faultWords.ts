@@ -20,7 +20,6 @@ export interface ListedFaults {
   listedFaults: readonly Fault[] | null;
   /** How many more have a code that cannot be read. */
   unreadableFaults: number;
-  isFaultListCut: boolean;
 }
 
 export const isBlockedByFault = ({ listedFaults, unreadableFaults }: ListedFaults) =>
@@ -31,13 +30,11 @@ function wordsFor(fault: Fault, isMoving: boolean): string {
   return isRunFault(fault) && !fault.acknowledged && !isMoving ? `Stopped: ${words}` : capitalised(words);
 }
 
-/** The fault that matters most, and how many more there are. Null if there is none. */
-export function faultHeadline(list: ListedFaults, isMoving: boolean): string | null {
-  const { listedFaults, unreadableFaults, isFaultListCut } = list;
-  const others = (listedFaults?.length ?? 0) + unreadableFaults - 1;
-  if (others < 0) return null;
+/** The fault that matters most, and whether there are others. Null if there is none. */
+export function faultHeadline({ listedFaults, unreadableFaults }: ListedFaults, isMoving: boolean): string | null {
+  const count = (listedFaults?.length ?? 0) + unreadableFaults;
+  if (count === 0) return null;
   const fault = listedFaults?.find((each) => !each.acknowledged) ?? (unreadableFaults > 0 ? null : listedFaults?.[0]);
   const words = fault ? wordsFor(fault, isMoving) : 'Fault with an unreadable code';
-  if (others === 0) return words;
-  return `${words}, and ${isFaultListCut ? 'at least ' : ''}${others} more ${others > 1 ? 'faults' : 'fault'}`;
+  return count === 1 ? words : `${words}, and ${count === 2 ? 'another fault' : 'other faults'}`;
 }

@@ -96,15 +96,16 @@ function outlookOf(facts: SummaryFacts, warning: Summary['warning']): (string | 
   const ifTurnedOn = autoOnWarning(facts);
   if (block || state === 'fault') {
     const start = autoMode ? autoStart(facts) : null;
-    return [ifTurnedOn ?? (start?.heldBy ? describeStart('Auto', start) : null)];
+    return [ifTurnedOn ?? (start?.isCertain && start.heldBy ? describeStart('Auto', start) : null)];
   }
   if (warning?.kind === 'noTemperature') return [scheduleLine(facts)];
   const auto = autoMode === null ? 'Auto may be on or off.' : autoMode ? autoOnLine(facts) : autoOffLine(facts);
   if (warning) return [ifTurnedOn ?? auto];
-  const run = state && isRunning(facts) ? `${capitalised(state)}.` : null;
-  if (!ifTurnedOn) return [run, scheduleLine(facts), auto];
+  const isWorthNaming = isRunning(facts) || state === 'closed' || (state === 'open' && !isBeyondLimit(facts));
+  const place = state && isWorthNaming ? `${capitalised(state)}.` : null;
+  if (!ifTurnedOn) return [place, scheduleLine(facts), auto];
   // With large text only the first lines are in view beside the switch, so what it would start comes first.
-  return [run, autoMode === false ? 'Auto is off.' : null, ifTurnedOn, scheduleLine(facts)];
+  return [place, autoMode === false ? 'Auto is off.' : null, ifTurnedOn, scheduleLine(facts)];
 }
 
 export function summarise(facts: SummaryFacts): Summary {
