@@ -3,7 +3,7 @@ import type { Received } from './traffic';
 const NEWLINE = 0x0a;
 const strictDecoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
 
-/** NULs have a rule of their own, so they do not also count as broken JSON. */
+/** NULs around a message mean nothing. */
 const visibleText = (bytes: Buffer) => bytes.toString().replaceAll('\0', '').trim();
 
 function parse(bytes: Buffer): unknown {

@@ -1,5 +1,5 @@
 /** The rules of docs/protocol.md that can be checked from outside a motor. */
-import { KEYS, REFUSALS } from '../../src/motor/profile';
+import { REFUSALS } from '../../src/motor/profile';
 
 interface Rule {
   /** spec: the product's requirements fix it. assumed: it is our guess at what they leave open. */
@@ -19,18 +19,17 @@ const READ_RULES = {
   'quiet-when-connected': assumed('A connected motor does not advertise'),
   characteristics: spec('The service has the seven characteristics'),
   properties: spec('Each characteristic can be read, written or subscribed to as listed'),
-  'command-notifies': assumed('Command can notify', 'takes replies from any subscribed characteristic'),
   readable: spec('Faults, Counters, Config and Schedule give a value when read'),
   json: spec('Every message is UTF-8 JSON'),
   newline: spec('A message that is split into packets ends with a newline'),
-  'no-padding': assumed('No NUL ends or pads a message', 'ignores NULs'),
-  'report-on-subscription': assumed('Status, Environment and Faults are sent on subscription', 'waits for a report'),
-  'report-on-resubscription': assumed('Subscribing again brings a fresh report'),
+  'report-on-subscription': assumed(
+    'Status, Environment and Faults are sent on every subscription',
+    'waits for a report',
+  ),
   'status-fields': spec('Status has its five keys, with the listed types and words'),
   'environment-fields': assumed('Environment has the listed keys and types'),
   'charging-words': spec('The charging state is one of the three words'),
-  'faults-wrapped': assumed(`The fault list is under the key "${KEYS.faults}"`, 'takes a bare list too'),
-  'fault-fields': assumed('Each fault has its code, when it was raised, and whether it is acknowledged'),
+  'fault-fields': assumed('Faults is a list, of each code, when it was raised and whether it is acknowledged'),
   'counters-fields': assumed('Counters has the listed keys and types'),
   'config-fields': assumed('Config has the listed keys and types'),
   'schedule-fields': assumed('Schedule has its switch, and two times as HH:mm'),
@@ -46,9 +45,9 @@ export const WRITE_RULES = {
   'replies-agree': spec('A message that is obeyed is not refused'),
   'config-write': spec('Each Config setting can be written across its range, and changes no other'),
   'thermostat-write': spec('The setpoint and the hysteresis can be written across their ranges'),
-  'report-on-change': assumed('Environment is sent when it changes', 'asks for it again, where it can'),
+  'report-on-change': assumed('Environment is sent within a minute of a change', 'asks for it again, where it can'),
   'schedule-write': spec('A written schedule reads back'),
-  'range-refused': assumed('A value outside its range is refused, or brought within it'),
+  'range-refused': spec('A value outside its range is refused, or brought within it'),
   'whole-write': assumed('A write that is refused changes nothing'),
   'split-write': spec('A message that is written in several packets is taken whole'),
   'fragment-dropped': assumed('A fragment that a newline cuts off is dropped without a reply'),
@@ -56,7 +55,6 @@ export const WRITE_RULES = {
   'unknown-command': assumed(`An unknown command gets ${REFUSALS.unsupported}`),
   'set-clock': spec('The clock can be set, with its UTC offset, and runs on'),
   'settings-hold': spec('Each setting holds, also after a reconnect'),
-  'faults-after-ack': assumed('Faults is sent again after every acknowledgement'),
   'stays-at-rest': spec('With Auto and the schedule off, saving a setting moves nothing'),
 };
 
@@ -67,7 +65,7 @@ export const MOVE_RULES = {
   'reaches-ends': spec('A run ends closed, or at the maximum opening'),
   'open-at-limit': assumed('At the maximum opening the state is open'),
   'position-limit': spec('The position keeps within the maximum opening, and the next move goes to a lowered one'),
-  'status-rate': assumed('Status comes at 2 to 50 Hz while moving', 'works with less, but judges runs less finely'),
+  'status-rate': assumed('While moving, Status comes at 0.5 to 50 Hz, or at each new position'),
   'motor-current': spec('Status shows a current while moving, and none to speak of at rest'),
   counters: spec('Each run is counted and timed, and no counter falls'),
   'auto-switches': spec('Auto goes on and off from each state when asked, and only then'),

@@ -2,16 +2,15 @@
 import { FAULT_CODES, KEYS, REFUSALS } from '../../../src/motor/profile';
 import { SETTINGS } from '../../../src/motor/protocol/settings';
 import { commandOf } from '../Replies';
-
 import type { RuleName } from '../rules';
 import { batteryPctOf, newFaults, type Session } from '../session';
 import { isMoving, refusalOf } from '../traffic';
 import { CheckEnded, seconds, WAIT_MS } from '../waiting';
 import { clearProvokedFaults } from '../write/putBack';
 import { checkWrite } from '../write/settingChecks';
-import { UNUSED_FAULT_CODE } from '../write/writeChecks';
 import { WAYS, type Direction, type Driver } from './Driver';
 
+const UNUSED_FAULT_CODE = 9_999;
 /** A firmware may overlook a high current for this long, as it starts. */
 const INRUSH_MS = 3_000;
 /** So that a battery which is charging does not pass the threshold meanwhile. */

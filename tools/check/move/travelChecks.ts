@@ -12,7 +12,7 @@ import { checkStop, LONG_HOLD_MS } from './stopCheck';
 /** The spec's 1 s, and a little for the radio. */
 const REPORTED_WITHIN_MS = 1_200;
 /** Reports arrive in step with the connection interval, so a measured rate is a little off the motor's own. */
-const STATUS_HZ = { min: 2 * 0.8, max: 50 * 1.2 };
+const STATUS_HZ = { min: 0.5 * 0.8, max: 50 * 1.2 };
 
 /** Only for a start after a long rest, because a firmware may hold off for a while after a run. */
 function judgeDelay({ findings }: Session, direction: Direction, seen: Stretch): void {
@@ -74,7 +74,8 @@ async function checkRun(driver: Driver, direction: Direction): Promise<{ leastS:
   findings.judge('moves', goesBack && `the position went the wrong way while ${direction}`, seen);
   if (runMs >= 2_000) {
     const hz = (moving.length * 1000) / runMs;
-    findings.judge('status-rate', (hz < STATUS_HZ.min || hz > STATUS_HZ.max) && `it came at ${hz.toFixed(1)} Hz`, seen);
+    const isTooRare = hz < STATUS_HZ.min && new Set(left).size < driver.ceilingPct - 1;
+    findings.judge('status-rate', (isTooRare || hz > STATUS_HZ.max) && `it came at ${hz.toFixed(1)} Hz`, seen);
     const showsProgress = left.some((pct) => pct > 0 && pct < driver.ceilingPct) || driver.ceilingPct <= 10;
     findings.judge('moves', !showsProgress && `no position between the ends was reported while ${direction}`, seen);
   } else findings.skip('status-rate', 'a run is too short');

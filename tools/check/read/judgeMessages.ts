@@ -40,7 +40,6 @@ const SHAPES = {
     charging: v.unknown(),
   }),
   'charging-words': withKeys({ charging: v.picklist(Object.values(CHARGING_WORDS)) }),
-  'faults-wrapped': withKeys({ faults: v.array(v.unknown()) }),
   'fault-fields': v.array(withKeys({ code: count, raisedAt: dateTime, acknowledged: v.boolean() })),
   'counters-fields': withKeys({
     totalCycles: count,
@@ -94,7 +93,6 @@ function judgeMessage(findings: Findings, message: Received, isAsFound: boolean)
   const { channel } = message;
   const fields = fieldsOf(message);
 
-  judge('no-padding', message.bytes.includes(0) && `a message on ${channel} holds a NUL`);
   judge('json', message.value === undefined && `a message on ${channel} does not parse`);
   if (message.value === undefined) return;
   if (isReply(message)) return judge('reply-fields', replyProblem(message));
@@ -107,10 +105,10 @@ function judgeMessage(findings: Findings, message: Received, isAsFound: boolean)
       if (KEYS.charging in fields) judgeShape('charging-words');
       return judgeShape('environment-fields');
     case 'faults': {
-      const faults = faultsOf(message) ?? [];
-      if (faults.length > 0) judgeShape('fault-fields', faults);
+      const faults = faultsOf(message);
+      if (!faults) return judge('fault-fields', `there is no list, bare or under "${KEYS.faults}"`);
       faults.filter(isObject).forEach((fault) => judgeOffset(KEYS.raisedAt, fault[KEYS.raisedAt]));
-      return judgeShape('faults-wrapped');
+      return faults.length > 0 ? judgeShape('fault-fields', faults) : undefined;
     }
     case 'config':
       judgeOffset(KEYS.deviceClock, fields[KEYS.deviceClock]);

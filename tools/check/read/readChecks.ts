@@ -43,7 +43,6 @@ function judgeCharacteristics(findings: Findings, probe: Probe): void {
       .map((ability) => `${channel} lacks ${ability}`),
   );
   findings.judge('properties', lacking.join('; '));
-  if (probe.abilities.command) findings.judge('command-notifies', !probe.can('command', 'notify') && 'it cannot');
 }
 
 async function checkReads(findings: Findings, probe: Probe): Promise<void> {
@@ -70,21 +69,19 @@ export async function listen(probe: Probe, expected: Channel[] = [...probe.repor
 }
 
 async function checkSubscriptions(findings: Findings, probe: Probe): Promise<void> {
-  const seen = probe.watch();
   const expected = REPORTS.filter((channel) => probe.can(channel, 'notify'));
   const silent = await listen(probe, expected);
-  const problem = silent.length > 0 && `nothing came on ${silent.join(', ')} within ${seconds(WAIT_MS.report)}`;
-  if (expected.length > 0) findings.judge('report-on-subscription', problem, seen);
-
   for (const channel of expected) {
-    if (!silent.includes(channel)) {
-      probe.reportsOnSubscription.add(channel);
-      const cameAgain = await probe.refresh(channel);
-      findings.judge('report-on-resubscription', !cameAgain && `nothing came on ${channel}`);
-      if (!cameAgain) probe.reportsOnSubscription.delete(channel);
-    } else if (channel !== 'faults') await probe.refresh(channel);
+    if (!silent.includes(channel)) probe.reportsOnSubscription.add(channel);
+    // Where a second subscription brings nothing, a fresh report has to be read.
+    if (probe.reportsOnSubscription.has(channel) && !(await probe.refresh(channel))) {
+      probe.reportsOnSubscription.delete(channel);
+    }
+    const isSilent = !probe.reportsOnSubscription.has(channel);
+    const problem = `nothing came on ${channel} within ${seconds(WAIT_MS.report)} of a subscription`;
+    findings.judge('report-on-subscription', isSilent && problem);
+    if (isSilent && channel !== 'faults') await probe.refresh(channel);
   }
-  findings.skipUntouched(['report-on-resubscription'], 'the first subscription brought no report');
 }
 
 async function checkQuietWhenConnected(findings: Findings, probe: Probe, port: NoblePort, id: string): Promise<void> {

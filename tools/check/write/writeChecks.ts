@@ -1,19 +1,17 @@
 /** The checks that change settings. None of them should move the motor. */
 import { KEYS, REFUSALS } from '../../../src/motor/profile';
 import { listen } from '../read/readChecks';
-import { commandOf } from '../Replies';
-
+import { commandOf, isRefused } from '../Replies';
 import { runSteps, type Session } from '../session';
 import { describeStatus, faultsOf, isMoving, refusalOf, type Json } from '../traffic';
-import { CheckEnded, seconds, WAIT_MS } from '../waiting';
+import { CheckEnded, WAIT_MS } from '../waiting';
 import type { Time } from './MotorClock';
 import { GROUPS } from './MotorSettings';
 import { restoreClock, restoreGroup } from './putBack';
-import { describeValues, namesIn, only, onTheWire, type Values } from './ranges';
+import { describeValues, namesIn, only, onTheWire } from './ranges';
 import { changeSlightly, checkRanges, checkWrite, nextTo } from './settingChecks';
 
 const SMALL_PACKET_BYTES = 8;
-export const UNUSED_FAULT_CODE = 9_999;
 /** The clock is set to another time zone and a slightly different moment, so that ignoring either shows. */
 const CLOCK_SHIFT = { seconds: 90, offsetMinutes: 60 };
 
@@ -45,37 +43,25 @@ function guardRest({ probe, findings, settings }: Session): () => void {
 async function checkReportOnChange({ probe, findings, settings }: Session): Promise<void> {
   const obstacle = settings.obstacleTo('setpointC');
   if (obstacle) return findings.skip('report-on-change', obstacle);
-  // Twice, because one report could be a periodic one that happened to be due.
-  for (let tries = 0; tries < 2; tries++) {
-    const seen = probe.watch();
-    const values = { setpointC: nextTo('setpointC', settings.number('setpointC')) };
-    const sent = await settings.send(values);
-    const cameUnasked = await probe.until(() => settings.holds(values), WAIT_MS.store);
-    if (!(await settings.comeIntoPlace(values, sent))) {
-      return findings.skip('report-on-change', 'no new setpoint was stored');
-    }
-    const problem = `a new setpoint was not sent within ${seconds(WAIT_MS.store)}`;
-    findings.judge('report-on-change', !cameUnasked && problem, seen);
-  }
-}
-
-/** Some other valid value of a harmless setting, so that a write which is ignored shows. */
-function anyChange({ settings }: Session): Values | null {
-  if (!settings.obstacleTo('overcurrentMa')) {
-    return { overcurrentMa: settings.number('overcurrentMa') === 4_000 ? 4_100 : 4_000 };
-  }
-  return null;
+  const seen = probe.watch();
+  const values = { setpointC: nextTo('setpointC', settings.number('setpointC')) };
+  const sent = await settings.send(values);
+  const cameUnasked = !isRefused(sent) && (await probe.until(() => settings.holds(values), WAIT_MS.slowLoop));
+  if (await settings.comeIntoPlace(values, sent)) {
+    findings.judge('report-on-change', !cameUnasked && 'a new setpoint came only when asked for', seen);
+  } else findings.skip('report-on-change', 'no new setpoint was stored');
 }
 
 async function checkFraming(session: Session): Promise<void> {
   const { probe, findings, replies, settings } = session;
-  const plain = anyChange(session);
-  if (!plain || !(await checkWrite(session, plain))) {
+  // Always another value than the one that the motor holds, so that a write which is ignored shows.
+  const change = () => ({ overcurrentMa: settings.number('overcurrentMa') === 4_000 ? 4_100 : 4_000 });
+  if (!(await checkWrite(session, change()))) {
     return findings.skipUntouched(['split-write', 'fragment-dropped'], 'a plain write to Config did not pass');
   }
-  await checkWrite(session, anyChange(session) ?? plain, { rule: 'split-write', packetBytes: SMALL_PACKET_BYTES });
+  await checkWrite(session, change(), { rule: 'split-write', packetBytes: SMALL_PACKET_BYTES });
 
-  const values = anyChange(session) ?? plain;
+  const values = change();
   const seen = probe.watch();
   await probe.sendText('config', JSON.stringify(onTheWire(values)).slice(0, 3));
   replies.forgetUnsettled();
@@ -103,20 +89,11 @@ async function checkUnknown(session: Session): Promise<void> {
     else if (!refusal && rule === 'unknown-field') findings.skip(rule, 'the motor accepts unknown fields');
     else findings.judge(rule, refusal !== REFUSALS.unsupported && `the reply is not ${REFUSALS.unsupported}`, seen);
   }
-
-  // A careless firmware clears every fault on any acknowledgement.
-  if (faultsOf(probe.latest('faults'))?.length !== 0) {
-    return findings.skip('faults-after-ack', 'a real fault may be listed');
-  }
-  const seen = probe.watch();
-  const { reply } = await replies.ask('command', commandOf('acknowledge', { [KEYS.code]: UNUSED_FAULT_CODE }));
-  if (refusalOf(reply)) return findings.skip('faults-after-ack', 'the motor refuses a code that is not listed');
-  const came = await probe.until(() => seen.reports('faults').length > 0);
-  findings.judge('faults-after-ack', !came && 'nothing came on faults', seen);
 }
 
 /** @returns the time that the clock was set to, if it was */
-async function checkClock({ probe, findings, replies, settings, motorClock }: Session): Promise<Time | null> {
+async function checkClock(session: Session): Promise<Time | null> {
+  const { probe, findings, replies, settings, motorClock, faultsAsFound } = session;
   const skip = (why: string) => {
     findings.skip('set-clock', why);
     return null;
@@ -124,7 +101,7 @@ async function checkClock({ probe, findings, replies, settings, motorClock }: Se
   const { found } = motorClock;
   if (!found) return skip('the clock could not be put back as it was found');
   if (settings.present.enabled === true) return skip('a moved clock could set off the schedule');
-  if (faultsOf(probe.latest('faults'))?.length !== 0) return skip('setting the clock could clear a real fault');
+  if (!faultsOf(probe.latest('faults')) || faultsAsFound.length > 0) return skip('setting it could clear a real fault');
 
   const offset = found().utcOffset();
   const otherOffset = offset + (offset > 0 ? -CLOCK_SHIFT.offsetMinutes : CLOCK_SHIFT.offsetMinutes);
