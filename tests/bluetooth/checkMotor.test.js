@@ -67,7 +67,7 @@ describe('good firmware is not blamed, and is left as found', () => {
       expect(Math.abs(firmware.mechanism.positionPct - announced(/go back to about (\d+) %/))).toBeLessThan(10);
       expect(firmware.mechanism.starts / announced(/(\d+) starts/)).toBeCloseTo(1, 0.3);
       expect(clock.now() / 60_000 / (announced(/about (\d+) minutes/) + 1)).toBeCloseTo(1, 0.3);
-      expect(output.indexOf('KEEP THE OPENING CLEAR')).toBeLessThan(output.indexOf('A first Stop'));
+      expect(output.indexOf('KEEP THE OPENING CLEAR')).toBeLessThan(output.indexOf('Switching Auto'));
     },
   );
 });
@@ -80,7 +80,7 @@ describe('it says only what it has seen', () => {
         all(ignoring('stop'), { settings: { travelTimeS, maxOpenPct: 40 } }),
         'move',
       );
-      expect(output).toContain('The motor did not obey Stop as it should.\nThe motor is at rest, open at 40 %.');
+      expect(output).toContain('Cut its power before you work on it.\nThe motor is at rest, open at 40 %.');
       expect(output).toMatch(/^skipped +spec +moves +Not checked/m);
       expect(sent(firmware, 'open', 'close', 'autoOn')).toEqual([{ cmd: 'open' }]);
     },

@@ -1,7 +1,7 @@
 import { printable } from '../printable';
 import { Findings } from './Findings';
 import { describeMotor, findMotor, type Surroundings } from './findMotor';
-import { runMoveChecks } from './move/moveChecks';
+import { announceMoves, runMoveChecks } from './move/moveChecks';
 import { Probe } from './Probe';
 import { judgeMessages } from './read/judgeMessages';
 import { judgeAdvertisement, runReadChecks } from './read/readChecks';
@@ -74,6 +74,7 @@ export async function checkMotor(options: CheckOptions) {
       underWay = namesOf(WRITE_RULES);
       print(printable(`As found: ${describeValues(session.settings.found)}, Auto ${session.autoWasOn ? 'on' : 'off'}`));
       print('Changing each setting, for about a minute. Ctrl+C puts them back.');
+      if (may === 'move') announceMoves(session);
       await runWriteChecks(session);
       underWay = may === 'move' ? namesOf(MOVE_RULES) : [];
       if (may === 'move') await runMoveChecks(session);

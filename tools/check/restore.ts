@@ -164,7 +164,8 @@ export async function restore(session: Session): Promise<{ lines: string[]; isRe
   const left = whatIsLeft(session, progress);
   const faults = session.isProvokingFault ? [] : newFaults(session);
   const lines = [
-    findings.verdictOn('stops') === 'broken' && 'The motor did not obey Stop as it should.',
+    findings.verdictOn('stops') === 'broken' &&
+      'The motor did not obey Stop as it should, and may start again. Cut its power before you work on it.',
     session.mayBeMoving ? progress.rest : 'The motor was not seen to move.',
     faults.length > 0 && `It raised fault ${faults.join(', ')} during the check, which is still listed.`,
     ...(left.length > 0 ? left : ['Its settings and Auto are as they were found.']),

@@ -81,7 +81,7 @@ export const MOVE_RULES = {
   'overcurrent-code': assumed('That fault has the code that profile.ts gives it', 'would describe it wrongly'),
   'fault-blocks': assumed('An unacknowledged fault blocks Open and Close', 'disables those buttons itself'),
   'stop-never-blocked': spec('Neither a low battery nor a fault gets Stop refused'),
-  'fault-acknowledged': spec('An acknowledgement clears the fault that it names, and no other'),
+  'fault-acknowledged': spec('A fault is cleared by acknowledging its code, and by no other command'),
 };
 
 export const RULES = { ...READ_RULES, ...WRITE_RULES, ...MOVE_RULES };

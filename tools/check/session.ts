@@ -32,8 +32,10 @@ export const newFaults = ({ probe, faultsAsFound }: Session) =>
 
 export const batteryPctOf = ({ probe }: Session) => numberOr(fieldsOf(probe.latest('environment'))[KEYS.batteryPct]);
 
+export type Step = [title: string, run: () => Promise<unknown>];
+
 /** Runs the steps in order, and shows how far it has got. */
-export async function runSteps({ print }: Session, steps: [title: string, run: () => Promise<unknown>][]) {
+export async function runSteps({ print }: Session, steps: Step[]) {
   for (const [index, [title, run]] of steps.entries()) {
     print(`  ${index + 1}/${steps.length} ${title}`);
     await run();

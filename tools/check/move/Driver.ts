@@ -71,8 +71,10 @@ export class Driver {
     return direction === 'opening' ? this.ceilingPct - positionPct : positionPct;
   }
 
+  /** The state alone is not believed, since a faulty firmware says open wherever it stops. */
   isAtEnd(direction: Direction): boolean {
-    return !isMoving(this.status) && (this.leftPct(direction) <= 0 || this.status.state === WAYS[direction].endState);
+    const slackPct = this.status.state === WAYS[direction].endState ? this.stepPct : 0;
+    return !isMoving(this.status) && this.leftPct(direction) <= slackPct;
   }
 
   async setCeiling(maxOpenPct: number): Promise<void> {
@@ -89,6 +91,11 @@ export class Driver {
   command(name: CommandName, hasEffect: () => boolean, limitMs: number): Promise<boolean> {
     this.session.mayBeMoving = true;
     return this.session.replies.tell(name, hasEffect, limitMs);
+  }
+
+  /** @returns whether it went on. A motor may be busy for the whole of a reversal */
+  switchAutoOn(): Promise<boolean> {
+    return this.command('autoOn', () => this.status.autoMode === true, MOTION_MS.reverse);
   }
 
   /** @returns whether the motor reported the move */
@@ -150,11 +157,12 @@ export class Driver {
     const { probe, findings, replies } = this.session;
     const { command, endState } = WAYS[direction];
     const isFarEnough = () => wantedLeftPct > 0 && this.leftPct(direction) <= wantedLeftPct;
-    const isMovingOrThere = () => isMoving(this.status) || this.status.state === endState;
-    if (isFarEnough() || (this.isAtEnd(direction) && this.status.state !== 'stopped')) return;
+    const isThere = () => this.isAtEnd(direction) && this.status.state !== 'stopped';
+    const isMovingOrThere = () => isMoving(this.status) || isThere();
+    if (isFarEnough() || isThere()) return;
     const seen = probe.watch();
-    // So near the end, a run may be over between two reports, or not be needed.
-    if (this.leftPct(direction) > this.stepPct) await this.start(direction);
+    // Near the end, a run may be over between two reports, or not be needed.
+    if (this.leftPct(direction) > Math.max(this.stepPct, this.pctIn(WAIT_MS.report))) await this.start(direction);
     else await this.command(command, isMovingOrThere, MOTION_MS.reverse);
     do {
       await this.follow(direction, isFarEnough);
@@ -162,7 +170,7 @@ export class Driver {
       await probe.until(isMovingOrThere, MOTION_MS.coast);
     } while (isMoving(this.status));
 
-    if (this.leftPct(direction) > (this.isAtEnd(direction) ? this.stepPct : 0)) {
+    if (!this.isAtEnd(direction)) {
       const rule = seen.statuses().some(isMoving) ? 'reaches-ends' : 'moves';
       this.fail(rule, `after ${command}, it ended ${describeStatus(this.status)}`, seen);
     }

@@ -3,20 +3,21 @@ import { KEYS } from '../../../src/motor/profile';
 import { listen } from '../read/readChecks';
 import type { RuleName } from '../rules';
 import type { Session } from '../session';
-import { fieldsOf, isMoving, numberOr } from '../traffic';
+import { describeStatus, fieldsOf, isMoving, numberOr } from '../traffic';
 import { seconds, WAIT_MS } from '../waiting';
 import { isAllowed } from '../write/ranges';
 import { checkWrite } from '../write/settingChecks';
 import { checkCountersHold, readCounters } from './counters';
 import { WAYS, type Direction, type Driver } from './Driver';
-import { checkStop } from './stopCheck';
+import { checkStop, HOLD_MS } from './stopCheck';
 
 /** With this, the band ends 2 °C either side of the setpoint. */
 const HYSTERESIS_C = 4;
 /** How far the air is above the setpoint. Each is 1 °C from the band's edge, to allow for drift. */
 const AIR = { hot: 3, warm: 1, cool: -1, cold: -3 };
 const ACTS_WITHIN_MS = 2 * WAIT_MS.slowLoop;
-const HOLD_MS = 3_000;
+/** A firmware that acts at once has done so by this time. */
+const PROMPT_MS = 3_000;
 /** The clock is put this far ahead of a scheduled time. */
 const LEAD_MS = 6_000;
 
@@ -41,8 +42,6 @@ function obstacleToTemperature(driver: Driver): string | null {
 const makeAir = (driver: Driver, air: keyof typeof AIR) =>
   driver.session.settings.require({ setpointC: setpointFor(driver, air), hysteresisC: HYSTERESIS_C });
 
-const switchAutoOn = (driver: Driver) => driver.command('autoOn', () => driver.status.autoMode === true, WAIT_MS.store);
-
 /** From the far side of the band, into it, and then out on the side that moves the motor. */
 async function checkCrossing(driver: Driver, direction: Direction): Promise<void> {
   const { probe, findings } = driver.session;
@@ -53,12 +52,11 @@ async function checkCrossing(driver: Driver, direction: Direction): Promise<void
   await driver.runToEnd(WAYS[direction].opposite);
   await makeAir(driver, far);
   const seen = probe.watch();
-  const hasMoved = () => seen.statuses().some(isMoving);
-  await switchAutoOn(driver);
+  await driver.switchAutoOn();
 
   for (const air of [far, inside]) {
     await makeAir(driver, air);
-    if (!(await probe.until(() => seen.statuses().some(({ state }) => state === direction), HOLD_MS))) continue;
+    if (!(await probe.until(() => seen.statuses().some(({ state }) => state === direction), PROMPT_MS))) continue;
     findings.judge('temperature-rule', `it began ${direction} ${describe(air)}`, seen);
     return driver.halt();
   }
@@ -72,12 +70,33 @@ async function checkCrossing(driver: Driver, direction: Direction): Promise<void
     !started() && `it did not begin ${direction} within ${seconds(ACTS_WITHIN_MS)} ${describe(past)}`,
     seen,
   );
-  if (tookMs > HOLD_MS) findings.skip('temperature-rule', 'that it holds inside the band, since Auto is slow to act');
-  if (hasMoved()) findings.judge('auto-switches', !driver.status.autoMode && 'Auto went off by itself', seen);
+  if (tookMs > PROMPT_MS) findings.skip('temperature-rule', 'that it holds inside the band, since Auto is slow to act');
+  findings.judge('auto-switches', started() && !driver.status.autoMode && 'Auto went off as it began a run', seen);
 
   if (driver.status.state === direction) {
-    const holdMs = HOLD_MS + tookMs;
+    const holdMs = direction === 'opening' ? HOLD_MS.longest : PROMPT_MS + tookMs;
     await checkStop(driver, { situation: `while ${direction} in Auto`, heading: direction, holdMs });
+  }
+  await driver.halt();
+}
+
+/** A run that Auto begins has to end, and be counted, like any other. */
+async function checkWholeRunInAuto(driver: Driver): Promise<void> {
+  const { session } = driver;
+  const { probe, findings } = session;
+  await driver.runToEnd('closing');
+  await makeAir(driver, 'hot');
+  const before = await readCounters(session);
+  const seen = probe.watch();
+  await driver.switchAutoOn();
+  await probe.until(() => seen.statuses().some(isMoving), ACTS_WITHIN_MS);
+  await driver.follow('opening', () => false);
+  await probe.pause(WAIT_MS.store);
+  const ending = `on a hot day it ended ${describeStatus(driver.status)}`;
+  if (findings.judge('temperature-rule', !driver.isAtEnd('opening') && ending, seen)) {
+    const isUncounted = (await readCounters(session)).openCycles === before.openCycles;
+    if (isUncounted) findings.judge('counters', 'a run that Auto began was not counted');
+    findings.judge('auto-switches', !driver.status.autoMode && 'Auto went off at the end of its run', seen);
   }
   await driver.halt();
 }
@@ -102,7 +121,7 @@ export async function checkReconnect(driver: Driver): Promise<void> {
   const isScheduleOn = await enableDistantSchedule(session);
   if (triesAuto) {
     await makeAir(driver, 'cold');
-    await switchAutoOn(driver);
+    await driver.switchAutoOn();
   }
   await replies.settle();
   await readCounters(session);
@@ -124,8 +143,9 @@ export async function checkReconnect(driver: Driver): Promise<void> {
 export async function checkTemperatureRule(driver: Driver): Promise<void> {
   const obstacle = obstacleToTemperature(driver);
   if (obstacle) return driver.session.findings.skip('temperature-rule', obstacle);
-  await checkCrossing(driver, 'closing');
   await checkCrossing(driver, 'opening');
+  await checkWholeRunInAuto(driver);
+  await checkCrossing(driver, 'closing');
 }
 
 interface ScheduleCase {
@@ -146,7 +166,7 @@ async function passScheduledTime(
   if (inAuto) {
     await makeAir(driver, direction === 'opening' ? 'cold' : 'hot');
     await driver.runToEnd(WAYS[direction].opposite);
-    await switchAutoOn(driver);
+    await driver.switchAutoOn();
   } else await driver.makeRoom(direction);
 
   let time = await motorClock.read();
@@ -170,6 +190,8 @@ async function passScheduledTime(
     WAIT_MS.report + limitMs,
   );
   const lateMs = time().diff(due);
+  // One scheduled run goes on to its end, to show that it keeps to the maximum opening. The others are stopped.
+  if (moved && direction === 'opening' && !inAuto) await driver.follow(direction, () => false);
   await driver.halt();
   await settings.require({ enabled: false });
   // A firmware that treats the times as a window may have begun a run before the schedule was off.
@@ -230,7 +252,7 @@ export async function checkSchedule(driver: Driver): Promise<void> {
   const inAuto = withoutAutoMs === null;
   const closes = (await pass({ direction: 'closing', inAuto })) !== null;
   findings.judge('schedule-moves', !closes && 'it did not close at the closing time', evidence);
-  const limitMs = lateMs > HOLD_MS ? WAIT_MS.slowLoop : 2 * HOLD_MS;
+  const limitMs = lateMs > PROMPT_MS ? WAIT_MS.slowLoop : 2 * PROMPT_MS;
   const ignoresSwitch = (await pass({ inAuto, enabled: false, limitMs })) !== null;
   findings.judge('schedule-moves', ignoresSwitch && 'it opened at the opening time with the schedule off', evidence);
 }

@@ -20,7 +20,10 @@ const BATTERY_MARGIN_PCT = 3;
 async function checkBlocked(driver: Driver, rule: RuleName, direction: Direction): Promise<string | null> {
   const { probe, findings, replies } = driver.session;
   const seen = probe.watch();
-  const hasMoved = await driver.tryToStart(direction, WAIT_MS.report);
+  // The state of a motor with a fault may say only that, so its position is watched too.
+  const leftPct = driver.leftPct(direction);
+  const isUnderWay = () => seen.statuses().some(isMoving) || driver.leftPct(direction) < leftPct - 1;
+  const hasMoved = await driver.command(WAYS[direction].command, isUnderWay, WAIT_MS.report);
   findings.judge(rule, hasMoved && `it obeyed ${WAYS[direction].command}`, seen);
   if (!hasMoved) await replies.settle();
   const refusal = refusalOf(seen.sent().at(-1)?.reply);
@@ -46,7 +49,10 @@ export async function checkLowBattery(driver: Driver): Promise<void> {
   const obstacle =
     settings.obstacleTo('lowBatteryPct') ??
     (!isInReach && `needs a battery at ${lowBatteryPct - BATTERY_MARGIN_PCT} % or less`);
-  if (obstacle) return findings.skip('low-battery-blocks', obstacle);
+  if (obstacle) {
+    findings.skip('stop-never-blocked', 'on a low battery');
+    return findings.skip('low-battery-blocks', obstacle);
+  }
 
   // Only Open is tried: a firmware may well let a door close on its last charge.
   await driver.makeRoom('opening');
@@ -75,7 +81,8 @@ async function checkTrip(driver: Driver, overcurrentMa: number): Promise<boolean
   await probe.until(() => hasFault() || driver.isAtEnd('opening') || overMs() > INRUSH_MS, INRUSH_MS * 2);
   const ranOn = overMs() > INRUSH_MS;
   const endedEarly = !isMoving(driver.status) && !driver.isAtEnd('opening');
-  await driver.halt();
+  // A motor that has tripped is left alone until it lists its fault, in case Stop would clear that.
+  if (!endedEarly) await driver.halt();
   const wasNotified = await probe.until(hasFault);
   if (!wasNotified) await probe.refresh('faults');
 
@@ -89,18 +96,22 @@ async function checkTrip(driver: Driver, overcurrentMa: number): Promise<boolean
   return hasFault();
 }
 
-async function checkAcknowledging(session: Session): Promise<void> {
+/** A firmware may clear a fault by itself once its cause has gone. */
+const faultStays = async (session: Session) =>
+  !(await session.probe.until(() => newFaults(session).length === 0, 1_000));
+
+async function checkAcknowledging(driver: Driver): Promise<void> {
+  const { session } = driver;
   const { probe, findings, replies } = session;
   const seen = probe.watch();
+  const judge = (problem: string | false) => findings.judge('fault-acknowledged', problem, seen);
   await replies.ask('command', commandOf('acknowledge', { [KEYS.code]: UNUSED_FAULT_CODE }));
-  const isGone = await probe.until(() => newFaults(session).length === 0, 1_000);
-  findings.judge('fault-acknowledged', isGone && `acknowledging code ${UNUSED_FAULT_CODE} cleared it`, seen);
+  judge(!(await faultStays(session)) && `acknowledging code ${UNUSED_FAULT_CODE} cleared it`);
   await clearProvokedFaults(session);
-  findings.judge(
-    'fault-acknowledged',
-    session.isProvokingFault && 'it stayed listed, although its cause had gone',
-    seen,
-  );
+  judge(session.isProvokingFault && 'it stayed listed, although its cause had gone');
+  if (await probe.until(() => seen.statuses().some(isMoving))) {
+    driver.fail('stops', 'it moved again after a Stop, once its fault was acknowledged', seen);
+  }
 }
 
 export async function checkOvercurrent(driver: Driver): Promise<void> {
@@ -110,22 +121,27 @@ export async function checkOvercurrent(driver: Driver): Promise<void> {
   const obstacle = settings.obstacleTo('overcurrentMa');
   if (obstacle) return findings.skipUntouched(rules, obstacle);
 
-  await driver.runToEnd('closing');
+  await driver.makeRoom('opening');
   session.isProvokingFault = true;
   const { isInPlace } = await settings.put({ overcurrentMa: SETTINGS.overcurrentMa.min });
   const hasTripped = isInPlace && (await checkTrip(driver, SETTINGS.overcurrentMa.min));
+  if (hasTripped && (await faultStays(session))) {
+    const seen = probe.watch();
+    await driver.halt();
+    if (newFaults(session).length === 0) findings.judge('fault-acknowledged', 'Stop cleared the fault', seen);
+  } else await driver.halt();
   await settings.require({ overcurrentMa: settings.found.overcurrentMa });
 
   if (hasTripped) {
     const codes = newFaults(session);
     const otherCode = !codes.includes(FAULT_CODES.overcurrent) && codes.length > 0;
     findings.judge('overcurrent-code', otherCode && `it is ${codes.join(', ')}, and not ${FAULT_CODES.overcurrent}`);
-    // A firmware may clear a fault by itself once its cause has gone.
-    const stays = async () => !(await probe.until(() => newFaults(session).length === 0, 1_000));
     for (const direction of ['opening', 'closing'] as const) {
-      if (driver.leftPct(direction) > 0 && (await stays())) await checkBlocked(driver, 'fault-blocks', direction);
+      if (driver.leftPct(direction) > 0 && (await faultStays(session))) {
+        await checkBlocked(driver, 'fault-blocks', direction);
+      }
     }
-    if (await stays()) await checkAcknowledging(session);
+    if (await faultStays(session)) await checkAcknowledging(driver);
   }
   findings.skipUntouched(rules, hasTripped ? 'the fault cleared by itself' : 'no fault could be brought on');
   await endProvoking(session);

@@ -1,16 +1,15 @@
 /** Each command from each state: what it does to the motion, and what it does to Auto. */
-import type { CommandName } from '../Replies';
+import type { Step } from '../session';
 import { describeStatus, isMoving, refusalOf } from '../traffic';
-import { WAIT_MS } from '../waiting';
 import { MOTION_MS, WAYS, type Direction, type Driver } from './Driver';
-import { checkStop, LONG_HOLD_MS } from './stopCheck';
+import { checkStop, HOLD_MS } from './stopCheck';
 
 type Manual = 'open' | 'close' | 'stop';
 
+const MANUAL: Manual[] = ['stop', 'open', 'close'];
 const DIRECTIONS = { open: 'opening', close: 'closing' } as const;
 /** Long enough for a command that stops or turns the motor by mistake to show. */
 const WATCH_MS = 1_000;
-const HOLD_MS = 2_000;
 
 /** How this motor reverses, once that has been seen. */
 interface Reversal {
@@ -23,7 +22,7 @@ interface Start {
   situation: string;
   /** The way that the motor is going, or is about to. */
   heading: Direction | null;
-  /** Whether it stands with a run still to begin, which is over too soon to switch Auto on in. */
+  /** Whether it stands with a run still to begin. */
   isWaiting?: boolean;
   arrange(driver: Driver, reversal: Reversal): Promise<void>;
 }
@@ -58,15 +57,16 @@ const running = (direction: Direction): Start => ({
   },
 });
 
-const starting = (direction: Direction): Start => ({
-  situation: `straight after ${WAYS[direction].command}`,
-  heading: direction,
+/** A firmware may take a moment to start, in which it is still at rest. */
+const starting: Start = {
+  situation: 'straight after Open',
+  heading: 'opening',
   isWaiting: true,
   async arrange(driver) {
-    await driver.makeRoom(direction);
-    await driver.command(WAYS[direction].command, () => true, 0);
+    await driver.makeRoom('opening');
+    await driver.command('open', () => true, 0);
   },
-});
+};
 
 const pausing = (direction: Direction): Start => ({
   situation: `in the pause before it reverses to ${direction}`,
@@ -84,7 +84,6 @@ const pausing = (direction: Direction): Start => ({
 const STARTS: Start[] = [
   atEnd('closing'),
   running('opening'),
-  starting('opening'),
   stopped,
   running('closing'),
   pausing('opening'),
@@ -98,7 +97,7 @@ async function checkStaysAtEnd(driver: Driver, command: 'open' | 'close', { situ
   const direction = DIRECTIONS[command];
   const seen = probe.watch();
   const hasLeft = () => driver.status.state === WAYS[direction].opposite || driver.leftPct(direction) > driver.stepPct;
-  const didLeave = await driver.command(command, hasLeft, HOLD_MS);
+  const didLeave = await driver.command(command, hasLeft, HOLD_MS.short);
   findings.judge('moves', didLeave && `after ${command} ${situation}, it is ${describeStatus(driver.status)}`, seen);
   await driver.halt();
 }
@@ -143,7 +142,7 @@ async function checkMotion(driver: Driver, start: Start, command: Manual, revers
   const { situation, heading, isWaiting } = start;
   await start.arrange(driver, reversal);
   const seen = probe.watch();
-  const holdMs = heading && !isWaiting ? LONG_HOLD_MS : HOLD_MS + reversal.takesMs;
+  const holdMs = heading && !isWaiting ? HOLD_MS.usual : HOLD_MS.short + reversal.takesMs;
   if (command === 'stop') await checkStop(driver, { situation, heading, holdMs });
   else if (heading === null && driver.isAtEnd(DIRECTIONS[command])) await checkStaysAtEnd(driver, command, start);
   else await checkGoes(driver, command, start, reversal);
@@ -152,31 +151,36 @@ async function checkMotion(driver: Driver, start: Start, command: Manual, revers
 }
 
 /** Auto may set the motor going, by the temperature, so only Auto itself is judged here. */
-async function checkAuto(driver: Driver, start: Start, command: CommandName, reversal: Reversal): Promise<void> {
+async function checkEndsAuto(driver: Driver, { situation }: Start, command: Manual | 'autoOff'): Promise<void> {
   const { probe, findings } = driver.session;
-  const { situation } = start;
-  await start.arrange(driver, reversal);
   const seen = probe.watch();
-  const isOn = await driver.command('autoOn', () => driver.status.autoMode === true, WAIT_MS.store);
-  if (findings.judge('auto-switches', !isOn && `${situation}, Auto did not go on`, seen)) {
-    const isOff = await driver.command(command, () => driver.status.autoMode === false, WAIT_MS.store);
-    const rule = command === 'autoOff' ? 'auto-switches' : 'manual-ends-auto';
-    findings.judge(rule, !isOff && `after ${command} ${situation}, Auto stayed on`, seen);
+  const isOn = await driver.switchAutoOn();
+  if (!findings.judge('auto-switches', !isOn && `${situation}, Auto did not go on`, seen)) return;
+  const isOff = await driver.command(command, () => driver.status.autoMode === false, MOTION_MS.reverse);
+  const rule = command === 'autoOff' ? 'auto-switches' : 'manual-ends-auto';
+  findings.judge(rule, !isOff && `after ${command} ${situation}, Auto stayed on`, seen);
+}
+
+async function checkEachCommand(driver: Driver, start: Start, reversal: Reversal): Promise<void> {
+  for (const command of MANUAL) await checkMotion(driver, start, command, reversal);
+  const changesNoMotion = start.heading ? WAYS[start.heading].command : 'stop';
+  for (const command of MANUAL) {
+    await start.arrange(driver, reversal);
+    await checkEndsAuto(driver, start, command);
+    // The motor is still in the same state, which saves it a start.
+    if (command === changesNoMotion) await checkEndsAuto(driver, start, 'autoOff');
+    await driver.halt();
   }
-  await driver.halt();
 }
 
 /** A step for each state, in which every command is tried from it. */
-export function commandSteps(driver: Driver): [string, () => Promise<void>][] {
+export function commandSteps(driver: Driver): Step[] {
   const reversal: Reversal = { takesMs: 0, reportsRest: false };
-  return STARTS.map((start) => [
-    `Each command ${start.situation}`,
-    async () => {
-      for (const command of ['stop', 'open', 'close'] as const) await checkMotion(driver, start, command, reversal);
-      if (start.isWaiting) return;
-      for (const command of ['autoOff', 'stop', 'open', 'close'] as const) {
-        await checkAuto(driver, start, command, reversal);
-      }
-    },
-  ]);
+  return [
+    [`A Stop ${starting.situation}`, () => checkMotion(driver, starting, 'stop', reversal)],
+    ...STARTS.map((start): Step => [
+      `Each command ${start.situation}`,
+      () => checkEachCommand(driver, start, reversal),
+    ]),
+  ];
 }

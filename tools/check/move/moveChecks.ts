@@ -4,7 +4,7 @@ import { commandOf } from '../Replies';
 import { MOVE_RULES, namesOf } from '../rules';
 import { batteryPctOf, newFaults, runSteps, type Session } from '../session';
 import { activeFaultsOf, describeStatus, faultsOf, isMoving, isReadable, refusalOf } from '../traffic';
-import { CheckEnded } from '../waiting';
+import { CheckEnded, seconds } from '../waiting';
 import { describeValues, namesIn, only } from '../write/ranges';
 import { checkReconnect, checkSchedule, checkTemperatureRule } from './automationChecks';
 import { checkLowBattery, checkOvercurrent } from './blockChecks';
@@ -14,7 +14,7 @@ import { checkFirstStop, checkFullCycle, checkLoweredLimit } from './travelCheck
 
 const WARNING_MS = 5_000;
 /** What the steps add up to on a motor that acts at once: their waits, and their runs from end to end of the span. */
-const EFFORT = { fixedMs: 280_000, spans: 7, starts: 70 };
+const EFFORT = { fixedMs: 400_000, spans: 7, starts: 70 };
 
 function obstacleToMoving(session: Session): string | null {
   const { probe, settings } = session;
@@ -64,17 +64,21 @@ function guardMoves(driver: Driver): () => void {
   };
 }
 
-function announce(driver: Driver): void {
-  const { spanPct, limitPct, status } = driver;
-  const isKnown = !Number.isNaN(status.positionPct);
-  const travelPct = 2 * (isKnown ? status.positionPct : limitPct) + EFFORT.spans * spanPct;
+/** Said before anything is written, so that nobody walks up to the mechanism while the settings are being checked. */
+export function announceMoves(session: Session): void {
+  const driver = new Driver(session);
+  const { spanPct, limitPct } = driver;
+  const { positionPct } = driver.status;
+  const isKnown = !Number.isNaN(positionPct);
+  const travelPct = 2 * (isKnown ? positionPct : limitPct) + EFFORT.spans * spanPct;
   const minutes = Math.ceil((EFFORT.fixedMs + driver.msFor(travelPct)) / 60_000);
+  const home = isKnown ? `about ${positionPct} %` : 'about where it is now';
   const lines = [
-    `The motor will move in ${WARNING_MS / 1000} s. KEEP THE OPENING CLEAR. Ctrl+C stops it.`,
-    `It will close fully, run to and fro between closed and ${spanPct} % open, and go back to ${isKnown ? `about ${status.positionPct} %` : 'about where it is now'}.`,
+    'Then the motor will move. KEEP THE OPENING CLEAR until the check has ended, even while the motor stands still.',
+    `It will close fully, run to and fro between closed and ${spanPct} % open, and go back to ${home}.`,
     `That takes about ${minutes} minutes and ${EFFORT.starts} starts, or longer if it is slow to reply, reverse or act in Auto.`,
   ];
-  driver.session.print(lines.join('\n'));
+  session.print(lines.join('\n'));
 }
 
 async function goBack(driver: Driver, homePct: number): Promise<void> {
@@ -96,7 +100,7 @@ export async function runMoveChecks(session: Session): Promise<void> {
   const { positionPct } = driver.status;
   const seen = probe.watch();
   probe.guard = guardMoves(driver);
-  announce(driver);
+  session.print(`The motor will move in ${seconds(WARNING_MS)}. Ctrl+C stops it.`);
   // The word for Stop cannot be learnt by listening, so it is tried before it is needed.
   const { reply } = await replies.ask('command', commandOf('stop'));
   if (refusalOf(reply) === REFUSALS.unsupported) refuse('it does not know the word that profile.ts has for Stop');
@@ -107,13 +111,13 @@ export async function runMoveChecks(session: Session): Promise<void> {
   // A motor that reports only changes first gives its position as it starts.
   const homePct = () => (Number.isNaN(positionPct) ? (seen.statuses()[0]?.positionPct ?? 0) : positionPct);
   await runSteps(session, [
-    ['A first Stop', () => checkFirstStop(driver)],
-    ['Closing', () => driver.runToEnd('closing').then(() => driver.setCeiling(driver.spanPct))],
+    ['A first Stop, which is watched for a minute', () => checkFirstStop(driver)],
+    ['Closing fully', () => driver.runToEnd('closing').then(() => driver.setCeiling(driver.spanPct))],
     ['A whole run each way, and the counters', () => checkFullCycle(driver)],
     ...commandSteps(driver),
     ['A lowered maximum opening', () => checkLoweredLimit(driver)],
     ['A reconnect', () => checkReconnect(driver)],
-    ['The temperature rule', () => checkTemperatureRule(driver)],
+    ['The temperature rule, and a Stop in Auto, which is watched for a minute', () => checkTemperatureRule(driver)],
     ['The schedule', () => checkSchedule(driver)],
     ['A low battery', () => checkLowBattery(driver)],
     ['Overcurrent, and its fault', () => checkOvercurrent(driver)],

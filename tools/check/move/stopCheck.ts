@@ -1,6 +1,6 @@
 /** What a Stop has to do. Like Matter's test of a window covering, it allows for coasting, and looks again later. */
 import { describeStatus, isMoving, type Status } from '../traffic';
-import { seconds } from '../waiting';
+import { seconds, WAIT_MS } from '../waiting';
 import { MOTION_MS, WAYS, type Direction, type Driver } from './Driver';
 
 /** With less travel ahead than this, reaching the end says nothing of whether Stop was obeyed. */
@@ -9,8 +9,8 @@ const LEAST_ROOM_MS = 1_000;
 /** More than the electronics alone would draw. */
 const IDLE_MA = 200;
 
-/** For a firmware that takes up a run again after a while. */
-export const LONG_HOLD_MS = 10_000;
+/** How long a stopped motor is watched. The longest is for a firmware that takes a run up again on a timer. */
+export const HOLD_MS = { short: 2_000, usual: 10_000, longest: WAIT_MS.slowLoop };
 
 interface StopCase {
   /** Follows "after a Stop", as in "while opening". */
@@ -47,9 +47,10 @@ export async function checkStop(driver: Driver, { situation, heading, holdMs }: 
 
   const tookMs = lastChangeMs(before, seen.statuses(), seen.fromMs) - seen.fromMs;
 
-  const mustKeepHeading = heading === null || before.state === heading;
-  const stray = seen.statuses().find((status) => mustKeepHeading && isMoving(status) && status.state !== heading);
-  if (stray) fail(`it was ${describeStatus(stray)}`);
+  // In the middle of a reversal it may still be coasting the old way.
+  const isReversing = heading !== null && before.state !== heading;
+  const stray = seen.statuses().find((status) => isMoving(status) && status.state !== heading);
+  if (stray && !isReversing) fail(`it was ${describeStatus(stray)}`);
   if (heading && driver.isAtEnd(heading)) {
     const roomMs = driver.msFor(driver.leftPct(heading, before));
     // A coarse position can show the end well before the mechanism is there.
@@ -73,8 +74,10 @@ export async function checkStop(driver: Driver, { situation, heading, holdMs }: 
     findings.judge('motor-current', `it is still ${restMa} mA long after a Stop`, seen);
   }
 
-  const isMidway = Math.min(driver.leftPct('opening'), driver.leftPct('closing')) > driver.stepPct + 3;
-  findings.judge('stops', isMidway && rest.state !== 'stopped' && `after a Stop it says ${describeStatus(rest)}`, seen);
+  // Within a few per cent of an end, a firmware may round to it.
+  const isFalseEnd = (end: Direction) => rest.state === WAYS[end].endState && driver.leftPct(end) > driver.stepPct + 3;
+  const claimsAnEnd = isFalseEnd('opening') || isFalseEnd('closing');
+  findings.judge('stops', claimsAnEnd && `after a Stop it says ${describeStatus(rest)}`, seen);
   if (isMoving(before)) {
     driver.coastMs = Math.max(driver.coastMs, Math.min(tookMs, MOTION_MS.coast));
     if (stop) replies.judgeObeyed(stop);

@@ -7,7 +7,7 @@ import { describeStatus, isMoving, refusalOf } from '../traffic';
 import { CheckEnded, seconds, WAIT_MS } from '../waiting';
 import { judgeCounters, readCounters } from './counters';
 import { MOTION_MS, WAYS, type Direction, type Driver } from './Driver';
-import { checkStop, LONG_HOLD_MS } from './stopCheck';
+import { checkStop, HOLD_MS } from './stopCheck';
 
 /** The spec's 1 s, and a little for the radio. */
 const REPORTED_WITHIN_MS = 1_200;
@@ -40,8 +40,8 @@ export async function checkFirstStop(driver: Driver): Promise<void> {
     if (!hasMoved) judgeDelay(session, direction, seen);
     hasMoved = true;
     await probe.pause(Math.min(1_500, driver.msFor(driver.leftPct(direction)) * 0.1));
-    const holdMs = Math.max(LONG_HOLD_MS, driver.msFor(4));
-    if (await checkStop(driver, { situation: `while ${direction}`, heading: direction, holdMs })) return;
+    if (await checkStop(driver, { situation: `while ${direction}`, heading: direction, holdMs: HOLD_MS.longest }))
+      return;
   }
   if (hasMoved) {
     throw new CheckEnded('its runs are too short to tell a Stop from the end of travel. Raise its maximum opening');
