@@ -92,7 +92,7 @@ describe('it says only what it has seen', () => {
       'move',
     );
     expect(after).toMatchObject({ isUnderWay: true, auto: false });
-    expect(output).toMatch(/THE MOTOR MAY STILL BE MOVING.* It last reported closing at \d+ %/);
+    expect(output).toMatch(/THE MOTOR MAY STILL BE MOVING.* It was last closing at \d+ %/);
     expect(output).toContain('It should be: {"cmd":"autoOn"}');
     expect(exitCode).toBe(EXIT_CODES.notRestored);
   });

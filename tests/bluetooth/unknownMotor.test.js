@@ -52,6 +52,13 @@ test('for one device it shows each characteristic with a sample, and writes noth
   expect([firmware.heard, firmware.buffers, firmware.mechanism.starts]).toEqual([[], {}, 0]);
 });
 
+test('a check before the profile is filled in blames nothing, and points to --list', async () => {
+  const rig = await createBleHostRig(OTHER_MAKER);
+  const { output, broken, exitCode } = await rig.check('move', { motor: 'barn door' });
+  expect(output).toMatch(/Reading…\nThe check did not finish: the device has none of the profile's UUIDs.*--list/);
+  expect([broken, exitCode, rig.firmware.heard]).toEqual([[], 3, []]);
+});
+
 test('a motor that fits the profile gets no guesses', async () => {
   const { output } = await listed(withFaults(1), 'barn door');
   expect(output).not.toMatch(/guessed|not found|The keys for|LACKS|COMPANY_ID/);

@@ -1,6 +1,6 @@
 import { printable } from '../printable';
 import { namesOf, RULES, type RuleName } from './rules';
-import type { Traffic } from './traffic';
+import { shortened, type Traffic } from './traffic';
 
 type Verdict = 'kept' | 'broken' | 'unchecked';
 
@@ -13,13 +13,12 @@ interface Finding {
   gaps: Set<string>;
 }
 
-const SHOWN = { problems: 6, lines: 8, characters: 600 };
+const SHOWN = { problems: 6, lines: 8 };
 
 function trafficLines(traffic: Traffic[]): string[] {
-  const lines = traffic.map(({ direction, channel, bytes }) => {
-    const text = printable(bytes.toString());
-    const shown = text.length > SHOWN.characters ? `${text.slice(0, SHOWN.characters)}… (${bytes.length} bytes)` : text;
-    return `${direction.padEnd(8)} ${channel}: ${shown || '(empty)'}`;
+  const lines = traffic.map((message) => {
+    const text = shortened(printable(message.bytes.toString()), message);
+    return `${message.direction.padEnd(8)} ${message.channel}: ${text || '(empty)'}`;
   });
   const leftOut = lines.length - SHOWN.lines;
   if (leftOut > 1) lines.splice(SHOWN.lines / 2, leftOut, `… ${leftOut} more`);
@@ -82,7 +81,7 @@ export class Findings {
     return [
       ...namesOf(RULES).flatMap((rule) => this.linesFor(rule)),
       '',
-      `${this.named('kept').length} kept, ${this.named('unchecked').length} not checked.`,
+      `${this.named('kept').length} rules kept, ${this.named('broken').length} broken, ${this.named('unchecked').length} not checked.`,
       `Breaks the spec: ${list(this.broken('spec'))}.`,
       `Differs only from an assumption of ours: ${list(this.broken('assumed'))}.`,
     ].join('\n');

@@ -96,23 +96,18 @@ export class Probe {
     this.subscriptions.set(channel, { joiner, cancel });
   }
 
-  /** A subscribed characteristic is never read, because macOS cannot tell the result from a notification. */
-  async resubscribe(channel: Channel, meanwhile?: () => Promise<unknown>): Promise<void> {
-    await this.until(() => !this.subscriptions.get(channel)?.joiner.isMidMessage, WAIT_MS.settle);
-    this.subscriptions.get(channel)?.cancel();
-    await meanwhile?.();
-    this.subscribe(channel);
-  }
-
-  /** Asks for a fresh report in whichever way this motor offers. @returns whether one came */
+  /** Asks for a fresh report, by subscribing again or else by a read. @returns whether one came */
   async refresh(channel: 'status' | 'environment' | 'faults'): Promise<boolean> {
+    const comesOnSubscription = this.reportsOnSubscription.has(channel);
+    if (!comesOnSubscription && !this.can(channel, 'read')) return false;
     const seen = this.watch();
     const hasCome = () => seen.reports(channel).length > 0;
-    if (this.reportsOnSubscription.has(channel)) {
-      await this.resubscribe(channel);
-      await this.until(hasCome);
-    } else if (this.can(channel, 'read')) await this.resubscribe(channel, () => this.read(channel));
-    return hasCome();
+    await this.until(() => !this.subscriptions.get(channel)?.joiner.isMidMessage, WAIT_MS.settle);
+    // A characteristic is not read while subscribed to, because macOS cannot tell the result from a notification.
+    this.subscriptions.get(channel)?.cancel();
+    if (!comesOnSubscription) await this.read(channel);
+    this.subscribe(channel);
+    return comesOnSubscription ? this.until(hasCome) : hasCome();
   }
 
   /** Whether the packets of some notification are still coming. */
@@ -160,7 +155,7 @@ export class Probe {
     return sent;
   }
 
-  /** Starts a stretch of the traffic, which grows until it is looked at. */
+  /** Gives access to all that is sent and received from this moment on. */
   watch() {
     const [traffic, sent, received, statuses] = [this.traffic, this.sent, this.received, this.statuses].map(
       ({ length }) => length,

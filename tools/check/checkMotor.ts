@@ -4,7 +4,7 @@ import { describeMotor, findMotor, type Surroundings } from './findMotor';
 import { announceMoves, runMoveChecks } from './move/moveChecks';
 import { Probe } from './Probe';
 import { judgeMessages } from './read/judgeMessages';
-import { judgeAdvertisement, runReadChecks } from './read/readChecks';
+import { runReadChecks } from './read/readChecks';
 import { restore } from './restore';
 import { MOVE_RULES, namesOf, RULES, WRITE_RULES, type RuleName } from './rules';
 import { startSession, type Session } from './session';
@@ -63,10 +63,9 @@ export async function checkMotor(options: CheckOptions) {
   try {
     const found = await findMotor(options, options.motor);
     probe = new Probe(port, clock, found.id, signal);
-    judgeAdvertisement(findings, found);
     await probe.connect();
     print(`Connected to ${describeMotor(found)} at MTU ${probe.mtu}. Reading…`);
-    await runReadChecks(findings, probe, port, found.id);
+    await runReadChecks(findings, probe, port, found);
 
     if (may !== 'read') {
       await awaitFirstEnvironment(probe, print);
@@ -90,9 +89,9 @@ export async function checkMotor(options: CheckOptions) {
     ? await restore(session)
     : { lines: ['Nothing was written to the motor.'], isRestored: true };
 
-  if (probe) {
-    judgeMessages(findings, probe);
-    await probe.disconnect();
+  if (probe) judgeMessages(findings, probe);
+  await probe?.disconnect();
+  if (findings.verdictOn('characteristics') !== 'unchecked') {
     if (may === 'read') findings.skipUntouched(namesOf(WRITE_RULES), 'needs --write');
     if (may !== 'move') findings.skipUntouched(namesOf(MOVE_RULES), 'needs --move');
     if (endedEarly) findings.abandon(underWay);

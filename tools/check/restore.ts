@@ -47,7 +47,7 @@ async function bringToRest(
     await probe.until(() => seen.statuses().some(stirs), stillMs);
     await probe.refresh('status');
     if (!isReadable(probe.status)) return null;
-    // A moving motor keeps reporting, so silence on a new connection outdates what the last one heard.
+    // The last Status is from before the link dropped. A motor that was still moving would have sent another.
     if (probe.status.atMs < connectedAtMs) {
       return `The motor has reported no movement for ${seconds(stillMs)} since Stop.`;
     }
@@ -94,7 +94,7 @@ async function attempt(session: Session, progress: Progress): Promise<void> {
   await clearProvokedFaults(session);
   if (await restoreGroup(session, 'schedule', settings.found)) progress.seenGroups.add('schedule');
 
-  // What was just put back may go the same way as what this motor lost before.
+  // This motor lost settings on a reconnect, so only another reconnect shows whether the restored ones hold.
   if (findings.verdictOn('settings-hold') === 'broken') {
     await probe.connect();
     NOTIFYING_CHANNELS.forEach((channel) => probe.subscribe(channel));
@@ -127,14 +127,11 @@ function settingsLeft({ settings }: Session, { seenGroups }: Progress): string[]
 
 function whatIsLeft(session: Session, progress: Progress): string[] {
   const { probe, autoWasOn, motorClock } = session;
-  const lastStatus = isReadable(probe.status)
-    ? `It last reported ${describeStatus(probe.status)}.`
-    : 'It has sent no Status that can be read.';
   const autoCommand = JSON.stringify(commandOf(autoWasOn ? 'autoOn' : 'autoOff'));
   const isAutoKnown = probe.isConnected && probe.status.autoMode === !autoWasOn;
   const auto = isAutoKnown ? `was left ${autoWasOn ? 'off' : 'on'}` : 'may not be as found';
   return [
-    session.mayBeMoving && !progress.rest && `${WARNING} ${lastStatus}`,
+    session.mayBeMoving && !progress.rest && `${WARNING} It was last ${describeStatus(probe.status)}.`,
     ...settingsLeft(session, progress),
     motorClock.wasSet && !progress.isClockBack && 'The clock may not be as found. Sync it in the app.',
     session.isProvokingFault && 'A fault that the check brought on may still be listed. Acknowledge it in the app.',

@@ -1,5 +1,7 @@
 import { KEYS, STATE_WORDS, type Channel } from '../../src/motor/profile';
 
+const SHOWN_CHARACTERS = 600;
+
 export type Json = Record<string, unknown>;
 
 /** One message, as it crossed the air. */
@@ -89,4 +91,10 @@ export const isMoving = ({ state }: Status) => state === 'opening' || state === 
 
 export const isReadable = ({ state, positionPct }: Status) => state !== undefined && !Number.isNaN(positionPct);
 
-export const describeStatus = ({ state, positionPct }: Status) => `${state} at ${positionPct} %`;
+export const describeStatus = (status: Status) =>
+  isReadable(status) ? `${status.state} at ${status.positionPct} %` : 'in an unknown state';
+
+/** For printing. A long message is cut short. */
+export function shortened(text: string, { bytes }: Traffic): string {
+  return text.length > SHOWN_CHARACTERS ? `${text.slice(0, SHOWN_CHARACTERS)}… (${bytes.length} bytes)` : text;
+}

@@ -4,11 +4,9 @@ import type { Advertisement } from '../../../src/services/radio/port';
 import { printable } from '../../printable';
 import { EXIT_CODES } from '../checkMotor';
 import { describeMotor, findMotor, listsService, scan, type Surroundings } from '../findMotor';
-import type { Received } from '../traffic';
+import { shortened, type Received } from '../traffic';
 import { proposeProfile } from './proposeProfile';
 import { sampleDevice, type SampledCharacteristic } from './sampleDevice';
-
-const SHOWN_CHARACTERS = 600;
 
 function advertisementLines(found: Advertisement): string[] {
   const { rssi, serviceUuids, manufacturerData } = found;
@@ -19,10 +17,10 @@ function advertisementLines(found: Advertisement): string[] {
   ];
 }
 
-function describeSample({ bytes }: Received): string {
-  const isText = /^[^\p{Cc}\ufffd]+[\s\0]*$/u.test(bytes.toString().replace(/\s/g, ' '));
-  const text = isText ? printable(bytes.toString()) : `bytes ${bytes.toString('hex')}`;
-  return text.length > SHOWN_CHARACTERS ? `${text.slice(0, SHOWN_CHARACTERS)}… (${bytes.length} bytes)` : text;
+function describeSample(sample: Received): string {
+  const text = sample.bytes.toString();
+  const isText = /^[^\p{Cc}\ufffd]+[\s\0]*$/u.test(text.replace(/\s/g, ' '));
+  return shortened(isText ? printable(text) : `bytes ${sample.bytes.toString('hex')}`, sample);
 }
 
 function characteristicLines({ uuid, properties, sample, problem }: SampledCharacteristic): string[] {
@@ -32,7 +30,7 @@ function characteristicLines({ uuid, properties, sample, problem }: SampledChara
 
 async function listAdvertisers(surroundings: Surroundings): Promise<void> {
   const heard = await scan(surroundings, () => false);
-  if (heard.length === 0) throw new Error('nothing is advertising. A motor stops while a phone is connected to it');
+  if (heard.length === 0) throw new Error('nothing is advertising. Disconnect any phone from the motor');
   const nearestFirst = heard.sort((a, b) => (b.rssi ?? -Infinity) - (a.rssi ?? -Infinity) || 0);
   surroundings.print(nearestFirst.flatMap(advertisementLines).join('\n'));
   surroundings.print('\nTo look inside one: npm run check-motor -- --list --motor <name or id>');

@@ -81,7 +81,7 @@ export function matchKeys(channel: ReadingChannel, fields: Json): Map<KeyName, M
     profile: (name, _clue, key) => key === KEYS[name],
     name: (_name, clue, key) =>
       clue.value(fields[key]) && [wordsOf(key), key.toLowerCase()].some((text) => clue.key.test(text)),
-    // That a value is a number says too little of what it counts.
+    // Most values are numbers, so being one does not tell which key it is.
     type: (_name, clue, key) => !isNumber(fields[key]) && clue.value(fields[key]),
   };
 

@@ -48,7 +48,7 @@ type Assignment = Map<Channel, SampledCharacteristic>;
 const isTaken = (assigned: Assignment, characteristic: SampledCharacteristic) =>
   [...assigned.values()].includes(characteristic);
 
-/** The best fit first, and none that another fits as well. */
+/** Pairs channels with characteristics by how many keys match, best first. A tie is left open. */
 function assignBySamples(assigned: Assignment, characteristics: SampledCharacteristic[]): void {
   const scoreOf = (channel: ReadingChannel, each: SampledCharacteristic) => {
     if (channel !== 'faults') return matchKeys(channel, fieldsOf(each.sample)).size;
@@ -68,7 +68,7 @@ function assignBySamples(assigned: Assignment, characteristics: SampledCharacter
   }
 }
 
-/** For a channel whose properties only one remaining characteristic has, and that no other channel has a claim to. */
+/** Gives a channel the one remaining characteristic with its properties, unless another channel could use that too. */
 function assignByProperties(assigned: Assignment, characteristics: SampledCharacteristic[]): void {
   // Those that need two properties come first, since they can also do what the others need.
   const order = ['config', 'schedule', 'faults', 'command', 'counters', 'status', 'environment'] as const;

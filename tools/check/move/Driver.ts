@@ -22,7 +22,7 @@ export const MOTION_MS = {
   room: 6_000,
 };
 
-/** The moves keep to about this much travel. The least leaves room to lower the limit, and the most to overshoot it. */
+/** The moves keep to about 10 s of travel. From 20 % the limit can still be lowered, and at 90 % an overshoot shows. */
 const SPAN = { ms: 10_000, leastPct: 20, mostPct: 90 };
 
 /** Moves the motor about between closed and a ceiling. A motor that does not do as it is told is not moved again. */
@@ -125,8 +125,8 @@ export class Driver {
       const leftPct = this.leftPct(direction);
       const hasAdvanced = () => this.leftPct(direction) < leftPct;
       if (await probe.until(() => isOver() || hasAdvanced(), this.patienceMs)) continue;
-      // At an end the position may stand for a whole travel time: a timed run presses on, and a position that is
-      // never reported above the limit may really be far above it.
+      // At an end the position may not change for a whole travel time. A timed run presses on against the end stop,
+      // and a firmware that caps its position at the limit may really be coming down from far above it.
       const isAtAnEnd = leftPct <= 0 || leftPct >= this.ceilingPct;
       if (isAtAnEnd && (await probe.until(() => isOver() || hasAdvanced(), this.travelMs))) continue;
       const problem = `after ${seconds(probe.clock.now() - seen.fromMs)} of ${direction} it is ${describeStatus(this.status)}`;

@@ -42,7 +42,7 @@ function obstacleToTemperature(driver: Driver): string | null {
 const makeAir = (driver: Driver, air: keyof typeof AIR) =>
   driver.session.settings.require({ setpointC: setpointFor(driver, air), hysteresisC: HYSTERESIS_C });
 
-/** From the far side of the band, into it, and then out on the side that moves the motor. */
+/** Takes the air from the far side of the band, through it, and out. Only the last step may move the motor. */
 async function checkCrossing(driver: Driver, direction: Direction): Promise<void> {
   const { probe, findings } = driver.session;
   const [far, inside, past] =
@@ -70,8 +70,8 @@ async function checkCrossing(driver: Driver, direction: Direction): Promise<void
     !started() && `it did not begin ${direction} within ${seconds(ACTS_WITHIN_MS)} ${describe(past)}`,
     seen,
   );
-  if (tookMs > PROMPT_MS) findings.skip('temperature-rule', 'that it holds inside the band, since Auto is slow to act');
-  findings.judge('auto-switches', started() && !driver.status.autoMode && 'Auto went off as it began a run', seen);
+  if (tookMs > PROMPT_MS)
+    findings.skip('temperature-rule', 'that it stays still inside the band, because Auto is too slow to act');
 
   if (driver.status.state === direction) {
     const holdMs = direction === 'opening' ? HOLD_MS.longest : PROMPT_MS + tookMs;
@@ -96,7 +96,7 @@ async function checkWholeRunInAuto(driver: Driver): Promise<void> {
   if (findings.judge('temperature-rule', !driver.isAtEnd('opening') && ending, seen)) {
     const isUncounted = (await readCounters(session)).openCycles === before.openCycles;
     if (isUncounted) findings.judge('counters', 'a run that Auto began was not counted');
-    findings.judge('auto-switches', !driver.status.autoMode && 'Auto went off at the end of its run', seen);
+    findings.judge('auto-switches', !driver.status.autoMode && 'Auto went off by itself', seen);
   }
   await driver.halt();
 }

@@ -109,11 +109,11 @@ async function checkGoes(driver: Driver, command: 'open' | 'close', start: Start
   const rule = opposes ? 'reverses' : 'moves';
   const turnsARun = opposes && !start.isWaiting;
   if (turnsARun) {
-    // Too near the end that it turns back to, a motor that merely stops would seem to have got there.
+    // Let it get away from the end first, or a motor that merely stops would seem to have reversed back to that end.
     await driver.follow(WAYS[direction].opposite, () => driver.leftPct(direction) >= driver.roomPct / 4);
   }
   const seen = probe.watch();
-  // Where the right state may already be showing, whatever could spoil it is given time to.
+  // The right state may be showing from before the command, so wait long enough for a wrong effect to appear.
   const mayShowAlready = start.isWaiting || start.heading === direction;
   const watchMs = mayShowAlready ? WATCH_MS + (start.isWaiting ? reversal.takesMs : 0) : 0;
   const goes = () =>

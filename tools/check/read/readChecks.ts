@@ -23,7 +23,7 @@ const LONG_REPORT_MS = 30_000;
 
 const neededOf = (channel: Channel): readonly Ability[] => CHARACTERISTICS[channel].abilities;
 
-export function judgeAdvertisement(findings: Findings, found: Advertisement): void {
+function judgeAdvertisement(findings: Findings, found: Advertisement): void {
   const data = found.manufacturerData;
   const text = `services [${found.serviceUuids.join(', ')}], manufacturer data [${Buffer.from(data ?? []).toString('hex')}]`;
   const heard: Traffic = { direction: 'received', channel: 'advertisement', bytes: Buffer.from(text), atMs: 0 };
@@ -35,7 +35,6 @@ export function judgeAdvertisement(findings: Findings, found: Advertisement): vo
 function judgeCharacteristics(findings: Findings, probe: Probe): void {
   const missing = CHANNELS.filter((channel) => !probe.abilities[channel]);
   findings.judge('characteristics', missing.map((each) => `no ${each} (${CHARACTERISTICS[each].uuid})`).join('; '));
-  if (missing.length === CHANNELS.length) throw new CheckEnded(`the device has none of the UUIDs. ${LIST_ADVICE}`);
 
   const lacking = CHANNELS.filter((channel) => !missing.includes(channel)).flatMap((channel) =>
     neededOf(channel)
@@ -106,10 +105,20 @@ async function hearSplitReports(probe: Probe): Promise<void> {
   await listen(probe);
 }
 
-export async function runReadChecks(findings: Findings, probe: Probe, port: NoblePort, id: string): Promise<void> {
+export async function runReadChecks(
+  findings: Findings,
+  probe: Probe,
+  port: NoblePort,
+  found: Advertisement,
+): Promise<void> {
+  // That is no fault of the firmware: the profile is not yet filled in, or this is some other device.
+  if (!CHANNELS.some((channel) => probe.abilities[channel])) {
+    throw new CheckEnded(`the device has none of the profile's UUIDs. ${LIST_ADVICE}`);
+  }
+  judgeAdvertisement(findings, found);
   judgeCharacteristics(findings, probe);
   await checkReads(findings, probe);
   await checkSubscriptions(findings, probe);
-  await checkQuietWhenConnected(findings, probe, port, id);
+  await checkQuietWhenConnected(findings, probe, port, found.id);
   await hearSplitReports(probe);
 }

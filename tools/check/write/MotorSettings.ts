@@ -90,7 +90,7 @@ export class MotorSettings {
     const { probe } = this;
     const group = groupOf(changes);
     const waitedMs = () => probe.clock.now() - sent.atMs;
-    // A motor that sends Environment only now and then has not yet had its say.
+    // Some motors send Environment only once a minute, so wait for a report from well after the write.
     const isReportDue = () => (probe.latest(GROUP_CHANNELS[group])?.atMs ?? 0) < sent.atMs + WAIT_MS.report;
     const mayStillShow = () => !isRefused(sent) && waitedMs() < (isReportDue() ? WAIT_MS.slowLoop : WAIT_MS.store);
 

@@ -126,7 +126,7 @@ async function checkRow(session: Session, { given, valid, invalid }: Row): Promi
   if (given && !settings.obstacleTo(...namesIn(given))) await checkWrite(session, given);
   let areAllTaken = true;
   for (const values of valid) {
-    // The one setting that may not be written must not be blamed on the other.
+    // If the motor would not take the given value, it may be right to refuse this one.
     const isBlocked = given && !settings.holds(only(given, namesIn(settings.found)));
     if (isBlocked) findings.skip(writeRuleOf(values), `${describeValues(values)} needs ${describeValues(given)}`);
     else if (isAboveBattery(session, values)) {
