@@ -1,12 +1,12 @@
-import { useCallback } from 'react';
 import { createStore } from 'zustand';
 
 import type { TabName } from '../constants/routes';
-import { unsavedDrafts, useDrafts } from './useDrafts';
+import { editedIn, type Place } from '../services/leaveQuestion';
+import { useDrafts } from './useDrafts';
 import { useVisitStore } from './useVisitStore';
 
 export interface Exit {
-  from: TabName | 'motor';
+  from: Place;
   proceed(): void;
 }
 
@@ -19,12 +19,8 @@ export const usePendingExit = () => useVisitStore(createPendingExit);
 export function useLeaveTab() {
   const pendingExit = usePendingExit();
   const drafts = useDrafts();
-  return useCallback(
-    (from: TabName, proceed: () => void) => {
-      const hasEdits = unsavedDrafts(drafts.store.getState()).some(({ tab, isSaving }) => tab === from && !isSaving);
-      if (hasEdits) pendingExit.setState({ from, proceed }, true);
-      else proceed();
-    },
-    [drafts, pendingExit],
-  );
+  return (from: TabName, proceed: () => void) => {
+    if (editedIn(from, drafts.store.getState()).length > 0) pendingExit.setState({ from, proceed }, true);
+    else proceed();
+  };
 }

@@ -1,17 +1,32 @@
-import { leaveQuestion, reasonsToAsk } from '../../src/components/DeviceFrame/leaveQuestion';
+import { leaveQuestions } from '../../src/services/leaveQuestion';
 
-const MIXES = [false, true]
-  .flatMap((isStopOwed) => [false, true].map((isSaving) => ({ isStopOwed, isSaving })))
-  .flatMap((mix) => [[], ['settings'], ['thermostat', 'schedule', 'settings']].map((edited) => ({ ...mix, edited })));
-const [NOTHING, ...SOMETHING] = MIXES;
+const DRAFTS = {
+  clean: { edits: {}, isSaving: false },
+  edited: { edits: { some: 1 }, isSaving: false },
+  saving: { edits: { some: 1 }, isSaving: true },
+};
+const draftsOf = ([thermostat, schedule, config]) => ({
+  thermostat: DRAFTS[thermostat],
+  schedule: DRAFTS[schedule],
+  config: DRAFTS[config],
+});
+const KINDS = Object.keys(DRAFTS);
+const MIXES = KINDS.flatMap((first) => KINDS.flatMap((second) => KINDS.map((third) => [first, second, third])));
 
-test('with nothing to lose there is no reason to ask', () => {
-  expect(reasonsToAsk(NOTHING)).toEqual([]);
+test.each([false, true])('the question is short and leaves out no loss, with a Stop owed: %s', (isStopOwed) => {
+  for (const mix of MIXES) {
+    const hasChanges = mix.some((kind) => kind !== 'clean');
+    const [question = {}] = leaveQuestions('motor', draftsOf(mix), isStopOwed);
+    const words = Object.values(question).join(' ');
+    expect(words !== '').toBe(isStopOwed || hasChanges);
+    expect(words.split(' ').length).toBeLessThanOrEqual(25);
+    expect(/Stop/.test(words)).toBe(isStopOwed);
+    expect(/changes/.test(words)).toBe(hasChanges);
+  }
 });
 
-test.each(SOMETHING)('with %j the question is short, and leaves out no loss', (atStake) => {
-  const { title, detail, stay, leave } = leaveQuestion(atStake);
-  expect([title, detail, stay, leave].join(' ').split(' ').length).toBeLessThanOrEqual(25);
-  expect(/Stop/.test(title)).toBe(atStake.isStopOwed);
-  expect(/changes/.test(detail)).toBe(atStake.isSaving || atStake.edited.length > 0);
+test("a change of tab asks only about that tab's edits", () => {
+  const drafts = draftsOf(['saving', 'clean', 'edited']);
+  expect(leaveQuestions('Dashboard', drafts, true)).toEqual([]);
+  expect(leaveQuestions('Config', drafts, true)).toMatchObject([{ title: 'Unsaved changes' }]);
 });
