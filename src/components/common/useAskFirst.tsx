@@ -5,8 +5,7 @@ import { useMotorActions } from '../../hooks/useMotorActions';
 import { useFactsAtTap } from '../../hooks/useMotorFacts';
 import type { Request } from '../../motor/protocol/requests';
 import type { MotorFacts } from '../../motor/rules/motorFacts';
-import { startAfter } from '../../motor/rules/startAfter';
-import { startQuestion } from '../../motor/wording/startWords';
+import { questionBefore } from '../../motor/wording/startWords';
 import { isReady, offers } from '../../services/live/state';
 import { AppDialog } from './AppDialog';
 import { Button } from './Button';
@@ -16,16 +15,7 @@ interface Write {
   /** The control's own word, such as "Acknowledge". */
   verb: string;
   send(): unknown;
-  /** What else to say of the motor's next move, which is reason enough to ask. */
   cautions?: readonly string[];
-}
-
-/** Its words are fixed when it is asked, so that it never turns into another question. */
-interface Question {
-  write: Write;
-  title: string;
-  detail: readonly string[];
-  offersAutoOff?: boolean;
 }
 
 /**
@@ -37,39 +27,32 @@ export function useAskFirst() {
   const factsNow = useFactsAtTap();
   const canSwitchAuto = useLive((state) => offers(state, 'auto'));
   const ready = useLive(isReady);
-  const [asked, setAsked] = useState<Question | null>(null);
+  // Its words are fixed when it is asked, so that it never turns into another question.
+  const [asked, setAsked] = useState<(Write & ReturnType<typeof questionBefore>) | null>(null);
 
-  function ask(write: Write, justSet?: Partial<MotorFacts>): void {
-    const { request, verb, cautions = [] } = write;
-    const start = startAfter(request, { ...factsNow(), ...justSet });
-    // A start that waits for a fault is announced when that fault is acknowledged.
-    if (start && start.heldBy !== 'fault') {
-      const offersAutoOff = start.cause === 'auto' && request.kind === 'acknowledge' && canSwitchAuto;
-      setAsked({ write, ...startQuestion(start, cautions), offersAutoOff });
-    } else if (cautions.length > 0) setAsked({ write, title: `${verb} these settings?`, detail: cautions });
+  function askFirst(write: Write, justSet?: Partial<MotorFacts>): void {
+    const words = questionBefore(write.request, { ...factsNow(), ...justSet }, write.cautions?.[0]);
+    if (words) setAsked({ ...write, ...words });
     else write.send();
   }
-
-  const askFirst = (write: Write) => ask(write);
   if (!asked) return { askFirst, question: null };
 
-  const { write, title, detail, offersAutoOff } = asked;
   const close = () => setAsked(null);
   const sendAnyway = () => {
     close();
-    write.send();
+    asked.send();
   };
   const turnAutoOffFirst = async () => {
     close();
     // The schedule could still start it.
-    if (await actions.move('autoOff')) ask(write, { autoMode: false });
+    if (await actions.move('autoOff')) askFirst(asked, { autoMode: false });
   };
   const question = (
-    <AppDialog title={title} detail={detail} stacked onDismiss={close}>
-      {offersAutoOff && (
+    <AppDialog title={asked.title} detail={asked.detail} stacked onDismiss={close}>
+      {asked.offersAutoOff && canSwitchAuto && (
         <Button title="Turn Auto off first" look="filled" disabled={!ready} onPress={turnAutoOffFirst} />
       )}
-      <Button title={`${write.verb} anyway`} look="tinted" disabled={!ready} onPress={sendAnyway} />
+      <Button title={`${asked.verb} anyway`} look="tinted" disabled={!ready} onPress={sendAnyway} />
       <Button title="Cancel" onPress={close} />
     </AppDialog>
   );

@@ -22,14 +22,19 @@ export function saveWarning(request: Request, facts: MotorFacts): string | null 
 
 const CAUSES = { command: 'This', auto: 'Auto', schedule: 'The schedule', wiredSwitch: 'The wired switch' };
 
-/** @param cautions other words on the next move, which are left out where the start has said it all */
-export function startQuestion(start: Start, cautions: readonly string[]) {
-  const saysItAll = start.isCertain || (start.move !== null && typeof start.move === 'object');
+/**
+ * What to ask before a write; null if it needs no question.
+ * @param caution what else to say of the motor's next move, which is reason enough to ask
+ */
+export function questionBefore(request: Request, facts: MotorFacts, caution?: string | null) {
+  const start = startAfter(request, facts);
+  // A start that waits for a fault is announced when that fault is acknowledged.
+  if (!start || start.heldBy === 'fault') {
+    return caution ? { title: 'Save these settings?', detail: caution, offersAutoOff: false } : null;
+  }
   return {
     title: `This ${start.isCertain ? 'will' : 'may'} start the motor`,
-    detail: [
-      describeStart(CAUSES[start.cause], start),
-      ...(saysItAll || cautions.length === 0 ? ['Keep clear.'] : cautions),
-    ],
+    detail: `${describeStart(CAUSES[start.cause], start)} ${(!start.move && caution) || 'Keep clear.'}`,
+    offersAutoOff: request.kind === 'acknowledge' && start.cause === 'auto',
   };
 }
