@@ -2,7 +2,7 @@
 
 export const TRACE_WINDOW_MS = 60_000;
 /** Most motors report at least twice a second while moving, so the trace shows a longer silence as a gap. */
-export const GAP_MS = 1_250;
+const GAP_MS = 1_250;
 
 const BUCKET_MS = 1_000;
 /** Twice what a minute at the fastest promised rate holds. */
