@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { colors, tones, type Tone } from '../../constants/theme';
@@ -61,7 +61,9 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: 6,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
+    // A browser cannot shrink large text to fit, so there the chip may use the room kept for the position's third digit.
+    marginRight: Platform.select({ web: -32, default: 0 }),
     borderRadius: 18,
   },
   shrinks: { flexShrink: 1 },
