@@ -7,18 +7,15 @@ import { User } from './User.mjs';
 
 const bundles = {};
 
-/** A fresh install, at its Device list. */
+/** A fresh install, at its Device list. The controller is Roof vent's. */
 export async function launch(os, options) {
   const phone = new Phone((bundles[os] ??= new Bundle(os, bundleFile(os))), options);
   const user = new User(phone);
-  const [motor] = phone.bluetooth.motors;
-  /** The messages that have reached the first motor. */
-  const heard = [];
-  motor.heard.on(({ message }) => heard.push(message));
+  const [{ controller }] = phone.bluetooth.motors;
   phone.launch();
   await user.until(() => user.find('Add device'));
   await user.pass(1000);
-  return { phone, user, controller: motor.controller, heard };
+  return { phone, user, controller };
 }
 
 export async function launchConnected(os, options) {
