@@ -289,6 +289,14 @@ export const MOVE_FAULTS = [
       end();
     }),
   ),
+  fault(
+    'stops',
+    'ignores Stop on its way down to a lowered limit',
+    all(
+      { slowness: 3 },
+      ignoring('stop', ({ mechanism, limitPct }) => mechanism.direction && mechanism.positionPct > limitPct),
+    ),
+  ),
   fault('stops', 'says open wherever it stops', rewriting('status', '"stopped"', '"open"')),
   fault(
     'stops',

@@ -6,7 +6,7 @@ import type { Session } from '../session';
 import { describeStatus, isMoving, refusalOf } from '../traffic';
 import { CheckEnded, seconds, WAIT_MS } from '../waiting';
 import { judgeCounters, readCounters } from './counters';
-import { MOTION_MS, WAYS, type Direction, type Driver } from './Driver';
+import { MOTION_MS, type Direction, type Driver } from './Driver';
 import { checkStop, HOLD_MS } from './stopCheck';
 
 /** The spec's 1 s, and a little for the radio. */
@@ -122,10 +122,13 @@ export async function checkLoweredLimit(driver: Driver): Promise<void> {
   const moved = seen.statuses().find(isMoving);
   if (moved) driver.fail('stays-at-rest', `on a lowered maximum opening it was ${describeStatus(moved)}`, seen);
 
-  await driver.command(WAYS.opening.command, () => seen.statuses().some(isMoving), MOTION_MS.reverse);
-  await probe.until(() => !isMoving(driver.status), driver.patienceMs + driver.msFor(ceilingPct - loweredPct) * 3);
   const isThere = () =>
     driver.status.positionPct <= loweredPct && driver.status.positionPct >= loweredPct - driver.stepPct;
+  // The way down to a lowered limit is often a code path of its own, so it is stopped once too.
+  await driver.command('open', () => isMoving(driver.status), MOTION_MS.reverse);
+  await driver.halt();
+  await driver.command('open', () => isMoving(driver.status), MOTION_MS.reverse);
+  await probe.until(() => !isMoving(driver.status), driver.patienceMs + driver.msFor(ceilingPct - loweredPct) * 3);
   const problem =
     !(await probe.until(isThere, MOTION_MS.coast)) &&
     `open, under a maximum lowered to ${loweredPct} %, left it ${describeStatus(driver.status)}`;
