@@ -4,7 +4,7 @@
  */
 import { encode } from '../../../src/motor/protocol/codec';
 import { GROUP_CHANNELS } from '../../../src/motor/protocol/settings';
-import { isLinkUp, isPending, isReady, isStopOwed, mayBeMoving } from '../../../src/services/live/state';
+import { isLinkUp, isPending, isReady, isStopOwed, mayBeMoving, stopDoubtOf } from '../../../src/services/live/state';
 import { MOTOR_ID, raiseFaults } from '../rig';
 import { watchReplies } from './replyRule';
 import { couldBeNoticed, hasOutlivedItsClaim, watchForThePast, wrongChannels } from './screenRule';
@@ -128,7 +128,8 @@ function playerOf(world, everStored) {
       world.calm();
       await wait(LONGEST_MISHAP_MS + CONVERGES_WITHIN_MS);
       // A long read waits for the run to end, and until then the save is shown as only sent.
-      const awaitsReadBack = isConfigOnlyAccepted && (mayBeMoving(rig.state) || world.port.inFlight !== null);
+      const isConfigOpen = isConfigOnlyAccepted || savesUnderWay.config > 0;
+      const awaitsReadBack = isConfigOpen && (mayBeMoving(rig.state) || world.port.inFlight !== null);
       const suspects = wrongChannels(world)
         .map(({ channel }) => channel)
         .filter((channel) => channel !== 'config' || !awaitsReadBack);
@@ -156,7 +157,7 @@ function playerOf(world, everStored) {
       // On the slowest link, one piece of a long fault list takes longer than a Stop is given.
       await untilQuiet();
       player.stop();
-      await wait(5000);
+      await clock.until(() => !isStopOwed(rig.state) || stopDoubtOf(rig.state));
       const canTell = rig.freshness.status === 'current' && !world.unnoticeable.has('status');
       if (isStopOwed(rig.state) && canTell) violate(4, 'the last Stop was not confirmed');
       live.close();
