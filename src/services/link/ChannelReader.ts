@@ -16,7 +16,7 @@ interface Read {
   reportsNotifiedBefore: number;
   assembler: MessageAssembler;
   pieces: string[];
-  damage: Assembled[];
+  lastMessage: Assembled | undefined;
   hasStartedAgain: boolean;
 }
 
@@ -73,7 +73,7 @@ export class ChannelReader {
       reportsNotifiedBefore: this.subscription.reports,
       assembler: new MessageAssembler(),
       pieces: [],
-      damage: [],
+      lastMessage: undefined,
       hasStartedAgain: false,
     };
   }
@@ -95,7 +95,7 @@ export class ChannelReader {
     pieces.push(text);
     const messages = assembler.push(piece);
     const whole = messages.findLast(({ kind }) => kind === 'json');
-    read.damage.push(...messages);
+    read.lastMessage = whole ?? messages.at(-1) ?? read.lastMessage;
     // iOS gives a read the first packet of a notification that comes meanwhile, and notifies the read's own value.
     const isOnePacket = piece.length === packetBytes(this.transport.mtu) && piece.length < MAX_PACKET_BYTES;
     if (this.subscription.isOn && isOnePacket && messages.length === 0) {
@@ -111,8 +111,7 @@ export class ChannelReader {
       read.hasStartedAgain = true;
       return true;
     }
-    const message = whole ?? read.damage.at(-1);
-    if (message) inbox.take(channel, message, startedAtMs);
+    if (read.lastMessage) inbox.take(channel, read.lastMessage, startedAtMs);
     return false;
   }
 }

@@ -74,12 +74,10 @@ export class ChannelWatch {
     // Android runs no timers in the background, so a save that waited there would hold the motor for good.
     const stopsWaiting = () => isOver() || (session.state.isInBackground && channel !== 'status');
     if (!NOTIFIED.includes(channel)) {
-      do await this.check();
-      while (
-        !(await session.until(stopsWaiting, TIME_LIMITS.betweenReadBacks)) &&
-        life.now() < deadlineMs &&
-        !life.ended
-      );
+      while (life.now() < deadlineMs && !life.ended) {
+        await this.check();
+        if (await session.until(stopsWaiting, TIME_LIMITS.betweenReadBacks)) break;
+      }
       return;
     }
     const comesRarely = channel === 'environment' && !connection.can(channel, 'read');

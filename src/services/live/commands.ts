@@ -63,8 +63,12 @@ function hasStopped({ state, stateAtTap, isAccepted, isEarlierRunAwaited, delive
 
 function isStopDefied({ state, deliveredAtMs, roundTripMs, nowMs }: Evidence): boolean {
   const coastedAtMs = deliveredAtMs + TIME_LIMITS.coasting + roundTripMs;
-  const isStartedAgain = state.tapped !== null && state.tapped !== 'autoOff';
-  if (nowMs < coastedAtMs || isStartedAgain) return false;
+  const { tapped, status } = state;
+  const obeysLaterTap =
+    (tapped === 'open' && status?.state === 'opening') ||
+    (tapped === 'close' && status?.state === 'closing') ||
+    (tapped === 'autoOn' && status?.autoMode);
+  if (nowMs < coastedAtMs || obeysLaterTap) return false;
   // The latest Status may have been sent while it coasted, with the next one still to come.
   const stillMoves =
     isKnownMoving(state) && (state.statusAtMs >= coastedAtMs || state.freshness.status.kind !== 'current');

@@ -68,7 +68,7 @@ interface Activity {
 
 export interface LiveState extends Values, Activity {
   deviceId: string | null;
-  /** These four mirror the link's ConnectionState. */
+  /** These four mirror the link. */
   phase: ConnectionState['phase'];
   problem: Problem | null;
   lacks: string | null;

@@ -68,8 +68,8 @@ export class StopRule {
 
     if (port.stopsWaiting > 0 && !port.inFlight) violate(1, 'Stop is waiting while the radio is idle');
     if (isSuspended) return;
-    // A motor that does not promise replies may have none, so its restart shows only when the app subscribes again.
-    const isUnheard = this.world.forgotten.has('status') && this.world.dialect.repliesOn !== 'command';
+    // What a restarted motor does shows only once the app has subscribed again, which rule 7 sees to.
+    const isUnheard = this.world.forgotten.has('status');
     const isOnItsWay = port.inFlight?.isStop || port.stopsWaiting > 0 || !isReady(state);
     if (this.stop && (isOnItsWay || isUnheard)) this.stop.sinceMs = rig.clock.now();
     const isUndelivered = port.stopsDelivered < port.stopsAsked && port.stopsWaiting > 0;
