@@ -16,10 +16,11 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // The slowest first, which is the order that npm test starts them in.
   projects: [
-    { displayName: 'logic', testMatch: ['<rootDir>/tests/logic/**/*.test.js'] },
-    { displayName: 'bluetooth', testMatch: ['<rootDir>/tests/bluetooth/**/*.test.js'] },
     phone('ios'),
     phone('android'),
+    { displayName: 'logic', testMatch: ['<rootDir>/tests/logic/**/*.test.js'] },
+    { displayName: 'bluetooth', testMatch: ['<rootDir>/tests/bluetooth/**/*.test.js'] },
   ],
 };

@@ -1,7 +1,9 @@
-/** Everything that CI runs. Two lines of stages run side by side, and each stage prints its output when it ends. */
+/** Everything that CI runs. The stages run side by side, and each prints its output when it ends. */
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
+import jestConfig from '../jest.config.js';
 import { findBrowser } from './browser.mjs';
 import { installPackages, ROOT, start } from './toolbox.mjs';
 
@@ -18,6 +20,8 @@ async function stage(name, command, ...args) {
 
 const script = (name, file) => stage(name, 'node', `scripts/${file}`);
 const tool = (name, ...args) => stage(name, 'npx', '--no', '--', ...args);
+/** With no workers: Jest warns of one that takes half a second to exit, as a large one does on a busy machine. */
+const jest = (project) => tool(`Jest, ${project}`, 'jest', '--runInBand', '--selectProjects', project);
 
 installPackages();
 await findBrowser();
@@ -26,12 +30,11 @@ const bundleTests = readdirSync(path.join(ROOT, 'tests', 'bundle'))
   .map((file) => `tests/bundle/${file}`);
 
 console.log('Running the checks and tests. This takes a few minutes.');
-let exported;
-/** The longest go first, so that neither line is left working alone at the end. */
+const exported = script('Export', 'export.mjs');
+/** The longest go first, so that none is left working alone at the end. */
 const waiting = [
-  () => (exported = script('Export', 'export.mjs')),
-  () => tool('Jest', 'jest'),
   async () => (await exported) && tool('Browser', 'playwright', 'test'),
+  ...jestConfig.projects.map((project) => () => jest(project.displayName)),
   async () => (await exported) && stage('Phone bundles', 'node', '--test', '--test-reporter=spec', ...bundleTests),
   () => script('Lint', 'lint.mjs'),
   () => script('Types', 'typecheck.mjs'),
@@ -40,6 +43,6 @@ async function runWaiting() {
   while (waiting.length > 0) await waiting.shift()();
 }
 
-await Promise.all([runWaiting(), runWaiting()]);
+await Promise.all(Array.from({ length: availableParallelism() }, runWaiting));
 console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}` : '\nAll passed.');
 process.exitCode = failed.length > 0 ? 1 : 0;

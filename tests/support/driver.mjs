@@ -25,7 +25,7 @@ async function untilNotADoubleTap(control) {
   while (performance.now() < last.atMs + 600) await new Promise((resolve) => setTimeout(resolve, 50));
 }
 
-/** Works the web demo as a person would. Shared by the browser tests, the screenshots and the benchmark. */
+/** Works the web demo as a person would. Shared by the browser tests and the screenshots. */
 export function driver(page, url) {
   const app = {
     button: (name) => page.getByRole('button', { name, exact: true }),
