@@ -1,6 +1,6 @@
 /** Scan and the Device list, over the real Bluetooth library. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { timeWithDay } from '../../src/motor/wording/timeOfDay';
@@ -64,6 +64,18 @@ describe('sorting', () => {
     expect(screen.getByTestId('device-name')).toHaveTextContent('Coop door');
     await tap('Back', 1000);
     expect(topRow('saved')).toBe('Roof vent');
+  });
+
+  test('a press that is held while the rows move opens no other motor', async () => {
+    const { radio } = await launchSaved();
+    motorsOf(radio)[2].rssi = -35;
+    await tap('Sort nearest first');
+    const [held, finger] = [button(/^Roof vent/), { nativeEvent: { pageX: 100, pageY: 1 } }];
+    fireEvent(held, 'touchStart', finger);
+    await pass(3000);
+    expect(held).toHaveTextContent(/^Skylight/);
+    await happen(() => fireEvent.press(held, finger), 1000);
+    expect(radio.connectedDevices).toEqual([]);
   });
 
   test('the Device list listens before it sorts, takes no tap as the rows move, and stores no order', async () => {

@@ -21,8 +21,8 @@ interface Props extends Omit<PressableProps, 'style'> {
 }
 
 interface Finger {
-  /** A switch's state when the finger landed. If the motor flips it meanwhile, the tap would do the opposite. */
-  meant: PressableProps['aria-checked'];
+  /** What it landed on. Before it lifts, the motor may flip a switch, or a sort give the row to another motor. */
+  meant: string;
   hasActed: boolean;
 }
 
@@ -32,16 +32,17 @@ export function Touchable({ label, actsOnTouch, takesQuickTap, style, onPress, .
   const takesTap = useTapGuard(`${label} ${checked}`, takesQuickTap);
   const act = (event: GestureResponderEvent) => takesTap(event) && onPress?.(event);
 
+  const meaning = `${rest.testID} ${checked}`;
   const finger = useRef<Finger | null>(null);
   const land = (event: GestureResponderEvent) => {
-    finger.current = { meant: checked, hasActed: !!actsOnTouch && !rest.disabled };
+    finger.current = { meant: meaning, hasActed: !!actsOnTouch && !rest.disabled };
     if (finger.current.hasActed) act(event);
   };
   const release = (event: GestureResponderEvent) => {
     // A key or a screen reader presses at no place, so a finger that slipped off earlier has no bearing on it.
     const landed = event?.nativeEvent?.pageY ? finger.current : null;
     finger.current = null;
-    if (!landed || (!landed.hasActed && landed.meant === checked)) act(event);
+    if (!landed || (!landed.hasActed && landed.meant === meaning)) act(event);
   };
   return (
     <Pressable
