@@ -23,11 +23,10 @@ export function ConfigSaveBar() {
 
   const save = (changes: Partial<ConfigSettings>) => {
     Keyboard.dismiss();
-    const warning = limitWarning(changes.maxOpenPct, motor.store.getState().status?.positionPct);
     askFirst({
       request: { kind: 'config', changes },
       verb: 'Save',
-      cautions: warning ? [warning] : [],
+      caution: limitWarning(changes.maxOpenPct, motor.store.getState().status?.positionPct),
       send: () => drafts.save('config', changes),
     });
   };

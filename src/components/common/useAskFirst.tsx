@@ -15,7 +15,7 @@ interface Write {
   /** The control's own word, such as "Acknowledge". */
   verb: string;
   send(): unknown;
-  cautions?: readonly string[];
+  caution?: string | null;
 }
 
 /**
@@ -31,7 +31,7 @@ export function useAskFirst() {
   const [asked, setAsked] = useState<(Write & ReturnType<typeof questionBefore>) | null>(null);
 
   function askFirst(write: Write, justSet?: Partial<MotorFacts>): void {
-    const words = questionBefore(write.request, { ...factsNow(), ...justSet }, write.cautions?.[0]);
+    const words = questionBefore(write.request, { ...factsNow(), ...justSet }, write.caution);
     if (words) setAsked({ ...write, ...words });
     else write.send();
   }
