@@ -14,7 +14,7 @@ const median = (numbers) => [...numbers].sort((a, b) => a - b)[Math.floor(number
 function figures(visits) {
   const spread = (when) => {
     const counts = visits.map(({ operationsAMinute }) => operationsAMinute[when]);
-    return `median ${median(counts)}, most ${Math.max(...counts)}`;
+    return `median ${median(counts).toFixed(1)}, most ${Math.max(...counts).toFixed(1)}`;
   };
   return [
     `${visits.filter(({ complaints }) => complaints.length > 0).length} of ${visits.length} visits had a complaint.`,
