@@ -81,7 +81,8 @@ export const TIME_LIMITS = {
   longestRetry: 300_000,
   /** The least silence from a moving motor that is a fault. A motor with a slow rhythm gets twice that rhythm. */
   movingSilence: 2_500,
-  slowestRhythm: 3_000,
+  /** A longer gap between two reports is an outage, and is not taken for that rhythm. */
+  slowestTick: 3_000,
   /** Silence on every channel before the motor is asked, so that its values are true or grey within a minute. */
   restingSilence: 54_000,
 

@@ -167,6 +167,14 @@ describe('silence during a run is measured against', () => {
   });
 });
 
+test('a motor that reports only every fifth percent is given the time for that', async () => {
+  const mechanics = { reportsOnChange: true, positionStepPct: 5 };
+  const rig = await loaded({ motor: { mechanics, settings: { travelTimeS: 300, maxRunS: 600 } } });
+  await rig.tap('open');
+  await rig.clock.until(() => rig.state.status.positionPct > 0);
+  await expectCurrentFor(rig, 60_000);
+});
+
 describe('a reply', () => {
   test("has its 3 s from when the write left the system's queue", async () => {
     const rig = await loaded({ motor: { delays: { startMs: 2500 }, quirks: { replyDelayMs: 1500 } } });

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { Alarm, type Cancel, type Clock } from '../clock';
-import type { Emitter } from '../Emitter';
+import { Emitter } from '../Emitter';
 import { Lifetime } from '../Lifetime';
 import type { Connection } from '../link/Connection';
 import type { ConnectionState } from '../link/connectionState';
@@ -17,7 +17,7 @@ import { Readings } from './Readings';
 import { RequestTracker } from './RequestTracker';
 import { Session } from './Session';
 import { SettingsWriter } from './SettingsWriter';
-import { IDLE, isDown, isKnownMoving, isStopOwed, type LiveState } from './state';
+import { IDLE, isDown, isKnownMoving, isPending, isStopOwed, type LiveState } from './state';
 
 /** The parts of one connection. */
 interface Controls {
@@ -44,6 +44,8 @@ const LINK_LOSSES: readonly (Problem | null)[] = ['radioOff', 'dropped', 'stuck'
 export class LiveMotor {
   readonly store = createStore<LiveState>(() => IDLE);
   readonly history: History;
+  /** The motor, by its id, has taken a Stop that was still on its way when the visit ended. */
+  readonly lastStopTaken = new Emitter<string>();
   readonly actions: MotorActions = {
     move: async (command) => this.controls?.motion.move(command) ?? false,
     stop: async () => this.controls?.motion.stop() ?? false,
@@ -94,6 +96,11 @@ export class LiveMotor {
       const notice = await words;
       if (notice) this.notices.emit({ ...notice, deviceId });
     });
+    if (isPending(this.state, 'stop')) {
+      void Promise.all(lastWords).then((notices) => {
+        if (!notices.some(Boolean)) this.lastStopTaken.emit(deviceId);
+      });
+    }
     this.endSession();
     this.stopWatchingRadio?.();
     this.quietLimit.clear();

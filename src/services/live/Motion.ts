@@ -80,8 +80,10 @@ export class Motion {
     this.latestTap = tap;
     session.set({ tapped: command === 'stop' ? null : command });
     void tap.finished.then(() => {
-      if (tap.delivery.deliveredAtMs !== null && !presentStatus(session.state))
-        session.set({ sentUnreported: command });
+      const { outcome, deliveredAtMs } = tap.delivery;
+      // A reply can overtake the radio's own acknowledgement.
+      const hasArrived = outcome?.result === 'ok' || (deliveredAtMs !== null && outcome?.result !== 'rejected');
+      if (hasArrived && !presentStatus(session.state)) session.set({ sentUnreported: command });
     });
     return tap;
   }

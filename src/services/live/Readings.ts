@@ -1,6 +1,5 @@
 import type { ReadingChannel } from '../../motor/profile';
 import type { Reports } from '../../motor/protocol/messages';
-import { SETTINGS } from '../../motor/protocol/settings';
 import { Alarm } from '../clock';
 import { TIME_LIMITS } from '../timeLimits';
 import { APPLY, applyFirstFaults } from './applyReport';
@@ -14,6 +13,7 @@ import { ambientOf, isKnownMoving, isReady, presentStatus, type LiveState } from
 export class Readings {
   readonly watches = {} as Record<ReadingChannel, ChannelWatch>;
   private longestMovingGapMs = 0;
+  private smallestStepPct: number | null = null;
   private lastSilenceAtMs = -Infinity;
   private readonly movingSilence: Alarm;
 
@@ -89,8 +89,10 @@ export class Readings {
     const [wasMoving, moves] = [isKnownMoving(before), isKnownMoving(now)];
     if (!status) return;
     const gapMs = wasMoving ? now.statusAtMs - before.statusAtMs : 0;
-    // Nothing is known of a run during a gap that no motor's rhythm explains, least of all that it stood still.
-    if (gapMs > this.silenceLimitMs(Infinity)) this.history.recordLinkLost();
+    const stepPct = Math.abs((status.positionPct ?? 0) - (last?.positionPct ?? 0));
+    if (wasMoving && moves && stepPct > 0) this.smallestStepPct = Math.min(this.smallestStepPct ?? stepPct, stepPct);
+    // Nothing is known of a run during so long a gap, least of all that it stood still.
+    if (gapMs > TIME_LIMITS.restingSilence) this.history.recordLinkLost();
     this.history.recordStatus(status, now.config);
 
     this.longestMovingGapMs = Math.max(this.longestMovingGapMs, gapMs);
@@ -113,16 +115,17 @@ export class Readings {
   }
 
   private silenceLimitMs(rhythmMs: number): number {
-    const slowRhythmMs = Math.min(rhythmMs, TIME_LIMITS.slowestRhythm);
-    return Math.max(TIME_LIMITS.movingSilence, 2 * slowRhythmMs) + this.session.connection.roundTripMs;
+    return Math.max(TIME_LIMITS.movingSilence, 2 * rhythmMs) + this.session.connection.roundTripMs;
   }
 
   private checkMovingSilence(): void {
     const { state, life, connection } = this.session;
     if (!isKnownMoving(state)) return;
-    // A motor may report only each new position.
-    const onePercentMs = ((state.config?.travelTimeS ?? SETTINGS.travelTimeS.max) * 1000) / 100;
-    const leftMs = state.statusAtMs + this.silenceLimitMs(Math.max(this.longestMovingGapMs, onePercentMs)) - life.now();
+    // A motor may report only each new step of its position.
+    const travelTimeS = state.config?.travelTimeS;
+    const stepMs = travelTimeS ? (travelTimeS * 1000 * (this.smallestStepPct ?? 1)) / 100 : TIME_LIMITS.slowestTick;
+    const tickMs = Math.min(this.longestMovingGapMs, TIME_LIMITS.slowestTick);
+    const leftMs = state.statusAtMs + this.silenceLimitMs(Math.max(tickMs, stepMs)) - life.now();
     if (leftMs > 0) return this.movingSilence.set(Math.ceil(leftMs));
     this.watches.status.markOverdue();
     connection.reportsHaveStopped();

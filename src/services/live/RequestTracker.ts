@@ -46,7 +46,11 @@ export class RequestTracker {
 
   async carryOut(makeRequest: () => Request): Promise<Result> {
     const attempt = this.send(makeRequest);
-    return attempt ? this.follow(attempt) : { outcome: { result: 'withdrawn' }, isConfirmed: false, isChecked: false };
+    if (!attempt) return { outcome: { result: 'withdrawn' }, isConfirmed: false, isChecked: false };
+    const result = await this.follow(attempt);
+    // A firmware may refuse once for each field that it lacks, and no later request must take those replies for its own.
+    if (isUnsupported(result.outcome)) await this.awaitStrayReply();
+    return result;
   }
 
   /** @returns an attempt that must then be followed, or null if the request is blocked */
@@ -94,8 +98,6 @@ export class RequestTracker {
     const isConfirmed = this.isConfirmed(attempt);
     this.underWay.delete(attempt);
     if (isConfirmed && (command.isRun || request.kind === 'stop')) this.endRuns(attempt.earlierRuns);
-    // A firmware may refuse once for each field that it lacks, and no later request must take those replies for its own.
-    if (isUnsupported(delivery.outcome)) await this.awaitStrayReply();
     return { outcome: delivery.outcome, isConfirmed, isChecked };
   }
 

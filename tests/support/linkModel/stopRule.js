@@ -63,15 +63,15 @@ export class StopRule {
     const { state } = rig;
     if (this.stop?.laterTaps.some((command) => this.isDoing(command))) this.stop = null;
     if (this.isDefied && !isStopOwed(state) && !this.isBlind) violate(6, 'a Stop that was not taken is no longer owed');
-    if (!this.world.motor.controller.isUnderWay && !isStopOwed(state)) this.stop = null;
+    if ((this.isBlind || !this.world.motor.controller.isUnderWay) && !isStopOwed(state)) this.stop = null;
     if (!isLinkUp(state)) return;
 
     if (port.stopsWaiting > 0 && !port.inFlight) violate(1, 'Stop is waiting while the radio is idle');
-    if (isSuspended) return;
     // What a restarted motor does shows only once the app has subscribed again, which rule 7 sees to.
     const isUnheard = this.world.forgotten.has('status');
     const isOnItsWay = port.inFlight?.isStop || port.stopsWaiting > 0 || !isReady(state);
     if (this.stop && (isOnItsWay || isUnheard)) this.stop.sinceMs = rig.clock.now();
+    if (isSuspended) return;
     const isUndelivered = port.stopsDelivered < port.stopsAsked && port.stopsWaiting > 0;
     const [sinceMs, allowedMs] = isUndelivered
       ? [this.stop?.atMs, 3001]
