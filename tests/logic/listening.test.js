@@ -95,6 +95,16 @@ describe('a read', () => {
     expect(rig.state).toMatchObject({ config: { maxRunS: 90 }, schedule: { enabled: true } });
   });
 
+  test('of a long fault list is not repeated at rest', async () => {
+    const rig = createRig({ motor: { dialect: DIALECTS.quiet } });
+    raiseFaults(rig.motor, 30);
+    await rig.connect();
+    await rig.clock.advance(5000);
+    rig.operations.length = 0;
+    await rig.clock.advance(120_000);
+    expect(rig.count('read faults')).toBe(0);
+  });
+
   test('does not wait for ever for a motor that fell silent during a run', async () => {
     const rig = await loaded({ air: { mtu: 23 }, motor: { dialect: DIALECTS.quiet } });
     await rig.tap('open');

@@ -24,8 +24,6 @@ interface Outgoing extends Delivery, Job, WriteOptions {
   queuedAtMs: number;
   /** The packets still to write; null until the first goes. */
   packets: Uint8Array[] | null;
-  /** A reply was expected, and none has come since it was sent. */
-  lacksReply: boolean;
   timer: Alarm;
 }
 

@@ -1,5 +1,5 @@
 import { CHARACTERISTICS, type Channel } from '../../motor/profile';
-import { MessageAssembler } from '../../motor/protocol/framing';
+import { MessageAssembler, type Assembled } from '../../motor/protocol/framing';
 import { Alarm, type Cancel } from '../clock';
 import type { LinkError } from '../radio/port';
 import { TIME_LIMITS } from '../timeLimits';
@@ -96,13 +96,17 @@ export class Subscription {
     this.wasAnswered ||= !this.isRenewal && sinceMs < TIME_LIMITS.report + 2 * watchdog.roundTripMs;
 
     const messages = assembler.push(packet);
-    for (const message of messages) if (inbox.take(channel, message) !== 'reply') this.reports++;
+    this.takeAll(messages);
     inbox.takeStart(channel, assembler);
     if (assembler.isMidMessage && !this.fragmentLimit.isSet) this.fragmentLimit.set(TIME_LIMITS.report);
     if (messages.length === 0) return;
     // A message within a round trip of subscribing again was sent before that, and shows nothing.
     if (!this.isRenewal || sinceMs > watchdog.roundTripMs) this.stopWaiting();
     queue.wake();
+  }
+
+  private takeAll(messages: Assembled[]): void {
+    for (const message of messages) if (this.inbox.take(this.channel, message) !== 'reply') this.reports++;
   }
 
   /** Any error ends a monitor. Android gives a refused pairing no code, so a second failure in a row is taken for one. */
@@ -122,7 +126,7 @@ export class Subscription {
     const { life, queue, watchdog } = this.transport;
     const leftMs = this.packetAtMs + TIME_LIMITS.report + watchdog.roundTripMs - life.now();
     if (leftMs > 0) return this.fragmentLimit.set(Math.ceil(leftMs));
-    this.assembler.abandon('its end never came').forEach((damaged) => this.inbox.take(this.channel, damaged));
+    this.takeAll(this.assembler.abandon('its end never came'));
     queue.wake();
   }
 }

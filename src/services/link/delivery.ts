@@ -24,6 +24,8 @@ export interface Delivery {
   outcome: Outcome | null;
   /** It has an outcome, or has been delivered with no reply worth waiting for. One may come all the same. */
   isFinished: boolean;
+  /** A reply was expected, and none has come since it was sent. */
+  lacksReply: boolean;
   /** Does nothing once it has been sent. */
   withdraw(): void;
 }

@@ -9,6 +9,8 @@ import { RECOVERY, type Occasion } from './recovery';
 import type { Session } from './Session';
 import { ambientOf, isKnownMoving, isReady, presentStatus, type LiveState } from './state';
 
+const FAULTS_IN_ONE_READ = 6;
+
 /** Brings one connection's reports into the live state, and notices when they stop or disagree. */
 export class Readings {
   readonly watches = {} as Record<ReadingChannel, ChannelWatch>;
@@ -141,7 +143,9 @@ export class Readings {
     const { life, connection } = this.session;
     life.after(sinceMs + TIME_LIMITS.restingSilence - life.now(), () => {
       if (connection.lastNotifiedAtMs > sinceMs) return this.checkRestingSilence(connection.lastNotifiedAtMs);
-      void this.recover('silentAtRest');
+      // A list that takes several reads would keep a slow link busy for good.
+      const hasManyFaults = (this.session.state.faults?.length ?? 0) > FAULTS_IN_ONE_READ;
+      void this.recover(hasManyFaults ? 'silentAtRestWithManyFaults' : 'silentAtRest');
       this.checkRestingSilence(life.now() + TIME_LIMITS.report);
     });
   }

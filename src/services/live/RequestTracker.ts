@@ -111,8 +111,7 @@ export class RequestTracker {
     const evidence = this.evidenceOf(attempt);
     const { kind } = evidence.state.freshness[command.confirmedOn];
     const isInDoubt = !!troubleWith(delivery.outcome) || kind === 'overdue' || kind === 'unreadable';
-    const mayYetChange = command.isRun && evidence.isEarlierRunAwaited;
-    const earlierReportStands = evidence.isAccepted || (delivery.isFinished && !isInDoubt && !mayYetChange);
+    const earlierReportStands = evidence.isAccepted || (delivery.isFinished && !isInDoubt && !delivery.lacksReply);
     return (
       !cannotTakeEffect(delivery.outcome) &&
       (evidence.hasNewReport || earlierReportStands) &&
@@ -153,12 +152,11 @@ export class RequestTracker {
     const hasTimedOut = delivery.outcome?.result === 'timeout';
     if (hasTimedOut) void readings.recover('noAnswer');
 
-    if (isDecided()) {
-      // With neither a reply nor a report, nothing shows that the motor has not forgotten its subscriptions.
-      const { isAccepted, hasNewReport } = this.evidenceOf(attempt);
-      if (!isAccepted && !hasNewReport && watch.canBeAsked && this.isConfirmed(attempt)) await watch.check();
-      return false;
-    }
+    // With neither a reply nor a report, nothing shows that the motor has not forgotten its subscriptions.
+    const { isAccepted, hasNewReport } = this.evidenceOf(attempt);
+    if (!isAccepted && !hasNewReport && watch.canBeAsked && this.isConfirmed(attempt)) await watch.check();
+    if (isDecided()) return false;
+
     if (command.confirmedOn !== 'status') {
       // In the background the motor has not had its time.
       if (session.state.isInBackground) return false;

@@ -87,10 +87,13 @@ const run = (isUnderWay: (evidence: Evidence) => boolean): Command => ({
   blockedBy: blockOf,
   replaces: ['open', 'close', 'autoOn', 'autoOff'],
   confirmedOn: 'status',
-  // A run switches Auto off, so a motor that is already there still has that to report.
-  isConfirmed: (evidence) =>
-    (isUnderWay(evidence) || evidence.state.isMovingInUnknownState) &&
-    (evidence.hasNewReport || !evidence.state.status?.autoMode),
+  isConfirmed(evidence) {
+    const { state, hasNewReport, isEarlierRunAwaited } = evidence;
+    if (state.isMovingInUnknownState) return true;
+    // A motor that is already there may be about to leave, and still has to report that Auto is off.
+    const isRestInDoubt = isEarlierRunAwaited || (!hasNewReport && state.status?.autoMode === true);
+    return isUnderWay(evidence) && (isKnownMoving(state) || !isRestInDoubt);
+  },
 });
 
 const auto = (isOn: boolean): Command => ({

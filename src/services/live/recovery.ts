@@ -18,6 +18,7 @@ export const RECOVERY = {
   noAnswer: SUBSCRIBED,
   silentWhileMoving: SUBSCRIBED,
   silentAtRest: NOTIFIED,
+  silentAtRestWithManyFaults: ['status', 'environment'],
   statusWasMissed: STORED,
   notifyingAgain: EVERYTHING,
 } as const satisfies Record<string, readonly Channel[]>;

@@ -72,7 +72,7 @@ function playerOf(world, everStored) {
       savesUnderWay[channel]++;
       void actions[save](changes).then(({ fields: [{ fate }] }) => {
         savesUnderWay[channel]--;
-        if (kind === 'config') isConfigOnlyAccepted = fate === 'accepted';
+        if (kind === 'config') isConfigOnlyAccepted ||= fate === 'accepted';
         if (fate === 'saved' && !everStored.has(`${id}${key}${changes[key]}`)) violate(4, `${key} looks saved`);
       });
     },
