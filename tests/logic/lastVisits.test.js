@@ -64,8 +64,21 @@ test('a motor that never reported is not called closed', async () => {
   expect(remembered(rig)).toMatchObject({ kind: 'unknown', words: 'Position not reported' });
 });
 
-test('a Close that a motor takes without a report is remembered as told', async () => {
-  const rig = await visit((each) => run(each, 'close', 15_000), { motor: { dialect: DIALECTS.minimal } });
+test.each([
+  ['Told to stop', {}],
+  ['Stop not confirmed', { silent: true }],
+])('a Stop that was on its way at Back ends as "%s"', async (words, quirks) => {
+  const rig = await visit(async (each) => {
+    await run(each, 'open', 1000);
+    Object.assign(each.motor.quirks, quirks);
+    void each.actions.stop();
+  });
+  await rig.clock.advance(5000);
+  expect(remembered(rig).words).toBe(words);
+});
+
+test.each(['quiet', 'minimal'])('a Close that a %s motor takes without a report is remembered', async (name) => {
+  const rig = await visit((each) => run(each, 'close', 15_000), { motor: { dialect: DIALECTS[name] } });
   expect(remembered(rig)).toMatchObject({ kind: 'moving', words: 'Told to close' });
 });
 

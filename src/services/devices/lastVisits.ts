@@ -35,6 +35,7 @@ export function rememberVisits(motor: LiveMotor, devices: SavedDevices, notices:
     if (!command || deviceId === undefined || deviceId === motor.store.getState().deviceId) return;
     remember(deviceId, { kind: 'trouble', words: title, atWallMs: clock.wallMs() });
   });
+  motor.lastStopTaken.on((id) => remember(id, { kind: 'moving', words: 'Told to stop', atWallMs: clock.wallMs() }));
 
   devices.forgotten.on((id) => store.setState(new Map([...store.getState()].filter(([each]) => each !== id)), true));
   return store;
