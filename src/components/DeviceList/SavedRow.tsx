@@ -1,10 +1,11 @@
 import moment from 'moment';
-import { memo, type RefObject } from 'react';
+import { memo, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
+import { useHasLasted } from '../../hooks/useHasLasted';
 import { useShownStore } from '../../hooks/useShownStore';
 import { percent, withUnit } from '../../motor/wording/format';
 import { timeWithDay } from '../../motor/wording/timeOfDay';
@@ -18,7 +19,7 @@ import { LastVisitLine } from './LastVisitLine';
 import type { RecordTask } from './RecordDialogs';
 import { SwipeActions } from './SwipeActions';
 
-interface Props {
+interface FaceProps {
   record: DeviceRecord;
   name: string;
   nowWallMs: number;
@@ -26,7 +27,16 @@ interface Props {
   openRowRef: RefObject<SwipeableMethods | null>;
   onChoose(id: string, name: string): void;
   onTask(task: RecordTask): void;
+  pressWatch?: { onPressIn(): void; onPressOut(): void };
 }
+
+interface Props extends FaceProps {
+  index: number;
+}
+
+/** A swipe costs more to mount than its row. So that launch does not wait, the rows get theirs one after another. */
+const SWIPE_TURN_MS = 20;
+const TURNS = 20;
 
 const MINUTE_MS = 60_000;
 
@@ -36,7 +46,7 @@ function lastSeen(iso: string | null, nowWallMs: number): string {
   return `Last seen ${nowWallMs - wallMs < MINUTE_MS ? 'just now' : moment(wallMs).from(nowWallMs)}`;
 }
 
-function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask }: Props) {
+function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask, pressWatch }: FaceProps) {
   const { id } = record;
   const { scanner, lastVisits } = useServices();
   const heard = useShownStore(scanner.store, (state) => state.nearby.get(id));
@@ -58,6 +68,7 @@ function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask
         testID={`saved-${id}`}
         onPress={() => tap(() => onChoose(id, name))}
         style={listRow.cell}
+        {...pressWatch}
       >
         <View style={[listRow.row, styles.besideOptions]}>
           <View testID="reachable-dot" style={[styles.dot, isReachable && styles.green]} />
@@ -80,6 +91,7 @@ function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask
         label={`Options for ${name}`}
         onPress={() => tap(() => onTask({ kind: 'menu', record, name }))}
         style={styles.more}
+        {...pressWatch}
       >
         <AppIcon name="dots-vertical" />
       </Touchable>
@@ -87,11 +99,16 @@ function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask
   );
 }
 
-export const SavedRow = memo(function SavedRow(props: Props) {
-  const { record, name, openRowRef, onTask } = props;
+export const SavedRow = memo(function SavedRow({ index, ...faceProps }: Props) {
+  const { record, name, openRowRef, onTask } = faceProps;
+  // Adding the swipe rebuilds the row, which would end a press, so it waits for the finger to lift.
+  const [isPressed, setIsPressed] = useState(false);
+  const pressWatch = { onPressIn: () => setIsPressed(true), onPressOut: () => setIsPressed(false) };
+  const canSwipe = useHasLasted(!isPressed, ((index % TURNS) + 1) * SWIPE_TURN_MS);
+  if (!canSwipe) return <Face {...faceProps} pressWatch={pressWatch} />;
   return (
     <SwipeActions name={name} openRowRef={openRowRef} onAction={(kind) => onTask({ kind, record, name })}>
-      <Face {...props} />
+      <Face {...faceProps} />
     </SwipeActions>
   );
 });

@@ -27,13 +27,14 @@ export function SavedRows({ records, width, onChoose }: Props) {
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const columns = records.length < FEWEST_FOR_COLUMNS ? 1 : columnsIn(width);
 
-  const renderRow = (id: string) => {
+  const renderRow = (id: string, index: number) => {
     const record = recordsById.get(id);
     if (!record) return null;
     return (
       <SavedRow
         record={record}
         name={names.get(id) ?? record.nickname}
+        index={index}
         nowWallMs={nowWallMs}
         isCramped={isCramped}
         openRowRef={openRowRef}

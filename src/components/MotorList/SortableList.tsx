@@ -16,7 +16,7 @@ interface Props extends Pick<FlashListProps<string>, 'ListFooterComponent' | 'on
   title: string;
   ids: readonly string[];
   columns: number;
-  renderRow(id: string): ReactElement | null;
+  renderRow(id: string, index: number): ReactElement | null;
 }
 
 /** About a row. More makes a long task just after launch. */
@@ -53,7 +53,7 @@ export function SortableList({ title, ids, columns, renderRow, ...listProps }: P
           data={orderedIds}
           numColumns={columns}
           drawDistance={DRAW_AHEAD_PT}
-          renderItem={({ item }) => renderRow(item)}
+          renderItem={({ item, index }) => renderRow(item, index)}
           maintainVisibleContentPosition={STAY_PUT}
           testID="motor-list"
         />
