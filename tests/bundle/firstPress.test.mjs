@@ -13,8 +13,10 @@ for (const os of PHONES) {
     const phone = new Phone(first.phone.bundle);
     first.phone.storage.forEach((value, key) => phone.storage.set(key, value));
     const user = new User(phone);
+    // A scroll view takes any touch in the clock's first 16 ms for the end of a fling.
+    await user.pass(100);
     phone.launch();
-    await user.until(() => user.find(/^Roof vent,/)?.box.width > 0);
+    await user.until(() => user.find(/^Roof vent,/));
 
     const finger = await user.press(/^Roof vent,/);
     await user.pass(300);
