@@ -25,6 +25,14 @@ test(
   HOUR_MS,
 );
 
+test('late replies to earlier commands do not stand in for the one that a slow Stop never gets', async () => {
+  const lateReplies = [['nextReply', 'late'], ['refuseNext', 'BUSY'], ['move', 'open'], ['stop'], ['wait', 240]];
+  const unheardRun = [['restart'], ['move', 'close']];
+  const refusedStop = [['nextOperation', 'verySlow'], ['stop'], ['wait', 3100], ['refuseNext', 'BUSY'], ['wait', 2950]];
+  const steps = [...lateReplies, ...unheardRun, ...refusedStop];
+  expect(await play({ dialect: 'quiet', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 1500, steps })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {

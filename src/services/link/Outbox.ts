@@ -38,6 +38,7 @@ export class Outbox {
   /** While a reply is due the queue is held, and only Stop goes. */
   private replyWait: { outgoing: Outgoing; release: Cancel } | null = null;
   private lastSentAtMs = 0;
+  private lastReplyAtMs = -Infinity;
 
   /** @param replies promised: Command can notify. That holds until a first reply fails to come. */
   constructor(
@@ -79,6 +80,7 @@ export class Outbox {
 
   receive(reply: Reply): void {
     this.replies = 'heard';
+    this.lastReplyAtMs = this.transport.life.now();
     this.withoutOutcome.forEach((each) => (each.lacksReply = false));
     this.log.replied(this.transport.life.now() - this.lastSentAtMs);
     this.ledger.receive(reply);
@@ -106,6 +108,7 @@ export class Outbox {
     const packet = outgoing.packets.shift() ?? new Uint8Array();
     const isLast = outgoing.packets.length === 0;
     if (isLast) this.expectReply(outgoing);
+    const isReplyExpected = outgoing.lacksReply;
 
     const [handedAtMs, { roundTripMs }] = [transport.life.now(), transport.watchdog];
     const isWritten = (await transport.write(channel, packet)) !== null;
@@ -118,6 +121,9 @@ export class Outbox {
       // The time that it waited in the system's own queue is not the motor's.
       if (!outgoing.outcome)
         outgoing.timer.set(TIME_LIMITS.reply - Math.min(roundTripMs, outgoing.deliveredAtMs - handedAtMs));
+      // A reply from well before it arrived was another's.
+      if (!outgoing.outcome && this.lastReplyAtMs < outgoing.deliveredAtMs - roundTripMs)
+        outgoing.lacksReply = isReplyExpected;
       outgoing.isFinished = this.replyWait?.outgoing !== outgoing;
       outgoing.onChange(outgoing);
     }
