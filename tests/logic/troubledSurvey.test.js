@@ -55,7 +55,7 @@ const TROUBLES = {
     await rig.clock.advance(TOLD_WITHIN_MS);
     if (!isStatusTrueOrGrey(rig)) return false;
     // The app reads everything again, which takes this long on the slowest link.
-    await rig.clock.advance(TOLD_WITHIN_MS);
+    await rig.clock.advance(MINUTE_MS);
     await openFor(rig, TOLD_WITHIN_MS);
     return onScreen(rig).header === 'Connected, opening';
   },
@@ -74,6 +74,15 @@ const TROUBLES = {
     await openFor(rig, TOLD_WITHIN_MS);
     return rig.notices.length === 1;
   },
+  async 'a Close that is ignored just after Open is told'(rig, dice) {
+    rig.motor.controller.command('close');
+    await rig.clock.advance(TOLD_WITHIN_MS);
+    rig.motor.quirks.adjust = (message) => (message.cmd === 'close' ? { cmd: 'autoOff' } : message);
+    await openFor(rig, dice.between(100, 2_500));
+    void rig.actions.move('close');
+    await rig.clock.advance(TOLD_WITHIN_MS);
+    return rig.notices.length > 0 || !rig.commands.includes('open');
+  },
   async 'a jam is shown, and blocks'(rig) {
     await openFor(rig, 8_000);
     rig.motor.controller.drive.mechanics.jammed = true;
@@ -82,7 +91,7 @@ const TROUBLES = {
   },
   async 'a fault that stays is still present'(rig) {
     rig.motor.controller.raiseFault(FAULT_CODES.solarFailed, { persistent: true });
-    await rig.clock.advance(5_000);
+    await rig.clock.until(() => onScreen(rig).block !== null, TOLD_WITHIN_MS);
     void rig.actions.acknowledge(FAULT_CODES.solarFailed);
     await rig.clock.advance(TOLD_WITHIN_MS);
     return onScreen(rig).block !== null && onScreen(rig).stillPresent.length + rig.notices.length > 0;
@@ -98,8 +107,8 @@ const TROUBLES = {
     void rig.actions.stop();
     await rig.clock.advance(2 * MINUTE_MS);
     rig.operations.length = 0;
-    await rig.clock.advance(10 * MINUTE_MS);
-    return rig.operations.length <= 100;
+    await rig.clock.advance(20 * MINUTE_MS);
+    return rig.operations.length <= 200;
   },
 };
 
