@@ -48,6 +48,24 @@ describe('suggested settings', () => {
     expect(valuesOf(visit).overcurrentMa).toBe(2700);
   });
 
+  test.each([
+    ['a short stall near the end', { mechanics: { positionStepPct: 5 } }, { jam: [18_700, 20_700] }],
+    ['a tight spot just after the start', { mechanics: { tightPlace: { atPct: 6, widthPct: 12, rise: 1.4 } } }, {}],
+    ['a motor too light for the lowest threshold', { mechanics: { runningMa: 120 } }, {}],
+  ])('have no threshold that a jam would stay under, after %s', (_, motor, firstRun) => {
+    const visit = createVisit({ ...motor, settings: { overcurrentMa: 10_000 } });
+    visit.open(firstRun);
+    visit.close();
+    expect(valuesOf(visit).overcurrentMa ?? 0).toBeLessThan(2.5 * visit.mechanics.runningMa);
+  });
+
+  test('have no threshold from a run whose heaviest stretch went unseen', () => {
+    const visit = createVisit({ mechanics: { tightPlace: { atPct: 50, widthPct: 20, rise: 0.6 } } });
+    visit.open({ gap: [7_000, 13_000] });
+    visit.close({ gap: [7_000, 13_000] });
+    expect(Object.keys(valuesOf(visit))).toEqual(['travelTimeS', 'maxRunS']);
+  });
+
   test('forget a tight spot once it is repaired', () => {
     const visit = bothWays(createVisit({ mechanics: { tightPlace: { atPct: 62, widthPct: 8, rise: 0.55 } } }));
     expect(valuesOf(visit)).toEqual({});

@@ -6,6 +6,7 @@ import { DIRECTIONS, isClean, type Evidence } from './evidence';
 import { isMechanical, type RecordedRun } from './findings';
 import type { Thresholds } from './run';
 import { mean } from './statistics';
+import { levelOf } from './steps';
 import { SETTING } from './tuning';
 import { hasGusts, withoutGusts } from './visitFindings';
 
@@ -44,22 +45,32 @@ function suggestTimes(runs: readonly RecordedRun[]): Suggestion[] {
   ];
 }
 
-/** It never clears the current at an end stop, which is what a jam draws too. */
-function suggestThreshold(runs: readonly RecordedRun[]): Suggestion {
+/**
+ * Clear of the running peak, and well under what a jam draws; null if the setting has no such value. It never clears
+ * the current at an end stop, which is what a jam draws too.
+ */
+function suggestThreshold(runs: readonly RecordedRun[]): Suggestion | null {
   const loadMa = Math.max(...runs.map((run) => run.load?.currentMa ?? 0));
   const startMa = Math.max(...runs.map((run) => ifCounted(run.startMa, run)));
+  // From the usual current, since the peak may itself be a short stall that made no finding.
+  const highestMa = SETTING.highestThresholdTimes * Math.max(...runs.map((run) => levelOf(run.profile)));
   const [overLoadMa, overStartMa] = [SETTING.thresholdTimes * loadMa, SETTING.overStartTimes * startMa];
-  const clearsStart = overStartMa > overLoadMa && overStartMa <= SETTING.highestThresholdTimes * loadMa;
-  const value = clamp(Math.round((clearsStart ? overStartMa : overLoadMa) / 100) * 100, SETTINGS.overcurrentMa);
+  const clearsStart = overStartMa > overLoadMa && overStartMa <= highestMa;
+  const hundreds = Math.min(Math.round((clearsStart ? overStartMa : overLoadMa) / 100), Math.floor(highestMa / 100));
+  const value = clamp(100 * hundreds, SETTINGS.overcurrentMa);
+  if (value > highestMa || loadMa >= (1 - SETTING.nearLimit) * value) return null;
   const basis = clearsStart ? `starts at ${milliamps(startMa)}` : `runs at up to ${milliamps(loadMa)}`;
   return { field: 'overcurrentMa', value, reason: `It ${basis}.` };
 }
+
+const showsWholeLoad = (run: RecordedRun) => run.isWhole && !run.partial && !run.untested;
 
 export function suggestionsFrom({ runs, trails, changes }: Evidence, thresholds: Thresholds): Suggestion[] {
   const standing = withoutGusts(trails).filter((trail) => trail.endedByRun === null);
   const measured = referenceRuns(runs, thresholds);
   if (measured.length === 0 || standing.some((trail) => isMechanical(trail.latest.finding))) return [];
   // A threshold fitted to one direction, to part of the travel or to a lull in the wind would trip on the rest.
-  const knowsLoad = measured.filter((run) => run.isWhole && run.load).length === 2 && !hasGusts(changes, trails);
-  return [...suggestTimes(measured), ...(knowsLoad && standing.length === 0 ? [suggestThreshold(measured)] : [])];
+  const knowsLoad = measured.filter(showsWholeLoad).length === DIRECTIONS.length && !hasGusts(changes, trails);
+  const threshold = knowsLoad && standing.length === 0 ? suggestThreshold(measured) : null;
+  return [...suggestTimes(measured), ...(threshold ? [threshold] : [])];
 }

@@ -136,7 +136,7 @@ export const SETTING = {
   thresholdTimes: 1.35,
   /** Room over the peak of a start, where the motor may count it. */
   overStartTimes: 1.1,
-  /** A stalled motor draws about three times its load, so a threshold above twice may never trip on a jam. */
+  /** A stalled motor draws about three times its usual current, so a threshold above twice may never trip on a jam. */
   highestThresholdTimes: 2,
 };
 
