@@ -80,6 +80,15 @@ describe('an all-clear', () => {
     expect(visit.verdict.level).toBe('healthy');
   });
 
+  test('is held back after a trip that went unseen, until the motor has run again', () => {
+    const visit = bothWays(createVisit());
+    visit.listFaults(12);
+    visit.listFaults();
+    expect(visit.verdict).toMatchObject({ headline: 'Not tested since the fault', next: { action: 'open' } });
+    visit.open();
+    expect(visit.verdict.level).toBe('healthy');
+  });
+
   test('names the ends that were only seen while starting or stopping', () => {
     const mechanics = { softStartMs: 2000, brakingPct: 15 };
     const visit = bothWays(createVisit({ statusHz: 20, settings: { travelTimeS: 8 }, mechanics }));
@@ -203,6 +212,12 @@ describe('a rise', () => {
     const [{ curves }] = visit.verdict.findings;
     expect(at62(curves[0]) / at62(visit.state.profiles.opening)).toBeCloseTo(1.5, 0);
     expect(curves).toHaveLength(2);
+  });
+
+  test('beyond a lowered limit asks for no run that cannot reach it', () => {
+    const visit = bothWays(tightVisit());
+    visit.save({ maxOpenPct: 50 });
+    expect(visit.verdict).toMatchObject({ detail: expect.stringContaining('Raise the opening limit'), next: null });
   });
 
   test('over a wide stretch is named by its ends', () => {

@@ -22,6 +22,8 @@ export interface Present {
   positionPct: number | null;
   maxOpenPct: number | null;
   hasFault: boolean;
+  /** A fault has stopped the motor, perhaps unseen, and no run has passed its place since. */
+  awaitsRun: boolean;
 }
 
 /** The move that leads to a run in a wanted direction over this stretch, from where the motor stands. */
@@ -80,8 +82,10 @@ export function verdictOf(evidence: Evidence, present: Present): Verdict {
 
   const [worst] = findings;
   if (worst && worst.status !== 'withdrawn') {
-    const next = nextFor(worst, positionPct, travel);
-    return { level: worst.status, headline: findingHeadline(worst), detail: `${worst.text}.`, next, findings };
+    const isOutOfReach = (worst.positionPct ?? 0) > limitPct + TRAVEL.samePlacePct;
+    const detail = `${worst.text}.${isOutOfReach ? ' Raise the opening limit to test it again.' : ''}`;
+    const next = isOutOfReach ? null : nextFor(worst, positionPct, travel);
+    return { level: worst.status, headline: findingHeadline(worst), detail, next, findings };
   }
 
   const tested = { opening: within(whole, evidence.tested.opening), closing: within(whole, evidence.tested.closing) };
@@ -89,6 +93,10 @@ export function verdictOf(evidence: Evidence, present: Present): Verdict {
   const isAnyTested = tested.opening.length + tested.closing.length > 0;
   const where = isAnyTested ? describeTested(tested) : '';
   if (present.hasFault) return { level: 'fault', headline: 'A fault is active', detail: where, next: null, findings };
+  if (toDo.length === 0 && present.awaitsRun) {
+    const next = nextToTest(DIRECTIONS, positionPct, travel);
+    return { level: 'partial', headline: 'Not tested since the fault', detail: '', next, findings };
+  }
   if (toDo.length === 0) {
     return {
       level: 'healthy',

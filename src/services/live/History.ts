@@ -193,6 +193,7 @@ export class History {
     const verdict = verdictOf(memory, {
       positionPct: last?.positionPct ?? null,
       maxOpenPct: thresholds.maxOpenPct ?? null,
+      awaitsRun: memory.faultLog.some((entry) => entry.awaitsRun),
       hasFault: last?.state === 'fault' || (live.faults?.length ?? 0) + live.unreadableFaults > 0,
     });
     return {
