@@ -2,12 +2,12 @@
 import { FAULT_CODES, RUN_FAULTS } from '../profile';
 import { SETTINGS } from '../protocol/settings';
 import { milliamps, percent, seconds } from '../wording/format';
-import { findHeavier } from './heavier';
+import { extraShareOver } from './heavier';
 import type { Rise } from './rises';
 import { movedPct, reachedEnd, type Run, type Thresholds } from './run';
 import type { ProfilePoint } from './steps';
-import { areNear, describeStretches, lengthPct, spanOf, stretchBetween, type Stretch } from './stretch';
-import { REPORTS, RISE, SETTING, TRAVEL } from './tuning';
+import { describeStretches, lengthPct, spanOf, stretchBetween, type Stretch } from './stretch';
+import { HEAVIER, REPORTS, RISE, SETTING, TRAVEL } from './tuning';
 
 /** The gravest first. A `stall` is any stop on the way that nobody asked for: a jam, a trip or another fault. */
 export const KINDS = [
@@ -82,17 +82,19 @@ export const baselineRuns = (run: NumberedRun, earlier: readonly RecordedRun[]) 
       findings.every(({ kind }) => kind !== 'heavier' && kind !== 'noCurrent'),
   );
 
-function heavier(run: NumberedRun, earlier: readonly RecordedRun[], spots: readonly Rise[]): Finding | null {
-  const found = run.untested === 'short' || run.standstill ? null : findHeavier(run, baselineRuns(run, earlier));
-  if (!found) return null;
-  const { isWhole, ...rise } = found;
-  if (!isWhole && spots.some((spot) => areNear(spot.stretch, rise.stretch))) return null;
+function heavier(run: NumberedRun, earlier: readonly RecordedRun[]): Finding | null {
+  if (run.untested === 'short' || run.standstill) return null;
+  const stretch = spanOf(run.stroke);
+  const share = extraShareOver(stretch, run, baselineRuns(run, earlier));
+  if (!(share >= HEAVIER.stroke)) return null;
   return {
     kind: 'heavier',
-    title: isWhole ? 'Heavier than before' : `Heavier than before ${describeStretches([rise.stretch])}`,
-    text: `Current is ${describeShare(rise.share)} higher than in earlier runs`,
+    title: 'Heavier than before',
+    text: `Current is ${describeShare(share)} higher than in earlier runs`,
     advice: 'Look for something that drags, or for a new load such as snow or wind.',
-    ...rise,
+    positionPct: Math.round((stretch.fromPct + stretch.toPct) / 2),
+    stretch,
+    share,
   };
 }
 
@@ -231,7 +233,7 @@ export function findingsOf(run: NumberedRun, earlier: readonly RecordedRun[]): F
   const isAtStop = (rise: Rise) => Math.abs(rise.positionPct - (stop?.positionPct ?? NaN)) <= RISE.sidePct;
   const spots = run.rises.filter((rise) => rise.share >= RISE.tight && !isAtStop(rise));
   const limits = stop ? [] : [nearMaxRun(run), nearThreshold(run)];
-  return [stop, ...spots.map(tightSpot), heavier(run, earlier, spots), ...limits, travelTime(run)].filter(
-    (finding) => finding !== null,
-  );
+  // A tight spot is the better answer, since it names the place.
+  const drag = spots.length > 0 ? spots.map(tightSpot) : [heavier(run, earlier)];
+  return [stop, ...drag, ...limits, travelTime(run)].filter((finding) => finding !== null);
 }

@@ -1,9 +1,8 @@
 /** Compares a run with earlier runs the same way, which shows a drag that has no bump or lies in the start. */
-import type { Rise } from './rises';
 import { meanMaOf, type Run } from './run';
 import { sum } from './statistics';
 import type { Step } from './steps';
-import { contains, joined, lengthPct, spanOf, stretchBetween, type Stretch } from './stretch';
+import { contains, lengthPct, spanOf, type Stretch } from './stretch';
 import { HEAVIER, REPORTS, TRAVEL } from './tuning';
 
 const isSamePlace = (a: number | null, b: number | null) => Math.abs((a ?? NaN) - (b ?? NaN)) <= TRAVEL.samePlacePct;
@@ -35,20 +34,4 @@ export function extraShareOver(stretch: Stretch, run: Run, earlier: readonly Run
     .sort((a, b) => b - a);
   // Of two, the smaller counts, since a helping wind may have made one run light.
   return shares[Math.floor(shares.length / 2)] ?? NaN;
-}
-
-/** @param earlier runs the same way that show what is usual, newest first */
-export function findHeavier(run: Run, earlier: readonly Run[]): (Rise & { isWhole: boolean }) | null {
-  const whole = spanOf(run.stroke);
-  const quarterPct = lengthPct(whole) / 4;
-  const quarters = [0, 1, 2, 3].map((index) =>
-    stretchBetween(whole.fromPct + index * quarterPct, whole.fromPct + (index + 1) * quarterPct),
-  );
-  const heavy = quarters.filter((quarter) => extraShareOver(quarter, run, earlier) >= HEAVIER.quarter);
-  const isHeavy = extraShareOver(whole, run, earlier) >= HEAVIER.stroke;
-  const isWhole = heavy.length === 0 || heavy.length === quarters.length;
-  const [stretch = whole] = joined(heavy, Infinity);
-  const share = extraShareOver(stretch, run, earlier);
-  if (!(share > 0) || (!isHeavy && heavy.length === 0)) return null;
-  return { positionPct: Math.round((stretch.fromPct + stretch.toPct) / 2), stretch, share, isWhole };
 }

@@ -87,8 +87,6 @@ export const RISE = {
 export const HEAVIER = {
   /** Temperature, battery and gusts move the mean current of a whole stroke by less than this share. */
   stroke: 0.2,
-  /** A quarter of the stroke averages less away, so it needs more. */
-  quarter: 0.3,
   /** The mean of fewer readings depends on just when they were taken. */
   fewestReadings: 5,
   /** The middle one of this many earlier runs is the measure, so that one odd run is not. */
