@@ -195,6 +195,13 @@ describe('findings', () => {
     expect(runsOf(reports, { travelTimeS: 9 })[0].findings).toEqual([]);
   });
 
+  test('the current that dies away after a Stop does not make the load before it a tight spot', () => {
+    const currents = [2600, 1469, 1334, 1269, 1457, 1394, 1446, 1385, 984, 400];
+    const positions = [100, 96, 92, 88, 85, 81, 77, 73, 70, 69];
+    const moving = currents.map((currentMa, n) => [n * 500, 'closing', positions[n], currentMa]);
+    expect(runsOf([[0, 'open', 100, 0], ...moving, [5000, 'stopped', 69, 0]], {})[0].findings).toEqual([]);
+  });
+
   test('pressing home over several positions is not taken for the running load', () => {
     expect(fullRun({ current: (pct) => (pct > 94 ? 3900 : 1500) })).toMatchObject({
       load: { currentMa: 1500 },

@@ -9,6 +9,7 @@ import { highest, middleOf, sum } from './statistics';
 import {
   finerPositions,
   hasCurrent,
+  levelOf,
   positionsOf,
   secondsPerPctOf,
   sentTimesS,
@@ -86,10 +87,20 @@ function loadOf(steps: readonly Step[]): ProfilePoint | null {
   return highest(lasting, (point) => point.currentMa) ?? null;
 }
 
+/** A motor that is told to stop may coast from this time into its run, which shows neither its pace nor its load. */
+const coastsFromS = (steps: readonly Step[], ending: RunEnding) =>
+  (steps.at(-1)?.leftS ?? 0) - (ending === 'stopped' || ending === 'reversed' ? TRAVEL.longestCoastS : 0);
+
+/** Leaves out the current as it dies away, beside which the load just before would look like a rise. */
+function withoutCoast(phases: Phases, fromS: number): Phases {
+  const lowMa = levelOf(phases.travel) / PHASES.raisedTimes;
+  const lastDriven = phases.travel.findLastIndex((step) => step.arrivedS <= fromS || step.currentMa >= lowMa);
+  return { ...phases, travel: phases.travel.slice(0, lastDriven + 1) };
+}
+
 function fullTravelOf(steps: readonly Step[], ending: RunEnding, limitPct: number): Run['fullTravel'] {
-  // A motor that is told to stop coasts, which is not its pace.
-  const coastS = ending === 'stopped' || ending === 'reversed' ? TRAVEL.longestCoastS : 0;
-  const driven = steps.filter((step) => step.arrivedS <= (steps.at(-1)?.leftS ?? 0) - coastS);
+  const fromS = coastsFromS(steps, ending);
+  const driven = steps.filter((step) => step.arrivedS <= fromS);
   const secondsPerPct = secondsPerPctOf(driven);
   // From its first movement, because a motor may say that it runs well before it does.
   const [first, last] = [driven[1], driven.at(-1)];
@@ -147,7 +158,7 @@ export function measureRun(recording: RunRecording, { ending, report }: RunEnd, 
   const steps = stepsOf(recording, timesS, positions);
   const read = stepsOf(recording, timesS, finerPositions(positions)).filter(hasCurrent);
   const secondsPerPct = secondsPerPctOf(steps);
-  const phases = phasesOf(read, secondsPerPct);
+  const phases = withoutCoast(phasesOf(read, secondsPerPct), coastsFromS(steps, ending));
   const { start, travel, creep } = phases;
 
   const firstPct = steps[0]?.positionPct ?? 0;
