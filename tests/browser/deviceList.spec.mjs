@@ -19,6 +19,8 @@ async function swipe(page, row, distance) {
   await page.mouse.down();
   await page.mouse.move(x + width - 10 - distance, y + 30, { steps: 12 });
   await page.mouse.up();
+  // Long enough for the row to come to rest, open or closed.
+  await page.waitForTimeout(1000);
 }
 
 test('a swipe opens one row at a time, and a tap closes it without connecting', async ({ app, page }) => {

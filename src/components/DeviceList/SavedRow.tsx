@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { memo, useState, type RefObject } from 'react';
+import { memo, useRef, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -24,13 +24,14 @@ interface FaceProps {
   name: string;
   nowWallMs: number;
   isCramped: boolean;
+  rowRef: RefObject<SwipeableMethods | null>;
   openRowRef: RefObject<SwipeableMethods | null>;
   onChoose(id: string, name: string): void;
   onTask(task: RecordTask): void;
   pressWatch?: { onPressIn(): void; onPressOut(): void };
 }
 
-interface Props extends FaceProps {
+interface Props extends Omit<FaceProps, 'rowRef'> {
   index: number;
 }
 
@@ -46,7 +47,7 @@ function lastSeen(iso: string | null, nowWallMs: number): string {
   return `Last seen ${nowWallMs - wallMs < MINUTE_MS ? 'just now' : moment(wallMs).from(nowWallMs)}`;
 }
 
-function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask, pressWatch }: FaceProps) {
+function Face({ record, name, nowWallMs, isCramped, rowRef, openRowRef, onChoose, onTask, pressWatch }: FaceProps) {
   const { id } = record;
   const { scanner, lastVisits } = useServices();
   const heard = useShownStore(scanner.store, (state) => state.nearby.get(id));
@@ -57,8 +58,12 @@ function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask
   const battery = `Last battery ${percent(record.lastBatteryPct)}`;
   const signal = isReachable && heard.rssi !== null ? withUnit(heard.rssi, 'dBm') : null;
   const visitTime = visit ? timeWithDay(visit.atWallMs, nowWallMs) : '';
-  // While a row is swiped open a tap only closes it, so that the end of a swipe cannot count as a tap.
-  const tap = (act: () => void) => (openRowRef.current ? openRowRef.current.close() : act());
+  // While another row is swiped open, a tap only closes that one. The library closes this one when it is tapped, and
+  // what gets here instead is the click with which a browser ends the swipe.
+  const tap = (act: () => void) => {
+    if (!openRowRef.current) act();
+    else if (openRowRef.current !== rowRef.current) openRowRef.current.close();
+  };
 
   return (
     <View style={[listRow.cell, listRow.ruled]}>
@@ -101,14 +106,20 @@ function Face({ record, name, nowWallMs, isCramped, openRowRef, onChoose, onTask
 
 export const SavedRow = memo(function SavedRow({ index, ...faceProps }: Props) {
   const { record, name, openRowRef, onTask } = faceProps;
+  const rowRef = useRef<SwipeableMethods>(null);
   // Adding the swipe rebuilds the row, which would end a press, so it waits for the finger to lift.
   const [isPressed, setIsPressed] = useState(false);
   const pressWatch = { onPressIn: () => setIsPressed(true), onPressOut: () => setIsPressed(false) };
   const canSwipe = useHasLasted(!isPressed, ((index % TURNS) + 1) * SWIPE_TURN_MS);
-  if (!canSwipe) return <Face {...faceProps} pressWatch={pressWatch} />;
+  if (!canSwipe) return <Face {...faceProps} rowRef={rowRef} pressWatch={pressWatch} />;
   return (
-    <SwipeActions name={name} openRowRef={openRowRef} onAction={(kind) => onTask({ kind, record, name })}>
-      <Face {...faceProps} />
+    <SwipeActions
+      name={name}
+      rowRef={rowRef}
+      openRowRef={openRowRef}
+      onAction={(kind) => onTask({ kind, record, name })}
+    >
+      <Face {...faceProps} rowRef={rowRef} />
     </SwipeActions>
   );
 });

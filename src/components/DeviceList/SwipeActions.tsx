@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -7,6 +7,7 @@ import { listRow } from '../common/listRow';
 
 interface Props {
   name: string;
+  rowRef: RefObject<SwipeableMethods | null>;
   /** The one row of the list that is open. */
   openRowRef: RefObject<SwipeableMethods | null>;
   onAction(kind: 'rename' | 'forget'): void;
@@ -14,20 +15,19 @@ interface Props {
 }
 
 /** Rename and Forget behind a row. */
-export function SwipeActions({ name, openRowRef, onAction, children }: Props) {
-  const row = useRef<SwipeableMethods>(null);
+export function SwipeActions({ name, rowRef, openRowRef, onAction, children }: Props) {
   const [isOpen, setIsOpen] = useState(false);
   // The list hands a row's views to another motor after a sort or a scroll, and it must not arrive open.
-  useEffect(() => (isOpen ? row.current?.close : undefined), [isOpen, name]);
+  useEffect(() => (isOpen ? rowRef.current?.close : undefined), [isOpen, name, rowRef]);
 
   // These two depend on no motor, since the library copies its gestures to the UI thread whenever one changes.
   const opening = () => {
-    if (openRowRef.current !== row.current) openRowRef.current?.close();
-    openRowRef.current = row.current;
+    if (openRowRef.current !== rowRef.current) openRowRef.current?.close();
+    openRowRef.current = rowRef.current;
     setIsOpen(true);
   };
   const closed = () => {
-    if (openRowRef.current === row.current) openRowRef.current = null;
+    if (openRowRef.current === rowRef.current) openRowRef.current = null;
     setIsOpen(false);
   };
 
@@ -37,7 +37,7 @@ export function SwipeActions({ name, openRowRef, onAction, children }: Props) {
       label={`${title} ${name}`}
       look={look}
       onPress={() => {
-        row.current?.close();
+        rowRef.current?.close();
         onAction(kind);
       }}
       style={styles.action}
@@ -52,7 +52,7 @@ export function SwipeActions({ name, openRowRef, onAction, children }: Props) {
   );
   return (
     <Swipeable
-      ref={row}
+      ref={rowRef}
       overshootRight={false}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={opening}
