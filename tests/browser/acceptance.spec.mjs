@@ -99,6 +99,7 @@ test('8. Acknowledge a fault', async ({ app }) => {
   await app.run('Acknowledge', 10_000);
   await expect(app.id('fault-12')).toBeVisible();
   await app.quirks({ silent: false });
+  await app.run('Refresh', 3000);
   await app.tap('Acknowledge');
   await expect(app.text('Active faults: 0')).toBeVisible();
 });
