@@ -1,33 +1,33 @@
-/** A read cannot be called back, and Config takes eight round trips at MTU 23. */
-const LATE = 'a tap truly got no reply in 3 s, behind one long read';
+/** Neither can be called back. Config takes eight round trips at MTU 23, and subscribing again takes two. */
+const LATE = 'a tap truly got no reply in 3 s, behind one read or subscription';
 /** It cannot be told from a motor that has ignored the tap. */
 const UNSEEN = 'Close went to a closed motor that gives no replies and had never reported';
 
 export const EXCUSES = [LATE, UNSEEN];
 
 const REPLY_LIMIT_MS = 3_000;
-/** After a long read, for the tap to have gone or been given up. */
-const AFTER_READ_MS = 3_000;
+/** After that operation, for the tap to have gone or been given up. */
+const AFTER_OPERATION_MS = 3_000;
 
 /** The two cases in which an app is right to warn of a healthy motor. */
 export class Excuses {
   used = new Set();
-  /** The read that is on the air, if one is. */
-  read = null;
-  tapsBehindReads = [];
+  /** The read or subscription that is on the air, if one is. */
+  onAir = null;
+  waitingTaps = [];
   isLatestTapUnseen = false;
 
   constructor(rig) {
     this.rig = rig;
     rig.radio.air.finished = (operation) => {
-      if (operation !== this.read?.operation) return;
-      this.read.endedAtMs = rig.clock.now();
-      this.read = null;
+      if (operation !== this.onAir?.operation) return;
+      this.onAir.endedAtMs = rig.clock.now();
+      this.onAir = null;
     };
   }
 
   began(operation) {
-    if (operation.kind === 'read') this.read = { operation, endedAtMs: null };
+    if (['read', 'subscribe'].includes(operation.kind)) this.onAir = { operation, endedAtMs: null };
   }
 
   tapped(command) {
@@ -35,7 +35,7 @@ export class Excuses {
     const { repliesOn, readableReports, reportsOnSubscription } = motor.dialect;
     const isMute = !repliesOn && !readableReports && !reportsOnSubscription && !state.heardOn.includes('status');
     this.isLatestTapUnseen = isMute && command === 'close' && motor.controller.state === 'closed';
-    if (this.read) this.tapsBehindReads.push({ atMs: clock.now(), read: this.read });
+    if (this.onAir) this.waitingTaps.push({ atMs: clock.now(), behind: this.onAir });
   }
 
   cover(alarm) {
@@ -48,9 +48,9 @@ export class Excuses {
   isTapLate() {
     const nowMs = this.rig.clock.now();
     const { roundTripMs, jitter } = this.rig.radio.air;
-    return this.tapsBehindReads.some(({ atMs, read }) => {
-      const freeAtMs = read.endedAtMs ?? nowMs;
-      return freeAtMs + roundTripMs * (1 + jitter) - atMs > REPLY_LIMIT_MS && nowMs - freeAtMs < AFTER_READ_MS;
+    return this.waitingTaps.some(({ atMs, behind }) => {
+      const freeAtMs = behind.endedAtMs ?? nowMs;
+      return freeAtMs + roundTripMs * (1 + jitter) - atMs > REPLY_LIMIT_MS && nowMs - freeAtMs < AFTER_OPERATION_MS;
     });
   }
 }
