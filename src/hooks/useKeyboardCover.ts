@@ -1,7 +1,7 @@
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import { toastSpace } from './useToastSpace';
+import { toastSpace } from '../services/toastSpace';
 
 /**
  * How much of a tab's foot the keyboard covers: its height, less the tabs and whatever else is below the page. The page

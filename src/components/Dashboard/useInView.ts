@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
-import { useToastCover } from '../../hooks/useToastSpace';
+import { useToastCover } from '../../hooks/useToastCover';
 
 /**
  * Whether a view is wholly in view and clear of any toast. Its parents must start at the top of the scrolled content.

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { toastSpace } from '../../hooks/useToastSpace';
 import { useWhileShown } from '../../hooks/useWhileShown';
+import { toastSpace } from '../../services/toastSpace';
 
 interface Props extends Omit<ViewProps, 'onLayout'> {
   place: 'frame' | 'pane';

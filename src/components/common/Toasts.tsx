@@ -9,10 +9,10 @@ import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useLive } from '../../hooks/useLive';
 import { useShownNotices, type Shown } from '../../hooks/useShownNotices';
-import { toastSpace } from '../../hooks/useToastSpace';
 import { useLayout } from '../../hooks/useWidth';
 import { distinctNames, nameOrId } from '../../services/devices/names';
 import type { Notice } from '../../services/notices';
+import { toastSpace } from '../../services/toastSpace';
 import { AlertSpeech } from './Announcement';
 import { AppText } from './AppText';
 

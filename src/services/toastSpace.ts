@@ -1,6 +1,4 @@
-import { createStore, useStore } from 'zustand';
-
-import { useLayout } from './useWidth';
+import { createStore } from 'zustand/vanilla';
 
 /** Heights, in points, of what is at the foot of the screen. Like the toast itself, there is one for the whole app. */
 export const toastSpace = createStore(() => ({
@@ -10,9 +8,3 @@ export const toastSpace = createStore(() => ({
   pane: null as number | null,
   toast: 0,
 }));
-
-/** How much of the Dashboard's foot a toast covers now. Beside a side navigation, toasts keep to the other side. */
-export function useToastCover(): number {
-  const isOverDashboard = useLayout() === 'bottomTabs';
-  return useStore(toastSpace, ({ toast }) => (isOverDashboard ? toast : 0));
-}
