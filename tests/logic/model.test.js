@@ -33,6 +33,12 @@ test('late replies to earlier commands do not stand in for the one that a slow S
   expect(await play({ dialect: 'quiet', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 1500, steps })).toEqual([]);
 });
 
+test('the rest between coasting and the next run does not confirm a Stop that was dropped', async () => {
+  const openWhileCoasting = [['move', 'open'], ['stop'], ['move', 'open'], ['wait', 500]];
+  const steps = [...openWhileCoasting, ['stop'], ['dropNextStop'], ['wait', 5200]];
+  expect(await play({ dialect: 'minimal', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 1500, steps })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {

@@ -5,7 +5,7 @@ import { TIME_LIMITS } from '../timeLimits';
 import { commandFor, type Command, type Evidence } from './commands';
 import type { Readings } from './Readings';
 import type { Session } from './Session';
-import { isReady, type LiveState } from './state';
+import { isReady, isStopOwed, mayBeMoving, type LiveState } from './state';
 import { cannotTakeEffect, isUnsupported, troubleWith } from './trouble';
 
 /** One request, from the tap until the motor has shown what came of it. */
@@ -184,7 +184,9 @@ export class RequestTracker {
     session.set({ isRunAwaited: true });
     // A write that has timed out may still be with the system, behind pairing perhaps, and cannot be called back.
     await session.until(() => delivery.deliveredAtMs !== null || (delivery.outcome?.result ?? 'timeout') !== 'timeout');
-    const isOver = () => cannotTakeEffect(delivery.outcome) || this.isConfirmed(attempt);
+    // Just after a Stop, the motion that is reported may be only coasting, with a rest and this run still to come.
+    const mayBeCoasting = isStopOwed(attempt.stateAtTap) && mayBeMoving(attempt.stateAtTap);
+    const isOver = () => cannotTakeEffect(delivery.outcome) || (!mayBeCoasting && this.isConfirmed(attempt));
     await session.until(isOver, TIME_LIMITS.longestStart + session.connection.roundTripMs);
     this.endRuns([attempt]);
   }
