@@ -14,3 +14,6 @@ export type StackRoutes = {
 };
 
 export type TabName = keyof TabRoutes;
+
+/** The row of Diagnostics that a fault's banner leads to. */
+export const FAULTS_ROW_KEY = 'faults';

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import { FAULTS_ROW_KEY } from '../constants/routes';
 import type { Sample } from '../motor/analysis/trace';
 import { useVisitStore } from './useVisitStore';
 
@@ -22,8 +23,6 @@ export interface DiagnosticsView {
   /** A row that is waiting to be scrolled into view. */
   wantedRowKey: string | null;
 }
-
-export const FAULTS_ROW_KEY = 'faults';
 
 const createView = () =>
   createStore<DiagnosticsView>(() => ({

@@ -52,7 +52,7 @@ function foundLines({ faultLog, verdict }: HistoryState): string[] {
     return `Fault ${code}: ${describeFault(code).description}${times > 1 ? `, ${times} times` : ''}${where}.`;
   });
   const findings = verdict.findings.map((finding) => {
-    const advice = finding.status === 'withdrawn' ? '' : ` ${finding.advice}`;
+    const advice = finding.status === 'noLongerSeen' ? '' : ` ${finding.advice}`;
     return `${findingHeadline(finding)}. ${finding.text}. ${findingStanding(finding)}.${advice}`;
   });
   return section('FOUND', [...faults, ...findings], 'Nothing.');

@@ -76,8 +76,17 @@ export class MotorController {
     private readonly changed: () => void,
   ) {
     this.settings = {
-      ...{ name: 'Roof vent', travelTimeS: 30, maxOpenPct: 100, overcurrentMa: 4000, maxRunS: 60, lowBatteryPct: 10 },
-      ...{ setpointC: 24, hysteresisC: 2, enabled: false, openTime: '07:00', closeTime: '20:30' },
+      name: 'Roof vent',
+      travelTimeS: 30,
+      maxOpenPct: 100,
+      overcurrentMa: 4000,
+      maxRunS: 60,
+      lowBatteryPct: 10,
+      setpointC: 24,
+      hysteresisC: 2,
+      enabled: false,
+      openTime: '07:00',
+      closeTime: '20:30',
       ...options.settings,
     };
     this.world = { ambientC: 23.4, batteryPct: 87, sunny: true, inputOpen: false, inputClose: false, ...options.world };

@@ -146,7 +146,7 @@ describe('a rise', () => {
     visit.mechanics.tightPlace = null;
     visit.close();
     visit.open();
-    expect(visit.verdict).toMatchObject({ level: 'healthy', findings: [{ status: 'withdrawn', endedByRun: 3 }] });
+    expect(visit.verdict).toMatchObject({ level: 'healthy', findings: [{ status: 'noLongerSeen', endedByRun: 3 }] });
   });
 
   test('that was freed needs a new run each way for an all-clear', () => {
@@ -227,7 +227,7 @@ describe('a rise', () => {
 });
 
 describe('a heavier run', () => {
-  test('is possible, then confirmed against the earlier light runs, then withdrawn', () => {
+  test('is possible, then confirmed against the earlier light runs, then no longer seen', () => {
     const visit = bothWays(createVisit());
     visit.mechanics.runningMa *= 1.4;
     visit.open();
@@ -290,7 +290,7 @@ describe('a jam', () => {
     const visit = createVisit();
     visit.open({ jamAtPct: 40 });
     visit.open();
-    expect(visit.verdict.findings.map(({ status }) => status)).toEqual(['withdrawn']);
+    expect(visit.verdict.findings.map(({ status }) => status)).toEqual(['noLongerSeen']);
   });
 
   test.each([
@@ -378,7 +378,7 @@ describe('many runs', () => {
     expect(visit.state.runs).toHaveLength(22);
   });
 
-  test('nudges do not bring a withdrawn finding back', () => {
+  test('nudges do not bring a repaired finding back', () => {
     const visit = bothWays(tightVisit());
     visit.mechanics.tightPlace = null;
     bothWays(bothWays(visit));

@@ -68,7 +68,7 @@ function VerdictCard({ verdict, finding }: { verdict: Verdict; finding?: VisitFi
 }
 
 function OtherFinding({ finding }: { finding: VisitFinding }) {
-  const stands = finding.status !== 'withdrawn';
+  const stands = finding.status !== 'noLongerSeen';
   return (
     <View style={styles.finding} testID={`finding-${finding.status}`}>
       <AppText variant="strong" color={stands ? colors.amberText : colors.muted}>
@@ -82,7 +82,7 @@ function OtherFinding({ finding }: { finding: VisitFinding }) {
 /** The answer, the chart that it rests on, and any other findings. */
 export function VerdictSection() {
   const verdict = useHistory((history) => history.verdict);
-  const named = verdict.findings.find((finding) => finding.status !== 'withdrawn');
+  const named = verdict.findings.find((finding) => finding.status !== 'noLongerSeen');
   return (
     <Section title="Verdict" action={<ShareButton />}>
       <VerdictCard verdict={verdict} finding={named} />

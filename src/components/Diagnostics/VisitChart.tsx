@@ -23,9 +23,9 @@ export function VisitChart({ verdict }: { verdict: Verdict }) {
   const thresholdMa = useLive((state) => state.config?.overcurrentMa ?? null);
   const moving = useLive((state) => isLinkUp(state) && isMoving(state.status?.state));
   const sampled = useSampled(() => ({ profile: history.profileUnderWay(), runCount }), REDRAW_MS, moving);
-  const standing = useMemo(() => verdict.findings.filter(({ status }) => status !== 'withdrawn'), [verdict]);
+  const standing = useMemo(() => verdict.findings.filter(({ status }) => status !== 'noLongerSeen'), [verdict]);
   const lines = useMemo((): ProfileLine[] => {
-    const repaired = verdict.findings.find((finding) => finding.status === 'withdrawn' && isMechanical(finding));
+    const repaired = verdict.findings.find((finding) => finding.status === 'noLongerSeen' && isMechanical(finding));
     const present = DIRECTIONS.map((direction) => ({
       name: capitalised(direction),
       color: DIRECTION_COLORS[direction],

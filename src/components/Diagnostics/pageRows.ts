@@ -1,4 +1,5 @@
-import { FAULTS_ROW_KEY, type FoldedList } from '../../hooks/useDiagnosticsView';
+import { FAULTS_ROW_KEY } from '../../constants/routes';
+import type { FoldedList } from '../../hooks/useDiagnosticsView';
 import type { RecordedRun } from '../../motor/analysis/findings';
 import type { Fault } from '../../motor/protocol/messages';
 

@@ -81,7 +81,7 @@ export function verdictOf(evidence: Evidence, present: Present): Verdict {
   const findings = visitFindingsOf(trails);
 
   const [worst] = findings;
-  if (worst && worst.status !== 'withdrawn') {
+  if (worst && worst.status !== 'noLongerSeen') {
     const isOutOfReach = (worst.positionPct ?? 0) > limitPct + TRAVEL.samePlacePct;
     const detail = `${worst.text}.${isOutOfReach ? ' Raise the opening limit to test it again.' : ''}`;
     const next = isOutOfReach ? null : nextFor(worst, positionPct, travel);

@@ -30,7 +30,7 @@ export interface Trail {
 export interface VisitFinding extends Finding {
   /** Stays the same for as long as the finding is followed. */
   id: string;
-  status: 'confirmed' | 'possible' | 'withdrawn';
+  status: 'confirmed' | 'possible' | 'noLongerSeen';
   directions: Direction[];
   runNumbers: number[];
   endedByRun: number | null;
@@ -170,7 +170,7 @@ export function followTrails(
   return [...ended, ...trails.filter((trail) => trail.endedByRun === null)];
 }
 
-const STATUSES = ['confirmed', 'possible', 'withdrawn'];
+const STATUSES = ['confirmed', 'possible', 'noLongerSeen'];
 
 /** Confirmed findings first, then possible ones, then those no longer seen, each the gravest first. */
 export function visitFindingsOf(trails: readonly Trail[]): VisitFinding[] {
@@ -178,7 +178,7 @@ export function visitFindingsOf(trails: readonly Trail[]): VisitFinding[] {
     .map(({ id, latest, byDirection, runNumbers, isConfirmed, endedByRun }): VisitFinding => ({
       ...latest.finding,
       id,
-      status: endedByRun !== null ? 'withdrawn' : isConfirmed ? 'confirmed' : 'possible',
+      status: endedByRun !== null ? 'noLongerSeen' : isConfirmed ? 'confirmed' : 'possible',
       directions: (['opening', 'closing'] as const).filter((direction) => byDirection[direction]),
       runNumbers,
       endedByRun,

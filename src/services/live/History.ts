@@ -201,7 +201,7 @@ export class History {
       verdict,
       suggestions: suggestionsFrom(memory, thresholds),
       cleanRuns: referenceRuns(memory.runs, thresholds),
-      positionDisagrees: verdict.findings.some((it) => it.kind === 'positionReversed' && it.status !== 'withdrawn'),
+      positionDisagrees: verdict.findings.some((it) => it.kind === 'positionReversed' && it.status !== 'noLongerSeen'),
     };
   }
 }
