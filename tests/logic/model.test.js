@@ -33,10 +33,29 @@ test('late replies to earlier commands do not stand in for the one that a slow S
   expect(await play({ dialect: 'quiet', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 1500, steps })).toEqual([]);
 });
 
-test('the rest between coasting and the next run does not confirm a Stop that was dropped', async () => {
-  const openWhileCoasting = [['move', 'open'], ['stop'], ['move', 'open'], ['wait', 500]];
-  const steps = [...openWhileCoasting, ['stop'], ['dropNextStop'], ['wait', 5200]];
+test.each([
+  ['a Stop', ['stop']],
+  ['a Close', ['move', 'close']],
+])('the rest between coasting after %s and the next run does not confirm a dropped Stop', async (_, interruption) => {
+  const openWhileCoasting = [['move', 'open'], ['wait', 2000], interruption, ['wait', 200], ['move', 'open']];
+  const steps = [...openWhileCoasting, ['wait', 500], ['stop'], ['dropNextStop'], ['wait', 5200]];
   expect(await play({ dialect: 'minimal', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 1500, steps })).toEqual([]);
+});
+
+test('silence does not confirm a Stop while a run from before a reconnect may be under way', async () => {
+  const unseenRun = [['move', 'open'], ['nextReport', 'lost'], ['wait', 200], ['drop'], ['wait', 1200]];
+  const unheardRefusal = [['refuseNext', 'BUSY'], ['warm', 'lost'], ['nextReply', 'veryLate'], ['reconnect'], ['stop']];
+  const steps = [...unseenRun, ...unheardRefusal, ['wait', 5000]];
+  const setting = { dialect: 'repliesOnStatus', mtu: 23, roundTripMs: 150, startMs: 1000, coastMs: 0 };
+  expect(await play({ ...setting, steps })).toEqual([]);
+});
+
+test('a Stop that hangs behind a renewed subscription is not given the time for pairing', async () => {
+  const subscribedDuringRun = [['move', 'close'], ['background', 8000], ['converge'], ['stop'], ['converge']];
+  const failedStop = [['nextOperation', 'fails'], ['nextOperation', 'hangs'], ['stop'], ['wait', 500]];
+  const steps = [...subscribedDuringRun, ...failedStop, ['stop']];
+  const setting = { dialect: 'minimalReadable', mtu: 185, roundTripMs: 150, startMs: 1000, coastMs: 0 };
+  expect(await play({ ...setting, steps })).toEqual([]);
 });
 
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);

@@ -61,7 +61,8 @@ export class Subscription {
     const roundTrips = this.isOn || !isReady ? 2 : 1;
     this.isRenewal = this.isOn;
     const lastPacketAtMs = this.packetAtMs;
-    watchdog.begin(name, roundTrips);
+    // One that is on already has had its chance to raise the pairing prompt.
+    if (!this.isOn) watchdog.begin(name, roundTrips);
     this.subscribedAtMs = life.now();
     this.stopMonitor?.();
     this.stopMonitor = gatt.monitor(

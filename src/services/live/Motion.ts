@@ -139,7 +139,7 @@ export class Motion {
       return false;
     }
     step('settled');
-    if (tap.earlierRuns.length > 0) void this.doubtIfItStarts(tap);
+    if (tap.stateAtTap.isRunAwaited) void this.doubtIfItStarts(tap);
     // A motor that has reached its end or tripped would have done so without the Stop.
     const hasRunItsCourse = isKnownMoving(tap.stateAtTap) && session.state.status?.state !== 'stopped';
     return delivery.outcome?.result === 'ok' || !hasRunItsCourse;

@@ -5,7 +5,7 @@ import { TIME_LIMITS } from '../timeLimits';
 import { commandFor, type Command, type Evidence } from './commands';
 import type { Readings } from './Readings';
 import type { Session } from './Session';
-import { isReady, isStopOwed, mayBeMoving, type LiveState } from './state';
+import { isReady, isStopOwed, mayBeMoving, presentStatus, type LiveState } from './state';
 import { cannotTakeEffect, isUnsupported, troubleWith } from './trouble';
 
 /** One request, from the tap until the motor has shown what came of it. */
@@ -121,6 +121,8 @@ export class RequestTracker {
 
   private evidenceOf({ request, command, delivery, stateAtTap, earlierRuns }: Attempt): Evidence {
     const { state, life, connection } = this.session;
+    // A run that the last connection asked for may have started unseen, so silence does not rule it out.
+    const mayRunUnseen = stateAtTap.isRunAwaited && earlierRuns.length === 0 && !presentStatus(state);
     return {
       request,
       state,
@@ -130,7 +132,7 @@ export class RequestTracker {
       wallMs: life.wallMs(),
       isAccepted: delivery.outcome?.result === 'ok',
       hasNewReport: this.readings.watches[command.confirmedOn].takenAtMs > (delivery.sentAtMs ?? Infinity),
-      isEarlierRunAwaited: earlierRuns.some((run) => this.awaitedRuns.has(run)),
+      isEarlierRunAwaited: mayRunUnseen || earlierRuns.some((run) => this.awaitedRuns.has(run)),
       deliveredAtMs: delivery.deliveredAtMs ?? life.now(),
     };
   }
@@ -179,13 +181,13 @@ export class RequestTracker {
 
   private async awaitRun(attempt: Attempt): Promise<void> {
     const { session } = this;
-    const { delivery } = attempt;
+    const { delivery, stateAtTap } = attempt;
     this.awaitedRuns.add(attempt);
     session.set({ isRunAwaited: true });
     // A write that has timed out may still be with the system, behind pairing perhaps, and cannot be called back.
     await session.until(() => delivery.deliveredAtMs !== null || (delivery.outcome?.result ?? 'timeout') !== 'timeout');
-    // Just after a Stop, the motion that is reported may be only coasting, with a rest and this run still to come.
-    const mayBeCoasting = isStopOwed(attempt.stateAtTap) && mayBeMoving(attempt.stateAtTap);
+    // Just after another command, the reported motion may be only coasting, with a rest and this run still to come.
+    const mayBeCoasting = stateAtTap.isRunAwaited || (isStopOwed(stateAtTap) && mayBeMoving(stateAtTap));
     const isOver = () => cannotTakeEffect(delivery.outcome) || (!mayBeCoasting && this.isConfirmed(attempt));
     await session.until(isOver, TIME_LIMITS.longestStart + session.connection.roundTripMs);
     this.endRuns([attempt]);
