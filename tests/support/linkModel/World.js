@@ -33,6 +33,8 @@ export class World {
   unnoticeable = new Set();
   /** Channels that the motor has forgotten to notify, until the app subscribes to them again. */
   forgotten = new Set();
+  /** When the app last began to subscribe to each of those again. */
+  remindedAtMs = {};
 
   violate = (rule, what) => this.violations.push(`rule ${rule} at ${Math.round(this.rig.clock.now())} ms: ${what}`);
 
@@ -81,7 +83,10 @@ export class World {
     const [kind, channel] = name.split(' ');
     const isFreshRead = kind === 'read' && !this.motor.unread.has(channel);
     if (isFreshRead) [this.unnoticeable, this.forgotten].forEach((set) => set.delete(channel));
-    if (kind === 'subscribe' && this.forgotten.delete(channel)) this.aboutToChange(channel);
+    if (kind === 'subscribe' && this.forgotten.delete(channel)) {
+      this.remindedAtMs[channel] = this.rig.clock.now();
+      this.aboutToChange(channel);
+    }
     return kind === 'read' || kind === 'write' ? this.mishaps.operations.shift() : undefined;
   }
 

@@ -126,10 +126,12 @@ function playerOf(world, everStored) {
     },
     async converge() {
       world.calm();
-      await wait(LONGEST_MISHAP_MS + CONVERGES_WITHIN_MS);
+      await wait(LONGEST_MISHAP_MS);
+      const wasMoving = mayBeMoving(rig.state);
+      await wait(CONVERGES_WITHIN_MS);
       // A long read waits for the run to end, and until then the save is shown as only sent.
       const isConfigOpen = isConfigOnlyAccepted || savesUnderWay.config > 0;
-      const awaitsReadBack = isConfigOpen && (mayBeMoving(rig.state) || world.port.inFlight !== null);
+      const awaitsReadBack = isConfigOpen && (wasMoving || mayBeMoving(rig.state) || world.port.inFlight !== null);
       const suspects = wrongChannels(world)
         .map(({ channel }) => channel)
         .filter((channel) => channel !== 'config' || !awaitsReadBack);

@@ -46,6 +46,8 @@ export function couldBeNoticed(world, channel) {
   const isExpected = channel === 'status' && /^(opening|closing)$/.test(world.rig.state.status.state);
   // Until the first piece of a long read is in, the app has no more than it had.
   if (world.port.inFlight?.key === `read ${channel}` && !world.dialect.reportsOnSubscription) return false;
+  // Subscribing again takes two round trips, and until then a restarted motor is as silent as before.
+  if (world.rig.clock.now() - world.remindedAtMs[channel] <= 2 * world.rig.radio.air.roundTripMs) return false;
   return isExpected || !(world.unnoticeable.has(channel) || world.forgotten.has(channel));
 }
 

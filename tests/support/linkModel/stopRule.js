@@ -68,7 +68,7 @@ export class StopRule {
 
     if (port.stopsWaiting > 0 && !port.inFlight) violate(1, 'Stop is waiting while the radio is idle');
     // What a restarted motor does shows only once the app has subscribed again, which rule 7 sees to.
-    const isUnheard = this.world.forgotten.has('status');
+    const isUnheard = !this.world.motor.subscribed.has('status');
     const isOnItsWay = port.inFlight?.isStop || port.stopsWaiting > 0 || !isReady(state);
     if (this.stop && (isOnItsWay || isUnheard)) this.stop.sinceMs = rig.clock.now();
     if (isSuspended) return;
