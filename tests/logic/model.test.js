@@ -58,6 +58,12 @@ test('a Stop that hangs behind a renewed subscription is not given the time for 
   expect(await play({ ...setting, steps })).toEqual([]);
 });
 
+test('leaving speaks of an unanswered Stop that was tapped before the motor had reported', async () => {
+  const backToMovingMotor = [['move', 'close'], ['leave'], ['leave'], ['wait', 60]];
+  const steps = [['converge'], ...backToMovingMotor, ['refuseNext', 'BUSY'], ['stop'], ['leave']];
+  expect(await play({ dialect: 'quiet', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 0, steps })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {

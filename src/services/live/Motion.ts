@@ -53,7 +53,9 @@ export class Motion {
 
   /** Ends the visit's saves, and gives what there is to say of each tap under way, once the link has done with it. */
   lastWords(): Promise<Notice | undefined>[] {
-    const wasMoving = mayBeMoving(this.session.state);
+    const { state } = this.session;
+    // Just after connecting, nothing is known of the motor yet.
+    const wasStill = state.stillSinceMs !== null && !mayBeMoving(state);
     const taps: Attempt[] = [];
     for (const attempt of this.requests.underWay) {
       if (attempt.command.confirmedOn !== 'status') attempt.delivery.withdraw();
@@ -64,7 +66,7 @@ export class Motion {
       const command = request.kind as MotionCommand;
       const label = labelOf(command);
       const detail = command === 'stop' ? MAY_BE_MOVING : 'Open the motor again to see what it is doing.';
-      const isStopUnseen = command === 'stop' && wasMoving && delivery.outcome?.result !== 'ok';
+      const isStopUnseen = command === 'stop' && !wasStill && delivery.outcome?.result !== 'ok';
       const notice = troubleNotice(label, delivery.outcome);
       if (delivery.outcome?.result === 'rejected') return notice && { ...notice, command };
       if (!notice && !isStopUnseen) return undefined;
