@@ -1,10 +1,11 @@
 /** Neither can be called back. Config takes eight round trips at MTU 23, and subscribing again takes two. */
 const LATE = 'a tap truly got no reply in 3 s, behind one read or subscription';
 /** It cannot be told from a motor that has ignored the tap. */
-const UNSEEN = 'Close went to a closed motor that gives no replies and had never reported';
+const UNSEEN = 'a tap sent a motor to where it stood, and it gives no replies and had never reported';
 
 export const EXCUSES = [LATE, UNSEEN];
 
+const END_OF = { open: 'open', close: 'closed' };
 const REPLY_LIMIT_MS = 3_000;
 /** After that operation, for the tap to have gone or been given up. */
 const AFTER_OPERATION_MS = 3_000;
@@ -34,12 +35,12 @@ export class Excuses {
     const { clock, motor, state } = this.rig;
     const { repliesOn, readableReports, reportsOnSubscription } = motor.dialect;
     const isMute = !repliesOn && !readableReports && !reportsOnSubscription && !state.heardOn.includes('status');
-    this.isLatestTapUnseen = isMute && command === 'close' && motor.controller.state === 'closed';
+    this.isLatestTapUnseen = isMute && motor.controller.state === END_OF[command];
     if (this.onAir) this.waitingTaps.push({ atMs: clock.now(), behind: this.onAir });
   }
 
   cover(alarm) {
-    if (alarm === 'toast: Close not confirmed' && this.isLatestTapUnseen) this.used.add(UNSEEN);
+    if (/^toast: (Open|Close) not confirmed/.test(alarm) && this.isLatestTapUnseen) this.used.add(UNSEEN);
     else if (/timed out|not yet delivered/.test(alarm) && this.isTapLate()) this.used.add(LATE);
     else return false;
     return true;
