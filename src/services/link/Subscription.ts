@@ -97,13 +97,13 @@ export class Subscription {
     this.wasAnswered ||= !this.isRenewal && sinceMs < TIME_LIMITS.report + 2 * watchdog.roundTripMs;
 
     const messages = assembler.push(packet);
+    // A message within a round trip of subscribing again was sent before that, and shows nothing.
+    if (messages.length > 0 && (!this.isRenewal || sinceMs > watchdog.roundTripMs)) this.stopWaiting();
+    // Only then, because a reply frees the queue, which may at once begin the next subscription and its wait.
     this.takeAll(messages);
     inbox.takeStart(channel, assembler);
     if (assembler.isMidMessage && !this.fragmentLimit.isSet) this.fragmentLimit.set(TIME_LIMITS.report);
-    if (messages.length === 0) return;
-    // A message within a round trip of subscribing again was sent before that, and shows nothing.
-    if (!this.isRenewal || sinceMs > watchdog.roundTripMs) this.stopWaiting();
-    queue.wake();
+    if (messages.length > 0) queue.wake();
   }
 
   private takeAll(messages: Assembled[]): void {
