@@ -77,7 +77,7 @@ test('a trip is drawn above its threshold, and stays in grey once the place has 
   await app.mechanics({ jammed: false });
   await app.run('Acknowledge', 2000);
   await app.run('Open');
-  await expect(app.id('finding-withdrawn')).toContainText(/Tripped.*No longer seen, since run 2/);
+  await expect(app.id('finding-noLongerSeen')).toContainText(/Tripped.*No longer seen, since run 2/);
   await expect(app.id('profile-before')).toBeVisible();
   await expect(app.id('profile-trip')).toHaveCount(0);
 });
