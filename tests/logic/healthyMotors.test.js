@@ -124,6 +124,21 @@ describe('slow is not failed', () => {
   });
 });
 
+test('a run that follows a Stop is not taken to defy it, also when it has been reversed already', async () => {
+  const motor = { dialect: DIALECTS.minimal, positionPct: 50, delays: { startMs: 2_500 } };
+  const { clock, actions, alarms } = await visit({ motor, air: { roundTripMs: 400 } });
+  for (const [tap, pauseMs] of [
+    ['close', 1_000],
+    ['stop', 2_000],
+    ['close', 2_600],
+    ['open', 15_000],
+  ]) {
+    void (tap === 'stop' ? actions.stop() : actions.move(tap));
+    await clock.advance(pauseMs);
+  }
+  expect(alarms).toEqual([]);
+});
+
 test('Config, the schedule and the battery block load during a run at MTU 185', async () => {
   const rig = createRig({ air: { mtu: 185 }, motor: { world: { batteryPct: 10.6, sunny: false } } });
   const { controller } = rig.motor;

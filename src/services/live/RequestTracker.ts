@@ -19,6 +19,8 @@ export interface Attempt {
   mayStartMotor: boolean;
   /** The Opens and Closes that had not been seen to start when this was tapped. */
   earlierRuns: readonly Attempt[];
+  /** Those that were made while this one was under way. */
+  later: Attempt[];
   /** A later tap has taken its place, so nothing more is expected of it. */
   isReplaced: boolean;
 }
@@ -85,7 +87,9 @@ export class RequestTracker {
       isReplaced: false,
       mayStartMotor: command.mayStartMotor(request, state, life.now()),
       earlierRuns: [...this.awaitedRuns],
+      later: [],
     };
+    this.underWay.forEach(({ later }) => later.push(attempt));
     this.underWay.add(attempt);
     if (command.isRun) void this.awaitRun(attempt);
     return attempt;
@@ -119,7 +123,7 @@ export class RequestTracker {
     );
   }
 
-  private evidenceOf({ request, command, delivery, stateAtTap, earlierRuns }: Attempt): Evidence {
+  private evidenceOf({ request, command, delivery, stateAtTap, earlierRuns, later }: Attempt): Evidence {
     const { state, life, connection } = this.session;
     // A run that the last connection asked for may have started unseen, so silence does not rule it out.
     const mayRunUnseen = stateAtTap.isRunAwaited && earlierRuns.length === 0 && !presentStatus(state);
@@ -133,6 +137,7 @@ export class RequestTracker {
       isAccepted: delivery.outcome?.result === 'ok',
       hasNewReport: this.readings.watches[command.confirmedOn].takenAtMs > (delivery.sentAtMs ?? Infinity),
       isEarlierRunAwaited: mayRunUnseen || earlierRuns.some((run) => this.awaitedRuns.has(run)),
+      laterRequests: later.filter((each) => !cannotTakeEffect(each.delivery.outcome)).map((each) => each.request.kind),
       deliveredAtMs: delivery.deliveredAtMs ?? life.now(),
     };
   }

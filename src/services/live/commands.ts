@@ -19,6 +19,8 @@ export interface Evidence<R = Request> {
   hasNewReport: boolean;
   /** An Open or Close from before it may still start. */
   isEarlierRunAwaited: boolean;
+  /** What was asked after it, and has not been refused. */
+  laterRequests: readonly Kind[];
   deliveredAtMs: number;
   roundTripMs: number;
   nowMs: number;
@@ -61,13 +63,13 @@ function hasStopped({ state, stateAtTap, isAccepted, isEarlierRunAwaited, delive
   return nowMs - Math.max(deliveredAtMs, state.stillSinceMs ?? nowMs) >= TIME_LIMITS.lastingRest;
 }
 
-function isStopDefied({ state, deliveredAtMs, roundTripMs, nowMs }: Evidence): boolean {
+function isStopDefied({ state, laterRequests, deliveredAtMs, roundTripMs, nowMs }: Evidence): boolean {
   const coastedAtMs = deliveredAtMs + TIME_LIMITS.coasting + roundTripMs;
-  const { tapped, status } = state;
+  const { status } = state;
   const obeysLaterTap =
-    (tapped === 'open' && status?.state === 'opening') ||
-    (tapped === 'close' && status?.state === 'closing') ||
-    (tapped === 'autoOn' && status?.autoMode);
+    (laterRequests.includes('open') && status?.state === 'opening') ||
+    (laterRequests.includes('close') && status?.state === 'closing') ||
+    (laterRequests.includes('autoOn') && status?.autoMode);
   if (nowMs < coastedAtMs || obeysLaterTap) return false;
   // The latest Status may have been sent while it coasted, with the next one still to come.
   const stillMoves =
