@@ -139,6 +139,13 @@ test('a run that follows a Stop is not taken to defy it, also when it has been r
   expect(alarms).toEqual([]);
 });
 
+test('a fault that lengthens a read while the motor loads is not taken for pairing', async () => {
+  const { alarms } = await visit({ motor: { dialect: quiet }, air: { mtu: 23, roundTripMs: 1_000 } }, (rig) => {
+    rig.interfere = (name) => void (name === 'subscribe environment' && rig.motor.controller.raiseFault(21));
+  });
+  expect(alarms).toEqual([]);
+});
+
 test('Config, the schedule and the battery block load during a run at MTU 185', async () => {
   const rig = createRig({ air: { mtu: 185 }, motor: { world: { batteryPct: 10.6, sunny: false } } });
   const { controller } = rig.motor;

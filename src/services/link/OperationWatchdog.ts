@@ -55,13 +55,12 @@ export class OperationWatchdog {
 
   /** Call this alone for a subscription, whose end the system does not signal. */
   begin(name: string, roundTrips: number): void {
-    if (this.proven.has(name)) return;
-    if (!this.firstTries) {
-      const usualMs = 2 * roundTrips * this.roundTripMs;
-      this.firstTries = { names: [], lateAtMs: this.life.now() + usualMs + TIME_LIMITS.pairingSuspected };
-      this.pairingNotice.set(usualMs + TIME_LIMITS.pairingShown);
-    }
-    this.firstTries.names.push(name);
+    const names = [...(this.firstTries?.names ?? []), name].filter((each) => !this.proven.has(each));
+    if (names.length === 0) return;
+    // Only the end of the latest operation shows that those before it got through, so its time is what counts.
+    const usualMs = 2 * roundTrips * this.roundTripMs;
+    this.firstTries = { ...this.firstTries, names, lateAtMs: this.life.now() + usualMs + TIME_LIMITS.pairingSuspected };
+    this.pairingNotice.set(usualMs + TIME_LIMITS.pairingShown);
   }
 
   isLatestFirstTry(name: string): boolean {
