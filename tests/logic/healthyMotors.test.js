@@ -146,6 +146,20 @@ test('a fault that lengthens a read while the motor loads is not taken for pairi
   expect(alarms).toEqual([]);
 });
 
+test('a halt and a new start between two reports give no finding', async () => {
+  const motor = { statusHz: 0.5, positionPct: 0, settings: { travelTimeS: 20 }, quirks: { statusOnTick: true } };
+  for (let afterMs = 6_000; afterMs < 8_000; afterMs += 100) {
+    const { rig, clock, actions, alarms } = await visit({ motor });
+    void actions.move('open');
+    await clock.advance(afterMs);
+    void actions.stop();
+    await clock.advance(1_000);
+    void actions.move('open');
+    await clock.advance(20_000);
+    expect({ alarms, chip: onScreen(rig).chip }).toEqual({ alarms: [], chip: 'open' });
+  }
+});
+
 test('Config, the schedule and the battery block load during a run at MTU 185', async () => {
   const rig = createRig({ air: { mtu: 185 }, motor: { world: { batteryPct: 10.6, sunny: false } } });
   const { controller } = rig.motor;

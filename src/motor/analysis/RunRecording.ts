@@ -5,6 +5,7 @@ import { REPORTS } from './tuning';
 /** The reports of one run, in bounded memory however long it lasts. */
 export class RunRecording {
   samples: Sample[] = [];
+  dueToEndAtMs = Infinity;
 
   /** @param origin where the motor stood just before, if that was seen */
   constructor(

@@ -10,7 +10,7 @@ import type { ProfilePoint } from '../../motor/analysis/steps';
 import { referenceRuns, suggestionsFrom, type Suggestion } from '../../motor/analysis/suggestions';
 import { logTemperature, type TemperaturePoint } from '../../motor/analysis/temperatureLog';
 import { Trace, type Sample } from '../../motor/analysis/trace';
-import { REPORTS, VISIT } from '../../motor/analysis/tuning';
+import { REPORTS, TRAVEL, VISIT } from '../../motor/analysis/tuning';
 import { verdictOf, type Verdict } from '../../motor/analysis/verdict';
 import { isAtRest, isMoving, type Status } from '../../motor/protocol/messages';
 import type { Clock } from '../clock';
@@ -135,8 +135,15 @@ export class History {
       this.recording = new RunRecording(state, sawStart ? origin : null);
       this.unexplained = null;
     }
+    // It has halted and started again between two reports, which would pass for a tight spot or a slow run.
+    if (sample.atMs > this.recording.dueToEndAtMs) this.recording = new RunRecording(state, null);
     this.thresholdsAtStart ??= thresholds;
     this.recording.add(sample);
+  }
+
+  /** The motor has been told to halt the run under way, and then to start another. */
+  expectRestart(): void {
+    if (this.recording) this.recording.dueToEndAtMs = this.clock.now() + TRAVEL.longestCoastS * 1000;
   }
 
   recordAmbient(ambientC: number | null): void {

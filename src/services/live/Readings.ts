@@ -21,7 +21,7 @@ export class Readings {
 
   constructor(
     private readonly session: Session,
-    private readonly history: History,
+    readonly history: History,
   ) {
     for (const channel of Object.keys(APPLY) as ReadingChannel[])
       this.watches[channel] = new ChannelWatch(session, channel);

@@ -193,6 +193,7 @@ export class RequestTracker {
     await session.until(() => delivery.deliveredAtMs !== null || (delivery.outcome?.result ?? 'timeout') !== 'timeout');
     // Just after another command, the reported motion may be only coasting, with a rest and this run still to come.
     const mayBeCoasting = stateAtTap.isRunAwaited || (isStopOwed(stateAtTap) && mayBeMoving(stateAtTap));
+    if (mayBeCoasting) this.readings.history.expectRestart();
     const isOver = () => cannotTakeEffect(delivery.outcome) || (!mayBeCoasting && this.isConfirmed(attempt));
     await session.until(isOver, TIME_LIMITS.longestStart + session.connection.roundTripMs);
     this.endRuns([attempt]);
