@@ -1,5 +1,6 @@
 /** The link's finer habits, each with the case that needs it. */
 import { isCurrent, isKnownMoving, isStopOwed, mayBeMoving, stopDoubtOf } from '../../src/services/live/state';
+import { TIME_LIMITS } from '../../src/services/timeLimits';
 import { DIALECTS } from '../../src/simulator/dialect';
 import { createRig, lateBy, LOSE, MOTOR_ID, once, raiseFaults, uuidOf } from '../support/rig';
 
@@ -31,6 +32,16 @@ describe('a subscription stays on', () => {
     void rig.actions.refresh();
     expect(await rig.tap('open')).toBe(true);
     expect(unsubscriptions(rig)).not.toContain('unsubscribe status');
+  });
+
+  test('when a command overtakes the check of a long silence', async () => {
+    const dialect = { ...DIALECTS.minimal, reportsOnSubscription: true };
+    const rig = await loaded({ air: { roundTripMs: 1000 }, motor: { dialect, delays: { startMs: 2500 } } });
+    await rig.clock.until(() => rig.count('subscribe status') === 1, 120_000);
+    await rig.clock.until(() => rig.count('subscribe faults') === 1);
+    await rig.clock.advance(TIME_LIMITS.restingSilence + 1500);
+    expect(await rig.tap('open')).toBe(true);
+    expect(rig.count('unsubscribe status')).toBe(1);
   });
 
   test('while a long message is arriving, and is not read either', async () => {

@@ -66,6 +66,11 @@ export class ChannelWatch {
     this.session.set(this.after('reportMissing'));
   }
 
+  /** Keeps the subscription on for this long. */
+  expectReport(withinMs: number): void {
+    this.reportDueUntilMs = this.session.life.now() + withinMs;
+  }
+
   /** Gives the motor its time to show a request's effect. A channel that cannot notify is read meanwhile. */
   async awaitEffect(isOver: () => boolean): Promise<void> {
     const { session, channel } = this;
@@ -81,7 +86,7 @@ export class ChannelWatch {
       return;
     }
     const comesRarely = channel === 'environment' && !connection.can(channel, 'read');
-    this.reportDueUntilMs = life.now() + (comesRarely ? TIME_LIMITS.environmentReport : TIME_LIMITS.effect);
+    this.expectReport(comesRarely ? TIME_LIMITS.environmentReport : TIME_LIMITS.effect);
     await session.until(stopsWaiting, deadlineMs - life.now());
     if (isOver()) this.reportDueUntilMs = 0;
   }

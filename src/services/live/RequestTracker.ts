@@ -97,6 +97,8 @@ export class RequestTracker {
 
   async follow(attempt: Attempt): Promise<Result> {
     const { request, delivery, command } = attempt;
+    // A check that is waiting in the queue would otherwise turn the subscription off just as the motor acts.
+    if (command.confirmedOn === 'status') this.readings.watches.status.expectReport(TIME_LIMITS.reply);
     await attempt.finished;
     const isChecked = await this.awaitEffect(attempt);
     const isConfirmed = this.isConfirmed(attempt);
