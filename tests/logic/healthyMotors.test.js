@@ -160,6 +160,17 @@ test('a halt and a new start between two reports give no finding', async () => {
   }
 });
 
+test('a run that was asked for long before a reconnect holds up no reading', async () => {
+  const { rig, clock, actions } = await visit({ motor: { delays: { startMs: 2_000 } }, air: { mtu: 23 } });
+  void actions.move('open');
+  await clock.advance(500);
+  rig.setAway(true);
+  await clock.advance(MINUTE_MS);
+  rig.setAway(false);
+  await clock.advance(50 * rig.radio.air.roundTripMs);
+  expect(onScreen(rig)).toMatchObject({ grey: [], mayBeMoving: false });
+});
+
 test('Config, the schedule and the battery block load during a run at MTU 185', async () => {
   const rig = createRig({ air: { mtu: 185 }, motor: { world: { batteryPct: 10.6, sunny: false } } });
   const { controller } = rig.motor;

@@ -62,6 +62,7 @@ export class LiveMotor {
   /** Null while the link is down, so nothing can be queued for later. */
   private controls: Controls | null = null;
   private savesUnderWay = 0;
+  private lastConnectedAtMs = -Infinity;
   private stopWatchingRadio: Cancel | null = null;
   private readonly quietLimit: Alarm;
 
@@ -171,7 +172,7 @@ export class LiveMotor {
   private beginSession(connection: Connection): void {
     const session = new Session(new Lifetime(this.clock), connection, this.store, this.notices);
     const readings = new Readings(session, this.history);
-    const requests = new RequestTracker(session, readings);
+    const requests = new RequestTracker(session, readings, this.lastConnectedAtMs);
     const motion = new Motion(session, readings, requests);
     this.controls = { session, readings, requests, motion, settings: new SettingsWriter(session, readings, requests) };
     session.changed.on(() => {
@@ -187,6 +188,7 @@ export class LiveMotor {
     if (!this.controls) return;
     this.controls.session.life.end();
     this.controls = null;
+    this.lastConnectedAtMs = this.clock.now();
     this.history.recordLinkLost();
   }
 

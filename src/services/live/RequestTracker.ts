@@ -41,9 +41,11 @@ export class RequestTracker {
   constructor(
     private readonly session: Session,
     private readonly readings: Readings,
+    lastConnectedAtMs: number,
   ) {
     // A run that the last connection asked for may still start.
-    if (session.state.isRunAwaited) session.life.after(TIME_LIMITS.effect, () => this.endRuns([]));
+    const leftMs = lastConnectedAtMs + TIME_LIMITS.longestStart - session.life.now();
+    session.life.after(Math.max(0, leftMs), () => this.endRuns([]));
   }
 
   async carryOut(makeRequest: () => Request): Promise<Result> {
