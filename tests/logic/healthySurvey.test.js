@@ -4,7 +4,10 @@ import { createRig } from '../support/rig';
 
 surveyHealthyMotors(createRig, { visitsInCi: 30 });
 
-test('a reply on a channel that is about to be renewed lets no two subscriptions go ahead of a Stop', async () => {
-  const { complaints } = await new Visit(901_622, createRig).play();
+test.each([
+  ['a reply on a channel that is about to be renewed lets no two subscriptions go ahead of a Stop', 901_622],
+  ['a heartbeat during one renewal does not cut short the wait for the next', 1_000_109],
+])('%s', async (_, seed) => {
+  const { complaints } = await new Visit(seed, createRig).play();
   expect([...complaints]).toEqual([]);
 });

@@ -97,8 +97,8 @@ export class Subscription {
     this.wasAnswered ||= !this.isRenewal && sinceMs < TIME_LIMITS.report + 2 * watchdog.roundTripMs;
 
     const messages = assembler.push(packet);
-    // A message within a round trip of subscribing again was sent before that, and shows nothing.
-    if (messages.length > 0 && (!this.isRenewal || sinceMs > watchdog.roundTripMs)) this.stopWaiting();
+    // A message that follows subscribing again may have been sent before that, and shows nothing.
+    if (messages.length > 0 && !this.isRenewal) this.stopWaiting();
     // Only then, because a reply frees the queue, which may at once begin the next subscription and its wait.
     this.takeAll(messages);
     inbox.takeStart(channel, assembler);
