@@ -64,6 +64,12 @@ test('leaving speaks of an unanswered Stop that was tapped before the motor had 
   expect(await play({ dialect: 'quiet', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 0, steps })).toEqual([]);
 });
 
+test('the read-back of one save does not pass for what the motor made of the next', async () => {
+  const save = ['save', 'overcurrentMa'];
+  const steps = [save, ['wait', 240], save, ['move', 'open'], ['converge']];
+  expect(await play({ dialect: 'recommended', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 0, steps })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {

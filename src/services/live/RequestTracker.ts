@@ -28,6 +28,7 @@ export interface Attempt {
 export interface Result {
   outcome: Outcome | null;
   isConfirmed: boolean;
+  hasNewReport: boolean;
   /** The motor was asked after it had had its time, so the state holds what it made of the request. */
   isChecked: boolean;
 }
@@ -50,7 +51,8 @@ export class RequestTracker {
 
   async carryOut(makeRequest: () => Request): Promise<Result> {
     const attempt = this.send(makeRequest);
-    if (!attempt) return { outcome: { result: 'withdrawn' }, isConfirmed: false, isChecked: false };
+    if (!attempt)
+      return { outcome: { result: 'withdrawn' }, isConfirmed: false, hasNewReport: false, isChecked: false };
     const result = await this.follow(attempt);
     // A firmware may refuse once for each field that it lacks, and no later request must take those replies for its own.
     if (isUnsupported(result.outcome)) await this.awaitStrayReply();
@@ -106,7 +108,8 @@ export class RequestTracker {
     const isConfirmed = this.isConfirmed(attempt);
     this.underWay.delete(attempt);
     if (isConfirmed && (command.isRun || request.kind === 'stop')) this.endRuns(attempt.earlierRuns);
-    return { outcome: delivery.outcome, isConfirmed, isChecked };
+    const { hasNewReport } = this.evidenceOf(attempt);
+    return { outcome: delivery.outcome, isConfirmed, hasNewReport, isChecked };
   }
 
   isDefied(attempt: Attempt): boolean {

@@ -115,7 +115,7 @@ export class SettingsWriter {
     const noteRefused = (values?: object) =>
       session.set({ refusedWrites: { ...session.state.refusedWrites, [group]: values } });
     noteRefused(undefined);
-    const { outcome, isConfirmed, isChecked } = await this.requests.carryOut(() => request);
+    const { outcome, isConfirmed, hasNewReport, isChecked } = await this.requests.carryOut(() => request);
     if (outcome?.result === 'rejected') noteRefused(request.kind === 'schedule' ? request.schedule : changes);
     const [firstKey, ...otherKeys] = keysOf(changes);
     const control = group === 'schedule' ? group : otherKeys.length === 0 && firstKey;
@@ -127,7 +127,7 @@ export class SettingsWriter {
       const [was, is] = [valueOf(before, group, key), valueOf(session.state, group, key)];
       if (cannotTakeEffect(outcome)) return isUnsupported(outcome) && control ? 'unsupported' : 'kept';
       if (is === changes[key]) return 'saved';
-      if (is != null && was != null && is !== was) return 'adjusted';
+      if (hasNewReport && is != null && was != null && is !== was) return 'adjusted';
       if (is != null && isChecked) return 'kept';
       return trouble || session.state.freshness[GROUP_CHANNELS[group]].kind === 'overdue' ? 'unconfirmed' : 'accepted';
     };
