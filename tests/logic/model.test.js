@@ -70,6 +70,13 @@ test('the read-back of one save does not pass for what the motor made of the nex
   expect(await play({ dialect: 'recommended', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 0, steps })).toEqual([]);
 });
 
+test('silence does not confirm a Stop before a restarted motor has been asked', async () => {
+  const unheardRun = [['move', 'close'], ['move', 'open'], ['restart'], ['nextOperation', 'slow'], ['wait', 6300]];
+  const steps = [...unheardRun, ['dropNextStop'], ['stop']];
+  const setting = { dialect: 'repliesOnStatus', mtu: 23, roundTripMs: 400, startMs: 1000, coastMs: 0 };
+  expect(await play({ ...setting, steps })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {

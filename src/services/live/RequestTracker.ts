@@ -183,6 +183,8 @@ export class RequestTracker {
     const hasReported = () => watch.takenAtMs > (delivery.deliveredAtMs ?? Infinity) + TIME_LIMITS.report;
     if (!hasReported() && !hasTimedOut) void readings.recover('noAnswer');
     await session.until(isOver, TIME_LIMITS.longestStart - TIME_LIMITS.effect);
+    // An earlier report confirms nothing while the motor is still being asked.
+    await session.until(() => hasReported() || !watch.isBeingChecked || !this.isConfirmed(attempt));
     if (!hasReported() && !isDecided()) watch.doubt();
     return hasReported();
   }
