@@ -196,6 +196,15 @@ test('a motor that reports only every fifth percent is given the time for that',
   await expectCurrentFor(rig, 60_000);
 });
 
+test('one slow write does not make a later tap wait out its time behind a subscription', async () => {
+  const rig = await loaded();
+  rig.interfere = once('write command', { delayMs: 2000 });
+  await rig.tap('stop');
+  void rig.actions.refresh();
+  expect(await rig.tap('open')).toBe(true);
+  expect(rig.notices).toEqual([]);
+});
+
 describe('a reply', () => {
   test("has its 3 s from when the write left the system's queue", async () => {
     const rig = await loaded({ motor: { delays: { startMs: 2500 }, quirks: { replyDelayMs: 1500 } } });

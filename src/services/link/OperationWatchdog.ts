@@ -13,8 +13,9 @@ interface Events {
  * prompt, of which neither system tells an app, so it is given longer and a long wait is put down to that.
  */
 export class OperationWatchdog {
-  /** As last timed. */
+  /** The quicker of the last two, since one slow operation does not make a slow link. */
   roundTripMs = 0;
+  private lastTimedMs = Infinity;
   private readonly proven = new Set<string>();
   /** The operations that are being done for the first time, and are not known to have got through. */
   private firstTries: { names: string[]; lateAtMs: number; wentToBackground?: true } | null = null;
@@ -39,7 +40,8 @@ export class OperationWatchdog {
   }
 
   timeRoundTrip(ms: number): void {
-    this.roundTripMs = Math.min(ms, TIME_LIMITS.longestRoundTrip);
+    this.roundTripMs = Math.min(ms, this.lastTimedMs, TIME_LIMITS.longestRoundTrip);
+    this.lastTimedMs = ms;
   }
 
   /** @param roundTrips the most that it can take */
