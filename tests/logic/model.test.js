@@ -71,8 +71,8 @@ test('the read-back of one save does not pass for what the motor made of the nex
 });
 
 test('silence does not confirm a Stop before a restarted motor has been asked', async () => {
-  const unheardRun = [['move', 'close'], ['move', 'open'], ['restart'], ['nextOperation', 'slow'], ['wait', 6300]];
-  const steps = [...unheardRun, ['dropNextStop'], ['stop']];
+  const unheardRun = [['restart'], ['move', 'open'], ['wait', 2700]];
+  const steps = [...unheardRun, ['dropNextStop'], ['stop'], ['wait', 8000]];
   const setting = { dialect: 'repliesOnStatus', mtu: 23, roundTripMs: 400, startMs: 1000, coastMs: 0 };
   expect(await play({ ...setting, steps })).toEqual([]);
 });
