@@ -54,23 +54,28 @@ function isClosing({ state }: Evidence): boolean {
   return motion === 'closing' || motion === 'closed' || (motion === 'stopped' && positionPct === 0);
 }
 
+function obeysLaterTap({ state: { status }, laterRequests }: Evidence): boolean {
+  return (
+    (laterRequests.includes('open') && status?.state === 'opening') ||
+    (laterRequests.includes('close') && status?.state === 'closing') ||
+    (laterRequests.includes('autoOn') && status?.autoMode === true)
+  );
+}
+
 /** Without an ok, a rest counts only if the motor would not have reported it anyway, or if it lasts. */
-function hasStopped({ state, stateAtTap, isAccepted, isEarlierRunAwaited, deliveredAtMs, nowMs }: Evidence): boolean {
+function isStopSettled(evidence: Evidence): boolean {
+  const { state, stateAtTap, isAccepted, hasNewReport, isEarlierRunAwaited, deliveredAtMs, nowMs } = evidence;
   const status = presentStatus(state);
-  if (wasLastSeenMoving(state) || status?.autoMode) return false;
+  if (wasLastSeenMoving(state) || status?.autoMode) return hasNewReport && obeysLaterTap(evidence);
   if (isAccepted || isEarlierRunAwaited) return isAccepted;
   if (isKnownMoving(stateAtTap) && status?.state === 'stopped') return true;
   return nowMs - Math.max(deliveredAtMs, state.stillSinceMs ?? nowMs) >= TIME_LIMITS.lastingRest;
 }
 
-function isStopDefied({ state, laterRequests, deliveredAtMs, roundTripMs, nowMs }: Evidence): boolean {
+function isStopDefied(evidence: Evidence): boolean {
+  const { state, deliveredAtMs, roundTripMs, nowMs } = evidence;
   const coastedAtMs = deliveredAtMs + TIME_LIMITS.coasting + roundTripMs;
-  const { status } = state;
-  const obeysLaterTap =
-    (laterRequests.includes('open') && status?.state === 'opening') ||
-    (laterRequests.includes('close') && status?.state === 'closing') ||
-    (laterRequests.includes('autoOn') && status?.autoMode);
-  if (nowMs < coastedAtMs || obeysLaterTap) return false;
+  if (nowMs < coastedAtMs || obeysLaterTap(evidence)) return false;
   // The latest Status may have been sent while it coasted, with the next one still to come.
   const stillMoves =
     isKnownMoving(state) && (state.statusAtMs >= coastedAtMs || state.freshness.status.kind !== 'current');
@@ -111,7 +116,7 @@ const COMMANDS: { [K in Kind]: Command<Request & { kind: K }> } = {
   close: run(isClosing),
   autoOn: auto(true),
   autoOff: auto(false),
-  stop: { ...PLAIN, confirmedOn: 'status', isConfirmed: hasStopped, isDefied: isStopDefied },
+  stop: { ...PLAIN, confirmedOn: 'status', isConfirmed: isStopSettled, isDefied: isStopDefied },
   acknowledge: {
     ...PLAIN,
     confirmedOn: 'faults',
