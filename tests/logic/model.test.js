@@ -64,10 +64,15 @@ test('leaving speaks of an unanswered Stop that was tapped before the motor had 
   expect(await play({ dialect: 'quiet', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 0, steps })).toEqual([]);
 });
 
-test('the read-back of one save does not pass for what the motor made of the next', async () => {
-  const save = ['save', 'overcurrentMa'];
-  const steps = [save, ['wait', 240], save, ['move', 'open'], ['converge']];
-  expect(await play({ dialect: 'recommended', mtu: 23, roundTripMs: 30, startMs: 0, coastMs: 0, steps })).toEqual([]);
+test('a first write that got through during a silence gives the next no time for pairing', async () => {
+  const slowFirstPacket = [
+    ['move', 'open'],
+    ['wait', 3100],
+    ['nextOperation', 'verySlow'],
+    ['save', 'overcurrentMa'],
+  ];
+  const steps = [...slowFirstPacket, ['restart'], ['nextOperation', 'hangs'], ['wait', 5200]];
+  expect(await play({ dialect: 'quiet', mtu: 23, roundTripMs: 150, startMs: 0, coastMs: 0, steps })).toEqual([]);
 });
 
 test('silence does not confirm a Stop before a restarted motor has been asked', async () => {

@@ -51,6 +51,7 @@ export class OperationWatchdog {
     this.usualLimitAtMs = this.life.now() + TIME_LIMITS.operation + furtherMs;
     this.limit.set(this.firstTries ? TIME_LIMITS.pairing : TIME_LIMITS.operation + furtherMs);
     const result = await run().finally(() => this.limit.clear());
+    this.proven.add(name);
     this.gotThrough();
     return result;
   }
