@@ -60,6 +60,16 @@ describe('a subscription stays on', () => {
 });
 
 describe('a read', () => {
+  test('that began before a save does not pass for what the motor made of it', async () => {
+    const rig = await loaded({ air: { mtu: 23 } });
+    rig.motor.controller.settings.overcurrentMa = 3000;
+    void rig.actions.readClock();
+    await rig.clock.advance(10);
+    const saving = rig.actions.saveConfig({ overcurrentMa: 5000 });
+    void rig.actions.move('open');
+    expect(fates(await rig.clock.result(saving))).toEqual(['accepted']);
+  });
+
   test('gives way to what has been notified meanwhile', async () => {
     const rig = await loaded({ air: { mtu: 23 }, motor: { dialect: DIALECTS.quiet } });
     raiseFaults(rig.motor, 4);

@@ -24,7 +24,7 @@ function playerOf(world, everStored) {
   const { clock, live, actions } = rig;
   const stopRule = new StopRule(world);
   const wait = (ms) => clock.advance(ms, () => stopRule.check());
-  const savesUnderWay = { config: 0, environment: 0 };
+  const isSaving = { config: false, environment: false };
   let isConfigOnlyAccepted = false;
   let [saves, lastButton] = [0, null];
 
@@ -65,13 +65,15 @@ function playerOf(world, everStored) {
       if (!isReady(rig.state)) return;
       const id = rig.state.deviceId;
       const [kind, save] = key === 'setpointC' ? ['thermostat', 'saveThermostat'] : ['config', 'saveConfig'];
+      const channel = GROUP_CHANNELS[kind];
+      // A form takes no second Save while it says "Saving".
+      if (isSaving[channel]) return;
       // Each save has its own value, and none makes Auto move the motor or trips it.
       const changes = { [key]: kind === 'thermostat' ? 23.5 + ++saves / 1000 : 9000 + ++saves };
       world.port.savesAsked.add(encode({ kind, changes }).text);
-      const channel = GROUP_CHANNELS[kind];
-      savesUnderWay[channel]++;
+      isSaving[channel] = true;
       void actions[save](changes).then(({ fields: [{ fate }] }) => {
-        savesUnderWay[channel]--;
+        isSaving[channel] = false;
         if (kind === 'config') isConfigOnlyAccepted ||= fate === 'accepted';
         if (fate === 'saved' && !everStored.has(`${id}${key}${changes[key]}`)) violate(4, `${key} looks saved`);
       });
@@ -89,8 +91,11 @@ function playerOf(world, everStored) {
       controller.changeWorld({ ambientC: controller.lastAmbientC === 23.4 ? 23.6 : 23.4 });
     },
     restart() {
-      ['status', 'environment', 'faults'].forEach((channel) => world.forgotten.add(channel));
       world.motor.restart();
+      for (const channel of ['status', 'environment', 'faults']) {
+        world.forgotten.add(channel);
+        world.aboutToChange(channel);
+      }
     },
     faults(count) {
       ['status', 'faults'].forEach((channel) => world.aboutToChange(channel));
@@ -130,17 +135,17 @@ function playerOf(world, everStored) {
       const wasMoving = mayBeMoving(rig.state);
       await wait(CONVERGES_WITHIN_MS);
       // A long read waits for the run to end, and until then the save is shown as only sent.
-      const isConfigOpen = isConfigOnlyAccepted || savesUnderWay.config > 0;
+      const isConfigOpen = isConfigOnlyAccepted || isSaving.config;
       const awaitsReadBack = isConfigOpen && (wasMoving || mayBeMoving(rig.state) || world.port.inFlight !== null);
       const suspects = wrongChannels(world)
         .map(({ channel }) => channel)
-        .filter((channel) => channel !== 'config' || !awaitsReadBack);
+        .filter((channel) => couldBeNoticed(world, channel) && (channel !== 'config' || !awaitsReadBack));
       await wait(IN_TRANSIT_MS);
       // While an operation hangs the link is not clean.
       if (clock.now() - world.port.inFlight?.atMs > LONGEST_MISHAP_MS) return;
       for (const { channel, words } of wrongChannels(world)) {
         // While it says "Saving", the screen makes no claim to the value.
-        if (savesUnderWay[channel] > 0) continue;
+        if (isSaving[channel]) continue;
         if (suspects.includes(channel) && couldBeNoticed(world, channel)) violate(7, words);
       }
     },
