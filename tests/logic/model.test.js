@@ -82,6 +82,13 @@ test('silence does not confirm a Stop before a restarted motor has been asked', 
   expect(await play({ ...setting, steps })).toEqual([]);
 });
 
+test('leaving speaks of an unanswered Stop that followed a run which was never seen to start', async () => {
+  const unheardRun = [['restart'], ['move', 'close'], ['wait', 3100]];
+  const steps = [...unheardRun, ['dropNextStop'], ['stop'], ['background', 8000], ['leave']];
+  const setting = { dialect: 'repliesOnStatus', mtu: 23, roundTripMs: 150, startMs: 1000, coastMs: 0 };
+  expect(await play({ ...setting, steps })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {

@@ -55,18 +55,19 @@ export class Motion {
   lastWords(): Promise<Notice | undefined>[] {
     const { state } = this.session;
     // Just after connecting, nothing is known of the motor yet.
-    const wasStill = state.stillSinceMs !== null && !mayBeMoving(state);
+    const isStill = state.stillSinceMs !== null && !mayBeMoving(state);
     const taps: Attempt[] = [];
     for (const attempt of this.requests.underWay) {
       if (attempt.command.confirmedOn !== 'status') attempt.delivery.withdraw();
       else if (!attempt.isReplaced) taps.push(attempt);
     }
-    return taps.map(async ({ request, delivery, finished }) => {
+    return taps.map(async ({ request, delivery, finished, stateAtTap }) => {
       await finished;
       const command = request.kind as MotionCommand;
       const label = labelOf(command);
       const detail = command === 'stop' ? MAY_BE_MOVING : 'Open the motor again to see what it is doing.';
-      const isStopUnseen = command === 'stop' && !wasStill && delivery.outcome?.result !== 'ok';
+      const hadNothingToStop = isStill && !stateAtTap.isRunAwaited;
+      const isStopUnseen = command === 'stop' && !hadNothingToStop && delivery.outcome?.result !== 'ok';
       const notice = troubleNotice(label, delivery.outcome);
       if (delivery.outcome?.result === 'rejected') return notice && { ...notice, command };
       if (!notice && !isStopUnseen) return undefined;
