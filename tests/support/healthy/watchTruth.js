@@ -68,7 +68,8 @@ export function watchTruth(rig, complain) {
       fact.value = fact.truth(motor.controller);
       fact.trueAtMs.set(fact.value, nowMs);
     }
-    if (motor.controller.isUnderWay) movedAtMs = nowMs;
+    // Until its time to start has passed, a motor that stays where it is cannot be told from a slow one.
+    if (motor.controller.isUnderWay || rig.state.isRunAwaited) movedAtMs = nowMs;
     if (!motor.controller.drive.direction) restedAtMs = nowMs;
     const { current, isReady } = onScreen(rig);
     if (rig.isAway || !isReady) lookingSinceMs = nowMs;
