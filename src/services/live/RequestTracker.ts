@@ -5,7 +5,7 @@ import { TIME_LIMITS } from '../timeLimits';
 import { commandFor, type Command, type Evidence } from './commands';
 import type { Readings } from './Readings';
 import type { Session } from './Session';
-import { isReady, isStopOwed, mayBeMoving, presentStatus, type LiveState } from './state';
+import { isReady, isStopOwed, presentStatus, type LiveState } from './state';
 import { cannotTakeEffect, isUnsupported, troubleWith } from './trouble';
 
 /** One request, from the tap until the motor has shown what came of it. */
@@ -201,7 +201,7 @@ export class RequestTracker {
     // A write that has timed out may still be with the system, behind pairing perhaps, and cannot be called back.
     await session.until(() => delivery.deliveredAtMs !== null || (delivery.outcome?.result ?? 'timeout') !== 'timeout');
     // Just after another command, the reported motion may be only coasting, with a rest and this run still to come.
-    const mayBeCoasting = stateAtTap.isRunAwaited || (isStopOwed(stateAtTap) && mayBeMoving(stateAtTap));
+    const mayBeCoasting = stateAtTap.isRunAwaited || isStopOwed(stateAtTap);
     if (mayBeCoasting) this.readings.history.expectRestart();
     const isOver = () => cannotTakeEffect(delivery.outcome) || (!mayBeCoasting && this.isConfirmed(attempt));
     await session.until(isOver, TIME_LIMITS.longestStart + session.connection.roundTripMs);

@@ -7,7 +7,7 @@ import type { Lifetime } from '../Lifetime';
 import type { Connection } from '../link/Connection';
 import type { Notice } from '../notices';
 import { TIME_LIMITS } from '../timeLimits';
-import { isKnownMoving, isReady, type LiveState } from './state';
+import { isKnownMoving, type LiveState } from './state';
 
 /** One connection's hold on the screen. Once it has ended it can change nothing, so its work never reaches the next. */
 export class Session {
@@ -31,7 +31,7 @@ export class Session {
   get isRunUnderWay(): boolean {
     const { state, life } = this;
     const isHeard = life.now() - state.statusAtMs < TIME_LIMITS.restingSilence;
-    return (isKnownMoving(state) && isHeard) || (isReady(state) && state.isRunAwaited);
+    return (isKnownMoving(state) && isHeard) || state.isRunAwaited;
   }
 
   set(changes: Partial<LiveState>): void {

@@ -45,11 +45,10 @@ export function applyFirstFaults(state: LiveState, first: Fault[]): Changes {
 }
 
 function applyFaults(state: LiveState, { entries, complete, isCut = false, unreadable = 0 }: FaultList): Changes {
-  const earlier = state.faults ?? [];
-  // A read that is cut off, and holds nothing new, spoils no list that came whole.
-  if (isCut && lacking(entries, earlier).length === 0) return {};
-  const faults = complete || isCut ? entries : [...entries, ...lacking(earlier, entries)];
-  return { faults, isFaultListCut: isCut, unreadableFaults: unreadable };
+  // The faults of a read that is cut off were added as they arrived, and it says nothing of the others.
+  if (isCut) return {};
+  const faults = complete ? entries : [...entries, ...lacking(state.faults ?? [], entries)];
+  return { faults, isFaultListCut: false, unreadableFaults: unreadable };
 }
 
 function applyConfig(state: LiveState, report: Config, atMs: number): Changes {

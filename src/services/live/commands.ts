@@ -72,10 +72,9 @@ function isStopSettled(evidence: Evidence): boolean {
   return nowMs - Math.max(deliveredAtMs, state.stillSinceMs ?? nowMs) >= TIME_LIMITS.lastingRest;
 }
 
-function isStopDefied(evidence: Evidence): boolean {
-  const { state, deliveredAtMs, roundTripMs, nowMs } = evidence;
+function isStopDefied({ state, deliveredAtMs, roundTripMs, nowMs }: Evidence): boolean {
   const coastedAtMs = deliveredAtMs + TIME_LIMITS.coasting + roundTripMs;
-  if (nowMs < coastedAtMs || obeysLaterTap(evidence)) return false;
+  if (nowMs < coastedAtMs) return false;
   // The latest Status may have been sent while it coasted, with the next one still to come.
   const stillMoves =
     isKnownMoving(state) && (state.statusAtMs >= coastedAtMs || state.freshness.status.kind !== 'current');
