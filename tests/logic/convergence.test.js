@@ -2,9 +2,8 @@
 import { conditionOf } from '../../src/components/DeviceFrame/connectionWords';
 import { isStillPresent, offers } from '../../src/services/live/state';
 import { DIALECTS } from '../../src/simulator/dialect';
-import { createRig, LOSE, textOf } from '../support/rig';
+import { createRig, fates, LOSE, textOf } from '../support/rig';
 
-const fates = ({ fields }) => fields.map(({ fate }) => fate);
 const repeatRefusal = (packets) =>
   textOf(packets[0]).includes('false') ? { packets: [...packets, ...packets] } : undefined;
 

@@ -2,17 +2,18 @@
 import { isCurrent, isKnownMoving, isStopOwed, mayBeMoving, stopDoubtOf } from '../../src/services/live/state';
 import { TIME_LIMITS } from '../../src/services/timeLimits';
 import { DIALECTS } from '../../src/simulator/dialect';
-import { createRig, lateBy, LOSE, MOTOR_ID, once, raiseFaults, uuidOf } from '../support/rig';
-
-const fates = ({ fields }) => fields.map(({ fate }) => fate);
-const unsubscriptions = (rig) => rig.operations.filter((name) => name.startsWith('unsubscribe'));
-
-async function loaded(options) {
-  const rig = await createRig(options).connect();
-  await rig.clock.advance(20 * rig.radio.air.roundTripMs);
-  rig.operations.length = 0;
-  return rig;
-}
+import {
+  createRig,
+  fates,
+  lateBy,
+  loaded,
+  LOSE,
+  MOTOR_ID,
+  once,
+  raiseFaults,
+  unsubscriptions,
+  uuidOf,
+} from '../support/rig';
 
 /** Fails if Status is grey at any moment of this time. */
 const expectCurrentFor = (rig, ms) => rig.clock.advance(ms, () => expect(isCurrent(rig.state, 'status')).toBe(true));

@@ -2,9 +2,7 @@
 import { conditionOf } from '../../src/components/DeviceFrame/connectionWords';
 import { blockOf, hasReadProblem, isReady, isStillPresent, stopDoubtOf } from '../../src/services/live/state';
 import { DIALECTS } from '../../src/simulator/dialect';
-import { createRig, lateBy, MOTOR_ID, raiseFaults, uuidOf } from '../support/rig';
-
-const fates = ({ fields }) => fields.map(({ fate }) => fate);
+import { createRig, fates, lateBy, MOTOR_ID, raiseFaults, uuidOf } from '../support/rig';
 
 describe.each(Object.keys(DIALECTS))('a %s motor', (name) => {
   const dialect = DIALECTS[name];

@@ -106,6 +106,17 @@ export function createRig({
   return rig;
 }
 
+/** A rig whose motor has been opened and has loaded, with no operation counted yet. */
+export async function loaded(options) {
+  const rig = await createRig(options).connect();
+  await rig.clock.advance(20 * rig.radio.air.roundTripMs);
+  rig.operations.length = 0;
+  return rig;
+}
+
+export const fates = ({ fields }) => fields.map(({ fate }) => fate);
+export const unsubscriptions = (rig) => rig.operations.filter((name) => name.startsWith('unsubscribe'));
+
 /** Interferes with the next operation of this name only. */
 export function once(name, interference) {
   let spent = false;
