@@ -1,5 +1,5 @@
 /** What does and does not show that the motor took a request. */
-import { offers, stopDoubtOf } from '../../src/services/live/state';
+import { isStopOwed, offers, stopDoubtOf } from '../../src/services/live/state';
 import { LinkError } from '../../src/services/radio/port';
 import { DIALECTS } from '../../src/simulator/dialect';
 import { fates, loaded, LOSE, once, unsubscriptions } from '../support/rig';
@@ -49,6 +49,15 @@ describe('a tap that changes nothing', () => {
     expect(titles(rig)).toEqual(['Close not confirmed']);
   });
 
+  test('is not done while the reply that it is owed has not come', async () => {
+    const rig = await loaded({ motor: { dialect: DIALECTS.quiet } });
+    await rig.tap('autoOn');
+    await rig.tap('autoOff');
+    rig.motor.quirks.silent = true;
+    await rig.tap('stop');
+    expect(await rig.tap('stop')).toBe(false);
+  });
+
   test('is not done if its write failed', async () => {
     const rig = await closedMinimalMotor();
     rig.interfere = once('write command', FAILS);
@@ -78,6 +87,13 @@ describe('an Open', () => {
     expect(unsubscriptions(rig)).toEqual([]);
   });
 
+  test('that gets no reply has the motor subscribed to again just once', async () => {
+    const rig = await loaded({ motor: { dialect: DIALECTS.quiet, quirks: { silent: true } } });
+    await rig.tap('open');
+    await rig.clock.advance(10_000);
+    expect(rig.count('unsubscribe command')).toBe(1);
+  });
+
   test('that waits behind a slow read is given up after its 3 s, not after the read', async () => {
     const rig = await loaded();
     rig.interfere = once('read config', { delayMs: 4500 });
@@ -90,6 +106,8 @@ describe('an Open', () => {
 
   test('that is tapped as the phone is pocketed still reaches the motor', async () => {
     const rig = await loaded({ air: { roundTripMs: 400 } });
+    void rig.actions.readClock();
+    await rig.clock.advance(10);
     void rig.actions.move('open');
     rig.setAway(true);
     await rig.clock.advance(2000);
@@ -109,10 +127,29 @@ describe('a Stop', () => {
   });
 
   test('with no reply is not confirmed at once by a motor that was at rest anyway', async () => {
-    const rig = await loaded({ motor: { dialect: NO_REPLIES, delays: { startMs: 1000 } } });
+    const motor = { dialect: NO_REPLIES, delays: { startMs: 1000 }, quirks: { heartbeatMs: 200 } };
+    const rig = await loaded({ motor });
     rig.motor.controller.command('open');
     rig.motor.quirks.dropsStop = 'silently';
     expect(await rig.tap('stop')).toBe(false);
+  });
+
+  test('is in doubt as soon as a moving motor that said ok has been silent too long', async () => {
+    const rig = await loaded({ motor: { quirks: { dropsStop: 'afterOk' } } });
+    await rig.tap('open');
+    rig.tamper('status', LOSE, Infinity);
+    void rig.actions.stop();
+    await rig.clock.advance(3000);
+    expect(stopDoubtOf(rig.state)).toBe('unconfirmed');
+  });
+
+  test('with no reply stays owed for a while after the motor has reached its end', async () => {
+    const rig = await loaded({ motor: { dialect: NO_REPLIES, positionPct: 90, quirks: { dropsStop: 'silently' } } });
+    await rig.tap('open');
+    void rig.actions.stop();
+    await rig.clock.until(() => rig.state.status.state === 'open');
+    await rig.clock.advance(500);
+    expect(isStopOwed(rig.state)).toBe(true);
   });
 
   test('stays in doubt while an Open before it may still start', async () => {
@@ -190,6 +227,17 @@ describe('the clock', () => {
     rig.clock.startWallMs += 3_600_000;
     expect(await rig.clock.result(rig.actions.syncClock())).toBe(false);
     expect(titles(rig)).toEqual(['Clock not confirmed']);
+  });
+
+  test('is not set after a Stop if the new time would start the motor, and that is said', async () => {
+    const rig = await loaded();
+    await rig.clock.result(rig.actions.saveSchedule({ enabled: true, openTime: '13:00' }));
+    rig.clock.startWallMs += 3_600_000;
+    void rig.actions.readClock();
+    await rig.clock.advance(10);
+    void rig.actions.syncClock();
+    await rig.tap('stop');
+    expect({ sent: rig.commands, said: titles(rig) }).toEqual({ sent: ['stop'], said: ['Clock not set'] });
   });
 
   test('is hidden once the firmware has refused it as unsupported', async () => {

@@ -8,6 +8,7 @@ test.each([
   ['a reply on a channel that is about to be renewed lets no two subscriptions go ahead of a Stop', 901_622],
   ['a heartbeat during one renewal does not cut short the wait for the next', 1_000_109],
   ['a Stop that is still being checked is settled by a run that was asked for since', 1_003_128],
+  ['a Stop that is still being checked is settled by Auto that was asked for since', 1_002_481],
 ])('%s', async (_, seed) => {
   const { complaints } = await new Visit(seed, createRig).play();
   expect([...complaints]).toEqual([]);

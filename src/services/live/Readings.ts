@@ -101,7 +101,7 @@ export class Readings {
     if (moves && !this.movingSilence.isSet) this.movingSilence.set(TIME_LIMITS.movingSilence);
     // On a slow tick, a short run shows only as one state of rest after another.
     const hasComeToRest = !moves && (wasMoving || status.state !== last?.state);
-    if (hasComeToRest && now.heardOn.includes('counters')) void this.recover('runEnded');
+    if (hasComeToRest) void this.recover('runEnded');
     const hasChanged = last !== null && (status.state !== last.state || status.autoMode !== last.autoMode);
     if (hasChanged && this.watches.status.isBeingChecked) void this.recover('statusWasMissed');
     const wasNotified = connection.lastNotifiedAtMs >= now.statusAtMs;
