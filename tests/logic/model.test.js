@@ -89,6 +89,12 @@ test('leaving speaks of an unanswered Stop that followed a run which was never s
   expect(await play({ ...setting, steps })).toEqual([]);
 });
 
+test('silence does not confirm a Stop before a quiet motor that may be running has been subscribed to again', async () => {
+  const unheardRun = [['warm', 'torn'], ['restart'], ['move', 'close'], ['wait', 3100]];
+  const steps = [...unheardRun, ['stop'], ['dropNextStop'], ['wait', 3100]];
+  expect(await play({ dialect: 'quiet', mtu: 23, roundTripMs: 150, startMs: 0, coastMs: 0, steps })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {
@@ -125,7 +131,7 @@ describe('the model notices', () => {
   ])('rule %i broken by %s', async (rule, _, sabotage) => {
     sabotage();
     let found;
-    for (const scenario of fc.sample(scenarios, { numRuns: 300, seed: 1 })) {
+    for (const scenario of fc.sample(scenarios, { numRuns: 1000, seed: 2 })) {
       found = (await play(scenario)).find((violation) => violation.startsWith(`rule ${rule} `));
       if (found) break;
     }

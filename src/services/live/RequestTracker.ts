@@ -168,7 +168,9 @@ export class RequestTracker {
 
     // With neither a reply nor a report, nothing shows that the motor has not forgotten its subscriptions.
     const { isAccepted, hasNewReport } = this.evidenceOf(attempt);
-    if (!isAccepted && !hasNewReport && watch.canBeAsked && this.isConfirmed(attempt)) await watch.check();
+    // A run that began unheard would show even on a motor that cannot be asked.
+    const mayShowMore = watch.canBeAsked || attempt.stateAtTap.isRunAwaited;
+    if (!isAccepted && !hasNewReport && mayShowMore && this.isConfirmed(attempt)) await watch.check();
     if (isDecided()) return false;
 
     if (command.confirmedOn !== 'status') {
