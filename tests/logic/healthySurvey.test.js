@@ -9,6 +9,7 @@ test.each([
   ['a heartbeat during one renewal does not cut short the wait for the next', 1_000_109],
   ['a Stop that is still being checked is settled by a run that was asked for since', 1_003_128],
   ['a Stop that is still being checked is settled by Auto that was asked for since', 1_002_481],
+  ['an ok with no Status leaves the other subscriptions on', 3_002_979],
 ])('%s', async (_, seed) => {
   const { complaints } = await new Visit(seed, createRig).play();
   expect([...complaints]).toEqual([]);

@@ -183,7 +183,8 @@ export class RequestTracker {
     }
     // A report that came at once may have been on its way already.
     const hasReported = () => watch.takenAtMs > (delivery.deliveredAtMs ?? Infinity) + TIME_LIMITS.report;
-    if (!hasReported() && !hasTimedOut) void readings.recover('noAnswer');
+    // An ok shows that the motor has not forgotten its subscriptions.
+    if (!hasReported() && !hasTimedOut) void readings.recover(isAccepted ? 'noStatusAfterOk' : 'noAnswer');
     await session.until(isOver, TIME_LIMITS.longestStart - TIME_LIMITS.effect);
     // An earlier report confirms nothing while the motor is still being asked.
     await session.until(() => hasReported() || !watch.isBeingChecked || !this.isConfirmed(attempt));

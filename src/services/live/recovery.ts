@@ -14,6 +14,7 @@ export const RECOVERY = {
   clockOnShow: ['config'],
   runEnded: ['counters'],
   faultsDisagreeWithStatus: ['faults'],
+  noStatusAfterOk: ['status'],
   // These are the signs of a motor that has restarted, kept the link and forgotten its subscriptions.
   noAnswer: SUBSCRIBED,
   silentWhileMoving: SUBSCRIBED,
