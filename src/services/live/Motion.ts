@@ -102,7 +102,8 @@ export class Motion {
     }
     const trouble = troubleNotice(label, outcome);
     if (tap.isReplaced) return outcome?.result === 'rejected' ? trouble : undefined;
-    if (trouble) return trouble;
+    // After a later tap, what the motor does may be that one's effect.
+    if (trouble || this.latestTap !== tap) return trouble;
 
     const status = presentStatus(session.state);
     if (status && isChecked) {
