@@ -11,6 +11,7 @@ test.each([
   ['a Stop that is still being checked is settled by Auto that was asked for since', 1_002_481],
   ['an ok with no Status leaves the other subscriptions on', 3_002_979],
   ['an Open is not judged by what Auto has done since', 299_154_776],
+  ['a setpoint is not asked after where subscribing again could only lose its report', 3_000_456],
 ])('%s', async (_, seed) => {
   const { complaints } = await new Visit(seed, createRig).play();
   expect([...complaints]).toEqual([]);

@@ -177,6 +177,7 @@ export class RequestTracker {
       // In the background the motor has not had its time.
       if (session.state.isInBackground) return false;
       if (troubleWith(delivery.outcome)) watch.doubt();
+      else if (!watch.canBeAsked) return false;
       // A value that is stored even later will correct the screen.
       session.life.after(TIME_LIMITS.lateEffect, () => void watch.check());
       return watch.check();
