@@ -95,6 +95,18 @@ test('silence does not confirm a Stop before a quiet motor that may be running h
   expect(await play({ dialect: 'quiet', mtu: 23, roundTripMs: 150, startMs: 0, coastMs: 0, steps })).toEqual([]);
 });
 
+test('a save that timed out greys its values, also if the phone is pocketed before they can be read', async () => {
+  const slowSave = [
+    ['faults', 30],
+    ['save', 'overcurrentMa'],
+    ['nextOperation', 'fails'],
+    ['nextOperation', 'verySlow'],
+  ];
+  const runFromPocket = [['clearFaults'], ['wait', 5200], ['move', 'close'], ['background', 8000]];
+  const setting = { dialect: 'repliesOnStatus', mtu: 23, roundTripMs: 150, startMs: 0, coastMs: 1500 };
+  expect(await play({ ...setting, steps: [...slowSave, ['stop'], ...runFromPocket, ['converge']] })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {

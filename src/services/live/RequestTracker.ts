@@ -174,10 +174,10 @@ export class RequestTracker {
     if (isDecided()) return false;
 
     if (command.confirmedOn !== 'status') {
-      // In the background the motor has not had its time.
-      if (session.state.isInBackground) return false;
       if (troubleWith(delivery.outcome)) watch.doubt();
       else if (!watch.canBeAsked) return false;
+      // In the background the motor has not had its time.
+      if (session.state.isInBackground) return false;
       // A value that is stored even later will correct the screen.
       session.life.after(TIME_LIMITS.lateEffect, () => void watch.check());
       return watch.check();
