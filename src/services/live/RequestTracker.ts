@@ -101,8 +101,9 @@ export class RequestTracker {
 
   async follow(attempt: Attempt): Promise<Result> {
     const { request, delivery, command } = attempt;
+    const { confirmedOn } = command;
     // A check that is waiting in the queue would otherwise turn the subscription off just as the motor acts.
-    if (command.confirmedOn === 'status') this.readings.watches.status.expectReport(TIME_LIMITS.reply);
+    if (NOTIFIED.includes(confirmedOn)) this.readings.watches[confirmedOn].expectReport(TIME_LIMITS.effect);
     await attempt.finished;
     const isChecked = await this.awaitEffect(attempt);
     const isConfirmed = this.isConfirmed(attempt);
