@@ -154,6 +154,8 @@ function playerOf(world, everStored) {
     async finish() {
       world.calm();
       await wait(62_000);
+      // On a slow link, a long read that hangs is given longer than that.
+      await clock.until(() => !world.port.inFlight || !isLinkUp(rig.state), 60_000);
       await player.reconnect();
       await clock.until(() => isReady(rig.state), 60_000);
       await clock.result(actions.refresh(), 240_000);
