@@ -14,7 +14,7 @@ function BrowserTab({ children }: { children: ReactNode }) {
 
 /** Navigating and building the page are two tasks, so that a tap on Stop waits for only one of them. */
 function PhoneTab({ children }: { children: ReactNode }) {
-  return useHasLasted(true, 0) ? children : null;
+  return useHasLasted(true, 0) ? children : <View style={page.grey} />;
 }
 
 const Tab = Platform.OS === 'web' ? BrowserTab : PhoneTab;
