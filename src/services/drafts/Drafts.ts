@@ -1,6 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Settings, ConfigSettings, ThermostatSettings, ScheduleSettings } from '../../motor/protocol/settings';
+import {
+  GROUP_CHANNELS,
+  type ConfigSettings,
+  type ScheduleSettings,
+  type Settings,
+  type ThermostatSettings,
+} from '../../motor/protocol/settings';
 import { CONFIG_FIELDS, matchesConfig, type ConfigField, type ConfigTexts } from '../../motor/rules/configRules';
 import type { SettingValue } from '../../motor/wording/controls';
 import type { MotorActions } from '../live/actions';
@@ -36,7 +42,6 @@ type Key = keyof Settings;
 
 export const SUBJECTS: readonly Subject[] = ['thermostat', 'schedule', 'config'];
 
-const CHANNELS = { thermostat: 'environment', schedule: 'schedule', config: 'config' } as const;
 const SAVES = { thermostat: 'saveThermostat', schedule: 'saveSchedule', config: 'saveConfig' } as const;
 
 const NO_DRAFT = { edits: {}, isSaving: false, sent: {}, result: null };
@@ -45,7 +50,7 @@ const NO_DRAFTS: DraftsState = { thermostat: NO_DRAFT, schedule: NO_DRAFT, confi
 export const hasEdits = ({ edits }: Draft) => Object.keys(edits).length > 0;
 
 const reportOf = (state: LiveState, subject: Subject): Partial<Record<Key, SettingValue>> | null =>
-  state[CHANNELS[subject]];
+  state[GROUP_CHANNELS[subject]];
 
 /** Whether the motor lacks this value and could take it. */
 function isChange(state: LiveState, subject: Subject, key: Key, value: unknown): boolean {
@@ -202,7 +207,7 @@ export class Drafts {
       const fields = result.fields.flatMap((field) => afterReport(field, report[field.key], sent[field.key]) ?? []);
       this.update(subject, { result: withFields(result, fields) });
       if (result.fields.some(isAccepted)) this.tellIfOffScreen(subject);
-    } else if (isCurrent(before, CHANNELS[subject]) && !isCurrent(now, CHANNELS[subject])) {
+    } else if (isCurrent(before, GROUP_CHANNELS[subject]) && !isCurrent(now, GROUP_CHANNELS[subject])) {
       const unsettled = result.fields.filter((field) => !isSettled(field));
       this.update(subject, { result: withFields(result, unsettled) });
     }

@@ -1,6 +1,6 @@
 import type { Channel, ReadingChannel } from '../../motor/profile';
 import { decode, decodeFaultsSoFar } from '../../motor/protocol/codec';
-import type { Assembled, MessageAssembler } from '../../motor/protocol/framing';
+import { MAX_PACKET_BYTES, type Assembled, type MessageAssembler } from '../../motor/protocol/framing';
 import type { Decoded, Fault, Reply, Reports } from '../../motor/protocol/messages';
 import type { Clock } from '../clock';
 import type { LinkLog } from './LinkLog';
@@ -14,9 +14,6 @@ export interface Listener {
   /** A report was damaged or, with no cause, the subscription broke. */
   lost(channel: ReadingChannel, cause: string | null): void;
 }
-
-/** So much of a list that is still arriving is looked into. */
-const LOOKED_AT_BYTES = 512;
 
 /** Decodes and logs what arrives on one connection, and hands each message to whoever it is for. */
 export class Inbox {
@@ -46,9 +43,9 @@ export class Inbox {
     return decoded.kind;
   }
 
-  /** A long fault list can take many seconds, and its first fault must block the motor at once. */
+  /** A long fault list can take many seconds, so as much of it as one read gives blocks the motor at once. */
   takeStart(channel: Channel, assembler: MessageAssembler): void {
-    if (channel !== 'faults' || assembler.bufferedBytes > LOOKED_AT_BYTES) return;
+    if (channel !== 'faults' || assembler.bufferedBytes > MAX_PACKET_BYTES) return;
     this.listener?.firstFaults(decodeFaultsSoFar(assembler.textSoFar));
   }
 

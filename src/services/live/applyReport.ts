@@ -1,6 +1,7 @@
 /** What each kind of report changes in the live state. Pure. */
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { REPORTS } from '../../motor/analysis/tuning';
 import type { ReadingChannel } from '../../motor/profile';
 import {
   isMoving,
@@ -14,14 +15,11 @@ import { isKnownMoving, presentStatus, type LiveState } from './state';
 
 type Changes = Partial<LiveState>;
 
-/** Under this the motor is not being driven; its electronics alone draw a little. */
-const IDLE_MA = 50;
-
 function applyStatus(state: LiveState, status: Status, atMs: number): Changes {
   const wasMoving = isKnownMoving(state);
   const lastPct = presentStatus(state)?.positionPct ?? status.positionPct;
   // A slow motor shows one position for several reports, and only its current says that it is still moving.
-  const seemsToMove = status.positionPct !== lastPct || (wasMoving && (status.currentMa ?? 0) >= IDLE_MA);
+  const seemsToMove = status.positionPct !== lastPct || (wasMoving && (status.currentMa ?? 0) >= REPORTS.idleMa);
   const isMovingInUnknownState = status.state === 'unknown' && seemsToMove;
   const moves = isMoving(status.state) || isMovingInUnknownState;
   return {
