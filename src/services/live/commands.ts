@@ -6,7 +6,15 @@ import { phoneTime } from '../../motor/protocol/zonedTime';
 import { clockTrouble } from '../../motor/rules/clockDrift';
 import { isScheduleDue } from '../../motor/rules/scheduleTiming';
 import { TIME_LIMITS } from '../timeLimits';
-import { blockOf, isKnownMoving, motorTimeOf, presentStatus, wasLastSeenMoving, type LiveState } from './state';
+import {
+  blockOf,
+  isKnownMoving,
+  motorTimeOf,
+  needsAcknowledging,
+  presentStatus,
+  wasLastSeenMoving,
+  type LiveState,
+} from './state';
 
 type Kind = Request['kind'];
 
@@ -119,7 +127,7 @@ const COMMANDS: { [K in Kind]: Command<Request & { kind: K }> } = {
   acknowledge: {
     ...PLAIN,
     confirmedOn: 'faults',
-    isConfirmed: ({ state, request }) => !state.faults?.some((it) => it.code === request.code && !it.acknowledged),
+    isConfirmed: ({ state, request }) => !needsAcknowledging(state, request.code),
   },
   thermostat: {
     ...PLAIN,

@@ -180,9 +180,12 @@ export function stopDoubtOf({ stop }: LiveState): 'undelivered' | 'unconfirmed' 
 
 export const isAcknowledging = ({ acknowledging }: LiveState, code: number) => acknowledging.includes(code);
 
+export const needsAcknowledging = ({ faults }: LiveState, code: number) =>
+  !!faults?.some((fault) => fault.code === code && !fault.acknowledged);
+
 /** The fault stayed or came back after the motor took its acknowledgement, with no run since. */
-export const isStillPresent = ({ acknowledged, faults }: LiveState, code: number) =>
-  acknowledged.includes(code) && !!faults?.some((fault) => fault.code === code && !fault.acknowledged);
+export const isStillPresent = (state: LiveState, code: number) =>
+  state.acknowledged.includes(code) && needsAcknowledging(state, code);
 
 /** Whether ReadProblemNotice has something to say of this channel. */
 export function hasReadProblem(state: LiveState, channel: ReadingChannel): boolean {
