@@ -6,6 +6,23 @@ const WHOLLY = { ratio: 1 };
 
 const scrollTo = (app, top) => app.id('diagnostics-page').evaluate((page, y) => (page.scrollTop = y), top);
 const scrollTop = (app) => app.id('diagnostics-page').evaluate((page) => page.scrollTop);
+const belowPageTop = (part) =>
+  part.evaluate((element) => {
+    const page = element.closest('[data-testid="diagnostics-page"]');
+    return element.getBoundingClientRect().top - page?.getBoundingClientRect().top;
+  });
+
+/** Runs in the page. Lists every animated scroll, since a place that is passed on the way could be kept. */
+function noteGlides() {
+  const glides = [];
+  const { prototype } = globalThis.Element;
+  const { scroll } = prototype;
+  prototype.scroll = function (options) {
+    if (options.behavior === 'smooth') glides.push(options);
+    scroll.call(this, options);
+  };
+  return glides;
+}
 
 /** The page mounts only what is near the view, so this scrolls down from the top until the part is there. */
 async function find(app, part) {
@@ -236,23 +253,30 @@ test('rotating keeps the paused trace, the unfolded run, the open Link section a
   await app.run('Open');
   await app.press(await find(app, app.button('Show link details')));
   await app.press(await find(app, app.button(/^Run 1\./)));
+  await expect.poll(() => belowPageTop(app.id('run-1'))).toBeCloseTo(0, -1);
+  await app.pass(1000);
   await (await find(app, app.id('live-trace'))).click();
   const readout = await app.id('trace-readout').textContent();
   await app.button('Resume trace').evaluate((button) => button.scrollIntoView({ block: 'start' }));
   await app.pass(70_000);
+  const place = await belowPageTop(app.id('live-trace'));
+  const glides = await page.evaluateHandle(noteGlides);
 
   for (const size of [
     { width: 600, height: 960 },
     { width: 960, height: 600 },
   ]) {
+    const isUpright = size.width < size.height;
     await page.setViewportSize(size);
-    if (size.width < size.height) await app.tab('Diagnostics');
-    await expect(app.button('Resume trace')).toBeInViewport();
-    await expect(app.id('verdict')).not.toBeInViewport();
+    await expect(page.getByRole('tab')).toHaveCount(isUpright ? 3 : 2);
+    if (isUpright) await app.tab('Diagnostics');
+    await expect.poll(() => belowPageTop(app.id('live-trace'))).toBeCloseTo(place, -1);
     await expect(app.id('trace-readout')).toHaveText(readout);
-    await expect(app.button(/^Run 1\./)).toHaveAttribute('aria-expanded', 'true');
-    await expect(app.button('Hide link details')).toBeAttached();
   }
+  await app.pass(1000);
+  expect(await glides.jsonValue()).toEqual([]);
+  await expect(await find(app, app.button(/^Run 1\./))).toHaveAttribute('aria-expanded', 'true');
+  await expect(app.button('Hide link details')).toBeAttached();
   expect(await app.heard()).toEqual([{ cmd: 'open' }]);
 });
 

@@ -26,10 +26,11 @@ export function usePlace(rows: readonly PageRow[]) {
   const scrollTo = useEffectEvent(async (rowKey: string, offset: number) => {
     const index = rows.findIndex(({ key }) => key === rowKey);
     if (index < 0) return;
-    await list.current?.scrollToIndex({ index, viewOffset: offset });
+    // Scrolls are animated by default, and then every point on the way would be kept as the place.
+    await list.current?.scrollToIndex({ index, viewOffset: offset, animated: false });
     // The list stops short of its footer, and cannot know that a row has just grown.
     const top = list.current?.getLayout(index)?.y;
-    if (top !== undefined) list.current?.scrollToOffset({ offset: top + offset });
+    if (top !== undefined) list.current?.scrollToOffset({ offset: top + offset, animated: false });
   });
 
   const isInReach = useEffectEvent((rowKey: string) => {
