@@ -30,7 +30,7 @@ test('3. Add a device', async ({ app, page }) => {
   await expect(app.id('device-name')).toHaveText('Roof vent');
   for (const control of [app.button('Open'), app.button('Close'), app.button('Stop'), app.toggle('Auto')]) {
     await expect(control).toBeInViewport({ ratio: 1 });
-    expect((await control.boundingBox()).height).toBeGreaterThanOrEqual(64);
+    expect((await app.box(control)).height).toBeGreaterThanOrEqual(64);
   }
   await app.tap('Back');
   await expect(app.button(/^Roof vent, In range, Last battery 87\s%/)).toBeVisible();
@@ -145,7 +145,7 @@ test('12. Tablet layout', async ({ app, page }) => {
   await page.setViewportSize(TABLET);
   await app.connect();
   const [side, dashboard, diagnostics] = await Promise.all(
-    ['side-navigation', 'dashboard', 'diagnostics'].map((testID) => app.id(testID).boundingBox()),
+    ['side-navigation', 'dashboard', 'diagnostics'].map((testID) => app.box(app.id(testID))),
   );
   expect(side.x + side.width).toBeLessThanOrEqual(dashboard.x);
   expect(dashboard.x + dashboard.width).toBeLessThanOrEqual(diagnostics.x);

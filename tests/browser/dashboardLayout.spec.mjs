@@ -33,7 +33,7 @@ test('on a small phone the four buttons are in view, and nothing that the motor 
   await page.setViewportSize(SMALL_PHONE);
   await app.connect();
   for (const button of motionButtons(app)) await expectInView(button);
-  const place = await app.button('Stop').boundingBox();
+  const place = await app.box(app.button('Stop'));
   for (const change of [
     () => app.tap('Open'),
     () => app.world({ batteryPct: 8 }),
@@ -41,7 +41,7 @@ test('on a small phone the four buttons are in view, and nothing that the motor 
   ]) {
     await change();
     await app.pass(1000);
-    expect(await app.button('Stop').boundingBox()).toEqual(place);
+    expect(await app.box(app.button('Stop'))).toEqual(place);
   }
   await expectInView(app.id('disabled-reason'));
 });
@@ -51,7 +51,7 @@ for (const viewport of [SMALL_PHONE, PHONE]) {
     await page.setViewportSize(viewport);
     await app.connect();
     await app.button('Increase setpoint').evaluate((button) => button.scrollIntoView({ block: 'end' }));
-    const { x, y, width, height } = await app.button('Increase setpoint').boundingBox();
+    const { x, y, width, height } = await app.box(app.button('Increase setpoint'));
     for (const pauseMs of [250, 250, 700, 700]) {
       await page.mouse.click(x + width / 2, y + height / 2);
       await app.pass(pauseMs);

@@ -13,8 +13,8 @@ async function openWithSaved(app, page, count) {
   await app.pass(500);
 }
 
-async function swipe(page, row, distance) {
-  const { x, y, width } = await row.boundingBox();
+async function swipe(app, page, row, distance) {
+  const { x, y, width } = await app.box(row);
   await page.mouse.move(x + width - 10, y + 30);
   await page.mouse.down();
   await page.mouse.move(x + width - 10 - distance, y + 30, { steps: 12 });
@@ -26,17 +26,17 @@ async function swipe(page, row, distance) {
 test('a swipe opens one row at a time, and a tap closes it without connecting', async ({ app, page }) => {
   await openWithSaved(app, page, 3);
   const [vent, door] = [app.button(/^Roof vent, /), app.button(/^Coop door, /)];
-  await swipe(page, vent, 250);
+  await swipe(app, page, vent, 250);
   await expect(app.button('Rename Roof vent')).toBeVisible();
-  await swipe(page, door, 250);
+  await swipe(app, page, door, 250);
   await expect(app.button('Rename Coop door')).toBeVisible();
   await expect(app.text('Rename')).toHaveCount(1);
   await expect(vent).toBeInViewport({ ratio: 1 });
 
-  await page.mouse.click(20, (await door.boundingBox()).y + 30);
+  await page.mouse.click(20, (await app.box(door)).y + 30);
   await expect(app.text('Rename')).toHaveCount(0);
   expect(await page.evaluate('demo.radio.connectedDevices.length')).toBe(0);
-  await swipe(page, vent, 250);
+  await swipe(app, page, vent, 250);
   await app.tap('Forget Roof vent');
   await expect(app.dialog()).toContainText('Forget Roof vent?');
 });
@@ -44,7 +44,7 @@ test('a swipe opens one row at a time, and a tap closes it without connecting', 
 test('a row that was swiped open still works after scrolling away and back', async ({ app, page }) => {
   await openWithSaved(app, page, 30);
   const row = app.button(/^Roof vent, In range/);
-  await swipe(page, row, 250);
+  await swipe(app, page, row, 250);
   await expect(app.button('Rename Roof vent')).toBeVisible();
 
   await page.mouse.wheel(0, 5000);
@@ -58,13 +58,13 @@ test('a row that was swiped open still works after scrolling away and back', asy
 
 test('a sort brings the nearest of 200 motors into view at the top', async ({ app, page }) => {
   await openWithSaved(app, page, 200);
-  const top = await app.button(/^Roof vent, /).boundingBox();
+  const top = await app.box(app.button(/^Roof vent, /));
   await page.evaluate(() => (demo.motors[150].rssi = -25));
   await page.mouse.move(100, 400);
   await page.mouse.wheel(0, 3000);
   await app.pass(8000);
   await app.tap('Sort nearest first');
-  await expect.poll(async () => (await app.button(/^Vent 151, /).boundingBox())?.y).toBe(top.y);
+  await expect.poll(async () => (await app.box(app.button(/^Vent 151, /))).y).toBe(top.y);
 });
 
 test('one fling reaches the last of 200 saved motors', async ({ app, page }) => {
@@ -79,11 +79,11 @@ test('one fling reaches the last of 200 saved motors', async ({ app, page }) => 
 test('no row moves as motors come and go, or as Bluetooth goes off', async ({ app, page }) => {
   await openWithSaved(app, page, 5);
   const last = app.button(/^Vent 5, /);
-  const before = await last.boundingBox();
+  const before = await app.box(last);
   await page.evaluate(() => demo.radio.setState('off'));
   await expect(app.text('Bluetooth is off')).toBeVisible();
   await expect(app.button(/^Roof vent, Last seen/)).toBeVisible();
-  expect(await last.boundingBox()).toEqual(before);
+  expect(await app.box(last)).toEqual(before);
 });
 
 test('a tablet shows twelve motors and Add device at once', async ({ app, page }) => {

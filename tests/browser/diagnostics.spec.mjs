@@ -76,9 +76,9 @@ test('a healthy motor runs freely, and two nudges wipe neither the verdict nor t
     await app.run('Stop', 600);
   }
   await expect(app.id('verdict-headline')).toHaveText('Runs freely');
-  const chart = await app.id('profile-chart').boundingBox();
+  const chart = await app.box(app.id('profile-chart'));
   for (const direction of ['opening', 'closing']) {
-    expect((await app.id(`profile-${direction}`).boundingBox()).width).toBeGreaterThan(chart.width * 0.7);
+    expect((await app.box(app.id(`profile-${direction}`))).width).toBeGreaterThan(chart.width * 0.7);
   }
   await expect(app.id('totalCycles')).not.toHaveText('412');
 });

@@ -4,7 +4,7 @@ import { expect, PHONE_ON_ITS_SIDE, SMALL_PHONE, TABLET, test } from './app.mjs'
 const overlap = (a, b) => a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 
 async function expectToastClearOf(app, names) {
-  const isClear = async (name) => !overlap(await app.id('toast').boundingBox(), await app.button(name).boundingBox());
+  const isClear = async (name) => !overlap(await app.box(app.id('toast')), await app.box(app.button(name)));
   for (const name of names) await expect.poll(() => isClear(name), { message: name, timeout: 3000 }).toBe(true);
 }
 
@@ -19,7 +19,7 @@ for (const viewport of [SMALL_PHONE, PHONE_ON_ITS_SIDE, TABLET]) {
 
     test('there is one whole Stop at any scroll and on every tab', async ({ app, page }) => {
       await app.connect();
-      const { x, y } = await app.button('Open').boundingBox();
+      const { x, y } = await app.box(app.button('Open'));
       await page.mouse.move(x, y);
       for (let step = 0; step < 8; step++) {
         await expect(app.button('Stop')).toHaveCount(1);
@@ -54,9 +54,9 @@ for (const viewport of [SMALL_PHONE, PHONE_ON_ITS_SIDE, TABLET]) {
 
 test("a double tap on a motor's row sends nothing to the Open that appears under it", async ({ app, page }) => {
   await app.connect();
-  const open = await app.button('Open').boundingBox();
+  const open = await app.box(app.button('Open'));
   await app.tap('Back');
-  const row = await app.button(/^Roof vent,/).boundingBox();
+  const row = await app.box(app.button(/^Roof vent,/));
   const [x, y] = [open.x + open.width / 2, Math.max(row.y, open.y) + 4];
   expect(overlap(row, open)).toBe(true);
 

@@ -21,7 +21,8 @@ async function untilNotADoubleTap(control) {
   if (!last || (last.control === control && last.meaning === `${control.ariaLabel} ${control.ariaChecked}`)) return;
   control.scrollIntoView({ block: 'nearest' });
   const { x, y, width, height } = control.getBoundingClientRect();
-  if (Math.hypot(x + width / 2 - last.x, y + height / 2 - last.y) > 80) return;
+  const isFarAway = Math.hypot(x + width / 2 - last.x, y + height / 2 - last.y) > 80;
+  if (isFarAway && control.isConnected) return;
   while (performance.now() < last.atMs + 600) await new Promise((resolve) => setTimeout(resolve, 50));
 }
 
@@ -39,6 +40,8 @@ export function driver(page, url) {
       await control.evaluate(untilNotADoubleTap);
       await control.click();
     },
+    /** Where a part is. Playwright measures nothing if it is rebuilt just after being found, as a saved row is once. */
+    box: async (part) => (await part.filter({ visible: true }).boundingBox()) ?? app.box(part),
     tap: (name) => app.press(app.button(name)),
     tab: (name) => app.press(page.getByRole('tab', { name })),
     /** Lets simulated time go by at once. Needs page.clock installed. */
