@@ -195,6 +195,23 @@ describe('findings', () => {
     expect(runsOf(reports, { travelTimeS: 9 })[0].findings).toEqual([]);
   });
 
+  test('a motor whose reports come in pairs keeps its pace, wherever its run is joined', () => {
+    const wrong = [];
+    for (let travelTimeS = 5; travelTimeS <= 30; travelTimeS++) {
+      const moving = Array.from({ length: 2 * travelTimeS }, (_, n) => [
+        Math.ceil(n / 2) * 1000,
+        'opening',
+        Math.round((50 * n) / travelTimeS),
+        900,
+      ]);
+      for (let missed = 0; missed <= travelTimeS; missed++) {
+        const [run] = runsOf([...moving.slice(missed), [travelTimeS * 1000, 'open', 100, 0]], { travelTimeS });
+        wrong.push(...run.findings.map(({ text }) => `From ${run.fromPct} %: ${text}`));
+      }
+    }
+    expect(wrong).toEqual([]);
+  });
+
   test('the current that dies away after a Stop does not make the load before it a tight spot', () => {
     const currents = [2600, 1469, 1334, 1269, 1457, 1394, 1446, 1385, 984, 400];
     const positions = [100, 96, 92, 88, 85, 81, 77, 73, 70, 69];

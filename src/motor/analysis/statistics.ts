@@ -21,7 +21,9 @@ export const differences = (values: readonly number[]) =>
 
 /** The slopes of a series over spans of an eighth of it. A bump or a step changes only a few of them. */
 export function slopesOf<T>(series: readonly T[], x: (item: T) => number, y: (item: T) => number): number[] {
-  const slopes = series.slice(Math.ceil(series.length / 8)).map((later, index) => {
+  // A late report makes one gap long and the next one short, so a span takes in both.
+  const span = Math.max(2, Math.ceil(series.length / 8));
+  const slopes = series.slice(span).map((later, index) => {
     const earlier = series[index] ?? later;
     return (y(later) - y(earlier)) / (x(later) - x(earlier));
   });
