@@ -13,6 +13,7 @@ test.each([
   ['an Open is not judged by what Auto has done since', 299_154_776],
   ['a setpoint is not asked after where subscribing again could only lose its report', 3_000_456],
   ['a check that was waiting does not turn Faults off just after an acknowledgement', 253_543_101],
+  ['a check that a report has answered while it waited leaves the subscription on', 942_683_258],
 ])('%s', async (_, seed) => {
   const { complaints } = await new Visit(seed, createRig).play();
   expect([...complaints]).toEqual([]);

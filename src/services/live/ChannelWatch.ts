@@ -109,7 +109,8 @@ export class ChannelWatch {
     };
 
     this.checksUnderWay++;
-    if (subscribes || !isReadable) await connection.subscribe(channel, () => mayAsk(false));
+    if (subscribes) await connection.subscribe(channel, () => mayAsk(false));
+    else if (!isReadable) await connection.subscribe(channel, () => !isAnswered() && mayAsk(false));
     if (isReadable) await connection.read(channel, () => !isAnswered() && mayAsk(this.isLongRead));
     // iOS may deliver even a read's value as a notification.
     if (NOTIFIED.includes(channel) && !isPostponed) {
