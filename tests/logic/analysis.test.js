@@ -72,6 +72,18 @@ describe('summaries', () => {
   });
 
   test.each([
+    ['open', 100, 'closing', 87],
+    ['closed', 0, 'opening', 13],
+  ])('a motor that is %s again by its next report has reversed, and is not wired wrongly', (end, endPct, way, pct) => {
+    const runs = runsOf([
+      [0, end, endPct, 0],
+      [2000, way, pct, 900],
+      [4000, end, endPct, 0],
+    ]);
+    expect(runs).toMatchObject([{ ending: 'reversed', findings: [] }]);
+  });
+
+  test.each([
     [
       'joined late',
       [

@@ -1,5 +1,5 @@
 /** Measures one run from its recording. What the figures mean is for findings.ts to say. */
-import type { Config, Direction, MotorState } from '../protocol/messages';
+import { isMoving, type Config, type Direction, type MotorState } from '../protocol/messages';
 import { SETTINGS } from '../protocol/settings';
 import { phasesOf, swingsUntilS, type Phases } from './phases';
 import { findRises, type Rise } from './rises';
@@ -71,6 +71,12 @@ export const movedPct = ({ fromPct, toPct }: Pick<Run, 'fromPct' | 'toPct'>) =>
   fromPct === null || toPct === null ? 0 : Math.abs(toPct - fromPct);
 
 export const reachedEnd = ({ ending }: Pick<Run, 'ending'>) => ending === 'open' || ending === 'closed';
+
+/** A motor that is back at the end that it was leaving has turned round between two reports. */
+export function endingOf(direction: Direction, next: MotorState): RunEnding {
+  const endBehind = direction === 'opening' ? 'closed' : 'open';
+  return isMoving(next) || next === endBehind ? 'reversed' : next;
+}
 
 const highestOf = (currents: readonly (number | null)[]) => highest(currents, (ma) => ma ?? -Infinity) ?? null;
 

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { NO_EVIDENCE, withRun, type Evidence } from '../../motor/analysis/evidence';
 import { afterRun, withFaults, type LoggedFault } from '../../motor/analysis/faultLog';
 import type { NumberedRun, RecordedRun } from '../../motor/analysis/findings';
-import { measureRun, profileSoFar, type RunEnd, type Thresholds } from '../../motor/analysis/run';
+import { endingOf, measureRun, profileSoFar, type RunEnd, type Thresholds } from '../../motor/analysis/run';
 import { RunRecording } from '../../motor/analysis/RunRecording';
 import { withSettings, type SettingsSeen } from '../../motor/analysis/settingsSeen';
 import type { ProfilePoint } from '../../motor/analysis/steps';
@@ -123,7 +123,7 @@ export class History {
     this.trace.add(sample, isAtRest(state));
 
     if (this.recording && this.recording.direction !== state) {
-      this.endRun({ ending: isMoving(state) ? 'reversed' : state, report: sample });
+      this.endRun({ ending: endingOf(this.recording.direction, state), report: sample });
     } else if (isAtRest(state) && (positionPct !== last?.positionPct || state !== last.state)) this.remember({});
     if (!isMoving(state)) return;
 
