@@ -79,6 +79,8 @@ export const TIME_LIMITS = {
   /** Before a value that is missing is asked for again. The pause grows with each failure. */
   firstRetry: 600,
   longestRetry: 300_000,
+  /** Until that pause is short again, once the value has come. */
+  troubleFree: 45_000,
   /** The least silence from a moving motor that is a fault. A motor with a slow rhythm gets twice that rhythm. */
   movingSilence: 2_500,
   /** A longer gap between two reports is an outage, and is not taken for that rhythm. */

@@ -1,7 +1,7 @@
 /** Motors that really are at fault. The screen has to say so, keep saying so, and show nothing untrue. */
 import { DIALECTS } from '../../src/simulator/dialect';
 import { onScreen, sharedReport } from '../support/healthy/onScreen';
-import { createRig, MOTOR_ID, raiseFaults } from '../support/rig';
+import { bytes, createRig, MOTOR_ID, raiseFaults } from '../support/rig';
 
 const MINUTE_MS = 60_000;
 
@@ -78,6 +78,34 @@ test.each(['schedule', 'faults'])('%s that reads {} costs at most 10 operations 
   await rig.clock.advance(10 * MINUTE_MS);
   expect(rig.operations.length).toBeLessThanOrEqual(100);
   expect(onScreen(rig).unreadable).toEqual([broken]);
+});
+
+describe.each(Object.keys(DIALECTS))('a %s motor at rest costs at most 10 operations a minute', (name) => {
+  test.each([
+    ['when every Status is damaged', 'status', 1],
+    ['when every other Status is damaged', 'status', 2],
+    ['when every other Environment is damaged', 'environment', 2],
+  ])('%s', async (_, damaged, oneIn) => {
+    let reports = 0;
+    const rewrite = (json, channel) => (channel === damaged && ++reports % oneIn === 0 ? '{"x":1}' : json);
+    const quirks = { rewrite, heartbeatMs: 1_000, environmentEveryMs: 2_000 };
+    const rig = await open(createRig({ motor: { dialect: DIALECTS[name], quirks } }));
+    await rig.clock.advance(MINUTE_MS);
+    rig.operations.length = 0;
+    await rig.clock.advance(10 * MINUTE_MS);
+    expect(rig.operations.length).toBeLessThanOrEqual(100);
+  });
+});
+
+test('a damaged report now and then is asked for again at once each time', async () => {
+  const rig = await open(createRig({ motor: { quirks: { heartbeatMs: 1_000 } } }));
+  for (let ambientC = 10; ambientC < 20; ambientC++) {
+    rig.tamper('environment', () => ({ packets: [bytes('{"x":1}')] }));
+    rig.motor.controller.changeWorld({ ambientC });
+    await rig.clock.advance(1_000);
+    expect(rig.state.environment.ambientTempC).toBe(ambientC);
+    await rig.clock.advance(MINUTE_MS);
+  }
 });
 
 describe('eight faults, on a server that cuts a value at 512 bytes', () => {

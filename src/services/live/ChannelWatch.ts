@@ -16,7 +16,8 @@ export class ChannelWatch {
   /** Until then a request's effect is expected here, and subscribing again could lose its report. */
   private reportDueUntilMs = 0;
   private checksUnderWay = 0;
-  private failedChecks = 0;
+  /** The checks that have failed or that damage called for, and when the latest of them began. */
+  private setbacks = { count: 0, atMs: -Infinity };
   private damage: string | null = null;
   private readonly greyOut: Alarm;
   private readonly retry: Alarm;
@@ -42,7 +43,6 @@ export class ChannelWatch {
   /** @returns the change to the state, so that it can be made together with the report's values */
   reported(takenAtMs: number): Partial<LiveState> {
     this.takenAtMs = takenAtMs;
-    this.failedChecks = 0;
     this.damage = null;
     this.greyOut.clear();
     this.retry.clear();
@@ -102,6 +102,7 @@ export class ChannelWatch {
     const isReadable = connection.can(channel, 'read');
     const askedAtMs = life.now();
     const isAnswered = () => this.takenAtMs >= askedAtMs;
+    const wasDamaged = this.damage !== null;
     let isPostponed = false;
     const mayAsk = (isLongRead: boolean) => {
       isPostponed ||= this.isReportDue || (isLongRead && session.isRunUnderWay);
@@ -120,10 +121,8 @@ export class ChannelWatch {
     this.checksUnderWay--;
 
     const hasFailed = !isAnswered() && mayAsk(false) && this.canBeAsked;
-    if (hasFailed) {
-      this.failedChecks++;
-      this.markOverdue();
-    }
+    if (hasFailed || (wasDamaged && !isPostponed)) this.setbacks = { count: this.recentSetbacks + 1, atMs: askedAtMs };
+    if (hasFailed) this.markOverdue();
     if (hasFailed || (isPostponed && !isAnswered())) this.checkLater();
     return isAnswered();
   }
@@ -140,8 +139,15 @@ export class ChannelWatch {
     return isStreaming || life.now() < this.reportDueUntilMs;
   }
 
+  /** One good report is not enough to forget them, or a motor that garbles every other one would be asked for ever. */
+  private get recentSetbacks(): number {
+    const { count, atMs } = this.setbacks;
+    const isMended = this.takenAtMs >= atMs && this.session.life.now() - atMs > TIME_LIMITS.troubleFree;
+    return isMended ? 0 : count;
+  }
+
   private checkLater(): void {
-    const pauseMs = TIME_LIMITS.firstRetry * RETRY_GROWTH ** this.failedChecks;
+    const pauseMs = TIME_LIMITS.firstRetry * RETRY_GROWTH ** this.recentSetbacks;
     if (!this.retry.isSet) this.retry.set(Math.min(pauseMs, TIME_LIMITS.longestRetry));
   }
 
