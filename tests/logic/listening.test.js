@@ -45,6 +45,31 @@ describe('a subscription stays on', () => {
     expect(rig.count('unsubscribe status')).toBe(1);
   });
 
+  test('when a Stop has waited behind a long read, with a Refresh behind it', async () => {
+    const motor = { dialect: DIALECTS.minimal, statusHz: 1, quirks: { statusOnTick: true } };
+    const rig = await loaded({ air: { mtu: 23, roundTripMs: 300 }, motor });
+    await rig.tap('autoOn');
+    void rig.actions.readClock();
+    void rig.actions.refresh();
+    void rig.actions.stop();
+    await rig.clock.until(() => !rig.motor.controller.autoMode);
+    await rig.clock.advance(1000);
+    expect(unsubscriptions(rig)).not.toContain('unsubscribe status');
+  });
+
+  test('when an acknowledgement has waited over 5 s for its turn', async () => {
+    const motor = { dialect: DIALECTS.minimal, quirks: { clearDelayMs: 1000 } };
+    const rig = await loaded({ air: { mtu: 23, roundTripMs: 1000 }, motor });
+    rig.motor.controller.raiseFault(21);
+    await rig.clock.advance(10_000);
+    void rig.actions.refresh();
+    await rig.clock.until(() => rig.count('subscribe environment') === 1);
+    rig.interfere = once('write command', { delayMs: 3000 });
+    await rig.clock.result(rig.actions.acknowledge(21));
+    expect(rig.state.faults).toEqual([]);
+    expect(unsubscriptions(rig)).not.toContain('unsubscribe faults');
+  });
+
   test('while a long message is arriving, and is not read either', async () => {
     const rig = await loaded({ air: { mtu: 23, packetGapMs: 200 }, motor: { dialect: DIALECTS.quiet } });
     rig.motor.quirks.silent = true;

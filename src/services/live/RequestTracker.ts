@@ -73,12 +73,18 @@ export class RequestTracker {
       earlier.delivery.withdraw();
     }
 
-    let finish = () => {};
+    const watch = this.readings.watches[command.confirmedOn];
+    let finish: (() => void) | null = null;
     const finished = new Promise<void>((resolve) => (finish = resolve));
     const delivery = connection.write(makeRequest, {
       expires: command.confirmedOn === 'status' && !isStop,
       onChange({ isFinished }) {
-        if (isFinished) finish();
+        if (isFinished && finish) {
+          // A check that is next in the queue would otherwise turn the subscription off just as the motor acts.
+          if (NOTIFIED.includes(command.confirmedOn)) watch.expectReport(TIME_LIMITS.effect);
+          finish();
+          finish = null;
+        }
         changed.emit();
       },
     });
@@ -101,9 +107,6 @@ export class RequestTracker {
 
   async follow(attempt: Attempt): Promise<Result> {
     const { request, delivery, command } = attempt;
-    const { confirmedOn } = command;
-    // A check that is waiting in the queue would otherwise turn the subscription off just as the motor acts.
-    if (NOTIFIED.includes(confirmedOn)) this.readings.watches[confirmedOn].expectReport(TIME_LIMITS.effect);
     await attempt.finished;
     const isChecked = await this.awaitEffect(attempt);
     const isConfirmed = this.isConfirmed(attempt);
