@@ -107,6 +107,12 @@ test('a save that timed out greys its values, also if the phone is pocketed befo
   expect(await play({ ...setting, steps: [...slowSave, ['stop'], ...runFromPocket, ['converge']] })).toEqual([]);
 });
 
+test('a dropped Stop is doubted as soon as the reports behind a late reply show the run', async () => {
+  const steps = [['move', 'close'], ['dropNextStop'], ['nextReply', 'veryLate'], ['stop'], ['wait', 5200]];
+  const setting = { dialect: 'repliesOnStatus', mtu: 185, roundTripMs: 30, startMs: 1000, coastMs: 0 };
+  expect(await play({ ...setting, steps })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {

@@ -35,6 +35,8 @@ export class World {
   forgotten = new Set();
   /** When the app last began to subscribe to each of those again. */
   remindedAtMs = {};
+  /** A late reply on Status holds up the reports behind it. This is when the last of them gets through. */
+  statusHeldUntilMs = 0;
 
   violate = (rule, what) => this.violations.push(`rule ${rule} at ${Math.round(this.rig.clock.now())} ms: ${what}`);
 
@@ -94,6 +96,11 @@ export class World {
     const isReply = textOf(packets[0]).startsWith('{"ok"');
     const mishap = this.mishaps[isReply ? 'replies' : 'reports'].shift();
     if (!isReply) this.unnoticeable[mishap === PACKET_MISHAPS.lost ? 'add' : 'delete'](channel);
-    return mishap?.(packets);
+    const tampered = mishap?.(packets);
+    if (channel === 'status' && tampered?.delayMs) {
+      const arrivalMs = this.rig.clock.now() + this.rig.radio.air.roundTripMs + tampered.delayMs;
+      this.statusHeldUntilMs = Math.max(this.statusHeldUntilMs, arrivalMs);
+    }
+    return tampered;
   }
 }

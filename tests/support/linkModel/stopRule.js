@@ -76,7 +76,9 @@ export class StopRule {
     const [sinceMs, allowedMs] = isUndelivered
       ? [this.stop?.atMs, 3001]
       : [this.stop?.sinceMs, DEFIANCE_SHOWS_MS + 2 * port.slowestRoundTripMs];
-    const isOverdue = this.isDefied && rig.clock.now() - sinceMs > allowedMs;
+    // Until its reports get through, a motor that runs on looks like one that has stopped and reports slowly.
+    const awaitsReports = !isUndelivered && rig.clock.now() < this.world.statusHeldUntilMs;
+    const isOverdue = this.isDefied && rig.clock.now() - sinceMs > allowedMs && !awaitsReports;
     if (isOverdue && !stopDoubtOf(state) && !this.isBlind) violate(1, 'an unconfirmed Stop went unsaid');
     const isShortRepeat = port.inFlight?.isRepeat && port.inFlight.key.startsWith('write');
     if (isShortRepeat && rig.clock.now() - port.inFlight.atMs > STUCK_AFTER_MS) violate(1, 'a stuck write was let be');
