@@ -60,6 +60,15 @@ test("a reply that is read back as Status's last value answers no request", asyn
   expect(await rig.tap('stop')).toBe(false);
 });
 
+test('a fault that comes and goes at rest puts no read in the way of the next tap', async () => {
+  const rig = await loaded();
+  rig.motor.controller.raiseFault(21);
+  await rig.clock.advance(2000);
+  await rig.clock.result(rig.actions.acknowledge(21));
+  await rig.clock.advance(2000);
+  expect(rig.operations).toEqual(['write command']);
+});
+
 test('Refresh says so when the motor does not answer', async () => {
   const rig = await loaded();
   rig.motor.quirks.silent = true;

@@ -99,9 +99,9 @@ export class Readings {
 
     this.longestMovingGapMs = Math.max(this.longestMovingGapMs, gapMs);
     if (moves && !this.movingSilence.isSet) this.movingSilence.set(TIME_LIMITS.movingSilence);
-    // On a slow tick, a short run shows only as one state of rest after another.
-    const hasComeToRest = !moves && (wasMoving || status.state !== last?.state);
-    if (hasComeToRest) void this.recover('runEnded');
+    // On a slow tick, a short run shows only as another state of rest, in another place.
+    const mayHaveRun = last === null || (status.state !== last.state && stepPct > 0);
+    if (!moves && (wasMoving || mayHaveRun)) void this.recover('runEnded');
     const hasChanged = last !== null && (status.state !== last.state || status.autoMode !== last.autoMode);
     if (hasChanged && this.watches.status.isBeingChecked) void this.recover('statusWasMissed');
     const wasNotified = connection.lastNotifiedAtMs >= now.statusAtMs;
