@@ -96,18 +96,24 @@ export class Probe {
     this.subscriptions.set(channel, { joiner, cancel });
   }
 
+  /** @returns whether that brought a report */
+  async subscribeAgain(channel: Channel): Promise<boolean> {
+    const seen = this.watch();
+    await this.unsubscribe(channel);
+    this.subscribe(channel);
+    return this.until(() => seen.reports(channel).length > 0);
+  }
+
   /** Asks for a fresh report, by subscribing again or else by a read. @returns whether one came */
   async refresh(channel: 'status' | 'environment' | 'faults'): Promise<boolean> {
-    const comesOnSubscription = this.reportsOnSubscription.has(channel);
-    if (!comesOnSubscription && !this.can(channel, 'read')) return false;
+    if (this.reportsOnSubscription.has(channel) && (await this.subscribeAgain(channel))) return true;
+    if (!this.can(channel, 'read')) return false;
     const seen = this.watch();
-    const hasCome = () => seen.reports(channel).length > 0;
-    await this.until(() => !this.subscriptions.get(channel)?.joiner.isMidMessage, WAIT_MS.settle);
     // A characteristic is not read while subscribed to, because macOS cannot tell the result from a notification.
-    this.subscriptions.get(channel)?.cancel();
-    if (!comesOnSubscription) await this.read(channel);
+    await this.unsubscribe(channel);
+    await this.read(channel);
     this.subscribe(channel);
-    return comesOnSubscription ? this.until(hasCome) : hasCome();
+    return seen.reports(channel).length > 0;
   }
 
   /** Whether the packets of some notification are still coming. */
@@ -208,6 +214,11 @@ export class Probe {
 
   private get joiners(): MessageJoiner[] {
     return [...this.subscriptions.values()].map(({ joiner }) => joiner);
+  }
+
+  private async unsubscribe(channel: Channel): Promise<void> {
+    await this.until(() => !this.subscriptions.get(channel)?.joiner.isMidMessage, WAIT_MS.settle);
+    this.subscriptions.get(channel)?.cancel();
   }
 
   private hasGoneQuiet({ lastPacketAtMs }: MessageJoiner): boolean {

@@ -475,6 +475,14 @@ export const MOVE_FAULTS = [
     wrap('raise', (_raise, { mechanism }) => mechanism.halt()),
   ),
   fault(
+    'overcurrent-trips',
+    'gives its faults only when they are read',
+    wrap(
+      'report',
+      (report, { faultList }, channel) => (channel === 'faults' && faultList.length > 0) || report(channel),
+    ),
+  ),
+  fault(
     'overcurrent-code',
     'has another code for overcurrent',
     wrap('raise', (raise) => raise(7)),

@@ -73,7 +73,7 @@ async function checkSubscriptions(findings: Findings, probe: Probe): Promise<voi
   for (const channel of expected) {
     if (!silent.includes(channel)) probe.reportsOnSubscription.add(channel);
     // Where a second subscription brings nothing, a fresh report has to be read.
-    if (probe.reportsOnSubscription.has(channel) && !(await probe.refresh(channel))) {
+    if (probe.reportsOnSubscription.has(channel) && !(await probe.subscribeAgain(channel))) {
       probe.reportsOnSubscription.delete(channel);
     }
     const isSilent = !probe.reportsOnSubscription.has(channel);
