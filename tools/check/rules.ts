@@ -80,6 +80,10 @@ export const MOVE_RULES = {
   'overcurrent-trips': spec('A current above the overcurrent threshold stops the run and lists a fault'),
   'overcurrent-code': assumed('That fault has the code that profile.ts gives it', 'would describe it wrongly'),
   'fault-blocks': assumed('An unacknowledged fault blocks Open and Close', 'disables those buttons itself'),
+  'block-holds-auto': assumed(
+    'Under a fault or on a low battery, switching Auto on moves nothing',
+    'says that Auto waits, so its screens are wrong for this motor. See docs/your-motor.md',
+  ),
   'stop-never-blocked': spec('Neither a low battery nor a fault gets Stop refused'),
   'fault-acknowledged': spec('A fault is cleared by acknowledging its code, and by no other command'),
 };

@@ -395,6 +395,11 @@ export const MOVE_FAULTS = [
     wrap('count', (count, { auto }, direction, ms) => auto || count(direction, ms)),
   ),
   fault('auto-switches', 'ignores autoOn', ignoring('autoOn')),
+  fault(
+    'auto-switches',
+    'takes autoOn for a toggle',
+    wrap('setAuto', (set, { auto }, isOn) => set(isOn && !auto)),
+  ),
   fault('auto-switches', 'ignores autoOff while it moves', ignoring('autoOff', isOpening)),
   fault(
     'auto-switches',
@@ -491,6 +496,16 @@ export const MOVE_FAULTS = [
     'fault-blocks',
     'moves with a fault',
     wrap('block', (block) => (block() === 'FAULT' ? null : block())),
+  ),
+  fault(
+    'block-holds-auto',
+    'lets Auto move on a low battery',
+    wrap('block', (block, { auto }) => (auto && block() === 'LOW_BATT' ? null : block())),
+  ),
+  fault(
+    'block-holds-auto',
+    'lets Auto move with a fault',
+    wrap('block', (block, { auto }) => (auto && block() === 'FAULT' ? null : block())),
   ),
   fault(
     'stop-never-blocked',

@@ -36,6 +36,8 @@ export class Driver {
   ceilingPct: number;
   /** The longest that the motor has been seen to go on after a Stop. */
   coastMs = 0;
+  /** Whether Auto has followed the temperature at once each time, so that standing still shows something. */
+  isAutoPrompt: boolean | null = null;
 
   constructor(readonly session: Session) {
     const { settings } = session;

@@ -39,7 +39,7 @@ function obstacleToTemperature(driver: Driver): string | null {
   );
 }
 
-const makeAir = (driver: Driver, air: keyof typeof AIR) =>
+export const makeAir = (driver: Driver, air: keyof typeof AIR) =>
   driver.session.settings.require({ setpointC: setpointFor(driver, air), hysteresisC: HYSTERESIS_C });
 
 /** Takes the air from the far side of the band, through it, and out. Only the last step may move the motor. */
@@ -70,6 +70,7 @@ async function checkCrossing(driver: Driver, direction: Direction): Promise<void
     !started() && `it did not begin ${direction} within ${seconds(ACTS_WITHIN_MS)} ${describe(past)}`,
     seen,
   );
+  driver.isAutoPrompt = driver.isAutoPrompt !== false && tookMs <= PROMPT_MS;
   if (tookMs > PROMPT_MS)
     findings.skip('temperature-rule', 'that it stays still inside the band, because Auto is too slow to act');
 

@@ -1,13 +1,14 @@
 /** What keeps a motor from moving. Each block is brought on by setting its threshold past the present reading. */
 import { FAULT_CODES, KEYS, REFUSALS } from '../../../src/motor/profile';
 import { SETTINGS } from '../../../src/motor/protocol/settings';
-import { commandOf } from '../Replies';
+import { commandOf, type CommandName } from '../Replies';
 import type { RuleName } from '../rules';
 import { batteryPctOf, newFaults, type Session } from '../session';
 import { isMoving, refusalOf } from '../traffic';
 import { CheckEnded, seconds, WAIT_MS } from '../waiting';
 import { clearProvokedFaults } from '../write/putBack';
 import { checkWrite } from '../write/settingChecks';
+import { makeAir } from './automationChecks';
 import { WAYS, type Direction, type Driver } from './Driver';
 
 const UNUSED_FAULT_CODE = 9_999;
@@ -17,14 +18,19 @@ const INRUSH_MS = 3_000;
 const BATTERY_MARGIN_PCT = 3;
 
 /** @returns the motor's reason for refusing, if it gave one */
-async function checkBlocked(driver: Driver, rule: RuleName, direction: Direction): Promise<string | null> {
+async function checkBlocked(
+  driver: Driver,
+  rule: RuleName,
+  direction: Direction,
+  command: CommandName = WAYS[direction].command,
+): Promise<string | null> {
   const { probe, findings, replies } = driver.session;
   const seen = probe.watch();
   // The state of a motor with a fault may say only that, so its position is watched too.
   const leftPct = driver.leftPct(direction);
   const isUnderWay = () => seen.statuses().some(isMoving) || driver.leftPct(direction) < leftPct - 1;
-  const hasMoved = await driver.command(WAYS[direction].command, isUnderWay, WAIT_MS.report);
-  findings.judge(rule, hasMoved && `it obeyed ${WAYS[direction].command}`, seen);
+  const hasMoved = await driver.command(command, isUnderWay, WAIT_MS.report);
+  findings.judge(rule, hasMoved && `it moved on ${command}`, seen);
   if (!hasMoved) await replies.settle();
   const refusal = refusalOf(seen.sent().at(-1)?.reply);
   const stopping = probe.watch();
@@ -34,6 +40,20 @@ async function checkBlocked(driver: Driver, rule: RuleName, direction: Direction
   const isBlocked = stopRefusal === REFUSALS.lowBattery || stopRefusal === REFUSALS.fault;
   if (reply) findings.judge('stop-never-blocked', isBlocked && `it was refused with ${stopRefusal}`, stopping);
   return refusal;
+}
+
+/** Done before the block, under which a firmware may refuse a new setpoint. */
+async function prepareToOpen(driver: Driver): Promise<void> {
+  await driver.makeRoom('opening');
+  if (driver.isAutoPrompt) await makeAir(driver, 'hot');
+}
+
+/** @param blockRule the rule by which this block has to hold back Open too */
+async function checkAutoIsHeld(driver: Driver, blockRule: RuleName): Promise<void> {
+  const { findings } = driver.session;
+  if (!driver.isAutoPrompt) findings.skip('block-holds-auto', 'Auto was not seen to act at once');
+  else if (findings.verdictOn(blockRule) === 'kept')
+    await checkBlocked(driver, 'block-holds-auto', 'opening', 'autoOn');
 }
 
 async function endProvoking(session: Session): Promise<void> {
@@ -51,11 +71,12 @@ export async function checkLowBattery(driver: Driver): Promise<void> {
     (!isInReach && `needs a battery at ${lowBatteryPct - BATTERY_MARGIN_PCT} % or less`);
   if (obstacle) {
     findings.skip('stop-never-blocked', 'on a low battery');
+    findings.skip('block-holds-auto', 'on a low battery');
     return findings.skip('low-battery-blocks', obstacle);
   }
 
   // Only Open is tried: a firmware may well let a door close on its last charge.
-  await driver.makeRoom('opening');
+  await prepareToOpen(driver);
   session.isProvokingFault = true;
   if (await checkWrite(session, { lowBatteryPct })) {
     const seen = probe.watch();
@@ -63,6 +84,7 @@ export async function checkLowBattery(driver: Driver): Promise<void> {
     const isForItsFault = refusal === REFUSALS.fault && newFaults(session).length > 0;
     const isOtherWord = refusal !== null && refusal !== REFUSALS.lowBattery && !isForItsFault;
     findings.judge('low-battery-blocks', isOtherWord && `it was refused with ${refusal}`, seen);
+    await checkAutoIsHeld(driver, 'low-battery-blocks');
   } else findings.skip('low-battery-blocks', 'the motor did not take a higher threshold');
   await settings.require({ lowBatteryPct: settings.found.lowBatteryPct });
   await endProvoking(session);
@@ -119,9 +141,12 @@ export async function checkOvercurrent(driver: Driver): Promise<void> {
   const { probe, findings, settings } = session;
   const rules: RuleName[] = ['overcurrent-trips', 'overcurrent-code', 'fault-blocks', 'fault-acknowledged'];
   const obstacle = settings.obstacleTo('overcurrentMa');
-  if (obstacle) return findings.skipUntouched(rules, obstacle);
+  if (obstacle) {
+    findings.skip('block-holds-auto', 'under a fault');
+    return findings.skipUntouched(rules, obstacle);
+  }
 
-  await driver.makeRoom('opening');
+  await prepareToOpen(driver);
   session.isProvokingFault = true;
   const { isInPlace } = await settings.put({ overcurrentMa: SETTINGS.overcurrentMa.min });
   const hasTripped = isInPlace && (await checkTrip(driver, SETTINGS.overcurrentMa.min));
@@ -141,8 +166,10 @@ export async function checkOvercurrent(driver: Driver): Promise<void> {
         await checkBlocked(driver, 'fault-blocks', direction);
       }
     }
+    if (await faultStays(session)) await checkAutoIsHeld(driver, 'fault-blocks');
     if (await faultStays(session)) await checkAcknowledging(driver);
   }
+  if (findings.verdictOn('fault-blocks') !== 'kept') findings.skip('block-holds-auto', 'under a fault');
   findings.skipUntouched(rules, hasTripped ? 'the fault cleared by itself' : 'no fault could be brought on');
   await endProvoking(session);
 }

@@ -161,6 +161,17 @@ async function checkEndsAuto(driver: Driver, { situation }: Start, command: Manu
   findings.judge(rule, !isOff && `after ${command} ${situation}, Auto stayed on`, seen);
 }
 
+/** The app sends Auto on without knowing whether it is on already, to a motor that has not reported yet. */
+async function checkAutoOnTwice(driver: Driver): Promise<void> {
+  const { probe, findings } = driver.session;
+  const seen = probe.watch();
+  if (await driver.switchAutoOn()) {
+    const wentOff = await driver.command('autoOn', () => driver.status.autoMode === false, HOLD_MS.short);
+    findings.judge('auto-switches', wentOff && 'a second autoOn switched Auto off', seen);
+  }
+  await driver.halt();
+}
+
 async function checkEachCommand(driver: Driver, start: Start, reversal: Reversal): Promise<void> {
   for (const command of MANUAL) await checkMotion(driver, start, command, reversal);
   const changesNoMotion = start.heading ? WAYS[start.heading].command : 'stop';
@@ -182,5 +193,6 @@ export function commandSteps(driver: Driver): Step[] {
       `Each command ${start.situation}`,
       () => checkEachCommand(driver, start, reversal),
     ]),
+    ['Auto on, twice', () => checkAutoOnTwice(driver)],
   ];
 }
