@@ -113,6 +113,12 @@ test('a dropped Stop is doubted as soon as the reports behind a late reply show 
   expect(await play({ ...setting, steps })).toEqual([]);
 });
 
+test('coasting does not pass for a new run, although Auto has taken the place of the Stop before it', async () => {
+  const coasting = [['move', 'close'], ['wait', 2950], ['stop'], ['move', 'autoOn'], ['wait', 500]];
+  const steps = [...coasting, ['move', 'close'], ['wait', 1200], ['stop'], ['dropNextStop'], ['leave']];
+  expect(await play({ dialect: 'minimal', mtu: 23, roundTripMs: 30, startMs: 1000, coastMs: 1500, steps })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {

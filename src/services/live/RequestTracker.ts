@@ -5,7 +5,7 @@ import { TIME_LIMITS } from '../timeLimits';
 import { commandFor, type Command, type Evidence } from './commands';
 import type { Readings } from './Readings';
 import type { Session } from './Session';
-import { isReady, isStopOwed, presentStatus, type LiveState } from './state';
+import { isKnownMoving, isReady, presentStatus, type LiveState } from './state';
 import { cannotTakeEffect, isUnsupported, troubleWith } from './trouble';
 
 /** One request, from the tap until the motor has shown what came of it. */
@@ -36,7 +36,7 @@ export interface Result {
 /** Sends every request and follows it by its row of the command table. A reply never makes one done: only a report does. */
 export class RequestTracker {
   readonly underWay = new Set<Attempt>();
-  stopsSent = 0;
+  latestStop: Delivery | null = null;
   private readonly awaitedRuns = new Set<Attempt>();
 
   constructor(
@@ -66,7 +66,6 @@ export class RequestTracker {
     const command = commandFor(request);
     if (life.ended || command.blockedBy(state)) return null;
     const isStop = request.kind === 'stop';
-    if (isStop) this.stopsSent++;
     for (const earlier of this.underWay) {
       if (!command.replaces.includes(earlier.request.kind) && !(isStop && earlier.mayStartMotor)) continue;
       earlier.isReplaced = earlier.command.confirmedOn === 'status';
@@ -88,6 +87,7 @@ export class RequestTracker {
         changed.emit();
       },
     });
+    if (isStop) this.latestStop = delivery;
     const attempt: Attempt = {
       request,
       command,
@@ -202,14 +202,16 @@ export class RequestTracker {
   }
 
   private async awaitRun(attempt: Attempt): Promise<void> {
-    const { session } = this;
+    const { session, latestStop } = this;
     const { delivery, stateAtTap } = attempt;
     this.awaitedRuns.add(attempt);
     session.set({ isRunAwaited: true });
     // A write that has timed out may still be with the system, behind pairing perhaps, and cannot be called back.
     await session.until(() => delivery.deliveredAtMs !== null || (delivery.outcome?.result ?? 'timeout') !== 'timeout');
     // Just after another command, the reported motion may be only coasting, with a rest and this run still to come.
-    const mayBeCoasting = stateAtTap.isRunAwaited || isStopOwed(stateAtTap);
+    const sinceStopMs = session.life.now() - (latestStop?.deliveredAtMs ?? -Infinity);
+    const isJustAfterStop = sinceStopMs < TIME_LIMITS.coasting + session.connection.roundTripMs;
+    const mayBeCoasting = stateAtTap.isRunAwaited || (isJustAfterStop && isKnownMoving(stateAtTap));
     if (mayBeCoasting) this.readings.history.expectRestart();
     const isOver = () => cannotTakeEffect(delivery.outcome) || (!mayBeCoasting && this.isConfirmed(attempt));
     await session.until(isOver, TIME_LIMITS.longestStart + session.connection.roundTripMs);

@@ -55,7 +55,7 @@ export class SettingsWriter {
   /** The motor takes only a whole schedule, so the fields that were not edited are read afresh first. */
   async saveSchedule(changes: Partial<ScheduleSettings>): Promise<SaveResult> {
     const { session } = this;
-    const stopsBefore = this.requests.stopsSent;
+    const stopBefore = this.requests.latestStop;
     // During a run the read could hold up a Stop, so this connection's earlier one has to do.
     const mustNotRead = session.isRunUnderWay && isCurrent(session.state, 'schedule');
     const isFresh = mustNotRead || (await this.readings.watches.schedule.check());
@@ -69,7 +69,7 @@ export class SettingsWriter {
 
     const request: Request = { kind: 'schedule', schedule: { enabled, openTime, closeTime } };
     const mayStartMotor = commandFor(request).mayStartMotor(request, session.state, session.life.now());
-    if (mayStartMotor && this.requests.stopsSent > stopsBefore) return notSent(STOP_CAME_FIRST);
+    if (mayStartMotor && this.requests.latestStop !== stopBefore) return notSent(STOP_CAME_FIRST);
     return this.write('schedule', changes, request);
   }
 
