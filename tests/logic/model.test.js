@@ -119,6 +119,12 @@ test('coasting does not pass for a new run, although Auto has taken the place of
   expect(await play({ dialect: 'minimal', mtu: 23, roundTripMs: 30, startMs: 1000, coastMs: 1500, steps })).toEqual([]);
 });
 
+test('a refused Stop does not put off the check that would show an unheard run', async () => {
+  const unheardRun = [['refresh'], ['restart'], ['move', 'open'], ['wait', 4300]];
+  const steps = [...unheardRun, ['refuseNext', 'BUSY'], ['stop'], ['wait', 5200]];
+  expect(await play({ dialect: 'recommended', mtu: 185, roundTripMs: 30, startMs: 0, coastMs: 0, steps })).toEqual([]);
+});
+
 const stub = (owner, method, body) => jest.spyOn(owner.prototype, method).mockImplementation(body);
 
 function believeAnyRest() {

@@ -61,7 +61,7 @@ export class RequestTracker {
 
   /** @returns an attempt that must then be followed, or null if the request is blocked */
   send(makeRequest: () => Request): Attempt | null {
-    const { state, connection, life, changed } = this.session;
+    const { state, life } = this.session;
     const request = makeRequest();
     const command = commandFor(request);
     if (life.ended || command.blockedBy(state)) return null;
@@ -72,21 +72,7 @@ export class RequestTracker {
       earlier.delivery.withdraw();
     }
 
-    const watch = this.readings.watches[command.confirmedOn];
-    let finish: (() => void) | null = null;
-    const finished = new Promise<void>((resolve) => (finish = resolve));
-    const delivery = connection.write(makeRequest, {
-      expires: command.confirmedOn === 'status' && !isStop,
-      onChange({ isFinished }) {
-        if (isFinished && finish) {
-          // A check that is next in the queue would otherwise turn the subscription off just as the motor acts.
-          if (NOTIFIED.includes(command.confirmedOn)) watch.expectReport(TIME_LIMITS.effect);
-          finish();
-          finish = null;
-        }
-        changed.emit();
-      },
-    });
+    const { delivery, finished } = this.deliver(makeRequest, command, isStop);
     if (isStop) this.latestStop = delivery;
     const attempt: Attempt = {
       request,
@@ -118,6 +104,26 @@ export class RequestTracker {
 
   isDefied(attempt: Attempt): boolean {
     return attempt.command.isDefied?.(this.evidenceOf(attempt)) ?? false;
+  }
+
+  private deliver(makeRequest: () => Request, { confirmedOn }: Command, isStop: boolean) {
+    const { connection, changed } = this.session;
+    const watch = this.readings.watches[confirmedOn];
+    let finish: (() => void) | null = null;
+    const finished = new Promise<void>((resolve) => (finish = resolve));
+    const delivery = connection.write(makeRequest, {
+      expires: confirmedOn === 'status' && !isStop,
+      onChange({ isFinished, outcome }) {
+        if (isFinished && finish) {
+          // A check that is next in the queue would otherwise turn the subscription off just as the motor acts.
+          if (NOTIFIED.includes(confirmedOn) && !cannotTakeEffect(outcome)) watch.expectReport(TIME_LIMITS.effect);
+          finish();
+          finish = null;
+        }
+        changed.emit();
+      },
+    });
+    return { delivery, finished };
   }
 
   /** A refusal outranks any report. An earlier report stands for a request that changes nothing, unless it is in doubt. */
