@@ -25,6 +25,11 @@ export function settingsOf(message?: Received): Values {
   return Object.fromEntries(SETTING_NAMES.filter(isHere).map((name) => [name, fields[KEYS[name]]]));
 }
 
+export function stepOf(name: SettingName): number {
+  const setting = SETTINGS[name];
+  return 'step' in setting ? setting.step : 1;
+}
+
 export function isAllowed(name: SettingName, value: unknown): boolean {
   const setting = SETTINGS[name];
   switch (setting.kind) {
@@ -34,10 +39,8 @@ export function isAllowed(name: SettingName, value: unknown): boolean {
       return typeof value === 'string' && TIME_OF_DAY.test(value);
     case 'text':
       return typeof value === 'string' && new RegExp(`^[ -~]{${setting.min},${setting.max}}$`).test(value);
-    case 'number': {
-      const step = 'step' in setting ? setting.step : 1;
-      return numberOr(value) >= setting.min && numberOr(value) <= setting.max && numberOr(value) % step === 0;
-    }
+    case 'number':
+      return numberOr(value) >= setting.min && numberOr(value) <= setting.max && numberOr(value) % stepOf(name) === 0;
   }
 }
 

@@ -6,7 +6,7 @@ import type { RuleName } from '../rules';
 import { batteryPctOf, type Session } from '../session';
 import { numberOr, refusalOf } from '../traffic';
 import { groupOf } from './MotorSettings';
-import { describeValues, namesIn, only, type Values } from './ranges';
+import { describeValues, namesIn, only, stepOf, type Values } from './ranges';
 
 interface Row {
   /** In turn, each of which the motor has to take. */
@@ -18,11 +18,6 @@ interface Row {
 }
 
 type NumberName = Exclude<SettingName, 'name' | 'enabled' | 'openTime' | 'closeTime'>;
-
-const stepOf = (name: NumberName) => {
-  const setting = SETTINGS[name];
-  return 'step' in setting ? setting.step : 1;
-};
 
 function bothEnds(name: NumberName): Row {
   const { min, max } = SETTINGS[name];
@@ -156,7 +151,7 @@ export function nextTo(name: SettingName, found: unknown): unknown {
     case 'text':
       return found === 'Under check' ? 'Being checked' : 'Under check';
     case 'number': {
-      const step = stepOf(name as NumberName);
+      const step = stepOf(name);
       // The longest run goes up and all else down, which keeps it above the travel time.
       const goesUp = name === 'maxRunS' ? found !== setting.max : found === setting.min;
       return numberOr(found) + (goesUp ? step : -step);
