@@ -2,8 +2,6 @@
 import type { HistoryState } from './live/History';
 import type { LiveState } from './live/state';
 
-export const UNREADABLE_FAULT = 'Fault with an unreadable code';
-
 /** For example "2", or "at least 6" when the motor cut its list short. Null until the list has been read. */
 export function faultCount({ faults, unreadableFaults, isFaultListCut }: LiveState): string | null {
   return faults && `${isFaultListCut ? 'at least ' : ''}${faults.length + unreadableFaults}`;

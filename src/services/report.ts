@@ -7,6 +7,7 @@ import { formatZoned, phoneTime } from '../motor/protocol/zonedTime';
 import { clockTrouble, countedOn } from '../motor/rules/clockDrift';
 import { CONTROL_LABELS, formatSetting } from '../motor/wording/controls';
 import { COUNTERS } from '../motor/wording/counterWords';
+import { UNREADABLE_FAULT } from '../motor/wording/faultWords';
 import { celsius, DASH, percent, printable, withUnit } from '../motor/wording/format';
 import {
   findingHeadline,
@@ -16,7 +17,7 @@ import {
   RUNS_MAY_BE_MISSING,
   runTitle,
 } from '../motor/wording/runWords';
-import { cameBack, codesToRecheck, faultCount, UNREADABLE_FAULT } from './faultStanding';
+import { cameBack, codesToRecheck, faultCount } from './faultStanding';
 import type { LinkFacts, LoggedMessage } from './link/LinkLog';
 import type { HistoryState } from './live/History';
 import { ambientOf, isCurrent, isStillPresent, type LiveState } from './live/state';

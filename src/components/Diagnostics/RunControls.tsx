@@ -4,6 +4,7 @@ import { colors, sizes } from '../../constants/theme';
 import { useCurrentMa } from '../../hooks/useCurrentMa';
 import { useLive } from '../../hooks/useLive';
 import { useLayout } from '../../hooks/useWidth';
+import { hasBlockingFault } from '../../motor/rules/motorFacts';
 import { milliamps, percent } from '../../motor/wording/format';
 import { isReady } from '../../services/live/state';
 import { AppText } from '../common/AppText';
@@ -39,9 +40,7 @@ function Figures() {
 function Controls() {
   const isSideways = useLayout() === 'sideTabs';
   // A fault that blocks the buttons is listed just below them.
-  const isFaultListed = useLive(
-    (state) => isReady(state) && (state.unreadableFaults > 0 || !!state.faults?.some((fault) => !fault.acknowledged)),
-  );
+  const isFaultListed = useLive((state) => isReady(state) && (state.unreadableFaults > 0 || hasBlockingFault(state)));
   return (
     <>
       <View style={[styles.stack, isSideways && styles.sideways]}>

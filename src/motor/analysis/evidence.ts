@@ -1,13 +1,11 @@
 /** What the runs of a visit add up to. Each run is taken in once, so old runs can be let go. */
-import type { Direction } from '../protocol/messages';
+import { DIRECTIONS, type Direction } from '../protocol/messages';
 import { baselineRuns, findingsOf, isMechanical, type NumberedRun, type RecordedRun } from './findings';
 import type { Rise } from './rises';
 import type { ProfilePoint } from './steps';
 import { isCovered, joined, stretchBetween, type Stretch } from './stretch';
 import { REPORTS, VISIT } from './tuning';
 import { changesBetween, followTrails, type Trail } from './visitFindings';
-
-export const DIRECTIONS = ['opening', 'closing'] as const;
 
 export interface Evidence {
   /** Newest first: the latest, and older ones that later runs are still measured against. */

@@ -1,8 +1,9 @@
 /** Settings that fit the latest clean run each way. */
+import { DIRECTIONS } from '../protocol/messages';
 import { SETTINGS } from '../protocol/settings';
 import { clamp } from '../rules/limits';
 import { milliamps, seconds } from '../wording/format';
-import { DIRECTIONS, isClean, type Evidence } from './evidence';
+import { isClean, type Evidence } from './evidence';
 import { isMechanical, type RecordedRun } from './findings';
 import type { Thresholds } from './run';
 import { mean } from './statistics';

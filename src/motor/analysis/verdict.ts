@@ -1,7 +1,7 @@
 /** The answer for a whole visit: what was found, which travel has been tested, and what to run next. */
-import type { Direction } from '../protocol/messages';
+import { DIRECTIONS, type Direction } from '../protocol/messages';
 import { findingHeadline, UNTESTED_WORDS } from '../wording/runWords';
-import { DIRECTIONS, type Evidence } from './evidence';
+import type { Evidence } from './evidence';
 import { describeStretches, isCovered, stretchBetween, within, type Stretch } from './stretch';
 import { RISE, TRAVEL } from './tuning';
 import { hasGusts, visitFindingsOf, type VisitFinding } from './visitFindings';

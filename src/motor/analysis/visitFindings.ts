@@ -1,5 +1,5 @@
 /** Follows each finding through the runs of a visit. A fault stays in its place, and a gust does not. */
-import type { Direction } from '../protocol/messages';
+import { DIRECTIONS, type Direction } from '../protocol/messages';
 import { baselineRuns, KINDS, type Finding, type RecordedRun } from './findings';
 import { extraShareOver } from './heavier';
 import { lacksRise, type Rise } from './rises';
@@ -179,7 +179,7 @@ export function visitFindingsOf(trails: readonly Trail[]): VisitFinding[] {
       ...latest.finding,
       id,
       status: endedByRun !== null ? 'noLongerSeen' : isConfirmed ? 'confirmed' : 'possible',
-      directions: (['opening', 'closing'] as const).filter((direction) => byDirection[direction]),
+      directions: DIRECTIONS.filter((direction) => byDirection[direction]),
       runNumbers,
       endedByRun,
       curves: Object.values(byDirection).map(({ run, finding }) => [...run.profile, ...(finding.climb ?? [])]),

@@ -3,7 +3,9 @@ import type { RefusalReason } from '../profile';
 import type { ConfigSettings, ScheduleSettings, ThermostatSettings } from './settings';
 import type { ZonedTime } from './zonedTime';
 
-export type Direction = 'opening' | 'closing';
+export const DIRECTIONS = ['opening', 'closing'] as const;
+
+export type Direction = (typeof DIRECTIONS)[number];
 export type MotorState = Direction | 'stopped' | 'open' | 'closed' | 'fault' | 'unknown';
 
 export interface Status {

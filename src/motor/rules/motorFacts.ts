@@ -25,7 +25,8 @@ export interface MotorFacts {
 
 export type End = Exclude<Demand, 'hold'>;
 
-export const hasBlockingFault = ({ faults }: MotorFacts) => !!faults?.some((fault) => !fault.acknowledged);
+export const hasBlockingFault = ({ faults }: Pick<MotorFacts, 'faults'>) =>
+  !!faults?.some((fault) => !fault.acknowledged);
 
 export const isRunFault = ({ code }: Fault) => RUN_FAULTS.includes(code);
 

@@ -1,7 +1,9 @@
 import { describeFault, FAULT_CODES } from '../profile';
 import type { Fault } from '../protocol/messages';
-import { isRunFault } from '../rules/motorFacts';
+import { hasBlockingFault, isRunFault } from '../rules/motorFacts';
 import { capitalised } from './format';
+
+export const UNREADABLE_FAULT = 'Fault with an unreadable code';
 
 /** A fault as an owner would put it. One that has no row here is given by its description. */
 const OWNERS_WORDS = new Map<number, string>([
@@ -23,7 +25,7 @@ export interface ListedFaults {
 }
 
 export const isBlockedByFault = ({ listedFaults, unreadableFaults }: ListedFaults) =>
-  unreadableFaults > 0 || !!listedFaults?.some((fault) => !fault.acknowledged);
+  unreadableFaults > 0 || hasBlockingFault({ faults: listedFaults });
 
 function wordsFor(fault: Fault, isMoving: boolean): string {
   const words = OWNERS_WORDS.get(fault.code) ?? describeFault(fault.code).description;
@@ -35,6 +37,6 @@ export function faultHeadline({ listedFaults, unreadableFaults }: ListedFaults, 
   const count = (listedFaults?.length ?? 0) + unreadableFaults;
   if (count === 0) return null;
   const fault = listedFaults?.find((each) => !each.acknowledged) ?? (unreadableFaults > 0 ? null : listedFaults?.[0]);
-  const words = fault ? wordsFor(fault, isMoving) : 'Fault with an unreadable code';
+  const words = fault ? wordsFor(fault, isMoving) : UNREADABLE_FAULT;
   return count === 1 ? words : `${words}, and ${count === 2 ? 'another fault' : 'other faults'}`;
 }

@@ -1,5 +1,6 @@
 import type { ReadingChannel } from '../../motor/profile';
 import type { Reports } from '../../motor/protocol/messages';
+import { hasBlockingFault } from '../../motor/rules/motorFacts';
 import { Alarm } from '../clock';
 import { TIME_LIMITS } from '../timeLimits';
 import { APPLY, applyFirstFaults } from './applyReport';
@@ -111,9 +112,8 @@ export class Readings {
   }
 
   private compareFaultsWithStatus(): void {
-    const { status, faults } = this.session.state;
-    const isBlocked = !!faults?.some(({ acknowledged }) => !acknowledged);
-    if (isBlocked !== (status?.state === 'fault')) void this.recover('faultsDisagreeWithStatus');
+    const { state } = this.session;
+    if (hasBlockingFault(state) !== (state.status?.state === 'fault')) void this.recover('faultsDisagreeWithStatus');
   }
 
   private silenceLimitMs(rhythmMs: number): number {

@@ -9,7 +9,7 @@ import type { Readings } from './Readings';
 import type { RequestTracker } from './RequestTracker';
 import type { SavedField, SaveResult } from './saveResult';
 import type { Session } from './Session';
-import { isCurrent, type LiveState } from './state';
+import { isAcknowledging, isCurrent, type LiveState } from './state';
 import { cannotTakeEffect, isUnsupported, troubleNotice, troubleWith, unsupportedNotice } from './trouble';
 
 type Key = keyof Settings;
@@ -87,7 +87,7 @@ export class SettingsWriter {
 
   acknowledge(code: number): Promise<void> {
     const { session } = this;
-    if (session.state.acknowledging.includes(code)) return this.lastAcknowledgement;
+    if (isAcknowledging(session.state, code)) return this.lastAcknowledgement;
     session.set({ acknowledging: [...session.state.acknowledging, code] });
     return (this.lastAcknowledgement = this.lastAcknowledgement.then(async () => {
       const { outcome, isConfirmed, isChecked } = await this.requests.carryOut(() => ({ kind: 'acknowledge', code }));
